@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+import { commaList, recordId } from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { areas } from '../permissions';
+import type { RouteTable } from '../route-spec';
+import { auditEntry, entityType } from './schemas';
+
+const auditFilter = pageQuery.extend({
+  entityType: commaList(entityType).optional(),
+  entityId: recordId.optional(),
+  staffId: recordId.optional(),
+});
+export type AuditFilter = z.output<typeof auditFilter>;
+
+export const auditRoutes = {
+  listAuditEntries: {
+    method: 'GET',
+    path: '/audit',
+    access: 'audit.read',
+    summary: "What staff did in the role's own areas, newest first",
+    query: auditFilter,
+    output: pageOf(auditEntry),
+    refreshOn: areas,
+  },
+} as const satisfies RouteTable;

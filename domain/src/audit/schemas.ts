@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { instant } from '../fields';
+import type { Area } from '../permissions';
+
+export const entityTypes = [
+  'order',
+  'rider',
+  'store',
+  'withdrawal',
+  'billPayment',
+  'staff',
+] as const;
+export const entityType = z.enum(entityTypes);
+export type EntityType = z.infer<typeof entityType>;
+
+export const areaOfEntity: Record<EntityType, Area> = {
+  order: 'orders',
+  rider: 'riders',
+  store: 'stores',
+  withdrawal: 'withdrawals',
+  billPayment: 'billPayments',
+  staff: 'staff',
+};
+
+export const auditEntry = z.object({
+  id: z.string(),
+  staffId: z.string(),
+  staffName: z.string(),
+  action: z.string().meta({ example: 'order.assign' }),
+  entityType,
+  entityId: z.string(),
+  detail: z.string().describe('What was done, in words'),
+  at: instant,
+});
+export type AuditEntry = z.infer<typeof auditEntry>;

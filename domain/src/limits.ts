@@ -1,0 +1,9 @@
+export const limits = {
+  bodyBytes: 1024 * 1024,
+  itemsPerOrder: 200,
+  noteCharacters: 2000,
+  positionsPerBatch: 1000,
+  recordsPerBulkCall: 20,
+  rowsPerPage: 200,
+  onlineRiders: 5000,
+} as const;

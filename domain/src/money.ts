@@ -1,0 +1,44 @@
+import Decimal from 'decimal.js';
+import { z } from 'zod';
+
+/** A decimal string with two decimals, such as `"120.00"`. Never a JavaScript number. */
+export type Money = string;
+
+export const money = z.string().meta({ example: '120.00' });
+
+export const amountOrZero = z
+  .string('Write the amount as a string, such as "120.00"')
+  .regex(/^\d{1,12}(\.\d{1,2})?$/, {
+    error: 'Use an amount such as 120.00, with at most 12 digits and two decimals',
+    abort: true,
+  })
+  .overwrite((value) => new Decimal(value).toFixed(2))
+  .meta({ example: '120.00' });
+
+export const amount = amountOrZero.refine((value) => value !== '0.00', 'Must be more than zero');
+
+export const currencyCode = z.string().regex(/^[A-Z]{3}$/, 'Use a code such as NGN');
+
+export function sumMoney(amounts: readonly Money[]): Money {
+  return amounts.reduce((sum, value) => sum.plus(value), new Decimal(0)).toFixed(2);
+}
+
+export function multiplyMoney(value: Money, quantity: number): Money {
+  return new Decimal(value).times(quantity).toFixed(2);
+}
+
+export function exceeds(value: Money, limit: Money): boolean {
+  return new Decimal(value).greaterThan(limit);
+}
+
+const currencySigns: Record<string, string> = { NGN: '₦', USD: '$', EUR: '€', GBP: '£', INR: '₹' };
+
+/** Works on the digits, because `Intl` on a phone would pass them through a float. */
+export function formatMoney(value: Money, currency: string): string {
+  const decimal = new Decimal(value);
+  const digits = decimal
+    .abs()
+    .toFixed(2)
+    .replace(/\B(?=(\d{3})+\.)/g, ',');
+  return `${decimal.isNegative() ? '-' : ''}${currencySigns[currency] ?? `${currency} `}${digits}`;
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { requiredText } from './fields';
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+export const place = z.object({ lat: latitude, lng: longitude, text: requiredText(500) });
+export type Place = z.infer<typeof place>;
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+const EARTH_RADIUS_KM = 6371;
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+/** Great-circle distance by the haversine formula, rounded to 0.1 km. */
+export function distanceKm(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) *
+      Math.cos(radians(to.lat)) *
+      Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+  return Math.round(2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine))) * 10) / 10;
+}

@@ -1,0 +1,23 @@
+import { auditRoutes } from './audit/routes';
+import { changeFeedRoutes } from './change-feed/routes';
+import { dashboardRoutes } from './dashboard/routes';
+import { orderRoutes } from './orders/routes';
+import { riderRoutes } from './riders/routes';
+import type { ReplyOf, SentTo } from './route-spec';
+import { sessionRoutes, signInRoutes } from './sign-in/routes';
+
+/** The whole API. The server registers from it, OpenAPI is made from it, the app is typed by it. */
+export const routes = {
+  ...signInRoutes,
+  ...sessionRoutes,
+  ...dashboardRoutes,
+  ...orderRoutes,
+  ...riderRoutes,
+  ...auditRoutes,
+  ...changeFeedRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+export type RouteInput<Name extends RouteName> = SentTo<Routes[Name]>;
+export type RouteReply<Name extends RouteName> = ReplyOf<Routes[Name]>;

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { staffMember } from '../staff/schemas';
+
+export const APP_CLIENT_ID = 'delivery-ops-app';
+export const APP_REDIRECT_PATH = 'signed-in';
+
+export const secret = z.string().min(1).max(512);
+
+export const sessionTokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type SessionTokens = z.infer<typeof sessionTokens>;
+
+export const signedInStaff = staffMember.extend({
+  currency: z.string().describe("The business's one currency"),
+  timeZone: z.string().describe('The zone in which business days are counted'),
+});
+export type SignedInStaff = z.infer<typeof signedInStaff>;

@@ -1,0 +1,7 @@
+export const reviewStatuses = [
+  'pendingReview',
+  'changesRequested',
+  'active',
+  'rejected',
+  'suspended',
+] as const;
