@@ -1,0 +1,7 @@
+/// <reference types="nativewind/types" />
+/// <reference types="expo/types" />
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

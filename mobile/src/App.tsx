@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { lazy, useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Boundary } from './components/Boundary';
+import { Toasts } from './components/Toasts';
+import { SignIn } from './screens/sign-in/SignIn';
+import { restoreSession, useSession } from './store/session';
+import { fontAssets } from './theme/fonts';
+
+// A browser fetches everything behind sign-in only once someone has signed in.
+const Shell = lazy(async () => ({ default: (await import('./navigation/Shell')).Shell }));
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(fontAssets);
+  const restored = useSession((session) => session.restored);
+  // Another person, or another role, gets a shell that holds nothing of the last one's.
+  const owner = useSession(({ staff }) => staff && `${staff.id} ${staff.role}`);
+  useEffect(() => void restoreSession(), []);
+
+  const ready = restored && (fontsLoaded || fontError !== null);
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="auto" />
+      <View className="flex-1 items-center bg-canvas">
+        <View className="w-full max-w-column flex-1 border-line sm:border-x">
+          <Boundary>{ready && (owner ? <Shell key={owner} owner={owner} /> : <SignIn />)}</Boundary>
+          <Toasts />
+        </View>
+      </View>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,73 @@
+import type { RouteInput, RouteName, RouteReply } from '@delivery-ops/domain';
+import { useConnectivity } from '../store/connectivity';
+import { useSession, type SignOutCause } from '../store/session';
+import { forgetCache } from './cache';
+import { failureOf, unreachable } from './failure';
+import { exchange } from './transport';
+
+const REFUSED_REFRESH = [400, 401, 403];
+let refreshing: Promise<void> | undefined;
+
+/** Calls a route as the signed-in person, refreshing their token once if it has expired. */
+export async function call<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  headers?: Record<string, string>,
+): Promise<RouteReply<Name>> {
+  const currentToken = () => useSession.getState().tokens?.accessToken;
+  const attempt = (token: string | undefined) =>
+    exchange(name, input, { ...headers, ...(token && { authorization: `Bearer ${token}` }) });
+
+  const firstToken = currentToken();
+  try {
+    return await attempt(firstToken).catch(async (error: unknown) => {
+      if (failureOf(error).status !== 401 || !firstToken) throw error;
+      // Another call may have refreshed while this one was on its way.
+      if (currentToken() === firstToken) {
+        await (refreshing ??= refreshTokens().finally(() => (refreshing = undefined)));
+      }
+      return attempt(currentToken());
+    });
+  } catch (error) {
+    if (failureOf(error).code === 'no_admin_access') endSession('noAccess');
+    throw error;
+  }
+}
+
+async function refreshTokens(): Promise<void> {
+  const { tokens: spent } = useSession.getState();
+  if (!spent) return;
+  const isSameSignIn = () => useSession.getState().tokens === spent;
+  try {
+    const tokens = await exchange('refreshSession', { body: { refreshToken: spent.refreshToken } });
+    if (isSameSignIn()) useSession.setState({ tokens });
+  } catch (error) {
+    if (!REFUSED_REFRESH.includes(failureOf(error).status ?? 0)) {
+      useConnectivity.setState({ serverAnswers: false });
+      throw unreachable();
+    }
+    if (isSameSignIn()) endSession('expired');
+    throw error;
+  }
+}
+
+/** Fetches the staff record, so that a changed role or limit takes hold. */
+export async function loadStaff(): Promise<void> {
+  const staff = await call('getMe', {});
+  const { tokens, staff: known } = useSession.getState();
+  if (!staff.active) endSession('noAccess');
+  else if (tokens && JSON.stringify(staff) !== JSON.stringify(known)) {
+    if (known?.role !== staff.role) forgetCache();
+    useSession.setState({ staff });
+  }
+}
+
+/** Signs out on this device at once, and on the server if it can be reached. */
+export function endSession(endedBy?: SignOutCause): void {
+  const { tokens } = useSession.getState();
+  useSession.setState({ tokens: undefined, staff: undefined, endedBy });
+  forgetCache();
+  if (tokens) {
+    exchange('signOut', { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
+  }
+}

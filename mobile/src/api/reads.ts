@@ -1,0 +1,85 @@
+import type { Page, RouteInput, RouteName, RouteReply, Routes } from '@delivery-ops/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { call } from './client';
+
+type ReadName = {
+  [Name in RouteName]: Routes[Name]['method'] extends 'GET' ? Name : never;
+}[RouteName];
+type ListName = {
+  [Name in ReadName]: RouteReply<Name> extends Page<unknown> ? Name : never;
+}[ReadName];
+type ItemOf<Name extends ListName> = RouteReply<Name> extends Page<infer Item> ? Item : never;
+
+export interface Reading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export interface Listing<Item> extends Reading<readonly Item[]> {
+  /** Changes with the filters. */
+  identity?: string;
+  /** Present while there is a further page. */
+  loadMore?: () => void;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Also fetches this often, for answers that change with time alone. */
+  refetchInterval?: number;
+}
+
+/** Reads a route, and keeps it current for as long as its screen is in sight. */
+export function useRead<Name extends ReadName>(
+  name: Name,
+  input: RouteInput<Name>,
+  options?: ReadOptions,
+): Reading<RouteReply<Name>> {
+  const { data, error, refetch } = useQuery<RouteReply<Name>>({
+    queryKey: [name, input],
+    queryFn: () => call(name, input),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+  return { data, error, refetch };
+}
+
+function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** As `useRead`, for a route that answers in pages. */
+export function useListing<Name extends ListName>(
+  name: Name,
+  input: RouteInput<Name> & { query: object },
+  options?: ReadOptions,
+): Listing<ItemOf<Name>> {
+  const queryKey = [name, input, 'pages'];
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam: cursor }) =>
+      call(name, { ...input, query: { ...input.query, cursor } }) as Promise<Page<ItemOf<Name>>>,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems<ItemOf<Name>>,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+
+  async function loadMore(): Promise<void> {
+    // Asking during a live refresh only joins that refresh, so the page is asked for once more.
+    const { data: grown, isError } = await fetchNextPage({ cancelRefetch: false });
+    if (!isError && (grown?.length ?? 0) <= (data?.length ?? 0)) {
+      await fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return {
+    data,
+    error,
+    refetch,
+    identity: hashKey(queryKey),
+    loadMore: hasNextPage ? () => void loadMore() : undefined,
+  };
+}

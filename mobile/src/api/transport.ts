@@ -1,0 +1,51 @@
+import {
+  fillPath,
+  routes,
+  SERVER_TIME_HEADER,
+  type RouteInput,
+  type RouteName,
+  type RouteReply,
+} from '@delivery-ops/domain';
+import { create } from 'axios';
+import { API_URL, REQUEST_TIMEOUT_MS } from '../config/settings';
+import { setServerTime } from '../store/clock';
+import { useConnectivity } from '../store/connectivity';
+import { failureOf } from './failure';
+
+const http = create({
+  baseURL: API_URL,
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+interface Parts {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+/** One HTTP exchange, which also tells the app the server's time and whether it is there. */
+export async function exchange<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  headers: Record<string, string> = {},
+): Promise<RouteReply<Name>> {
+  const { method, path } = routes[name];
+  const { params, query, body } = input as Parts;
+  try {
+    const reply = await http.request<RouteReply<Name>>({
+      method,
+      url: fillPath(path, params),
+      params: query,
+      data: method === 'GET' ? undefined : (body ?? {}),
+      headers,
+    });
+    setServerTime(String(reply.headers[SERVER_TIME_HEADER]));
+    useConnectivity.setState({ serverAnswers: true });
+    return reply.data;
+  } catch (error) {
+    const failure = failureOf(error);
+    if (failure.code === 'unreachable') useConnectivity.setState({ serverAnswers: false });
+    throw failure;
+  }
+}

@@ -1,0 +1,37 @@
+import { reloadAppAsync } from 'expo';
+import { Component, Suspense, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Page } from './Page';
+import { Placard } from './Placard';
+import { Skeleton } from './Skeleton';
+
+/** Shows a skeleton while a screen's code loads, and a way out if it cannot load or draw. */
+export class Boundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    if (this.state.failed) {
+      return (
+        <View className="flex-1 justify-center p-4">
+          <Placard
+            icon="alert-circle-outline"
+            tone="red"
+            title="This screen did not open"
+            message="Check your connection, then reload the app."
+            button={{ label: 'Reload', onPress: () => void reloadAppAsync() }}
+          />
+        </View>
+      );
+    }
+    const waiting = (
+      <Page>
+        <Skeleton />
+      </Page>
+    );
+    return <Suspense fallback={waiting}>{this.props.children}</Suspense>;
+  }
+}

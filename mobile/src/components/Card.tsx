@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { usePalette } from '../theme/use-palette';
+import { Text } from './Text';
+
+interface Props {
+  caption?: string;
+  onPress?: () => void;
+  /** Read out in place of the contents of a card that can be pressed. */
+  label?: string;
+  /** Replaces the default padding and gap. */
+  className?: string;
+  children: ReactNode;
+}
+
+export function Card({
+  caption,
+  onPress,
+  label,
+  className = 'gap-3 p-4',
+  children,
+}: Props): ReactElement {
+  const style = { boxShadow: usePalette().shadow };
+  const surface = `rounded-lg border border-line bg-card ${className}`;
+  const contents = (
+    <>
+      {caption ? (
+        <Text variant="caption" role="heading">
+          {caption}
+        </Text>
+      ) : null}
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className={`${surface} active:bg-muted`}
+      style={style}
+    >
+      {contents}
+    </Pressable>
+  ) : (
+    <View className={surface} style={style}>
+      {contents}
+    </View>
+  );
+}
+
+export function Hairline(): ReactElement {
+  return <View className="h-px bg-line" />;
+}

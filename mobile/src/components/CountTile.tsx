@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from './Card';
+import { Icon, IconSquare, type Look } from './Icon';
+import { Text } from './Text';
+
+interface Props extends Look {
+  /** A count, or a figure that is already formatted. */
+  figure: number | string;
+  onPress?: () => void;
+}
+
+export function CountTile({ label, icon, tone, figure, onPress }: Props): ReactElement {
+  const shown = figure.toLocaleString('en');
+  return (
+    <Card onPress={onPress} label={`${label}: ${shown}`} className="grow gap-3 p-4">
+      <View className="flex-row items-center justify-between self-stretch">
+        <IconSquare icon={icon} tone={tone} />
+        {onPress && <Icon name="chevron-forward" size={16} />}
+      </View>
+      <View>
+        <Text variant="figure">{shown}</Text>
+        <Text variant="smallLabel" tone="secondary">
+          {label}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
+import { useState } from 'react';
+import { usePalette } from '../theme/use-palette';
+
+/** Spins for a pull only: a live refresh must not push the content down. */
+export function usePullToRefresh(
+  refresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const [refreshing, setRefreshing] = useState(false);
+  const { brand, card } = usePalette().colors;
+  return (
+    refresh && (
+      <RefreshControl
+        refreshing={refreshing}
+        tintColor={brand}
+        colors={[brand]}
+        progressBackgroundColor={card}
+        onRefresh={() => {
+          setRefreshing(true);
+          void refresh().finally(() => setRefreshing(false));
+        }}
+      />
+    )
+  );
+}
+
+/** Stays at the bottom of a screen, in reach of a thumb and above the keyboard. */
+export function PinnedBar({ children }: { children: ReactNode }): ReactElement {
+  return <View className="gap-2 border-t border-line bg-card px-4 py-3">{children}</View>;
+}
+
+interface Props {
+  /** Shown under the scrolling content: an `ActionBar` or a `PinnedBar`. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The scrolling body of a detail, form or menu screen. */
+export function Page({ footer, onRefresh, children }: Props): ReactElement {
+  return (
+    <View className="flex-1">
+      <ScrollView
+        tabIndex={0}
+        className="flex-1"
+        contentContainerClassName="gap-3 p-4"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+      >
+        {children}
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}

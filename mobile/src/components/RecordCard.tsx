@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Hairline } from './Card';
+import { Icon, IconSquare, type Glyph, type Look } from './Icon';
+import { StatusChip } from './StatusChip';
+import { Text, type Ink } from './Text';
+
+interface Props {
+  /** The icon square at the left. */
+  mark: Pick<Look, 'icon' | 'tone'>;
+  title: string;
+  subtitle: string;
+  status?: Look;
+  onPress?: () => void;
+  /** The footer under the hairline: usually two `Remark`s. */
+  children?: ReactNode;
+}
+
+/** A row of any list of records. */
+export function RecordCard({
+  mark,
+  title,
+  subtitle,
+  status,
+  onPress,
+  children,
+}: Props): ReactElement {
+  return (
+    <Card onPress={onPress} className="gap-2.5 px-4 py-3">
+      <View className="flex-row items-center gap-3">
+        <IconSquare icon={mark.icon} tone={mark.tone} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text variant="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            {status && <StatusChip {...status} />}
+          </View>
+          <Text variant="small" tone="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </View>
+      </View>
+      {children ? (
+        <>
+          <Hairline />
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            {children}
+          </View>
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+interface RemarkProps {
+  icon: Glyph;
+  text: string;
+  tone?: Ink;
+}
+
+export function Remark({ icon, text, tone = 'secondary' }: RemarkProps): ReactElement {
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <Icon name={icon} size={15} tone={tone} />
+      <Text variant="smallLabel" tone={tone} numberOfLines={1} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { limits } from '@delivery-ops/domain';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { toast } from '../../components/Toasts';
+import { useOnline } from '../../store/connectivity';
+import { useConfirmation, type Confirmation } from './action';
+import { useSend } from './use-send';
+
+/** Mounted once, above the screens, so that a live update cannot pull a dialog away. */
+export function Confirmations(): ReactElement | null {
+  const { asked } = useConfirmation();
+  // Kept by title, so that words survive a closed dialog or a refusal.
+  const [drafts, setDrafts] = useState<Record<string, string>>({});
+  useEffect(() => () => useConfirmation.setState({ asked: undefined }), []);
+  if (!asked) return null;
+  return (
+    <ConfirmationDialog
+      key={asked.title}
+      asked={asked}
+      draft={drafts[asked.title] ?? ''}
+      onDraft={(text) => setDrafts((others) => ({ ...others, [asked.title]: text }))}
+    />
+  );
+}
+
+interface Props {
+  asked: Confirmation;
+  draft: string;
+  onDraft: (text: string) => void;
+}
+
+function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
+  const online = useOnline();
+  const [tried, setTried] = useState(false);
+  const complaint = draft.trim() === '' ? asked.text?.whenEmpty : undefined;
+
+  function close(): void {
+    useConfirmation.setState((now) => (now.asked === asked ? { asked: undefined } : now));
+  }
+
+  const { send, busy, failure } = useSend(({ isRefusal, message }) => {
+    if (!isRefusal) return;
+    toast.error(message);
+    close();
+  });
+
+  function confirm(): void {
+    setTried(true);
+    if (complaint) return;
+    send(async (write) => {
+      const report = await asked.send(write, draft.trim());
+      close();
+      onDraft('');
+      return report;
+    });
+  }
+
+  return (
+    <Dialog
+      title={asked.title}
+      onClose={() => !busy && close()}
+      buttons={
+        <>
+          <Button
+            label="Not now"
+            kind="outline"
+            className="flex-1"
+            disabled={busy}
+            onPress={close}
+          />
+          <Button
+            label={asked.label}
+            kind={asked.destructive ? 'danger' : 'primary'}
+            className="flex-1"
+            busy={busy}
+            disabled={!online && !busy}
+            onPress={confirm}
+          />
+        </>
+      }
+    >
+      {asked.message ? <Text tone="secondary">{asked.message}</Text> : null}
+      {asked.body}
+      {asked.text && (
+        <TextField
+          multiline
+          autoFocus
+          label={asked.text.label}
+          placeholder={asked.text.placeholder}
+          maxLength={limits.noteCharacters}
+          value={draft}
+          onChangeText={onDraft}
+          error={tried ? complaint : undefined}
+        />
+      )}
+      {failure && <Notice tone="red" message={failure.message} />}
+      {!online && !failure && <Notice icon="cloud-offline-outline" message="You are offline" />}
+    </Dialog>
+  );
+}

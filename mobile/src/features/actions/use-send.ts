@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react';
+import { failureOf, type CallFailure } from '../../api/failure';
+import { createWriter, type Write } from '../../api/writes';
+import { toast } from '../../components/Toasts';
+
+interface Sender {
+  /** Toasts what the task resolves to. Ignores a second call while the first is on its way. */
+  send: (task: (write: Write) => Promise<string | undefined>) => void;
+  busy: boolean;
+  /** The last attempt's failure, to show beside what was typed. */
+  failure?: CallFailure;
+}
+
+export function useSend(onFailure?: (failure: CallFailure) => void): Sender {
+  const [write] = useState(createWriter);
+  const [state, setState] = useState<Omit<Sender, 'send'>>({ busy: false });
+  // Two taps can land before a redraw disables the button.
+  const sending = useRef(false);
+
+  const send: Sender['send'] = (task) => {
+    if (sending.current) return;
+    sending.current = true;
+    setState({ busy: true });
+    task(write)
+      .then((report) => {
+        if (report) toast.success(report);
+        setState({ busy: false });
+      })
+      .catch((error: unknown) => {
+        const failure = failureOf(error);
+        setState({ busy: false, failure });
+        onFailure?.(failure);
+      })
+      .finally(() => (sending.current = false));
+  };
+  return { send, ...state };
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text, useInk } from '../../components/Text';
+import { useClock } from '../../store/clock';
+import { useOnline } from '../../store/connectivity';
+import { useStaff } from '../../store/session';
+import { wallClock } from '../time/format';
+
+function partOfDay(time: string): string {
+  if (time < '12:00') return 'morning';
+  return time < '17:00' ? 'afternoon' : 'evening';
+}
+
+export function Greeting({ summary }: { summary: string }): ReactElement {
+  const { displayName, timeZone } = useStaff();
+  const online = useOnline();
+  const part = useClock((now) => partOfDay(wallClock(now, timeZone).time));
+  const dot = useInk(online ? 'green' : 'grey');
+  return (
+    <View className="gap-1 pb-1">
+      <Text variant="title" role="heading">
+        Good {part}, {displayName.split(' ')[0]}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dot }} />
+        <Text variant="small" tone="secondary" className="flex-1">
+          {online ? 'Live' : 'Last known'} · {summary}
+        </Text>
+      </View>
+    </View>
+  );
+}

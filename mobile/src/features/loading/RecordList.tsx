@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Listing } from '../../api/reads';
+import { Button } from '../../components/Button';
+import { Page, usePullToRefresh } from '../../components/Page';
+import { Placard, type PlacardProps } from '../../components/Placard';
+import { Skeleton } from '../../components/Skeleton';
+import { useOnline } from '../../store/connectivity';
+import { Loaded, Outdated } from './Loaded';
+import { useArrivals } from './use-arrivals';
+
+interface Props<Item> {
+  listing: Listing<Item>;
+  renderRow: (item: Item) => ReactElement;
+  empty: PlacardProps;
+  /** Scrolls with the rows, and shows in every state. */
+  header?: ReactElement;
+  /** For a ranking, whose rows change places: the view stays put instead of following a row. */
+  ranked?: boolean;
+}
+
+/** Any list of records, with all its states: skeleton, error, empty, offline and further pages. */
+export function RecordList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { listing, empty, header } = props;
+  const online = useOnline();
+  const refresh = async () => online && listing.refetch();
+  if (listing.data?.length) {
+    return <Rows key={listing.identity} {...props} items={listing.data} onRefresh={refresh} />;
+  }
+  return (
+    <Page onRefresh={refresh}>
+      {header}
+      <Loaded reading={listing}>{() => <Placard {...empty} />}</Loaded>
+    </Page>
+  );
+}
+
+function Rows<Item extends { id: string }>({
+  listing,
+  items,
+  renderRow,
+  header,
+  ranked = false,
+  onRefresh,
+}: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
+  const online = useOnline();
+  const { waiting, reveal, listProps } = useArrivals(items);
+  const hasMore = online && listing.loadMore && !listing.error;
+  return (
+    <View className="flex-1">
+      <View className={listing.error && online ? 'px-4 pt-3' : ''}>
+        <Outdated reading={listing} />
+      </View>
+      <FlashList
+        {...listProps}
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View className="px-4 pb-3">{renderRow(item)}</View>}
+        ListHeaderComponent={<View className={header ? 'p-4 pb-3' : 'h-3'}>{header}</View>}
+        ListFooterComponent={<View className="px-4 pb-1">{hasMore && <Skeleton cards={1} />}</View>}
+        onEndReached={listing.loadMore}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={{ disabled: ranked }}
+        refreshControl={usePullToRefresh(onRefresh)}
+        keyboardShouldPersistTaps="handled"
+      />
+      {waiting && !ranked && (
+        <View className="absolute top-2 self-center">
+          <Button compact icon="arrow-up" label="New above" onPress={reveal} />
+        </View>
+      )}
+    </View>
+  );
+}

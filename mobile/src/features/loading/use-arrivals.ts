@@ -1,0 +1,57 @@
+import { SECOND } from '@delivery-ops/domain';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+
+const AT_TOP_PX = 8;
+const HANDS_OFF_MS = 3 * SECOND;
+/** Lets the list finish holding its place before it is moved on purpose. */
+const SETTLE_MS = 150;
+
+interface Arrivals<Item> {
+  /** New rows lie above the visible ones. */
+  waiting: boolean;
+  reveal: () => void;
+  listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onTouchStart' | 'onPointerMove'> & {
+    ref: RefObject<FlashListRef<Item> | null>;
+  };
+}
+
+/**
+ * New rows land above the visible ones, so nothing moves under a thumb. They slide into view only
+ * when the list is at its top and has been left alone.
+ */
+export function useArrivals<Item extends { id: string }>(items: readonly Item[]): Arrivals<Item> {
+  const ref = useRef<FlashListRef<Item>>(null);
+  const view = useRef({ atTop: true, touchedAt: 0 });
+  const [waiting, setWaiting] = useState(false);
+  const [seen, setSeen] = useState({ topId: items[0]?.id, arrivals: 0 });
+
+  if (items[0]?.id !== seen.topId) {
+    const pushedDown = items.some(({ id }) => id === seen.topId);
+    setSeen({ topId: items[0]?.id, arrivals: seen.arrivals + Number(pushedDown) });
+  }
+
+  useEffect(() => {
+    if (seen.arrivals === 0) return;
+    const isWatching = view.current.atTop && Date.now() - view.current.touchedAt > HANDS_OFF_MS;
+    setTimeout(() => {
+      if (isWatching) ref.current?.scrollToOffset({ offset: 0, animated: true });
+      else setWaiting(!view.current.atTop);
+    }, SETTLE_MS);
+  }, [seen.arrivals]);
+
+  const noteTouch = () => (view.current.touchedAt = Date.now());
+  return {
+    waiting,
+    reveal: () => ref.current?.scrollToOffset({ offset: 0, animated: true }),
+    listProps: {
+      ref,
+      onTouchStart: noteTouch,
+      onPointerMove: noteTouch,
+      onScroll: ({ nativeEvent }) => {
+        view.current.atTop = nativeEvent.contentOffset.y < AT_TOP_PX;
+        if (view.current.atTop) setWaiting(false);
+      },
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  openOrderStatuses,
+  orderStatusLabel,
+  type OrderDetail,
+  type OrderEvent,
+} from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { History } from '../../components/History';
+import { Notice } from '../../components/Notice';
+import { StepDots } from '../../components/StepDots';
+import { useMomentFormat } from '../time/hooks';
+import { orderStatusLook } from './looks';
+import { useStuckFor } from './OrderRow';
+
+const pipeline = [...openOrderStatuses, 'completed'] as const;
+
+/** Where the order stands: its step in the pipeline, a long wait, or why it was cancelled. */
+export function OrderProgress({ order }: { order: OrderDetail }): ReactElement {
+  const stuckFor = useStuckFor(order);
+  if (order.status === 'cancelled') {
+    const message = order.cancelReason ? `Cancelled: ${order.cancelReason}` : 'No reason was given';
+    return <Notice tone="red" icon="close-circle-outline" message={message} />;
+  }
+  return (
+    <>
+      <StepDots
+        steps={pipeline.map((status) => orderStatusLabel(status, order.vertical))}
+        reached={pipeline.indexOf(order.status)}
+      />
+      {stuckFor ? <Notice tone="red" message={`Stuck: waiting ${stuckFor}`} /> : null}
+    </>
+  );
+}
+
+/** Leaving `assigned` for the same or an earlier status is named for the deed, not the status. */
+function deedOf({ fromStatus, toStatus }: OrderEvent): string | undefined {
+  if (fromStatus !== 'assigned') return undefined;
+  if (toStatus === 'assigned') return 'Reassigned';
+  return toStatus === 'accepted' ? 'Unassigned' : undefined;
+}
+
+export function OrderTimeline({ order }: { order: OrderDetail }): ReactElement {
+  const formatMoment = useMomentFormat();
+  const changes = order.events.map((event) => {
+    const { label, tone } = orderStatusLook({ status: event.toStatus, vertical: order.vertical });
+    return {
+      title: deedOf(event) ?? label,
+      detail: [event.note, `by ${event.staffName ?? 'the platform'}`].filter(Boolean).join(' · '),
+      when: formatMoment(event.at),
+      tone,
+    };
+  });
+  const placed = { title: 'Placed', when: formatMoment(order.createdAt), tone: 'grey' } as const;
+  return (
+    <Card caption="Timeline">
+      <History entries={[placed, ...changes]} />
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Permission } from '@delivery-ops/domain';
+import type { ComponentType } from 'react';
+import type { Glyph } from '../components/Icon';
+import { Dashboard } from '../screens/dashboard/Dashboard';
+import { More } from '../screens/more/More';
+import { AssignRider } from '../screens/orders/AssignRider';
+import { OrderDetail } from '../screens/orders/OrderDetail';
+import { Orders } from '../screens/orders/Orders';
+import type { ScreenName, ScreenProps } from '../types/screens';
+
+interface ScreenEntry<Name extends ScreenName> {
+  title: string;
+  /** Its deep link. Params that the path does not name go in the query string. */
+  path: string;
+  /** The tab that a deep link opens it in, named by that tab's first screen. */
+  tab: ScreenName;
+  needs: Permission;
+  component: ComponentType<ScreenProps<Name>>;
+  /** The right-hand slot of its top bar. */
+  topRight?: ComponentType;
+}
+
+export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
+  Dashboard: {
+    title: 'Dashboard',
+    path: '',
+    tab: 'Dashboard',
+    needs: 'overview.read',
+    component: Dashboard,
+  },
+
+  Orders: {
+    title: 'Orders',
+    path: 'orders',
+    tab: 'Orders',
+    needs: 'orders.read',
+    component: Orders,
+  },
+  OrderDetail: {
+    title: 'Order',
+    path: 'orders/:id',
+    tab: 'Orders',
+    needs: 'orders.read',
+    component: OrderDetail,
+  },
+  AssignRider: {
+    title: 'Assign rider',
+    path: 'orders/:id/assign',
+    tab: 'Orders',
+    needs: 'orders.manage',
+    component: AssignRider,
+  },
+
+  More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },
+};
+
+export interface Tab {
+  /** Its first screen, which also gives the tab its label and its permission. */
+  root: ScreenName;
+  icon: Glyph;
+  chosenIcon: Glyph;
+}
+
+export const tabs: readonly Tab[] = [
+  { root: 'Dashboard', icon: 'grid-outline', chosenIcon: 'grid' },
+  { root: 'Orders', icon: 'receipt-outline', chosenIcon: 'receipt' },
+  {
+    root: 'More',
+    icon: 'ellipsis-horizontal-circle-outline',
+    chosenIcon: 'ellipsis-horizontal-circle',
+  },
+];
+
+export const screenNames = Object.keys(screens) as ScreenName[];
+
+export const tabRoute = (root: ScreenName): string => `${root}Tab`;

@@ -1,0 +1,44 @@
+import { verticalLabels } from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
+import { CopyButton } from '../../components/CopyButton';
+import { RecordHeading } from '../../components/RecordHeading';
+import { ActionBar } from '../../features/actions/ActionBar';
+import { LoadedPage } from '../../features/loading/Loaded';
+import { orderActions } from '../../features/orders/actions';
+import { orderStatusLook } from '../../features/orders/looks';
+import { ItemsCard, NotesCard, PeopleCard, PlacesCard } from '../../features/orders/OrderCards';
+import { OrderProgress, OrderTimeline } from '../../features/orders/OrderProgress';
+import { useNavigator } from '../../services/navigation';
+import { useStaff } from '../../store/session';
+import type { ScreenProps } from '../../types/screens';
+
+export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactElement {
+  const { role } = useStaff();
+  const navigator = useNavigator();
+  const reading = useRead('getOrder', { params: { id: route.params.id } });
+  return (
+    <LoadedPage
+      reading={reading}
+      footer={(order) => <ActionBar actions={orderActions(order, role, navigator)} />}
+    >
+      {(order) => (
+        <>
+          <RecordHeading
+            caption={`${verticalLabels[order.vertical]} order`}
+            title={order.code}
+            status={orderStatusLook(order)}
+          >
+            <CopyButton what="order code" value={order.code} />
+          </RecordHeading>
+          <OrderProgress order={order} />
+          <PeopleCard order={order} />
+          <PlacesCard order={order} />
+          <ItemsCard order={order} />
+          <OrderTimeline order={order} />
+          <NotesCard order={order} />
+        </>
+      )}
+    </LoadedPage>
+  );
+}

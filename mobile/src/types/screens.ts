@@ -1,0 +1,21 @@
+import type { EntityType } from '@delivery-ops/domain';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Params also arrive from typed addresses, so each is a string, and a screen checks what it gets. */
+export type ScreenParams = {
+  Dashboard: undefined;
+
+  Orders: { status?: string; vertical?: string; date?: string; q?: string } | undefined;
+  OrderDetail: { id: string };
+  AssignRider: { id: string; replaces?: string };
+
+  More: undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
+
+/** The screen that shows each kind of record, for alerts and audit entries. Each takes `{ id }`. */
+export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
+  order: 'OrderDetail',
+};
