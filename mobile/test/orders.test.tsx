@@ -1,0 +1,96 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press, setUpApp } from './support/app';
+import { assignedOrder, onlineRider, placeOrder } from './support/dispatch';
+
+const { standIn, relay, openAs } = setUpApp();
+
+test('an order goes from pending to completed', async () => {
+  const rider = await onlineRider(standIn, { name: 'Musa Danjuma' });
+  const order = await placeOrder(standIn);
+  await openAs('opsLead');
+  await press('Orders', 'tab');
+  await press(new RegExp(order.code));
+
+  await press('Accept');
+  await press('Accept');
+  await press(/Musa Danjuma/);
+  await press('Assign');
+  await press('Mark picked up');
+  await press('Picked up');
+  await press('Complete');
+  await press('Complete');
+  await screen.findByText(`${order.code} completed`);
+
+  const { events } = await standIn.as('opsLead', `GET /orders/${order.id}`);
+  expect(events.map(({ toStatus }) => toStatus)).toEqual([
+    'accepted',
+    'assigned',
+    'pickedUp',
+    'completed',
+  ]);
+  expect(await standIn.as('opsLead', `GET /riders/${rider.id}`)).toMatchObject({
+    activeOrderCount: 0,
+    completedCount: 1,
+  });
+});
+
+test('a service order speaks of a service pro and of being in progress', async () => {
+  const pro = await onlineRider(standIn, { name: 'Bisi Coker' });
+  const order = await assignedOrder(standIn, pro.id, { vertical: 'cleaning' });
+  await openAs('opsLead', `orders/${order.id}`);
+
+  expect(await screen.findByText('Service details')).toBeOnTheScreen();
+  expect(screen.getByText('service pro')).toBeOnTheScreen();
+  await press('Mark in progress');
+  await press('In progress');
+  expect(await screen.findByText(`${order.code} is in progress`)).toBeOnTheScreen();
+});
+
+test('a second tap sends nothing more, and a lost reply is sent again harmlessly', async () => {
+  const order = await placeOrder(standIn);
+  const path = `/api/v1/orders/${order.id}/transition`;
+  await standIn.control('POST /faults', { path, dropReply: true, times: 1 });
+  await openAs('opsLead', `orders/${order.id}`);
+
+  await press('Accept');
+  const confirm = screen.getAllByRole('button', { name: 'Accept' }).at(-1);
+  fireEvent.press(confirm);
+  fireEvent.press(confirm);
+
+  expect(await screen.findByText(`${order.code} accepted`)).toBeOnTheScreen();
+  expect(relay.count(`POST ${path}`)).toBe(2);
+  expect((await standIn.as('opsLead', `GET /orders/${order.id}`)).events).toHaveLength(1);
+  expect((await standIn.as('opsLead', `GET /audit?entityId=${order.id}`)).items).toHaveLength(1);
+});
+
+test('a note that fails to save stays typed, and saves on the next try', async () => {
+  const order = await placeOrder(standIn);
+  const path = `/api/v1/orders/${order.id}/notes`;
+  await standIn.control('POST /faults', { path, status: 500, times: 1 });
+  await openAs('opsLead', `orders/${order.id}`);
+
+  await press('Add note');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Gate code is 4411');
+  await press('Add note');
+  await waitFor(() => expect(relay.count(`POST ${path}`)).toBe(1));
+  await press('Add note');
+
+  await screen.findByText('Note added');
+  expect(await screen.findByText('Gate code is 4411')).toBeOnTheScreen();
+});
+
+test('a burst of changes costs few requests, and a screen out of sight none', async () => {
+  await openAs('opsLead');
+  await screen.findByText('Orders today');
+  await press('Orders', 'tab');
+  const first = await placeOrder(standIn);
+  await screen.findByText(first.code);
+  relay.requests = [];
+
+  await Promise.all(Array.from({ length: 40 }, () => placeOrder(standIn)));
+  const last = await placeOrder(standIn);
+
+  await screen.findByText(last.code);
+  expect(relay.count('GET /api/v1/orders')).toBeLessThan(20);
+  expect(relay.count('GET /api/v1/dashboard')).toBe(0);
+});

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { device } from './device';
+import { Relay } from './relay';
+import { StandIn } from './stand-in';
+
+// Loaded late, because the app reads the backend's address as it loads.
+const source = (path: string) => require(`../../src/${path}`);
+
+/** Gives a test file its own stand-in, and a clean phone for each test. */
+export function setUpApp() {
+  const standIn = new StandIn();
+  const relay = new Relay();
+
+  /** Ends the app as the system would: memory is lost, storage is not. */
+  function quit(): void {
+    cleanup();
+    const kept = new Map(device.keychain);
+    source('api/cache').queryClient.clear();
+    for (const store of [
+      source('store/session').useSession,
+      source('store/connectivity').useConnectivity,
+    ]) {
+      store.setState(store.getInitialState(), true);
+    }
+    device.keychain = kept;
+  }
+
+  /** Starts the app on whatever the phone holds, at a deep link such as `orders/7`. */
+  function launch(path = ''): void {
+    device.launchUrl = `deliveryops://${path}`;
+    const { App } = source('App');
+    render(<App />);
+    // Replies arrive over real HTTP, outside any `act`.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  }
+
+  /** Starts the app with `who`, a role or an e-mail address, already signed in. */
+  async function openAs(who: string, path?: string): Promise<void> {
+    device.keychain.set('session', await standIn.storedSession(who));
+    launch(path);
+    await screen.findByRole('tab', { name: 'More' });
+  }
+
+  beforeAll(async () => {
+    await standIn.start();
+    process.env.EXPO_PUBLIC_API_URL = await relay.open(standIn.url);
+    source('navigation/Shell');
+  });
+
+  afterEach(async () => {
+    quit();
+    device.keychain.clear();
+    device.isConnected = true;
+    await AsyncStorage.clear();
+    relay.mend();
+    relay.requests = [];
+  });
+
+  afterAll(async () => {
+    relay.close();
+    await standIn.stop();
+  });
+
+  return { standIn, relay, openAs, launch, quit };
+}
+
+/** Presses the button of that name once it can be pressed. In a dialog, that is the dialog's. */
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  const button = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
+  fireEvent.press(button);
+}
