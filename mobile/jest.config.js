@@ -4,6 +4,7 @@ const project = (platform) => {
     ([, [transformer]]) => transformer === 'babel-jest',
   );
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     transform: {

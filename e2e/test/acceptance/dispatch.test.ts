@@ -63,7 +63,7 @@ describe('Acceptance checks', () => {
 
     await button(page, 'Assign rider').click();
 
-    expect(await button(page, /Femi Lawal already has 3 active orders/).isDisabled()).toBe(true);
+    expect(await button(page, /Femi Lawal.*Already has 3 active orders/).isDisabled()).toBe(true);
     expect(await button(page, /Grace Udo/).isEnabled()).toBe(true);
   });
 

@@ -16,6 +16,11 @@ interface Props extends RiderAtDistance {
   onPress: () => void;
 }
 
+/** A refusal reads on from the rider's name, which the row shows already. */
+function withoutName(refusal: string, name: string): string {
+  return refusal.slice(name.length + 1).replace(/^./, (first) => first.toUpperCase());
+}
+
 /** A rider who might take an order: how far away, how busy and, if they cannot, why not. */
 export function CandidateRow({ rider, km, order, onPress }: Props): ReactElement {
   const verdict = judgeAssignee(rider, order);
@@ -27,7 +32,7 @@ export function CandidateRow({ rider, km, order, onPress }: Props): ReactElement
       role="button"
       disabled={!enabled}
       onPress={onPress}
-      className={`flex-row items-center gap-3 rounded-lg border border-line px-4 py-3 active:bg-muted ${enabled ? 'bg-card' : 'bg-muted'}`}
+      className={`flex-row items-center gap-3 rounded-lg border border-line px-4 py-3 active:bg-muted ${enabled ? 'bg-card' : 'border-dashed'}`}
     >
       <Avatar name={rider.name} tone={enabled ? 'brand' : 'grey'} />
       <View className="flex-1 gap-0.5">
@@ -39,7 +44,7 @@ export function CandidateRow({ rider, km, order, onPress }: Props): ReactElement
         </Text>
         {!verdict.allowed && (
           <Text variant="smallLabel" tone="amber">
-            {verdict.message}
+            {withoutName(verdict.message, rider.name)}
           </Text>
         )}
       </View>

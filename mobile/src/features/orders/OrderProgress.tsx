@@ -19,7 +19,9 @@ const pipeline = [...openOrderStatuses, 'completed'] as const;
 export function OrderProgress({ order }: { order: OrderDetail }): ReactElement {
   const stuckFor = useStuckFor(order);
   if (order.status === 'cancelled') {
-    const message = order.cancelReason ? `Cancelled: ${order.cancelReason}` : 'No reason was given';
+    const message = order.cancelReason
+      ? `Cancelled: ${order.cancelReason}`
+      : 'Cancelled with no reason given';
     return <Notice tone="red" icon="close-circle-outline" message={message} />;
   }
   return (

@@ -1,0 +1,126 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, setUpApp } from './support/app';
+import { device } from './support/device';
+import { placeOrder } from './support/dispatch';
+
+const { standIn, relay, openAs, launch, quit } = setUpApp();
+const SIGN_IN = 'Sign in with your organisation';
+const OFFLINE = 'Offline — showing last data';
+
+const savedReads = async () => (await AsyncStorage.getItem('reads')) ?? '';
+const isSaved = (text: string) => waitFor(async () => expect(await savedReads()).toContain(text));
+const accept = () => screen.getByRole('button', { name: 'Accept' });
+
+describe('tokens', () => {
+  test('five calls that meet an expired token share one refresh', async () => {
+    const { call } = require('../src/api/client');
+    const { restoreSession } = require('../src/store/session');
+    device.keychain.set('session', await standIn.storedSession('opsLead'));
+    await restoreSession();
+    await standIn.control('POST /clock', { advanceSeconds: 16 * 60 });
+
+    const replies = await Promise.all(Array.from({ length: 5 }, () => call('getMe', {})));
+
+    expect(replies.map(({ role }) => role)).toEqual(Array(5).fill('opsLead'));
+    expect(relay.count('POST /api/v1/auth/refresh')).toBe(1);
+  });
+
+  test('a refused refresh returns to sign-in and clears the tokens', async () => {
+    device.keychain.set('session', await standIn.storedSession('opsLead'));
+    await standIn.control('POST /clock', { advanceSeconds: 8 * 24 * 3600 });
+    launch();
+
+    expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+    expect(device.keychain.get('session')).not.toContain('Token');
+  });
+
+  test('a refresh that meets a server error signs nobody out', async () => {
+    device.keychain.set('session', await standIn.storedSession('opsLead'));
+    await standIn.control('POST /clock', { advanceSeconds: 16 * 60 });
+    await standIn.control('POST /faults', { path: '/api/v1/auth/refresh', status: 500, times: 2 });
+    launch();
+
+    await screen.findByText(OFFLINE);
+    expect(await screen.findByText('Orders today')).toBeOnTheScreen();
+  });
+
+  test('signing out leaves nothing for the next person', async () => {
+    const order = await placeOrder(standIn);
+    await openAs('opsLead', `orders/${order.id}`);
+    await isSaved(order.code);
+
+    await press('More', 'tab');
+    await press('Sign out');
+    await screen.findByText(SIGN_IN);
+
+    expect(device.keychain.get('session')).not.toContain('Token');
+    await waitFor(async () => expect(await savedReads()).not.toContain(order.code));
+    quit();
+    relay.cut();
+    await openAs('analyst', `orders/${order.id}`);
+    expect(await screen.findByText('Not saved on this device')).toBeOnTheScreen();
+  });
+});
+
+describe('without the server', () => {
+  test('10. Offline: airplane mode keeps the rows and disables the actions', async () => {
+    const order = await placeOrder(standIn);
+    await openAs('opsLead', 'orders');
+    await press(new RegExp(order.code));
+    await screen.findByText('Timeline');
+    await press('Back');
+
+    device.setAirplaneMode(true);
+
+    await screen.findByText(OFFLINE);
+    await press(new RegExp(order.code));
+    await waitFor(() => expect(accept()).toBeDisabled());
+    device.setAirplaneMode(false);
+    await waitFor(() => expect(accept()).toBeEnabled());
+  });
+
+  test('a vanished server means offline, and its return needs no network event', async () => {
+    const order = await placeOrder(standIn);
+    await openAs('opsLead', `orders/${order.id}`);
+    await screen.findByText('Timeline');
+    await waitFor(() => expect(relay.count('GET /api/v1/live')).toBe(1));
+
+    relay.cut();
+    await screen.findByText(OFFLINE);
+    expect(accept()).toBeDisabled();
+    await standIn.as('superAdmin', `POST /orders/${order.id}/notes`, { text: 'Ring twice' });
+    relay.mend();
+
+    await screen.findByText('Ring twice');
+    expect(screen.queryByText(OFFLINE)).toBeNull();
+    expect(relay.count('POST')).toBe(0);
+  });
+
+  test('a restart with no network shows the last list', async () => {
+    const order = await placeOrder(standIn);
+    await openAs('opsLead', 'orders');
+    await isSaved(order.code);
+    quit();
+    relay.cut();
+    device.isConnected = false;
+
+    launch('orders');
+
+    expect(await screen.findByText(order.code)).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE)).toBeOnTheScreen();
+  });
+
+  test('a server error shows Retry, never an empty list', async () => {
+    const order = await placeOrder(standIn);
+    await openAs('opsLead', 'more');
+    await waitFor(() => expect(relay.count('GET /api/v1/live')).toBe(1));
+    await standIn.control('POST /faults', { path: '/api/v1/orders', status: 500, times: 1 });
+    await press('Orders', 'tab');
+
+    await screen.findByText('This did not load');
+    expect(screen.queryByText('No orders match these filters')).toBeNull();
+    await press('Retry');
+    expect(await screen.findByText(order.code)).toBeOnTheScreen();
+  });
+});
