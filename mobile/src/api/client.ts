@@ -24,7 +24,7 @@ export async function call<Name extends RouteName>(
       if (failureOf(error).status !== 401 || !firstToken) throw error;
       // Another call may have refreshed while this one was on its way.
       if (currentToken() === firstToken) {
-        await (refreshing ??= refreshTokens().finally(() => (refreshing = undefined)));
+        await (refreshing ??= renewTokens().finally(() => (refreshing = undefined)));
       }
       return attempt(currentToken());
     });
@@ -34,7 +34,7 @@ export async function call<Name extends RouteName>(
   }
 }
 
-async function refreshTokens(): Promise<void> {
+async function renewTokens(): Promise<void> {
   const { tokens: spent } = useSession.getState();
   if (!spent) return;
   const isSameSignIn = () => useSession.getState().tokens === spent;
