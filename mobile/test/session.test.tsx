@@ -56,7 +56,7 @@ describe('tokens', () => {
 
     expect(device.keychain.get('session')).not.toContain('Token');
     await waitFor(async () => expect(await savedReads()).not.toContain(order.code));
-    quit();
+    await quit();
     relay.cut();
     await openAs('analyst', `orders/${order.id}`);
     expect(await screen.findByText('Not saved on this device')).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe('without the server', () => {
     const order = await placeOrder(standIn);
     await openAs('opsLead', 'orders');
     await isSaved(order.code);
-    quit();
+    await quit();
     relay.cut();
     device.isConnected = false;
 

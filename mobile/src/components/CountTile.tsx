@@ -11,15 +11,14 @@ interface Props extends Look {
 }
 
 export function CountTile({ label, icon, tone, figure, onPress }: Props): ReactElement {
-  const shown = figure.toLocaleString('en');
   return (
-    <Card onPress={onPress} label={`${label}: ${shown}`} className="grow gap-3 p-4">
+    <Card onPress={onPress} className="grow gap-3 p-4">
       <View className="flex-row items-center justify-between self-stretch">
         <IconSquare icon={icon} tone={tone} />
         {onPress && <Icon name="chevron-forward" size={16} />}
       </View>
       <View>
-        <Text variant="figure">{shown}</Text>
+        <Text variant="figure">{figure.toLocaleString('en')}</Text>
         <Text variant="smallLabel" tone="secondary">
           {label}
         </Text>

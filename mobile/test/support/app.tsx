@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { device } from './device';
 import { Relay } from './relay';
 import { StandIn } from './stand-in';
@@ -13,8 +13,8 @@ export function setUpApp() {
   const relay = new Relay();
 
   /** Ends the app as the system would: memory is lost, storage is not. */
-  function quit(): void {
-    cleanup();
+  async function quit(): Promise<void> {
+    await cleanupAsync();
     const kept = new Map(device.keychain);
     source('api/cache').queryClient.clear();
     for (const store of [
@@ -49,7 +49,7 @@ export function setUpApp() {
   });
 
   afterEach(async () => {
-    quit();
+    await quit();
     device.keychain.clear();
     device.isConnected = true;
     await AsyncStorage.clear();

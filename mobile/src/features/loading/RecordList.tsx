@@ -8,7 +8,7 @@ import { Placard, type PlacardProps } from '../../components/Placard';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
 import { Loaded, Outdated } from './Loaded';
-import { useArrivals } from './use-arrivals';
+import { useListPlace } from './use-list-place';
 
 interface Props<Item> {
   listing: Listing<Item>;
@@ -45,10 +45,10 @@ function Rows<Item extends { id: string }>({
   onRefresh,
 }: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
   const online = useOnline();
-  const { waiting, reveal, listProps } = useArrivals(items);
+  const { waiting, reveal, keepPlace, listProps } = useListPlace(items);
   const hasMore = online && listing.loadMore && !listing.error;
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepPlace}>
       <View className={listing.error && online ? 'px-4 pt-3' : ''}>
         <Outdated reading={listing} />
       </View>

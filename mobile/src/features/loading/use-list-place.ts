@@ -1,16 +1,19 @@
 import { SECOND } from '@delivery-ops/domain';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 const AT_TOP_PX = 8;
 const HANDS_OFF_MS = 3 * SECOND;
 /** Lets the list finish holding its place before it is moved on purpose. */
 const SETTLE_MS = 150;
 
-interface Arrivals<Item> {
+interface ListPlace<Item> {
   /** New rows lie above the visible ones. */
   waiting: boolean;
   reveal: () => void;
+  /** For the list's container. A browser collapses a covered screen, which loses its place. */
+  keepPlace: (event: LayoutChangeEvent) => void;
   listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onTouchStart' | 'onPointerMove'> & {
     ref: RefObject<FlashListRef<Item> | null>;
   };
@@ -20,9 +23,9 @@ interface Arrivals<Item> {
  * New rows land above the visible ones, so nothing moves under a thumb. They slide into view only
  * when the list is at its top and has been left alone.
  */
-export function useArrivals<Item extends { id: string }>(items: readonly Item[]): Arrivals<Item> {
+export function useListPlace<Item extends { id: string }>(items: readonly Item[]): ListPlace<Item> {
   const ref = useRef<FlashListRef<Item>>(null);
-  const view = useRef({ atTop: true, touchedAt: 0 });
+  const view = useRef({ offset: 0, hidden: false, touchedAt: 0 });
   const [waiting, setWaiting] = useState(false);
   const [seen, setSeen] = useState({ topId: items[0]?.id, arrivals: 0 });
 
@@ -33,10 +36,11 @@ export function useArrivals<Item extends { id: string }>(items: readonly Item[])
 
   useEffect(() => {
     if (seen.arrivals === 0) return;
-    const isWatching = view.current.atTop && Date.now() - view.current.touchedAt > HANDS_OFF_MS;
+    const isAtTop = () => view.current.offset < AT_TOP_PX;
+    const isWatching = isAtTop() && Date.now() - view.current.touchedAt > HANDS_OFF_MS;
     setTimeout(() => {
       if (isWatching) ref.current?.scrollToOffset({ offset: 0, animated: true });
-      else setWaiting(!view.current.atTop);
+      else setWaiting(!isAtTop());
     }, SETTLE_MS);
   }, [seen.arrivals]);
 
@@ -44,13 +48,19 @@ export function useArrivals<Item extends { id: string }>(items: readonly Item[])
   return {
     waiting,
     reveal: () => ref.current?.scrollToOffset({ offset: 0, animated: true }),
+    keepPlace: ({ nativeEvent: { layout } }) => {
+      const { hidden, offset } = view.current;
+      view.current.hidden = layout.height === 0;
+      if (hidden && layout.height > 0) ref.current?.scrollToOffset({ offset, animated: false });
+    },
     listProps: {
       ref,
       onTouchStart: noteTouch,
       onPointerMove: noteTouch,
       onScroll: ({ nativeEvent }) => {
-        view.current.atTop = nativeEvent.contentOffset.y < AT_TOP_PX;
-        if (view.current.atTop) setWaiting(false);
+        if (view.current.hidden || nativeEvent.layoutMeasurement.height === 0) return;
+        view.current.offset = nativeEvent.contentOffset.y;
+        if (view.current.offset < AT_TOP_PX) setWaiting(false);
       },
     },
   };
