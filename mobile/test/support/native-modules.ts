@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import WebSocket from 'ws';
@@ -6,6 +7,14 @@ import { device as mockDevice } from './device';
 configure({ asyncUtilTimeout: 20_000 });
 Object.assign(globalThis, { WebSocket });
 Linking.getInitialURL = async () => mockDevice.launchUrl;
+
+// The cache's day-long timers must not keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Replaced by `setUpApp`, once its port is known.
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
