@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { areas } from './permissions';
+import { areas, areasOf, can, seesTileOf, type Area, type Role } from './permissions';
 import { SECOND } from './time';
 
 /** What a live message can say has changed. A route's `refreshOn` names those that outdate it. */
@@ -21,6 +21,24 @@ export const liveMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('beat') }).describe('The connection is alive'),
 ]);
 export type LiveMessage = z.infer<typeof liveMessage>;
+
+/** A committed change. Without `ids`, any record of the topic may have changed. */
+export interface Notice {
+  area: Area;
+  topic: Topic;
+  ids?: string[];
+}
+
+/** What a role is told of some changes: only what it may read, and that its tiles are outdated. */
+export function changesHeardBy(role: Role, notices: Notice[]): Omit<Notice, 'area'>[] {
+  const mayRead = ({ area, topic }: Notice): boolean =>
+    areasOf[role].includes(area) || (topic === 'orders' && can(role, 'orders.read'));
+  const movesTile = ({ area, topic }: Notice): boolean =>
+    topic === area && (area === 'orders' || seesTileOf(role, area));
+
+  const changes = notices.filter(mayRead).map(({ topic, ids }) => ({ topic, ids }));
+  return notices.some(movesTile) ? [...changes, { topic: 'dashboard' }] : changes;
+}
 
 export const LIVE_BEAT_MS = 10 * SECOND;
 export const LIVE_PROTOCOL = 'delivery-ops';

@@ -17,7 +17,7 @@ export type ChangeType = (typeof changeTypes)[number];
 const changeFeedPage = z.object({
   items: z.array(
     z.object({
-      id: z.string().describe('Grows with each change to one record'),
+      id: z.string().describe('Unique to the change'),
       type: z.enum(changeTypes),
       entityId: z.string(),
       data: z.record(z.string(), z.unknown()).describe('The record as the change left it'),

@@ -1,0 +1,184 @@
+CREATE TABLE "audit_entries" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
+	"staff_id" text NOT NULL,
+	"action" text NOT NULL,
+	"entity_type" text NOT NULL,
+	"entity_id" text NOT NULL,
+	"detail" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "change_feed_eras" (
+	"base" bigint PRIMARY KEY NOT NULL,
+	"table_oid" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"position" bigint NOT NULL,
+	"seq" bigserial,
+	"type" text NOT NULL,
+	"entity_id" text NOT NULL,
+	"data" json NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "changes_position_seq_pk" PRIMARY KEY("position","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"order_id" text NOT NULL,
+	"seq" bigserial,
+	"staff_id" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"from_status" text NOT NULL,
+	"to_status" text NOT NULL,
+	"note" text,
+	CONSTRAINT "order_events_order_id_seq_pk" PRIMARY KEY("order_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "order_notes" (
+	"order_id" text NOT NULL,
+	"seq" bigserial,
+	"staff_id" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "order_notes_order_id_seq_pk" PRIMARY KEY("order_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"code" text NOT NULL,
+	"searchable_code" text NOT NULL,
+	"vertical" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"customer_id" text NOT NULL,
+	"customer_name" text NOT NULL,
+	"customer_phone" text,
+	"store_id" text,
+	"pickup" json NOT NULL,
+	"dropoff" json NOT NULL,
+	"scheduled_for" timestamp (3) with time zone,
+	"items" json NOT NULL,
+	"total" numeric(20, 2) NOT NULL,
+	"currency" text NOT NULL,
+	"payment_state" text NOT NULL,
+	"rider_id" text,
+	"cancel_reason" text,
+	"intake_digest" text NOT NULL,
+	"waiting_since" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_active_have_rider" CHECK ("orders"."rider_id" is not null or not "orders"."status" in ('assigned', 'pickedUp'))
+);
+--> statement-breakpoint
+CREATE TABLE "platform_keys" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"digest" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "platform_keys_digest" UNIQUE("digest")
+);
+--> statement-breakpoint
+CREATE TABLE "riders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"vehicle" text NOT NULL,
+	"verticals" text[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"reported_online" boolean DEFAULT false NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"last_seen_at" timestamp (3) with time zone,
+	"active_order_count" integer DEFAULT 0 NOT NULL,
+	"completed_count" integer DEFAULT 0 NOT NULL,
+	"rating" double precision DEFAULT 0 NOT NULL,
+	"balance" numeric(20, 2) DEFAULT '0.00' NOT NULL,
+	"bank_code" text,
+	"account_last4" text,
+	"payout_recipient_ref" text,
+	"bank_changed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "riders_active_order_count" CHECK ("riders"."active_order_count" between 0 and 3),
+	CONSTRAINT "riders_balance" CHECK ("riders"."balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "session_tokens" (
+	"access_digest" text PRIMARY KEY NOT NULL,
+	"access_expires_at" timestamp (3) with time zone NOT NULL,
+	"refresh_digest" text NOT NULL,
+	"parent_digest" text,
+	"session_id" text NOT NULL,
+	CONSTRAINT "session_tokens_refresh_digest" UNIQUE("refresh_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"subject" text NOT NULL,
+	"last_refresh_digest" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"auth_subject" text,
+	"display_name" text NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"withdrawal_limit" numeric(20, 2) DEFAULT '0.00' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "staff_auth_subject" UNIQUE("auth_subject"),
+	CONSTRAINT "staff_email" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "stored_replies" (
+	"key_digest" text PRIMARY KEY NOT NULL,
+	"request_digest" text NOT NULL,
+	"reply" json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"name" text NOT NULL,
+	"verticals" text[] NOT NULL,
+	"address" jsonb NOT NULL,
+	"phone" text NOT NULL,
+	"hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"documents" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"commission_pct" numeric(5, 2) NOT NULL,
+	"review_status" text NOT NULL,
+	"review_note" text,
+	"balance" numeric(20, 2) DEFAULT '0.00' NOT NULL,
+	"bank_code" text,
+	"account_last4" text,
+	"payout_recipient_ref" text,
+	"bank_changed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stores_balance" CHECK ("stores"."balance" >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_notes" ADD CONSTRAINT "order_notes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("at","seq");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_type" ON "audit_entries" USING btree ("entity_type","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_staff" ON "audit_entries" USING btree ("staff_id","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_entity" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
+CREATE INDEX "orders_newest" ON "orders" USING btree ("created_at","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","created_at","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_vertical" ON "orders" USING btree ("vertical","created_at","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_code" ON "orders" USING gin ("searchable_code" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_waiting" ON "orders" USING btree ("waiting_since","seq") WHERE "orders"."status" in ('pending', 'accepted');--> statement-breakpoint
+CREATE INDEX "orders_active" ON "orders" USING btree ("rider_id") WHERE "orders"."status" in ('assigned', 'pickedUp');--> statement-breakpoint
+CREATE INDEX "riders_newest" ON "riders" USING btree ("created_at","seq");--> statement-breakpoint
+CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "stored_replies_created" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "stores_by_status" ON "stores" USING btree ("review_status","created_at","seq");

@@ -1,0 +1,24 @@
+import { statusOfError, type Failure } from '@delivery-ops/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../core/errors';
+
+export function replyWithFailure(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const failure = failureOf(error);
+  if (failure.code === 'internal') request.log.error({ err: error }, 'Request failed');
+  void reply.code(statusOfError[failure.code]).type('application/json').send(failure);
+}
+
+function failureOf(error: FastifyError | Refusal): Failure {
+  if (error instanceof Refusal) {
+    return { code: error.code, message: error.message, details: error.details };
+  }
+  const status = error.statusCode ?? 500;
+  if (status === 413) return { code: 'too_large', message: 'The body may be at most 1 MB' };
+  if (status === 429) return { code: 'rate_limited', message: error.message };
+  if (status < 500) return { code: 'invalid_input', message: error.message };
+  return { code: 'internal', message: 'Something went wrong on the server' };
+}

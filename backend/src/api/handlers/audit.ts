@@ -1,0 +1,8 @@
+import type { auditRoutes } from '@delivery-ops/domain';
+import { listAuditEntries } from '../../services/audit';
+import type { HandlersOf } from './types';
+
+export const auditHandlers: HandlersOf<typeof auditRoutes> = {
+  listAuditEntries: (context, { actor, query }) =>
+    listAuditEntries(context, actor.staff.role, query),
+};

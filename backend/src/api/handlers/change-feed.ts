@@ -1,0 +1,7 @@
+import type { changeFeedRoutes } from '@delivery-ops/domain';
+import { listChanges } from '../../services/change-feed';
+import type { HandlersOf } from './types';
+
+export const changeFeedHandlers: HandlersOf<typeof changeFeedRoutes> = {
+  listChanges: (context, { query }) => listChanges(context, query),
+};

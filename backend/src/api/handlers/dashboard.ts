@@ -1,0 +1,7 @@
+import type { dashboardRoutes } from '@delivery-ops/domain';
+import { readDashboard } from '../../services/dashboard';
+import type { HandlersOf } from './types';
+
+export const dashboardHandlers: HandlersOf<typeof dashboardRoutes> = {
+  getDashboard: (context, { actor }) => readDashboard(context, actor.staff.role),
+};

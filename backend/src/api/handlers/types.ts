@@ -1,0 +1,26 @@
+import type { Readable } from 'node:stream';
+import type { ParsedBy, Permission, ReplyOf, RouteSpec, RouteTable } from '@delivery-ops/domain';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../../services/context';
+import type { Actor } from '../../services/write';
+
+type Call<Route extends RouteSpec> = ParsedBy<Route> &
+  (Route['access'] extends Permission ? { actor: Actor } : unknown) & {
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+export interface CsvFile {
+  fileName: string;
+  content: Readable;
+}
+
+type Reply<Route extends RouteSpec> = Route['repliesWith'] extends 'csv' ? CsvFile : ReplyOf<Route>;
+
+/** A handler for each route of a table. It is called with input parsed and permission checked. */
+export type HandlersOf<Table extends RouteTable> = {
+  [Name in keyof Table as Table[Name]['repliesWith'] extends 'socket' ? never : Name]: (
+    context: Context,
+    call: Call<Table[Name]>,
+  ) => Reply<Table[Name]> | Promise<Reply<Table[Name]>>;
+};

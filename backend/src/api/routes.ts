@@ -1,0 +1,92 @@
+import {
+  API_PREFIX,
+  failure,
+  IDEMPOTENCY_HEADER,
+  routes,
+  type RouteSpec,
+} from '@delivery-ops/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../services/context';
+import { requestKeyOf, withReplay } from '../services/idempotency';
+import { checkAccess } from './access';
+import { handlers } from './handlers';
+import type { CsvFile } from './handlers/types';
+import { liveChannel } from './live';
+
+/** `HandlersOf` has matched each handler to its route. Here they are all treated alike. */
+type AnyHandler = (context: Context, call: object) => Promise<unknown>;
+
+const actionHeaders = z.looseObject({
+  [IDEMPOTENCY_HEADER]: z.string().min(1).max(255).optional(),
+});
+
+export function registerRoutes(app: FastifyInstance, context: Context): void {
+  app.decorateRequest('actor', null);
+  for (const [name, route] of Object.entries<RouteSpec>(routes)) {
+    const handler = handlers[name as keyof typeof handlers] as AnyHandler;
+    app.route({
+      method: route.method,
+      url: API_PREFIX + route.path,
+      schema: schemaOf(name, route),
+      onRequest: (request) => checkAccess(context, route.access, request),
+      ...(route.repliesWith === 'socket'
+        ? liveChannel(context)
+        : {
+            handler: (request: FastifyRequest, reply: FastifyReply) =>
+              answer(context, route, handler, request, reply),
+          }),
+    });
+  }
+}
+
+async function answer(
+  context: Context,
+  route: RouteSpec,
+  handler: AnyHandler,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  const { params, query, body } = request;
+  const key = isStaffAction(route) ? request.headers[IDEMPOTENCY_HEADER] : undefined;
+  const requestKey =
+    request.actor && typeof key === 'string'
+      ? requestKeyOf(request.actor.staff.id, key, [route.method, route.path, params, body])
+      : undefined;
+  const actor = request.actor && { ...request.actor, requestKey };
+
+  const result = await withReplay(context, requestKey, async () =>
+    handler(context, { params, query, body, actor, request, reply }),
+  );
+
+  reply.header('cache-control', 'no-store');
+  if (route.repliesWith === 'redirect') return reply.redirect(result as string);
+  if (route.repliesWith !== 'csv') return result;
+  const { fileName, content } = result as CsvFile;
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(content);
+}
+
+function isStaffAction({ method, access }: RouteSpec): boolean {
+  return method !== 'GET' && access !== 'open' && access !== 'platform';
+}
+
+function schemaOf(name: string, route: RouteSpec): FastifySchema {
+  const { access, params, query, body } = route;
+  return {
+    operationId: name,
+    summary: route.summary,
+    tags: [route.path.split('/')[1] ?? ''],
+    ...(access !== 'open' && {
+      description: access === 'platform' ? 'Needs a platform key.' : `Needs \`${access}\`.`,
+      security: [access === 'platform' ? { platformKey: [] } : { accessToken: [] }],
+    }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(isStaffAction(route) && { headers: actionHeaders }),
+    response: { [route.repliesWith === 'redirect' ? 302 : 200]: route.output, default: failure },
+  };
+}

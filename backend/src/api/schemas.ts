@@ -1,0 +1,30 @@
+import fastJson, { type Schema } from 'fast-json-stringify';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { invalidInput } from '../core/errors';
+
+const MAX_REPORTED_PROBLEMS = 20;
+
+/** Makes Fastify parse requests with the route table's schemas, and write only declared fields. */
+export function useZodSchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'input' }) => (input: unknown) => {
+    const parsed = schema.safeParse(input ?? {});
+    if (parsed.success) return { value: parsed.data };
+    const problems = parsed.error.issues
+      .slice(0, MAX_REPORTED_PROBLEMS)
+      .map(({ path, message }) => ({ field: path.join('.') || httpPart, message }));
+    return { error: invalidInput(...(problems as Parameters<typeof invalidInput>)) };
+  });
+
+  const serializers = new Map<z.ZodType, (reply: unknown) => string>();
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => (reply) => {
+    // Compiled on first use, which keeps start-up short.
+    const serialize = serializers.get(schema) ?? compileSerializer(schema);
+    serializers.set(schema, serialize);
+    return serialize(reply);
+  });
+}
+
+function compileSerializer(schema: z.ZodType): (reply: unknown) => string {
+  return fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);
+}

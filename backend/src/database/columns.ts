@@ -1,0 +1,27 @@
+import type { Instant, Money } from '@delivery-ops/domain';
+import { customType, text } from 'drizzle-orm/pg-core';
+
+export const instant = customType<{ data: Instant; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (stored) => new Date(stored).toISOString(),
+});
+
+/** Wider than one amount may be, so that balances and sums fit. */
+export const money = customType<{ data: Money }>({ dataType: () => 'numeric(20, 2)' });
+
+/** Arrival order, which breaks ties in time when paging. */
+export const sequence = customType<{
+  data: number;
+  driverData: string;
+  notNull: true;
+  default: true;
+}>({ dataType: () => 'bigserial', fromDriver: Number });
+
+/** What stores and riders both have in order to be paid. The full account number is never kept. */
+export const payeeColumns = {
+  balance: money().notNull().default('0.00'),
+  bankCode: text(),
+  accountLast4: text(),
+  payoutRecipientRef: text(),
+  bankChangedAt: instant(),
+};

@@ -1,0 +1,41 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+/** Like `inArray`, for a slot that holds an array. */
+export function isAnyOf(column: SQLWrapper, list: SQLWrapper): SQL {
+  return sql`${column} = any(${list})`;
+}
+
+/** Writes constants into the SQL itself, where a partial index or a check needs to see them. */
+export function isOneOf(column: SQLWrapper, constants: readonly string[]): SQL {
+  return sql`${column} in (${sql.raw(constants.map((value) => `'${value}'`).join(', '))})`;
+}
+
+/** A LIKE pattern that matches the text and nothing else, whatever characters it has. */
+export function literally(text: string): string {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
+export function containing(text: string): string {
+  return `%${literally(text)}%`;
+}
+
+/** A time inside `jsonList`, in the form that `toISOString` gives. */
+export function isoTime(column: SQLWrapper): SQL {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Child rows as a JSON array, so that a record and its lists are one query and one snapshot. */
+export function jsonList<Item>(
+  fields: Record<keyof Item & string, SQLWrapper>,
+  source: { from: SQLWrapper; where: SQL | undefined; orderBy: SQLWrapper },
+): SQL<Item[]> {
+  const pairs = Object.entries<SQLWrapper>(fields).map(
+    ([name, value]) => sql`${sql.raw(`'${name}'`)}, ${value}`,
+  );
+  const list = sql`
+    select coalesce(
+      json_agg(json_build_object(${sql.join(pairs, sql`, `)}) order by ${source.orderBy}), '[]')
+    from ${source.from} where ${source.where}`;
+  // Nested, because Drizzle drops table names from columns at the top level of a selected field.
+  return sql<Item[]>`(${list})`;
+}

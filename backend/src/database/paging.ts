@@ -1,0 +1,61 @@
+import { instantInput, type Instant, type Page, type PageQuery } from '@delivery-ops/domain';
+import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import { invalidInput } from '../core/errors';
+import type { Slots } from './statement';
+
+export function encodeCursor(parts: readonly (string | number)[]): string {
+  return Buffer.from(parts.join('|')).toString('base64url');
+}
+
+export function decodeCursor<Parts>(cursor: string, parts: z.ZodType<Parts>): Parts {
+  const decoded = parts.safeParse(Buffer.from(cursor, 'base64url').toString().split('|'));
+  if (decoded.success) return decoded.data;
+  throw invalidInput({ field: 'cursor', message: 'Not a cursor that this list gave out' });
+}
+
+export const cursorNumber = z.coerce.number().int().min(0);
+const timeAndSequence = z.tuple([instantInput, cursorNumber]);
+
+/** The values that a paged statement takes beside its filters. */
+export interface PageWindow {
+  afterTime?: Instant;
+  afterSeq?: number;
+  rowCount: number;
+}
+
+export interface SortOrder {
+  after(slots: Slots<PageWindow>): SQL | undefined;
+  orderBy: SQL[];
+}
+
+function sortOrder(time: SQLWrapper, seq: SQLWrapper, comparison: SQL, direction = asc): SortOrder {
+  return {
+    after: ({ afterTime, afterSeq }) =>
+      afterTime && sql`(${time}, ${seq}) ${comparison} (${afterTime}, ${afterSeq})`,
+    orderBy: [direction(time), direction(seq)],
+  };
+}
+
+export function newestFirst(time: SQLWrapper, seq: SQLWrapper): SortOrder {
+  return sortOrder(time, seq, sql`<`, desc);
+}
+
+export function oldestFirst(time: SQLWrapper, seq: SQLWrapper): SortOrder {
+  return sortOrder(time, seq, sql`>`);
+}
+
+/** Pages by the last row seen rather than by offset, so that new rows shift nothing. */
+export async function readPage<TimeKey extends string, Row extends Record<TimeKey, Instant>>(
+  { limit, cursor }: PageQuery,
+  timeKey: TimeKey,
+  read: (window: PageWindow) => Promise<(Row & { seq: number })[]>,
+): Promise<Page<Row>> {
+  const [afterTime, afterSeq] = cursor ? decodeCursor(cursor, timeAndSequence) : [];
+  const rows = await read({ afterTime, afterSeq, rowCount: limit + 1 });
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? encodeCursor([last[timeKey], last.seq]) : null,
+  };
+}

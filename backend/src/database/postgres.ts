@@ -1,0 +1,60 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { drizzleOptions, type Database, type Db } from './database';
+import { migrationsFolder } from './migrations';
+import { listenOn } from './postgres-listener';
+
+const MIGRATION_LOCK = 7_460_001;
+
+export function openPostgres(url: string, poolSize = 10): Database {
+  const config = { connectionString: url, connectionTimeoutMillis: 5000 };
+  const pool = new pg.Pool({ ...config, max: poolSize });
+
+  // A broken connection fails the query that uses it. Unheard, the event would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  // One handle per connection, so that statements prepared on it outlive a transaction.
+  const handles = new WeakMap<pg.PoolClient, Db>();
+  function handleOf(client: pg.PoolClient): Db {
+    const handle = handles.get(client) ?? drizzle(client, drizzleOptions);
+    handles.set(client, handle);
+    return handle;
+  }
+
+  return {
+    db: drizzle(pool, drizzleOptions),
+
+    async transaction(work) {
+      const client = await pool.connect();
+      let isBroken = false;
+      try {
+        await client.query('begin');
+        const result = await work(handleOf(client));
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => (isBroken = true));
+        throw error;
+      } finally {
+        client.release(isBroken);
+      }
+    },
+
+    listen: (channel, listener) => listenOn(config, channel, listener),
+
+    async migrate() {
+      const client = await pool.connect();
+      try {
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        await migrate(drizzle(client), { migrationsFolder });
+      } finally {
+        // Closing the connection frees the lock.
+        client.release(true);
+      }
+    },
+
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,132 @@
+import {
+  waitingOrderStatuses,
+  type Instant,
+  type OrderEvent,
+  type OrderNote,
+  type OrderStatus,
+  type Vertical,
+} from '@delivery-ops/domain';
+import { and, count, eq, getTableColumns, gte, like, lt, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf, isOneOf, isoTime, jsonList } from '../database/expressions';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
+import { rowStatement, statement, type Slot, type Slots } from '../database/statement';
+import { orderEvents, orderNotes, orders } from '../database/tables/orders';
+import { riders } from '../database/tables/riders';
+import { stores } from '../database/tables/stores';
+import { staffNameOf } from './staff';
+
+export type OrderRow = typeof orders.$inferSelect;
+
+const orderColumns = { ...getTableColumns(orders), riderName: riders.name };
+
+function isStuckSince(threshold: Slot): SQL | undefined {
+  return and(isOneOf(orders.status, waitingOrderStatuses), lt(orders.waitingSince, threshold));
+}
+
+interface OrderSearch extends PageWindow {
+  vertical?: Vertical;
+  statuses?: OrderStatus[];
+  from?: Instant;
+  until?: Instant;
+  codePattern?: string;
+  stuckThreshold?: Instant;
+}
+
+export const searchOrders = statement((db, slots: Slots<OrderSearch>) => {
+  const sort = slots.stuckThreshold
+    ? oldestFirst(orders.waitingSince, orders.seq)
+    : newestFirst(orders.createdAt, orders.seq);
+  return db
+    .select(orderColumns)
+    .from(orders)
+    .leftJoin(riders, eq(riders.id, orders.riderId))
+    .where(
+      and(
+        slots.vertical && eq(orders.vertical, slots.vertical),
+        slots.statuses && isAnyOf(orders.status, slots.statuses),
+        slots.from && gte(orders.createdAt, slots.from),
+        slots.until && lt(orders.createdAt, slots.until),
+        slots.codePattern && like(orders.searchableCode, slots.codePattern),
+        slots.stuckThreshold && isStuckSince(slots.stuckThreshold),
+        sort.after(slots),
+      ),
+    )
+    .orderBy(...sort.orderBy)
+    .limit(slots.rowCount);
+});
+
+export const countStuckOrders = rowStatement((db, slots: Slots<{ threshold: Instant }>) =>
+  db.select({ count: count() }).from(orders).where(isStuckSince(slots.threshold)),
+);
+
+export const countOrdersByVertical = statement(
+  (db, slots: Slots<{ from: Instant; until: Instant }>) =>
+    db
+      .select({ vertical: orders.vertical, count: count() })
+      .from(orders)
+      .where(and(gte(orders.createdAt, slots.from), lt(orders.createdAt, slots.until)))
+      .groupBy(orders.vertical),
+);
+
+const timeline = jsonList<OrderEvent>(
+  {
+    id: sql`${orderEvents.seq}::text`,
+    orderId: orderEvents.orderId,
+    fromStatus: orderEvents.fromStatus,
+    toStatus: orderEvents.toStatus,
+    staffId: orderEvents.staffId,
+    staffName: staffNameOf(orderEvents.staffId),
+    note: orderEvents.note,
+    at: isoTime(orderEvents.at),
+  },
+  { from: orderEvents, where: eq(orderEvents.orderId, orders.id), orderBy: orderEvents.seq },
+);
+
+const notes = jsonList<OrderNote>(
+  {
+    id: sql`${orderNotes.seq}::text`,
+    text: orderNotes.text,
+    staffId: orderNotes.staffId,
+    staffName: staffNameOf(orderNotes.staffId),
+    at: isoTime(orderNotes.at),
+  },
+  { from: orderNotes, where: eq(orderNotes.orderId, orders.id), orderBy: orderNotes.seq },
+);
+
+export const findOrderDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db
+    .select({
+      ...orderColumns,
+      riderPhone: riders.phone,
+      storeName: stores.name,
+      events: timeline,
+      notes,
+    })
+    .from(orders)
+    .leftJoin(riders, eq(riders.id, orders.riderId))
+    .leftJoin(stores, eq(stores.id, orders.storeId))
+    .where(eq(orders.id, slots.id)),
+);
+
+/** Joins nothing: after waiting for a lock, PostgreSQL rereads only the locked row. */
+export const lockOrder = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db.select().from(orders).where(eq(orders.id, slots.id)).for('no key update'),
+);
+
+export const insertOrderIfNew = rowStatement((db, slots: Slots<typeof orders.$inferInsert>) =>
+  db.insert(orders).values(slots).onConflictDoNothing().returning({ id: orders.id }),
+);
+
+type OrderUpdate = Pick<OrderRow, 'id' | 'updatedAt'> & Partial<OrderRow>;
+
+export const updateOrder = statement((db, { id, ...changed }: Slots<OrderUpdate>) =>
+  db.update(orders).set(changed).where(eq(orders.id, id)),
+);
+
+export const insertOrderEvent = statement((db, slots: Slots<typeof orderEvents.$inferInsert>) =>
+  db.insert(orderEvents).values(slots),
+);
+
+export const insertOrderNote = statement((db, slots: Slots<typeof orderNotes.$inferInsert>) =>
+  db.insert(orderNotes).values(slots),
+);

@@ -1,0 +1,151 @@
+import {
+  activeOrderStatuses,
+  type Instant,
+  type Rider,
+  type RiderDetail,
+  type RiderProfile,
+} from '@delivery-ops/domain';
+import { and, count, eq, ilike, or, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { isAnyOf, isOneOf, jsonList } from '../database/expressions';
+import { newestFirst, type PageWindow } from '../database/paging';
+import { rowStatement, statement, type Slot, type Slots } from '../database/statement';
+import { orders } from '../database/tables/orders';
+import { riders } from '../database/tables/riders';
+
+/** Riders last heard before `silentBefore` count as offline. */
+interface Presence {
+  silentBefore: Instant;
+}
+
+function isOnline(silentBefore: Slot): SQL<boolean> {
+  return sql`(${riders.reportedOnline} and ${riders.lastSeenAt} >= ${silentBefore})`;
+}
+
+const riderColumns = {
+  id: riders.id,
+  name: riders.name,
+  phone: riders.phone,
+  vehicle: riders.vehicle,
+  verticals: riders.verticals,
+  status: riders.status,
+  lat: riders.lat,
+  lng: riders.lng,
+  lastSeenAt: riders.lastSeenAt,
+  activeOrderCount: riders.activeOrderCount,
+  completedCount: riders.completedCount,
+  rating: riders.rating,
+};
+
+interface RiderSearch extends PageWindow, Presence {
+  statuses?: Rider['status'][];
+  online?: boolean;
+  namePattern?: string;
+  phonePattern?: string;
+}
+
+const newest = newestFirst(riders.createdAt, riders.seq);
+
+export const searchRiders = statement((db, slots: Slots<RiderSearch>) =>
+  db
+    .select({
+      ...riderColumns,
+      online: isOnline(slots.silentBefore),
+      createdAt: riders.createdAt,
+      seq: riders.seq,
+    })
+    .from(riders)
+    .where(
+      and(
+        slots.statuses && isAnyOf(riders.status, slots.statuses),
+        slots.online && eq(isOnline(slots.silentBefore), slots.online),
+        or(
+          slots.namePattern && ilike(riders.name, slots.namePattern),
+          slots.phonePattern && ilike(riders.phone, slots.phonePattern),
+        ),
+        newest.after(slots),
+      ),
+    )
+    .orderBy(...newest.orderBy)
+    .limit(slots.rowCount),
+);
+
+export const countOnlineRiders = rowStatement((db, slots: Slots<Presence>) =>
+  db.select({ count: count() }).from(riders).where(isOnline(slots.silentBefore)),
+);
+
+const activeOrders = jsonList<RiderDetail['activeOrders'][number]>(
+  { id: orders.id, code: orders.code, vertical: orders.vertical, status: orders.status },
+  {
+    from: orders,
+    where: and(eq(orders.riderId, riders.id), isOneOf(orders.status, activeOrderStatuses)),
+    orderBy: orders.seq,
+  },
+);
+
+export const findRiderDetail = rowStatement((db, slots: Slots<{ id: string } & Presence>) =>
+  db
+    .select({
+      ...riderColumns,
+      online: isOnline(slots.silentBefore),
+      balance: riders.balance,
+      activeOrders,
+    })
+    .from(riders)
+    .where(eq(riders.id, slots.id)),
+);
+
+/** Always in the order of their ids, so that two transactions never wait for each other. */
+export const lockRiders = statement((db, slots: Slots<{ ids: string[] } & Presence>) =>
+  db
+    .select({ ...riderColumns, online: isOnline(slots.silentBefore) })
+    .from(riders)
+    .where(isAnyOf(riders.id, slots.ids))
+    .orderBy(riders.id)
+    .for('no key update'),
+);
+
+export const addToRiderCounts = statement(
+  (db, slots: Slots<{ id: string; active: number; completed: number }>) =>
+    db
+      .update(riders)
+      .set({
+        activeOrderCount: sql`${riders.activeOrderCount} + ${slots.active}`,
+        completedCount: sql`${riders.completedCount} + ${slots.completed}`,
+      })
+      .where(eq(riders.id, slots.id)),
+);
+
+export async function upsertRider(
+  db: Db,
+  id: string,
+  profile: RiderProfile,
+  now: Instant,
+): Promise<void> {
+  await db
+    .insert(riders)
+    .values({ ...profile, id, createdAt: now })
+    .onConflictDoUpdate({ target: riders.id, set: profile });
+}
+
+export type Sighting = Pick<Rider, 'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt'>;
+
+const applySightings = statement((db, slots: Slots<{ json: string }>) =>
+  db
+    .update(riders)
+    .set({
+      reportedOnline: sql`seen.online`,
+      lat: sql`seen.lat`,
+      lng: sql`seen.lng`,
+      lastSeenAt: sql`seen."lastSeenAt"`,
+    })
+    .from(
+      sql`json_to_recordset(${slots.json}::text::json)
+        as seen(id text, online boolean, lat float8, lng float8, "lastSeenAt" timestamptz)`,
+    )
+    .where(eq(riders.id, sql`seen.id`)),
+);
+
+export async function saveSightings(db: Db, sightings: Sighting[]): Promise<void> {
+  await applySightings(db, { json: JSON.stringify(sightings) });
+}

@@ -1,0 +1,61 @@
+import type { Instant } from '@delivery-ops/domain';
+import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { rowStatement, type Slots } from '../database/statement';
+import { sessions, sessionTokens } from '../database/tables/sessions';
+import { staff } from '../database/tables/staff';
+import { staffColumns } from './staff';
+
+export const findByAccessToken = rowStatement(
+  (db, slots: Slots<{ digest: string; now: Instant }>) =>
+    db
+      .select({ sessionId: sessions.id, staff: staffColumns })
+      .from(sessionTokens)
+      .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
+      .leftJoin(staff, eq(staff.authSubject, sessions.subject))
+      .where(
+        and(
+          eq(sessionTokens.accessDigest, slots.digest),
+          gt(sessionTokens.accessExpiresAt, slots.now),
+          gt(sessions.expiresAt, slots.now),
+        ),
+      ),
+);
+
+export const lockByRefreshToken = rowStatement(
+  (db, slots: Slots<{ digest: string; now: Instant }>) =>
+    db
+      .select({
+        id: sessions.id,
+        lastRefreshDigest: sessions.lastRefreshDigest,
+        parentDigest: sessionTokens.parentDigest,
+        hasAccess: staff.active,
+      })
+      .from(sessionTokens)
+      .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
+      .leftJoin(staff, eq(staff.authSubject, sessions.subject))
+      .where(and(eq(sessionTokens.refreshDigest, slots.digest), gt(sessions.expiresAt, slots.now)))
+      .for('update', { of: sessions }),
+);
+
+export async function insertSession(db: Db, session: typeof sessions.$inferInsert): Promise<void> {
+  await db.insert(sessions).values(session);
+}
+
+export async function insertTokens(db: Db, pair: typeof sessionTokens.$inferInsert): Promise<void> {
+  await db.insert(sessionTokens).values(pair);
+}
+
+export async function markRefreshed(db: Db, id: string, lastRefreshDigest: string): Promise<void> {
+  await db.update(sessions).set({ lastRefreshDigest }).where(eq(sessions.id, id));
+}
+
+/** Deletes the session that either kind of token belongs to, expired or not. */
+export async function deleteSessionOf(db: Db, digest: string): Promise<boolean> {
+  const owner = db
+    .select({ id: sessionTokens.sessionId })
+    .from(sessionTokens)
+    .where(or(eq(sessionTokens.accessDigest, digest), eq(sessionTokens.refreshDigest, digest)));
+  const deleted = await db.delete(sessions).where(inArray(sessions.id, owner)).returning();
+  return deleted.length > 0;
+}

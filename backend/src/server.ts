@@ -1,0 +1,62 @@
+import { limits, LIVE_PROTOCOL, SERVER_TIME_HEADER } from '@delivery-ops/domain';
+import websocket from '@fastify/websocket';
+import fastify, { type FastifyInstance } from 'fastify';
+import { registerDocs } from './api/docs';
+import { replyWithFailure } from './api/errors';
+import { registerProtections } from './api/protections';
+import { registerRoutes } from './api/routes';
+import { useZodSchemas } from './api/schemas';
+import { registerWebApp } from './api/web-app';
+import { Background } from './core/background';
+import { loggerOptions } from './core/logging';
+import { openEraIfRestored } from './repositories/change-feed';
+import type { Context, Surroundings } from './services/context';
+import { LiveBus } from './services/live-bus';
+import { workers } from './workers';
+import { Scheduler } from './workers/scheduler';
+
+export interface Server {
+  /** Not yet listening. Closing it finishes background work, and leaves the database open. */
+  app: FastifyInstance;
+  context: Context;
+  scheduler: Scheduler;
+}
+
+/** Wires an API node over a migrated database. Its workers run while it listens. */
+export async function createServer(surroundings: Surroundings): Promise<Server> {
+  const { database, clock, settings } = surroundings;
+  const app = fastify({
+    logger: loggerOptions(settings),
+    bodyLimit: limits.bodyBytes,
+    frameworkErrors: replyWithFailure,
+  });
+  const background = new Background(app.log);
+  const live = new LiveBus(database, background);
+  const context: Context = { ...surroundings, log: app.log, background, live };
+  const scheduler = new Scheduler(context, workers);
+
+  useZodSchemas(app);
+  app.setErrorHandler(replyWithFailure);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now());
+    done();
+  });
+  await app.register(websocket, {
+    options: { maxPayload: 1024, handleProtocols: () => LIVE_PROTOCOL },
+  });
+  await registerProtections(app, settings);
+  await registerDocs(app);
+  await registerWebApp(app, settings.webDir);
+  registerRoutes(app, context);
+
+  await openEraIfRestored(database.db);
+  const stopLiveBus = await live.start();
+  app.addHook('onListen', () => Promise.resolve(scheduler.start()));
+  app.addHook('onClose', async () => {
+    scheduler.stop();
+    await background.settled();
+    await stopLiveBus();
+  });
+
+  return { app, context, scheduler };
+}

@@ -1,0 +1,28 @@
+import {
+  areaOfEntity,
+  areasOf,
+  entityTypes,
+  type AuditEntry,
+  type AuditFilter,
+  type Page,
+  type Role,
+} from '@delivery-ops/domain';
+import { readPage } from '../database/paging';
+import { searchAuditEntries } from '../repositories/audit';
+import type { Context } from './context';
+
+export function listAuditEntries(
+  { database }: Context,
+  role: Role,
+  filter: AuditFilter,
+): Promise<Page<AuditEntry>> {
+  const asked = filter.entityType ?? entityTypes;
+  return readPage(filter, 'at', (window) =>
+    searchAuditEntries(database.db, {
+      ...window,
+      entityTypes: asked.filter((type) => areasOf[role].includes(areaOfEntity[type])),
+      entityId: filter.entityId,
+      staffId: filter.staffId,
+    }),
+  );
+}

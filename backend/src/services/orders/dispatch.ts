@@ -1,0 +1,99 @@
+import {
+  judgeAssignee,
+  judgeOrderAction,
+  judgeReplacement,
+  orderStatusLabel,
+  silenceThreshold,
+  type OrderAssignment,
+  type OrderDetail,
+  type OrderTransition,
+} from '@delivery-ops/domain';
+import { enforce, found, Refusal } from '../../core/errors';
+import { insertOrderNote, lockOrder, type OrderRow } from '../../repositories/orders';
+import { lockRiders } from '../../repositories/riders';
+import type { Context } from '../context';
+import { staffWrite, type Actor, type StaffWrite } from '../write';
+import { readOrder } from './reading';
+import { legalActionTowards, takeStep } from './steps';
+
+export function transitionOrder(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { to, reason, version }: OrderTransition,
+): Promise<OrderDetail> {
+  return staffWrite(context, actor, async (opened) => {
+    const order = found(await lockOrder(opened.db, { id }), 'order');
+    requireVersion(order, version);
+    const action = legalActionTowards(to, order, opened.staff.role);
+
+    const done =
+      action === 'unassign'
+        ? `Unassigned order ${order.code}`
+        : `Marked order ${order.code} ${orderStatusLabel(to, order.vertical).toLowerCase()}`;
+    await auditOrder(opened, id, action, reason ? `${done}: ${reason}` : done);
+    return takeStep(opened, order, { action, staffId: opened.staff.id, note: reason || null });
+  });
+}
+
+export function assignOrder(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { riderId, replacesRiderId, version }: OrderAssignment,
+): Promise<OrderDetail> {
+  return staffWrite(context, actor, async (opened) => {
+    const { db, now, staff } = opened;
+    const order = found(await lockOrder(db, { id }), 'order');
+    const riders = await lockRiders(db, {
+      ids: order.riderId ? [riderId, order.riderId] : [riderId],
+      silentBefore: silenceThreshold(now),
+    });
+    const riderName = riders.find((rider) => rider.id === order.riderId)?.name ?? null;
+    const action = replacesRiderId ? 'reassign' : 'assign';
+
+    enforce(judgeReplacement({ ...order, riderName }, replacesRiderId));
+    requireVersion(order, version);
+    enforce(judgeOrderAction(action, order, staff.role));
+    const chosen = found(
+      riders.find((rider) => rider.id === riderId),
+      'rider',
+    );
+    enforce(judgeAssignee(chosen, order));
+
+    const verb = replacesRiderId ? 'Reassigned' : 'Assigned';
+    const handover = replacesRiderId ? `from ${riderName} to ${chosen.name}` : `to ${chosen.name}`;
+    await auditOrder(opened, id, action, `${verb} order ${order.code} ${handover}`);
+    return takeStep(opened, order, {
+      action,
+      riderId,
+      staffId: staff.id,
+      note: `${verb} ${handover}`,
+    });
+  });
+}
+
+export function addOrderNote(
+  context: Context,
+  actor: Actor,
+  id: string,
+  text: string,
+): Promise<OrderDetail> {
+  return staffWrite(context, actor, async (opened) => {
+    const { db, now, staff } = opened;
+    const order = found(await lockOrder(db, { id }), 'order');
+    await insertOrderNote(db, { orderId: id, staffId: staff.id, text, at: now });
+    await auditOrder(opened, id, 'note', `Added a note to order ${order.code}`);
+    return readOrder(db, id);
+  });
+}
+
+function requireVersion(order: OrderRow, seen: number | undefined): void {
+  if (seen === undefined || seen === order.version) return;
+  const status = orderStatusLabel(order.status, order.vertical).toLowerCase();
+  throw new Refusal('stale_version', `This order has just changed, and is now ${status}`);
+}
+
+function auditOrder(opened: StaffWrite, id: string, action: string, detail: string): Promise<void> {
+  return opened.audit({ action: `order.${action}`, entityType: 'order', entityId: id, detail });
+}

@@ -1,0 +1,92 @@
+import {
+  paymentStateOf,
+  searchableCode,
+  waitStart,
+  type NewOrder,
+  type OrderDetail,
+  type OrderStatus,
+  type OrderTransition,
+} from '@delivery-ops/domain';
+import { found, invalidInput, Refusal } from '../../core/errors';
+import { digestOf } from '../../core/secrets';
+import {
+  insertOrderIfNew,
+  insertOrderNote,
+  lockOrder,
+  updateOrder,
+} from '../../repositories/orders';
+import { findStoreStanding } from '../../repositories/stores';
+import type { Context } from '../context';
+import { write } from '../write';
+import { publishOrder, readOrder } from './reading';
+import { legalActionTowards, takeStep } from './steps';
+
+export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
+  const { note, ...fields } = order;
+  const { id, storeId } = order;
+  const { currency } = context.settings;
+  if (order.currency !== currency) {
+    throw invalidInput({ field: 'currency', message: `This business uses ${currency}` });
+  }
+  const intakeDigest = digestOf(JSON.stringify(order));
+
+  return write(context, async (opened) => {
+    const { db, now } = opened;
+    const store = storeId ? await findStoreStanding(db, { id: storeId }) : null;
+    if (store === undefined) throw invalidInput({ field: 'storeId', message: 'No such store' });
+
+    const isNew = await insertOrderIfNew(db, {
+      ...fields,
+      intakeDigest,
+      searchableCode: searchableCode(order.code),
+      waitingSince: waitStart(now, order.scheduledFor ?? null),
+      createdAt: now,
+      updatedAt: now,
+    });
+    if (!isNew) {
+      if ((await lockOrder(db, { id }))?.intakeDigest === intakeDigest) return readOrder(db, id);
+      throw new Refusal('id_taken', `Another order already has the id ${id}`);
+    }
+
+    // Checked last, so that repeating an order stays harmless after its store is suspended.
+    if (store && store.reviewStatus !== 'active') {
+      throw new Refusal('blocked', `${store.name} is not active, so it takes no new orders`);
+    }
+    if (note) await insertOrderNote(db, { orderId: id, text: note, at: now });
+    return publishOrder(opened, id);
+  });
+}
+
+export function reportOrderStatus(
+  context: Context,
+  id: string,
+  { to, reason }: OrderTransition,
+): Promise<OrderDetail> {
+  return write(context, async (opened) => {
+    const order = found(await lockOrder(opened.db, { id }), 'order');
+    const current = await readOrder(opened.db, id);
+    if (isRepeat(current, to)) return current;
+    const action = legalActionTowards(to, order, 'platform');
+    return takeStep(opened, order, { action, staffId: null, note: reason || null });
+  });
+}
+
+/** The order is there already, or this very report came before and the order has moved on. */
+function isRepeat({ status, events }: OrderDetail, to: OrderStatus): boolean {
+  const reported = events.some((event) => event.toStatus === to && event.staffId === null);
+  return reported || (status === to && to !== 'assigned' && to !== 'pending');
+}
+
+export function reportOrderPayment(
+  context: Context,
+  id: string,
+  reported: 'paid' | 'refunded',
+): Promise<OrderDetail> {
+  return write(context, async (opened) => {
+    const order = found(await lockOrder(opened.db, { id }), 'order');
+    const paymentState = paymentStateOf(order.status, order.paymentState, reported);
+    if (paymentState === order.paymentState) return readOrder(opened.db, id);
+    await updateOrder(opened.db, { id, paymentState, updatedAt: opened.now });
+    return publishOrder(opened, id);
+  });
+}

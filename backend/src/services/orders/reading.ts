@@ -1,0 +1,65 @@
+import {
+  can,
+  MIN_CODE_SEARCH,
+  order as orderSchema,
+  searchableCode,
+  spanOfDay,
+  stuckThreshold,
+  type Order,
+  type OrderDetail,
+  type OrderFilter,
+  type Page,
+  type Role,
+} from '@delivery-ops/domain';
+import { found } from '../../core/errors';
+import type { Db } from '../../database/database';
+import { containing, literally } from '../../database/expressions';
+import { readPage } from '../../database/paging';
+import { findOrderDetail, searchOrders } from '../../repositories/orders';
+import type { Context } from '../context';
+import type { Write } from '../write';
+
+export function listOrders(
+  { database, clock, settings }: Context,
+  filter: OrderFilter,
+): Promise<Page<Order>> {
+  return readPage(filter, filter.stuck ? 'waitingSince' : 'createdAt', (window) =>
+    searchOrders(database.db, {
+      ...window,
+      ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+      vertical: filter.vertical,
+      statuses: filter.status,
+      codePattern: codePatternOf(filter.q ?? ''),
+      stuckThreshold: filter.stuck ? stuckThreshold(clock.now()) : undefined,
+    }),
+  );
+}
+
+function codePatternOf(typed: string): string | undefined {
+  const code = searchableCode(typed);
+  if (code === '') return undefined;
+  return code.length < MIN_CODE_SEARCH ? literally(code) : containing(code);
+}
+
+export async function getOrder(context: Context, role: Role, id: string): Promise<OrderDetail> {
+  const order = await readOrder(context.database.db, id);
+  if (can(role, 'orders.manage')) return order;
+  return { ...order, customerPhone: undefined, riderPhone: undefined };
+}
+
+export async function readOrder(db: Db, id: string): Promise<OrderDetail> {
+  const row = found(await findOrderDetail(db, { id }), 'order');
+  return {
+    ...row,
+    customerPhone: row.customerPhone ?? undefined,
+    riderPhone: row.riderPhone ?? undefined,
+  };
+}
+
+/** Tells the platform and the phones how a write left an order. Staff notes stay out of the feed. */
+export async function publishOrder(opened: Write, id: string): Promise<OrderDetail> {
+  const order = await readOrder(opened.db, id);
+  await opened.publish('order.changed', id, orderSchema.parse(order));
+  opened.announce('orders', { id });
+  return order;
+}

@@ -1,0 +1,28 @@
+import { silenceThreshold, type RiderPosition } from '@delivery-ops/domain';
+import { lockRiders, saveSightings, type Sighting } from '../repositories/riders';
+import type { Context } from './context';
+import { write } from './write';
+
+export function recordPositions(
+  context: Context,
+  positions: RiderPosition[],
+): Promise<{ unknownRiderIds: string[] }> {
+  return write(context, async ({ db, now, announce }) => {
+    const ids = [...new Set(positions.map(({ riderId }) => riderId))];
+    const before = await lockRiders(db, { ids, silentBefore: silenceThreshold(now) });
+    const latest = new Map<string, Sighting>(before.map((rider) => [rider.id, rider]));
+    const moved = new Map<string, Sighting>();
+
+    for (const { riderId: id, online, lat, lng, at } of positions) {
+      const known = moved.get(id) ?? latest.get(id);
+      const lastSeenAt = at && at < now ? at : now;
+      if (!known || (known.lastSeenAt && lastSeenAt < known.lastSeenAt)) continue;
+      moved.set(id, { id, online, lastSeenAt, lat: lat ?? known.lat, lng: lng ?? known.lng });
+      if (online !== known.online) announce('riders', { id });
+    }
+
+    await saveSightings(db, [...moved.values()]);
+    announce('riders', { topic: 'positions' });
+    return { unknownRiderIds: ids.filter((id) => !latest.has(id)) };
+  });
+}

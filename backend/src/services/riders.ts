@@ -1,0 +1,59 @@
+import {
+  limits,
+  silenceThreshold,
+  type Instant,
+  type Page,
+  type Rider,
+  type RiderDetail,
+  type RiderFilter,
+  type RiderProfile,
+} from '@delivery-ops/domain';
+import { found } from '../core/errors';
+import type { Db } from '../database/database';
+import { containing } from '../database/expressions';
+import { readPage } from '../database/paging';
+import { findRiderDetail, searchRiders, upsertRider } from '../repositories/riders';
+import type { Context } from './context';
+import { write } from './write';
+
+export function listRiders(
+  { database, clock }: Context,
+  filter: RiderFilter,
+): Promise<Page<Rider>> {
+  const { q, status, online } = filter;
+  const page = online ? { ...filter, limit: limits.onlineRiders } : filter;
+  // A local number's leading zero is not part of its international form.
+  const digits = q?.replace(/[\s().-]/g, '').replace(/^0/, '');
+  return readPage(page, 'createdAt', (window) =>
+    searchRiders(database.db, {
+      ...window,
+      silentBefore: silenceThreshold(clock.now()),
+      statuses: status,
+      online,
+      namePattern: q ? containing(q) : undefined,
+      phonePattern: digits ? containing(digits) : undefined,
+    }),
+  );
+}
+
+async function readRider(db: Db, id: string, now: Instant): Promise<RiderDetail> {
+  return found(await findRiderDetail(db, { id, silentBefore: silenceThreshold(now) }), 'rider');
+}
+
+export function getRider({ database, clock }: Context, id: string): Promise<RiderDetail> {
+  return readRider(database.db, id, clock.now());
+}
+
+export function saveRider(
+  context: Context,
+  id: string,
+  profile: RiderProfile,
+): Promise<RiderDetail> {
+  return write(context, async ({ db, now, publish, announce }) => {
+    await upsertRider(db, id, profile, now);
+    const rider = await readRider(db, id, now);
+    await publish('rider.changed', id, rider);
+    announce('riders', { id });
+    return rider;
+  });
+}

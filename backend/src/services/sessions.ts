@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE, shift, type SessionTokens } from '@delivery-ops/domain';
+import { Refusal } from '../core/errors';
+import { digestOf, newSecret } from '../core/secrets';
+import {
+  deleteSessionOf,
+  findByAccessToken,
+  insertSession,
+  insertTokens,
+  lockByRefreshToken,
+  markRefreshed,
+} from '../repositories/sessions';
+import { bindInvitation } from '../repositories/staff';
+import type { Context } from './context';
+import { write, type Actor, type Write } from './write';
+
+const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE;
+const SESSION_LIFE_MS = 7 * DAY;
+
+const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please sign in again');
+const noAdminAccess = (): Refusal => new Refusal('no_admin_access', 'No admin access');
+
+export interface SignedInAccount {
+  subject: string;
+  /** Only an address that the identity provider has verified. */
+  verifiedEmail?: string;
+}
+
+/** Any account gets a session. Whether it has a staff record is asked on each request. */
+export async function startSession(
+  opened: Write,
+  { subject, verifiedEmail }: SignedInAccount,
+): Promise<SessionTokens & { sessionId: string }> {
+  const { db, now } = opened;
+  if (verifiedEmail) await bindInvitation(db, verifiedEmail, subject);
+  const sessionId = randomUUID();
+  await insertSession(db, { id: sessionId, subject, expiresAt: shift(now, SESSION_LIFE_MS) });
+  return { sessionId, ...(await issueTokens(opened, sessionId, null)) };
+}
+
+/**
+ * Replies get lost, so the refresh token used last stays good until one issued from it is used.
+ * Any other token of the session can only be a copy, and ends the session.
+ */
+export async function refreshSession(context: Context, token: string): Promise<SessionTokens> {
+  const digest = digestOf(token);
+  const tokens = await write(context, async (opened) => {
+    const session = await lockByRefreshToken(opened.db, { digest, now: opened.now });
+    if (!session) return undefined;
+    if (![digest, session.parentDigest].includes(session.lastRefreshDigest)) {
+      await deleteSessionOf(opened.db, digest);
+      return undefined;
+    }
+    if (!session.hasAccess) throw noAdminAccess();
+    await markRefreshed(opened.db, session.id, digest);
+    return issueTokens(opened, session.id, digest);
+  });
+  if (!tokens) throw signInAgain();
+  return tokens;
+}
+
+export async function endSession({ database }: Context, token: string): Promise<void> {
+  if (!(await deleteSessionOf(database.db, digestOf(token)))) throw signInAgain();
+}
+
+export async function authenticateStaff(context: Context, accessToken: string): Promise<Actor> {
+  const session = await findByAccessToken(context.database.db, {
+    digest: digestOf(accessToken),
+    now: context.clock.now(),
+  });
+  if (!session) throw signInAgain();
+  if (!session.staff?.active) throw noAdminAccess();
+  return { staff: session.staff, sessionId: session.sessionId };
+}
+
+async function issueTokens(
+  { db, now }: Write,
+  sessionId: string,
+  parentDigest: string | null,
+): Promise<SessionTokens> {
+  const tokens = { accessToken: newSecret(), refreshToken: newSecret() };
+  await insertTokens(db, {
+    sessionId,
+    parentDigest,
+    accessDigest: digestOf(tokens.accessToken),
+    accessExpiresAt: shift(now, ACCESS_TOKEN_LIFE_MS),
+    refreshDigest: digestOf(tokens.refreshToken),
+  });
+  return tokens;
+}

@@ -1,0 +1,4 @@
+import type { Worker } from './scheduler';
+
+/** In the order in which they catch up: one may make work for those after it. */
+export const workers: Worker[] = [];

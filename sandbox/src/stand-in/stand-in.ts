@@ -1,0 +1,71 @@
+import { digestOf } from '@delivery-ops/backend/core/secrets';
+import type { Settings } from '@delivery-ops/backend/core/settings';
+import type { Database } from '@delivery-ops/backend/database/database';
+import { platformKeys } from '@delivery-ops/backend/database/tables/platform-keys';
+import { staff } from '@delivery-ops/backend/database/tables/staff';
+import { createServer, type Server } from '@delivery-ops/backend/server';
+import type { Instant } from '@delivery-ops/domain';
+import { staffAccounts } from '../identity/accounts';
+import { registerFaults } from './faults';
+import { MovableClock } from './movable-clock';
+import { registerSwitches } from './switches';
+
+export const STAND_IN_KEY = 'stand-in-key';
+
+export interface StandInOptions {
+  /** Migrated here, and left open on close. */
+  database: Database;
+  port?: number;
+  startAt?: Instant;
+  settings?: Partial<Settings>;
+}
+
+export interface StandIn extends Server {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** The real backend with switches around it, so that no rule is written twice for tests. */
+export async function startStandIn(options: StandInOptions): Promise<StandIn> {
+  const { database, port = 0 } = options;
+  const clock = new MovableClock(options.startAt);
+  await database.migrate();
+  await addAccounts(database, clock.now());
+
+  const server = await createServer({
+    database,
+    clock,
+    settings: {
+      currency: 'NGN',
+      timeZone: 'Africa/Lagos',
+      rateLimited: false,
+      logLevel: 'error',
+      ...options.settings,
+    },
+  });
+  registerFaults(server.app);
+  registerSwitches(server, clock);
+
+  const url = await server.app.listen({ host: '127.0.0.1', port });
+  return { ...server, url, close: () => server.app.close() };
+}
+
+async function addAccounts({ db }: Database, createdAt: Instant): Promise<void> {
+  await db
+    .insert(staff)
+    .values(
+      staffAccounts.map(({ email, name, role }) => ({
+        id: role,
+        email,
+        role,
+        displayName: name,
+        withdrawalLimit: role === 'financeLead' ? '500.00' : '0.00',
+        createdAt,
+      })),
+    )
+    .onConflictDoNothing();
+  await db
+    .insert(platformKeys)
+    .values({ id: 'stand-in', name: 'Stand-in', digest: digestOf(STAND_IN_KEY), createdAt })
+    .onConflictDoNothing();
+}
