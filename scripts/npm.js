@@ -6,12 +6,10 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 /**
  * Runs the npm that started this script, in the checkout, and exits if it fails.
  * @param {string[]} args
- * @param {Record<string, string>} [env]
  */
-export function npm(args, env = {}) {
+export function npm(args) {
   const { status } = spawnSync(process.execPath, [process.env.npm_execpath, ...args], {
     cwd: root,
-    env: { ...process.env, ...env },
     stdio: 'inherit',
   });
   if (status !== 0) process.exit(status ?? 1);

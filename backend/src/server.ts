@@ -3,6 +3,7 @@ import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance } from 'fastify';
 import { registerDocs } from './api/docs';
 import { replyWithFailure } from './api/errors';
+import { registerHealth } from './api/health';
 import { registerProtections } from './api/protections';
 import { registerRoutes } from './api/routes';
 import { useZodSchemas } from './api/schemas';
@@ -28,6 +29,7 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
   const app = fastify({
     logger: loggerOptions(settings),
     bodyLimit: limits.bodyBytes,
+    trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: replyWithFailure,
   });
   const background = new Background(app.log);
@@ -47,6 +49,7 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
   await registerProtections(app, settings);
   await registerDocs(app);
   await registerWebApp(app, settings.webDir);
+  registerHealth(app, context);
   registerRoutes(app, context);
 
   await openEraIfRestored(database.db);

@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { drizzleOptions, type Database, type Db } from './database';
-import { migrationsFolder } from './migrations';
+import { migrationsFolder, refuseNewerDatabase } from './migrations';
 import { listenOn } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_460_001;
@@ -49,6 +49,7 @@ export function openPostgres(url: string, poolSize = 10): Database {
       try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
         await migrate(drizzle(client), { migrationsFolder });
+        await refuseNewerDatabase(drizzle(client));
       } finally {
         // Closing the connection frees the lock.
         client.release(true);

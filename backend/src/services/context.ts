@@ -2,6 +2,7 @@ import type { Background, Log } from '../core/background';
 import type { Clock } from '../core/clock';
 import type { Settings } from '../core/settings';
 import type { Database } from '../database/database';
+import type { IdentityProvider } from '../providers/identity';
 import type { LiveBus } from './live-bus';
 
 /** What a server is given: everything that differs between production, the demo and a test. */
@@ -9,6 +10,7 @@ export interface Surroundings {
   database: Database;
   clock: Clock;
   settings: Settings;
+  identity: IdentityProvider;
 }
 
 /** The first argument of every service. */

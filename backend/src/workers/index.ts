@@ -1,4 +1,5 @@
+import { pruning } from './pruning';
 import type { Worker } from './scheduler';
 
 /** In the order in which they catch up: one may make work for those after it. */
-export const workers: Worker[] = [];
+export const workers: Worker[] = [pruning];

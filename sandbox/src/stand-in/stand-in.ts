@@ -6,11 +6,13 @@ import { staff } from '@delivery-ops/backend/database/tables/staff';
 import { createServer, type Server } from '@delivery-ops/backend/server';
 import type { Instant } from '@delivery-ops/domain';
 import { staffAccounts } from '../identity/accounts';
+import { choosePort, localSignIn } from '../identity/local-sign-in';
 import { registerFaults } from './faults';
 import { MovableClock } from './movable-clock';
 import { registerSwitches } from './switches';
 
 export const STAND_IN_KEY = 'stand-in-key';
+const HOST = '127.0.0.1';
 
 export interface StandInOptions {
   /** Migrated here, and left open on close. */
@@ -27,26 +29,31 @@ export interface StandIn extends Server {
 
 /** The real backend with switches around it, so that no rule is written twice for tests. */
 export async function startStandIn(options: StandInOptions): Promise<StandIn> {
-  const { database, port = 0 } = options;
+  const { database } = options;
   const clock = new MovableClock(options.startAt);
   await database.migrate();
   await addAccounts(database, clock.now());
 
+  const port = await choosePort(HOST, options.port ?? 0);
+  const { identity, signInRedirects, mountOn } = localSignIn(`http://${HOST}:${port}`);
   const server = await createServer({
     database,
     clock,
+    identity,
     settings: {
       currency: 'NGN',
       timeZone: 'Africa/Lagos',
+      signInRedirects,
       rateLimited: false,
       logLevel: 'error',
       ...options.settings,
     },
   });
+  mountOn(server.app);
   registerFaults(server.app);
   registerSwitches(server, clock);
 
-  const url = await server.app.listen({ host: '127.0.0.1', port });
+  const url = await server.app.listen({ host: HOST, port });
   return { ...server, url, close: () => server.app.close() };
 }
 

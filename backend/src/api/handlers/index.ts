@@ -5,11 +5,11 @@ import { dashboardHandlers } from './dashboard';
 import { orderHandlers } from './orders';
 import { riderHandlers } from './riders';
 import { sessionHandlers } from './sessions';
+import { signInHandlers } from './sign-in';
 import type { HandlersOf } from './types';
 
-export const handlers: HandlersOf<
-  Omit<Routes, 'authorize' | 'finishAuthorizing' | 'exchangeCode'>
-> = {
+export const handlers: HandlersOf<Routes> = {
+  ...signInHandlers,
   ...sessionHandlers,
   ...dashboardHandlers,
   ...orderHandlers,

@@ -8,7 +8,7 @@ import {
   type Vertical,
 } from '@delivery-ops/domain';
 import type { Chance } from '../chance';
-import { addressIn, allDistricts, CITY_CURRENCY, districtNear } from './districts';
+import { addressIn, allDistricts, CITY_CURRENCY, districtNear, type District } from './districts';
 import { customerNumber } from './people';
 import { cityStores } from './stores';
 
@@ -95,10 +95,13 @@ export function madeUpOrder(
   number: number,
   chance: Chance,
   vertical: Vertical = chance.weighted(demand),
+  near: District = chance.pick(allDistricts),
 ): NewOrder {
-  const sellers = cityStores.filter((store) => store.verticals.includes(vertical));
+  const sellers = cityStores.filter(
+    (store) => store.verticals.includes(vertical) && store.district.side === near.side,
+  );
   const store = sellers.length > 0 ? chance.pick(sellers) : undefined;
-  const district = store?.district ?? chance.pick(allDistricts);
+  const district = store?.district ?? near;
   const items = itemsFor(vertical, chance);
   return {
     id: `order-${number}`,

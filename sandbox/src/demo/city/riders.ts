@@ -1,4 +1,4 @@
-import { isService, verticals, type Vehicle, type Vertical } from '@delivery-ops/domain';
+import { isService, MINUTE, verticals, type Vehicle, type Vertical } from '@delivery-ops/domain';
 import { chanceFrom } from '../chance';
 import { allDistricts, type District } from './districts';
 import { madeUpName, madeUpPhone } from './people';
@@ -16,6 +16,8 @@ export interface CityRider {
   home: District;
   shift: Shift;
 }
+
+export const WEAK_SIGNAL_LAG_MS = 3 * MINUTE;
 
 const RIDERS_PER_DISTRICT = 4;
 const unusualShifts: Record<number, Shift> = {

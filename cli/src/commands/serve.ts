@@ -1,0 +1,43 @@
+import { systemClock } from '@delivery-ops/backend/core/clock';
+import { openIdProvider } from '@delivery-ops/backend/providers/identity';
+import { createServer } from '@delivery-ops/backend/server';
+import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
+import { Command } from 'commander';
+import { openMigrated } from '../database';
+import { closeOnSignal } from '../lifetime';
+import { readEnvironment, serveEnvironment, settingsHelp } from '../settings';
+import { webDir } from '../web-app';
+
+export const serveCommand = new Command('serve')
+  .description('run the backend and the web app on PostgreSQL')
+  .addHelpText('after', () => settingsHelp(serveEnvironment))
+  .action(async () => {
+    const env = readEnvironment(serveEnvironment);
+    const database = await openMigrated(env.DATABASE_URL, env.DATABASE_POOL_SIZE);
+    const { app } = await createServer({
+      database,
+      clock: systemClock,
+      identity: openIdProvider(
+        {
+          issuer: env.OIDC_ISSUER,
+          clientId: env.OIDC_CLIENT_ID,
+          clientSecret: env.OIDC_CLIENT_SECRET,
+        },
+        callbackUrlOf(env.PUBLIC_URL),
+      ),
+      settings: {
+        currency: env.CURRENCY,
+        timeZone: env.TIME_ZONE,
+        signInRedirects: appRedirects(env.PUBLIC_URL, env.APP_SCHEME),
+        trustedProxies: env.TRUSTED_PROXIES,
+        webDir,
+        rateLimited: true,
+        logLevel: env.LOG_LEVEL,
+      },
+    });
+    closeOnSignal(async () => {
+      await app.close();
+      await database.close();
+    });
+    await app.listen({ host: env.HOST, port: env.PORT });
+  });

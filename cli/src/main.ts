@@ -1,0 +1,27 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { version } from '../../package.json';
+import { adminCommand } from './commands/admin';
+import { demoCommand } from './commands/demo';
+import { keyCommand } from './commands/key';
+import { serveCommand } from './commands/serve';
+
+/** The message and what first caused it. A refused connection has only a code. */
+function explain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const { code, address, port } = error as Error & Record<'code' | 'address' | 'port', unknown>;
+  if (code === 'EADDRINUSE') return `Port ${port} on ${address} is taken. Set PORT to another.`;
+  const message = error.message || String(code);
+  return error.cause ? `${message}: ${explain(error.cause)}` : message;
+}
+
+program
+  .name('delivery-ops')
+  .description('The operations console of a delivery platform, with its backend')
+  .version(version)
+  .addCommand(demoCommand)
+  .addCommand(serveCommand)
+  .addCommand(adminCommand)
+  .addCommand(keyCommand);
+
+await program.parseAsync().catch((error: unknown) => program.error(explain(error)));

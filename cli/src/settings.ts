@@ -1,0 +1,92 @@
+import { isIP } from 'node:net';
+import { currencyCode } from '@delivery-ops/domain';
+import { z } from 'zod';
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const secureUrl = z
+  .url({ protocol: /^https?$/, error: 'Use an address such as https://example.com', abort: true })
+  .refine((value) => {
+    const { protocol, hostname } = new URL(value);
+    return protocol === 'https:' || LOOPBACK.test(hostname);
+  }, 'Use https: plain http is for loopback addresses only');
+
+const origin = secureUrl
+  .refine((value) => /^https?:\/\/[^/?#@]+\/?$/i.test(value), 'Leave out the path')
+  .transform((value) => new URL(value).origin);
+
+const wholeNumber = (least: number, most: number): z.ZodType<number> => {
+  const error = `Use a whole number from ${least} to ${most}`;
+  return z.coerce.number(error).int(error).min(least, error).max(most, error);
+};
+
+const timeZone = z.string().transform((name, context) => {
+  try {
+    if (/^[a-z]/i.test(name)) {
+      return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+    }
+  } catch {
+    // An unknown name is reported below, like an offset.
+  }
+  context.addIssue('Use a zone name such as Africa/Lagos');
+  return z.NEVER;
+});
+
+const isNetwork = (entry: string): boolean =>
+  isIP(entry) > 0 || z.union([z.cidrv4(), z.cidrv6()]).safeParse(entry).success;
+
+const networkList = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .refine((list) => list.every(isNetwork), 'Use addresses or ranges, such as 127.0.0.1,10.0.0.0/8');
+
+const PORT = wholeNumber(0, 65_535).default(4000);
+const APP_SCHEME = z
+  .string()
+  .regex(/^(?!https?$)[a-z][a-z\d+.-]*$/, 'Use a lower-case scheme such as com.example.ops')
+  .default('deliveryops');
+
+export const demoEnvironment = z.object({ PORT, APP_SCHEME });
+
+export const databaseEnvironment = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Use postgres://user:password@host/name'),
+});
+
+/** docs/deploying.md has a row for each, which a test checks. */
+export const serveEnvironment = databaseEnvironment.extend({
+  PUBLIC_URL: origin,
+  OIDC_ISSUER: secureUrl,
+  OIDC_CLIENT_ID: z.string(),
+  OIDC_CLIENT_SECRET: z.string(),
+  CURRENCY: z.string().toUpperCase().pipe(currencyCode),
+  TIME_ZONE: timeZone,
+  HOST: z.string().default('127.0.0.1'),
+  PORT,
+  TRUSTED_PROXIES: networkList.default([]),
+  APP_SCHEME,
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'], 'Use silent, error, warn, info or debug')
+    .default('info'),
+});
+
+/** Names every missing or wrong setting at once, and never repeats a value: it may be a secret. */
+export function readEnvironment<Values>(schema: z.ZodType<Values>): Values {
+  const given = Object.fromEntries(
+    Object.entries(process.env).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `  ${name}: ${given[name] === undefined ? 'Not set' : message}`;
+  });
+  throw new Error(['These settings need attention:', ...problems].join('\n'));
+}
+
+export function settingsHelp({ shape }: z.ZodObject<Record<string, z.ZodType>>): string {
+  const lines = Object.entries(shape).map(([name, schema]) =>
+    schema.safeParse(undefined).success ? `  ${name} (optional)` : `  ${name}`,
+  );
+  return ['', 'Settings, from the environment (see docs/deploying.md):', ...lines].join('\n');
+}

@@ -1,0 +1,61 @@
+import {
+  businessDayOf,
+  HOUR,
+  MINUTE,
+  shift,
+  shiftDay,
+  spanOfDay,
+  type Instant,
+  type Vertical,
+} from '@delivery-ops/domain';
+import type { Chance } from '../chance';
+import { CITY_TIME_ZONE } from '../city/districts';
+import { madeUpOrder } from '../city/orders';
+import { cityRiders } from '../city/riders';
+import type { OrderStory, Step } from './order-story';
+import { DISPATCHER_ID } from './staff';
+
+const pipeline = ['accept', 'assign', 'pickUp'] as const;
+
+interface OpenOrder {
+  vertical: Vertical;
+  minutesOld: number;
+  stepsTaken: number;
+  riderId?: string;
+  isForTomorrow?: boolean;
+}
+
+/** What a newcomer finds, oldest first. `rider-1` is at capacity and `rider-6` has gone offline. */
+const openingScene: OpenOrder[] = [
+  { vertical: 'cleaning', minutesOld: 50, stepsTaken: 1, isForTomorrow: true },
+  { vertical: 'skincare', minutesOld: 34, stepsTaken: 3, riderId: 'rider-32' },
+  { vertical: 'store', minutesOld: 26, stepsTaken: 2, riderId: 'rider-6' },
+  { vertical: 'food', minutesOld: 24, stepsTaken: 3, riderId: 'rider-13' },
+  { vertical: 'food', minutesOld: 21, stepsTaken: 3, riderId: 'rider-29' },
+  { vertical: 'food', minutesOld: 19, stepsTaken: 1 },
+  { vertical: 'errand', minutesOld: 16, stepsTaken: 0 },
+  { vertical: 'store', minutesOld: 13, stepsTaken: 1 },
+  { vertical: 'food', minutesOld: 12, stepsTaken: 2, riderId: 'rider-1' },
+  { vertical: 'store', minutesOld: 10, stepsTaken: 2, riderId: 'rider-1' },
+  { vertical: 'errand', minutesOld: 9, stepsTaken: 2, riderId: 'rider-1' },
+  { vertical: 'food', minutesOld: 7, stepsTaken: 2, riderId: 'rider-17' },
+  { vertical: 'mealPrep', minutesOld: 5, stepsTaken: 0 },
+  { vertical: 'food', minutesOld: 2, stepsTaken: 0 },
+  { vertical: 'food', minutesOld: 1, stepsTaken: 0 },
+];
+
+export function openOrders(now: Instant, firstNumber: number, chance: Chance): OrderStory[] {
+  const tomorrow = spanOfDay(shiftDay(businessDayOf(now, CITY_TIME_ZONE), 1), CITY_TIME_ZONE);
+  return openingScene.map(({ vertical, minutesOld, stepsTaken, riderId, isForTomorrow }, index) => {
+    const rider = cityRiders.find(({ id }) => id === riderId) ?? chance.pick(cityRiders);
+    const createdAt = shift(now, -minutesOld * MINUTE);
+    const order = madeUpOrder(firstNumber + index, chance, vertical, rider.home);
+    if (isForTomorrow) order.scheduledFor = shift(tomorrow.from, 10 * HOUR);
+    const steps = pipeline.slice(0, stepsTaken).map((action, position): Step => ({
+      action,
+      at: shift(createdAt, ((position + 1) * minutesOld * MINUTE) / 4),
+      staffId: action === 'pickUp' ? undefined : DISPATCHER_ID,
+    }));
+    return { order, createdAt, rider, steps };
+  });
+}

@@ -1,0 +1,88 @@
+import { digestOf } from '@delivery-ops/backend/core/secrets';
+import type { auditEntries } from '@delivery-ops/backend/database/tables/audit';
+import type { orderEvents, orderNotes, orders } from '@delivery-ops/backend/database/tables/orders';
+import {
+  orderStatusLabel,
+  orderSteps,
+  searchableCode,
+  waitStart,
+  type Instant,
+  type NewOrder,
+  type OrderAction,
+} from '@delivery-ops/domain';
+import type { CityRider } from '../city/riders';
+
+export interface Step {
+  action: Exclude<OrderAction, 'reassign' | 'unassign'>;
+  at: Instant;
+  /** Absent when the platform reported the step. */
+  staffId?: string;
+  reason?: string;
+}
+
+export interface OrderStory {
+  order: NewOrder;
+  createdAt: Instant;
+  rider: CityRider;
+  steps: Step[];
+}
+
+interface OrderRows {
+  order: typeof orders.$inferInsert;
+  events: (typeof orderEvents.$inferInsert)[];
+  notes: (typeof orderNotes.$inferInsert)[];
+  audit: (typeof auditEntries.$inferInsert)[];
+}
+
+/** The rows that the backend would have written, had the story happened. */
+export function rowsOf({
+  order: { note, ...order },
+  createdAt,
+  rider,
+  steps,
+}: OrderStory): OrderRows {
+  const statusAfter = (step?: Step) => (step ? orderSteps[step.action].to : 'pending');
+  const last = steps.at(-1);
+  const status = statusAfter(last);
+  const wasPaid = order.paymentState === 'paid' || status === 'completed';
+  return {
+    order: {
+      ...order,
+      searchableCode: searchableCode(order.code),
+      status,
+      version: 1 + steps.length,
+      paymentState: !wasPaid ? 'unpaid' : status === 'cancelled' ? 'refunded' : 'paid',
+      riderId: steps.some(({ action }) => action === 'assign') ? rider.id : null,
+      cancelReason: last?.reason,
+      intakeDigest: digestOf(order.id),
+      waitingSince: waitStart(createdAt, order.scheduledFor ?? null),
+      createdAt,
+      updatedAt: last?.at ?? createdAt,
+    },
+    events: steps.map((step, index) => ({
+      orderId: order.id,
+      fromStatus: statusAfter(steps[index - 1]),
+      toStatus: statusAfter(step),
+      staffId: step.staffId,
+      note: step.action === 'assign' ? `Assigned to ${rider.name}` : step.reason,
+      at: step.at,
+    })),
+    notes: note ? [{ orderId: order.id, text: note, at: createdAt }] : [],
+    audit: steps.flatMap(({ action, staffId, reason, at }) => {
+      if (!staffId) return [];
+      const label = orderStatusLabel(orderSteps[action].to, order.vertical).toLowerCase();
+      const detail =
+        action === 'assign'
+          ? `Assigned order ${order.code} to ${rider.name}`
+          : `Marked order ${order.code} ${label}${reason ? `: ${reason}` : ''}`;
+      return {
+        staffId,
+        action: `order.${action}`,
+        entityType: 'order',
+        entityId: order.id,
+        detail,
+        at,
+      };
+    }),
+  };
+}

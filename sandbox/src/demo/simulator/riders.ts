@@ -1,0 +1,75 @@
+import { orders } from '@delivery-ops/backend/database/tables/orders';
+import { riders } from '@delivery-ops/backend/database/tables/riders';
+import {
+  activeOrderStatuses,
+  distanceKm,
+  isService,
+  MINUTE,
+  SECOND,
+  shift,
+  type Coordinates,
+  type RiderPosition,
+} from '@delivery-ops/domain';
+import { inArray } from 'drizzle-orm';
+import { spotIn } from '../city/districts';
+import { cityRiders, WEAK_SIGNAL_LAG_MS } from '../city/riders';
+import type { Actor, Scene } from './actor';
+
+type Job = typeof orders.$inferSelect;
+
+const BUSY_KM_PER_TURN = 0.1;
+const IDLE_KM_PER_TURN = 0.02;
+/** Long enough for a person to take the next step themselves. */
+const SHORTEST_LEG_MS = 4 * MINUTE;
+
+const onShift = cityRiders.filter((rider) => ['working', 'weakSignal'].includes(rider.shift));
+
+export const ridersOnTheRoad: Actor = {
+  name: 'riders',
+  everyMs: 5 * SECOND,
+  async takeTurn(scene) {
+    const { db, now, chance, platform } = scene;
+    const lastKnown = await db.select().from(riders);
+    const jobs = await db
+      .select()
+      .from(orders)
+      .where(inArray(orders.status, activeOrderStatuses))
+      .orderBy(orders.seq);
+
+    const positions: RiderPosition[] = [];
+    for (const { id, home, shift: state } of onShift) {
+      const known = lastKnown.find((rider) => rider.id === id);
+      const here = { lat: known?.lat ?? home.lat, lng: known?.lng ?? home.lng };
+      const job = jobs.find(({ riderId }) => riderId === id);
+      const next = job
+        ? stepTowards(here, nextStop(job), BUSY_KM_PER_TURN)
+        : stepTowards(here, spotIn(home, chance), IDLE_KM_PER_TURN);
+      const at = state === 'weakSignal' ? shift(now, -WEAK_SIGNAL_LAG_MS) : now;
+      positions.push({ riderId: id, online: true, at, ...next });
+      if (job && distanceKm(here, nextStop(job)) === 0) await reportArrival(job, scene);
+    }
+    await platform('reportRiderPositions', { body: { positions } });
+  },
+};
+
+function nextStop(job: Job): Coordinates {
+  return job.status === 'pickedUp' || isService(job.vertical) ? job.dropoff : job.pickup;
+}
+
+function stepTowards(from: Coordinates, to: Coordinates, km: number): Coordinates {
+  const share = Math.min(1, km / distanceKm(from, to));
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lng: from.lng + (to.lng - from.lng) * share,
+  };
+}
+
+async function reportArrival(job: Job, { now, platform }: Scene): Promise<void> {
+  if (job.updatedAt > shift(now, -SHORTEST_LEG_MS) || (job.scheduledFor ?? now) > now) return;
+  const params = { id: job.id };
+  const to = job.status === 'assigned' ? 'pickedUp' : 'completed';
+  if (to === 'completed' && job.paymentState === 'unpaid') {
+    await platform('reportOrderPayment', { params, body: { paymentState: 'paid' } });
+  }
+  await platform('reportOrderStatus', { params, body: { to } });
+}

@@ -1,0 +1,54 @@
+import { digestOf, newSecret } from '@delivery-ops/backend/core/secrets';
+import { platformKeys } from '@delivery-ops/backend/database/tables/platform-keys';
+import type { Context } from '@delivery-ops/backend/services/context';
+import { startSession } from '@delivery-ops/backend/services/sessions';
+import { write } from '@delivery-ops/backend/services/write';
+import { Scheduler } from '@delivery-ops/backend/workers/scheduler';
+import { MINUTE, shift } from '@delivery-ops/domain';
+import { subjectOf } from '../../identity/accounts';
+import { chanceFrom } from '../chance';
+import { actors } from '../parts';
+import { dispatcher } from '../seeds/staff';
+import { callerOf } from './caller';
+
+const SIGN_IN_EVERY_MS = 10 * MINUTE;
+
+/** Plays the platform and the people around it against the server at `origin`. Not yet started. */
+export async function simulatorFor(context: Context, origin: string): Promise<Scheduler> {
+  const { database, clock } = context;
+  const key = await replaceKey(context);
+  const cast = {
+    db: database.db,
+    chance: chanceFrom(clock.now()),
+    platform: callerOf(origin, () => Promise.resolve(key)),
+    dispatcher: callerOf(origin, dispatcherToken(context)),
+  };
+  return new Scheduler(
+    context,
+    actors.map((actor) => ({ ...actor, run: () => actor.takeTurn({ ...cast, now: clock.now() }) })),
+  );
+}
+
+async function replaceKey({ database, clock }: Context): Promise<string> {
+  const key = newSecret();
+  const digest = digestOf(key);
+  await database.db
+    .insert(platformKeys)
+    .values({ id: 'simulator', name: 'Simulator', digest, createdAt: clock.now() })
+    .onConflictDoUpdate({ target: platformKeys.id, set: { digest } });
+  return key;
+}
+
+function dispatcherToken(context: Context): () => Promise<string> {
+  let held = { token: '', renewAt: '' };
+  return async () => {
+    const now = context.clock.now();
+    if (held.renewAt <= now) {
+      const { accessToken } = await write(context, (opened) =>
+        startSession(opened, { subject: subjectOf(dispatcher.email) }),
+      );
+      held = { token: accessToken, renewAt: shift(now, SIGN_IN_EVERY_MS) };
+    }
+    return held.token;
+  };
+}

@@ -1,0 +1,78 @@
+import { systemClock, type Clock } from '@delivery-ops/backend/core/clock';
+import { createServer, type Server } from '@delivery-ops/backend/server';
+import type { Scheduler } from '@delivery-ops/backend/workers/scheduler';
+import { APP_REDIRECT_PATH, MINUTE } from '@delivery-ops/domain';
+import { choosePort, localSignIn } from '../identity/local-sign-in';
+import { CITY_CURRENCY, CITY_TIME_ZONE } from './city/districts';
+import { lockFolder, openCity, tidy } from './data-folder';
+import { simulatorFor } from './simulator/simulator';
+
+/** The port that `npm run phone` gives Expo. */
+const EXPO_PORT = 8081;
+const TIDY_EVERY_MS = 5 * MINUTE;
+
+interface DemoOptions {
+  folder: string;
+  port: number;
+  /** Without one, the demo listens on loopback. */
+  lanAddress?: string;
+  appScheme?: string;
+  webDir?: string;
+  reset?: boolean;
+  clock?: Clock;
+  say(progress: string): void;
+}
+
+interface Demo extends Server {
+  origin: string;
+  simulator: Scheduler;
+  close(): Promise<void>;
+}
+
+export async function startDemo(options: DemoOptions): Promise<Demo> {
+  const { folder, lanAddress, webDir, clock = systemClock } = options;
+  const host = lanAddress ?? '127.0.0.1';
+  // Tried now as well as when listening, so that a taken port is reported before any slow work.
+  await choosePort(host, options.port);
+  const unlock = await lockFolder(folder);
+  const database = await openCity(folder, { ...options, clock });
+
+  const port = await choosePort(host, options.port);
+  const origin = `http://${host}:${port}`;
+  const { identity, signInRedirects, mountOn } = localSignIn(origin, options.appScheme);
+  if (lanAddress) signInRedirects.push(`exp://${lanAddress}:${EXPO_PORT}/--/${APP_REDIRECT_PATH}`);
+
+  const server = await createServer({
+    database,
+    clock,
+    identity,
+    settings: {
+      currency: CITY_CURRENCY,
+      timeZone: CITY_TIME_ZONE,
+      signInRedirects,
+      webDir,
+      rateLimited: true,
+      logLevel: 'warn',
+    },
+  });
+  const { app, context } = server;
+  mountOn(app);
+  await app.listen({ host, port });
+
+  const simulator = await simulatorFor(context, origin);
+  simulator.start();
+  const tidying = setInterval(
+    () => void context.background.run('Tidying', () => tidy(database)),
+    TIDY_EVERY_MS,
+  );
+
+  async function close(): Promise<void> {
+    simulator.stop();
+    clearInterval(tidying);
+    await context.background.settled();
+    await app.close();
+    await database.close();
+    await unlock();
+  }
+  return { ...server, origin, simulator, close };
+}

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { openIdProvider, type IdentityProvider } from '@delivery-ops/backend/providers/identity';
+import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
+import type { FastifyInstance } from 'fastify';
+import { standInIdentity } from './provider';
+
+const MOUNT_PATH = '/identity';
+
+/** Sign-in needs the server's address before it listens. Rejects if the port is taken. */
+export async function choosePort(host: string, wanted: number): Promise<number> {
+  const probe = createServer().listen(wanted, host);
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+interface LocalSignIn {
+  identity: IdentityProvider;
+  signInRedirects: string[];
+  mountOn(app: FastifyInstance): void;
+}
+
+/** The stand-in identity provider on the backend's own address, so that one port is enough. */
+export function localSignIn(origin: string, appScheme = 'deliveryops'): LocalSignIn {
+  const callbackUrl = callbackUrlOf(origin);
+  const { settings, listener } = standInIdentity(origin + MOUNT_PATH, callbackUrl);
+  const aliases = [origin, origin.replace('//127.0.0.1', '//localhost')];
+  return {
+    identity: openIdProvider(settings, callbackUrl),
+    signInRedirects: aliases.flatMap((alias) => appRedirects(alias, appScheme)),
+    mountOn(app) {
+      app.route({
+        method: ['GET', 'POST'],
+        url: `${MOUNT_PATH}/*`,
+        schema: { hide: true },
+        // Taken over before Fastify reads the body, which the provider parses itself.
+        onRequest: (request, reply) => listener(request.raw, reply.hijack().raw),
+        handler: () => undefined,
+      });
+    },
+  };
+}
