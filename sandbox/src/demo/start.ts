@@ -1,11 +1,10 @@
 import { systemClock, type Clock } from '@delivery-ops/backend/core/clock';
 import { createServer, type Server } from '@delivery-ops/backend/server';
-import type { Scheduler } from '@delivery-ops/backend/workers/scheduler';
 import { APP_REDIRECT_PATH, MINUTE } from '@delivery-ops/domain';
 import { choosePort, localSignIn } from '../identity/local-sign-in';
 import { CITY_CURRENCY, CITY_TIME_ZONE } from './city/districts';
 import { lockFolder, openCity, tidy } from './data-folder';
-import { simulatorFor } from './simulator/simulator';
+import { startSimulator, type Simulator } from './simulator/simulator';
 
 /** The port that `npm run phone` gives Expo. */
 const EXPO_PORT = 8081;
@@ -25,7 +24,7 @@ interface DemoOptions {
 
 interface Demo extends Server {
   origin: string;
-  simulator: Scheduler;
+  simulator: Simulator;
   close(): Promise<void>;
 }
 
@@ -59,8 +58,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
   mountOn(app);
   await app.listen({ host, port });
 
-  const simulator = await simulatorFor(context, origin);
-  simulator.start();
+  const simulator = await startSimulator(context, origin);
   const tidying = setInterval(
     () => void context.background.run('Tidying', () => tidy(database)),
     TIDY_EVERY_MS,

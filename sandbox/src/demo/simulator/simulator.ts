@@ -9,12 +9,18 @@ import { subjectOf } from '../../identity/accounts';
 import { chanceFrom } from '../chance';
 import { actors } from '../parts';
 import { dispatcher } from '../seeds/staff';
+import type { Actor } from './actor';
 import { callerOf } from './caller';
 
 const SIGN_IN_EVERY_MS = 10 * MINUTE;
 
-/** Plays the platform and the people around it against the server at `origin`. Not yet started. */
-export async function simulatorFor(context: Context, origin: string): Promise<Scheduler> {
+export interface Simulator {
+  play(actor: Actor): Promise<void>;
+  stop(): void;
+}
+
+/** Plays the platform and the people around it against the server at `origin`. */
+export async function startSimulator(context: Context, origin: string): Promise<Simulator> {
   const { database, clock } = context;
   const key = await replaceKey(context);
   const cast = {
@@ -23,10 +29,13 @@ export async function simulatorFor(context: Context, origin: string): Promise<Sc
     platform: callerOf(origin, () => Promise.resolve(key)),
     dispatcher: callerOf(origin, dispatcherToken(context)),
   };
-  return new Scheduler(
+  const play = (actor: Actor): Promise<void> => actor.takeTurn({ ...cast, now: clock.now() });
+  const scheduler = new Scheduler(
     context,
-    actors.map((actor) => ({ ...actor, run: () => actor.takeTurn({ ...cast, now: clock.now() }) })),
+    actors.map((actor) => ({ ...actor, run: () => play(actor) })),
   );
+  scheduler.start();
+  return { play, stop: () => scheduler.stop() };
 }
 
 async function replaceKey({ database, clock }: Context): Promise<string> {

@@ -1,0 +1,89 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { verticals } from '@delivery-ops/domain';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startDemo } from '../src/demo/start';
+import { actors } from '../src/demo/parts';
+import { MovableClock } from '../src/stand-in/movable-clock';
+import { signInAt } from './sign-in';
+
+// A loopback address stands in for the computer's address on a phone's network.
+const lanAddress = '127.0.0.2';
+const clock = new MovableClock('2030-03-15T12:00:00.000Z');
+let options;
+let demo;
+
+beforeAll(async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'delivery-ops-demo-'));
+  options = { folder, port: 0, lanAddress, clock, say: () => undefined };
+  demo = await startDemo(options);
+  demo.simulator.stop();
+  await demo.context.background.settled();
+});
+
+afterAll(async () => {
+  await demo.close();
+  await rm(options.folder, { recursive: true });
+});
+
+const count = async (from) =>
+  Number((await demo.context.database.pglite.query(`select count(*) from ${from}`)).rows[0].count);
+
+const contradictions = [
+  `riders r where active_order_count <>
+    (select count(*) from orders where rider_id = r.id and status in ('assigned', 'pickedUp'))`,
+  `riders r where completed_count <>
+    (select count(*) from orders where rider_id = r.id and status = 'completed')`,
+  `orders o where version <> 1 + (select count(*) from order_events where order_id = o.id)`,
+  `orders o where status <> coalesce(
+    (select to_status from order_events where order_id = o.id order by seq desc limit 1), 'pending')`,
+  `order_events e where staff_id is not null and not exists
+    (select from audit_entries a where a.entity_id = e.order_id and a.at = e.at)`,
+];
+
+async function expectConsistentCity() {
+  for (const from of contradictions) expect(await count(from), from).toBe(0);
+  expect(await count(`orders where updated_at > '${clock.now()}'`)).toBe(0);
+}
+
+test('the city has 90 days of consistent history in every vertical', async () => {
+  await expectConsistentCity();
+  expect(await count('(select distinct vertical from orders) v')).toBe(verticals.length);
+  expect(await count('(select distinct created_at::date from orders) d')).toBeGreaterThan(89);
+});
+
+test('a phone signs in through Expo Go or its own build, and finds work waiting', async () => {
+  expect(demo.origin).toContain(`//${lanAddress}:`);
+  await signInAt(demo.origin, 'ops@example.test', 'deliveryops://signed-in');
+  const expoGo = `exp://${lanAddress}:8081/--/signed-in`;
+  const ops = await signInAt(demo.origin, 'ops@example.test', expoGo);
+
+  expect((await ops('getDashboard', {})).stuckOrders).toBe(3);
+  const { items } = await ops('listRiders', { query: {} });
+  const isStale = ({ lastSeenAt }) => Date.parse(clock.now()) - Date.parse(lastSeenAt) > 120_000;
+  expect(items.filter((rider) => rider.activeOrderCount === 3)).toHaveLength(1);
+  expect(items.filter((rider) => rider.online && isStale(rider))).toHaveLength(1);
+  expect(items.filter((rider) => !rider.online && rider.activeOrderCount > 0)).toHaveLength(1);
+});
+
+test('left alone for half an hour, orders complete and neither pile up nor run out', async () => {
+  const completedBefore = await count("orders where status = 'completed'");
+  for (let elapsed = 0; elapsed < 30 * 60_000; elapsed += 5000) {
+    clock.advance(5000);
+    for (const actor of actors) if (elapsed % actor.everyMs === 0) await demo.simulator.play(actor);
+  }
+  const waiting = await count("orders where status in ('pending', 'accepted')");
+  expect(waiting).toBeGreaterThan(4);
+  expect(waiting).toBeLessThan(15);
+  expect(await count("orders where status = 'completed'")).toBeGreaterThan(completedBefore + 8);
+  await expectConsistentCity();
+});
+
+test('a second demo on the same folder is refused, and the city survives a restart', async () => {
+  await expect(startDemo(options)).rejects.toThrow('Another demo is using');
+  const orders = await count('orders');
+  await demo.close();
+  demo = await startDemo(options);
+  expect(await count('orders')).toBeGreaterThanOrEqual(orders);
+});
