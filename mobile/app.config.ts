@@ -1,16 +1,49 @@
 import type { ExpoConfig } from 'expo/config';
 
+const { APP_SCHEME, APP_ID, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const appId = APP_ID || 'app.deliveryops.admin';
+
 const config: ExpoConfig = {
   name: 'Delivery Ops',
   slug: 'delivery-ops',
-  scheme: 'deliveryops',
+  scheme: APP_SCHEME || 'deliveryops',
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.deliveryops.admin' },
-  android: { package: 'app.deliveryops.admin', allowBackup: false },
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#635BFF' },
+    // The map shows where riders are, never where the phone is.
+    blockedPermissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ],
+  },
   web: { output: 'single' },
-  plugins: ['expo-font', 'expo-secure-store', 'expo-splash-screen', 'expo-web-browser'],
+  plugins: [
+    'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-web-browser',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash.png', backgroundColor: '#0B0B12' },
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+  ],
 };
 
 export default config;
