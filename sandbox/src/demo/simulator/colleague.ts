@@ -10,7 +10,7 @@ import {
 import { and, inArray, lte } from 'drizzle-orm';
 import type { Actor } from './actor';
 
-const LEFT_FOR_THE_VISITOR = 4;
+const LEFT_FOR_THE_VISITOR = 5;
 const VISITORS_HEAD_START_MS = 4 * MINUTE;
 const LONGEST_LEFT_MS = 45 * MINUTE;
 
