@@ -14,6 +14,8 @@ import {
   startProcess,
 } from '../test/support/serve';
 
+if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL to a PostgreSQL server');
+
 const deploying = guide('deploying.md').examples;
 const platform = guide('platform.md').examples;
 let folder;
