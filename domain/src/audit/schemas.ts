@@ -8,6 +8,7 @@ export const entityTypes = [
   'store',
   'withdrawal',
   'billPayment',
+  'paymentCase',
   'staff',
 ] as const;
 export const entityType = z.enum(entityTypes);
@@ -19,6 +20,7 @@ export const areaOfEntity: Record<EntityType, Area> = {
   store: 'stores',
   withdrawal: 'withdrawals',
   billPayment: 'billPayments',
+  paymentCase: 'billPayments',
   staff: 'staff',
 };
 

@@ -1,0 +1,147 @@
+import { z } from 'zod';
+import {
+  businessDay,
+  byId,
+  commaList,
+  nameText,
+  nothing,
+  queryFlag,
+  recordId,
+  recordVersion,
+  searchText,
+} from '../fields';
+import { limits } from '../limits';
+import { pageOf, pageQuery } from '../paging';
+import type { RouteTable } from '../route-spec';
+import { billActions } from './rules';
+import {
+  billAttention,
+  billCategory,
+  billerHealth,
+  billPayment,
+  billPaymentDetail,
+  billStatus,
+  billTotals,
+  newBillPayment,
+} from './schemas';
+
+const billSelection = z.object({
+  category: billCategory.optional(),
+  status: commaList(billStatus).optional(),
+  billerName: nameText.optional(),
+  date: businessDay.optional().describe('The business day of creation'),
+  q: searchText.optional().describe('Part of a customer name, phone or meter number, or reference'),
+  attention: queryFlag
+    .optional()
+    .describe('Only failed, long-pending and open-case bills, longest waiting first'),
+});
+export type BillSelection = z.output<typeof billSelection>;
+
+const billFilter = billSelection.extend(pageQuery.shape);
+export type BillFilter = z.output<typeof billFilter>;
+
+const seenVersion = z.object({ version: recordVersion.optional() });
+
+const bulkBillAction = z.object({
+  action: z.enum(billActions),
+  items: z
+    .array(seenVersion.extend({ id: recordId }))
+    .min(1, 'Choose at least one bill')
+    .max(limits.recordsPerBulkCall, `At most ${limits.recordsPerBulkCall} records a bulk call`),
+});
+export type BulkBillAction = z.output<typeof bulkBillAction>;
+
+const bulkResult = z.object({ id: z.string(), ok: z.boolean(), message: z.string().optional() });
+export type BulkResult = z.infer<typeof bulkResult>;
+
+const read = { method: 'GET', access: 'billPayments.manage', refreshOn: ['billPayments'] } as const;
+
+const actionOnBill = {
+  method: 'POST',
+  access: 'billPayments.manage',
+  params: byId,
+  body: seenVersion,
+  output: billPaymentDetail,
+} as const;
+
+export const billPaymentRoutes = {
+  listBillPayments: {
+    ...read,
+    path: '/bill-payments',
+    summary: 'Bill payments, newest first',
+    query: billFilter,
+    output: pageOf(billPayment),
+  },
+  getBillAttention: {
+    ...read,
+    path: '/bill-payments/attention',
+    summary: 'How much needs attention, and the money at stake',
+    output: billAttention,
+  },
+  getBillTotals: {
+    ...read,
+    path: '/bill-payments/totals',
+    summary: "Where the money of one day's bills stands. Today if no date is given",
+    query: billSelection.pick({ date: true }),
+    output: billTotals,
+  },
+  listBillerHealth: {
+    ...read,
+    path: '/bill-payments/billers',
+    summary: 'Billers with attempts in the last hour or with failed bills, worst first',
+    output: z.object({ items: z.array(billerHealth) }),
+  },
+  exportBillPayments: {
+    ...read,
+    path: '/bill-payments/export.csv',
+    summary: 'Every bill that the filters select, for a spreadsheet',
+    query: billSelection,
+    output: z.string(),
+    repliesWith: 'csv',
+  },
+  getBillPayment: {
+    ...read,
+    path: '/bill-payments/:id',
+    summary: 'A bill with its attempts, refund and cases',
+    params: byId,
+    output: billPaymentDetail,
+  },
+  retryBillPayment: {
+    ...actionOnBill,
+    path: '/bill-payments/:id/retry',
+    summary: 'Make the next attempt at a failed bill',
+  },
+  refundBillPayment: {
+    ...actionOnBill,
+    path: '/bill-payments/:id/refund',
+    summary: "Credit a failed bill to the customer's wallet",
+  },
+  checkBillPayment: {
+    ...actionOnBill,
+    path: '/bill-payments/:id/check',
+    summary: 'Ask the provider about every attempt now',
+  },
+  revealBillToken: {
+    ...actionOnBill,
+    path: '/bill-payments/:id/token',
+    summary: 'Show the prepaid token of a delivered bill. Audited',
+    body: nothing,
+    output: z.object({ token: z.string() }),
+  },
+  actOnBillPayments: {
+    method: 'POST',
+    path: '/bill-payments/bulk',
+    access: 'billPayments.manage',
+    summary: 'Retry or refund several bills, each on its own',
+    body: bulkBillAction,
+    output: z.object({ results: z.array(bulkResult) }),
+  },
+  receiveBillPayment: {
+    method: 'POST',
+    path: '/platform/bill-payments',
+    access: 'platform',
+    summary: 'Hand in a bill that the customer has paid for',
+    body: newBillPayment,
+    output: billPaymentDetail,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,49 @@
+import { can, type Role } from '../permissions';
+import { DAY, MINUTE, SECOND, shift, type Instant } from '../time';
+import { allow, refuse, roleForbids, type Verdict } from '../verdict';
+import {
+  attemptStates,
+  type AttemptState,
+  type CaseCause,
+  type CaseOutcome,
+  type PaymentAttempt,
+} from './schemas';
+
+export const RECONCILED_DAYS = 7;
+
+export function outranks(reported: AttemptState, held: AttemptState): boolean {
+  return attemptStates.indexOf(reported) > attemptStates.indexOf(held);
+}
+
+/** How long an open attempt rests after it has been checked `checks` times. */
+export function checkDelayMs(checks: number): number {
+  return Math.min(10 * SECOND * 2 ** checks, 5 * MINUTE);
+}
+
+export function judgeSettling(
+  attempt: Pick<PaymentAttempt, 'state' | 'createdAt'>,
+  role: Role,
+  now: Instant,
+): Verdict {
+  if (!can(role, 'attempts.settle')) return roleForbids;
+  if (attempt.state !== 'open') {
+    return refuse('wrong_state', `This attempt is already ${attempt.state}`);
+  }
+  if (now > shift(attempt.createdAt, DAY)) return allow;
+  return refuse('blocked', 'An attempt can be settled by hand once it has been open for 24 hours');
+}
+
+export const caseCauseLabels: Record<CaseCause, string> = {
+  deliveredAfterRefund: 'Delivered after a refund',
+  deliveredTwice: 'Delivered more than once',
+  deliveredAfterRelease: 'Paid after the amount was returned',
+  amountDiffers: 'Amount differs',
+  failedAfterDelivery: 'Called failed after delivery',
+  forgottenByProvider: 'Missing at the provider',
+  unknownOperation: 'Operation that we never sent',
+};
+
+export const caseOutcomeLabels: Record<CaseOutcome, string> = {
+  recovered: 'Recovered',
+  writtenOff: 'Written off',
+};
