@@ -1,3 +1,22 @@
+CREATE TABLE "alerts" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"cause_id" text NOT NULL,
+	"entity_id" text,
+	"message" text NOT NULL,
+	"amount_to_approve" numeric(20, 2),
+	"raised_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alerts_once_per_cause" UNIQUE("category","cause_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text,
+	"session_id" text NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_one_per_session" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"seq" bigserial PRIMARY KEY NOT NULL,
 	"staff_id" text NOT NULL,
@@ -183,11 +202,13 @@ CREATE TABLE "stores" (
 	CONSTRAINT "stores_balance" CHECK ("stores"."balance" >= 0)
 );
 --> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_notes" ADD CONSTRAINT "order_notes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_newest" ON "alerts" USING btree ("raised_at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_type" ON "audit_entries" USING btree ("entity_type","at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_staff" ON "audit_entries" USING btree ("staff_id","at","seq");--> statement-breakpoint

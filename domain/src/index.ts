@@ -1,3 +1,6 @@
+export * from './alerts/routes';
+export * from './alerts/rules';
+export * from './alerts/schemas';
 export * from './audit/routes';
 export * from './audit/schemas';
 export * from './bill-payments/routes';

@@ -1,3 +1,4 @@
+import { alertRoutes } from './alerts/routes';
 import { auditRoutes } from './audit/routes';
 import { changeFeedRoutes } from './change-feed/routes';
 import { dashboardRoutes } from './dashboard/routes';
@@ -13,6 +14,7 @@ export const routes = {
   ...dashboardRoutes,
   ...orderRoutes,
   ...riderRoutes,
+  ...alertRoutes,
   ...auditRoutes,
   ...changeFeedRoutes,
 };

@@ -1,4 +1,5 @@
 import type { Routes } from '@delivery-ops/domain';
+import { alertHandlers } from './alerts';
 import { auditHandlers } from './audit';
 import { changeFeedHandlers } from './change-feed';
 import { dashboardHandlers } from './dashboard';
@@ -14,6 +15,7 @@ export const handlers: HandlersOf<Routes> = {
   ...dashboardHandlers,
   ...orderHandlers,
   ...riderHandlers,
+  ...alertHandlers,
   ...auditHandlers,
   ...changeFeedHandlers,
 };

@@ -1,0 +1,77 @@
+import {
+  alertCategoriesOf,
+  alertKinds,
+  areaOfAlert,
+  exceeds,
+  type AlertCategory,
+  type Money,
+  type Page,
+  type PageQuery,
+  type StaffAlert,
+  type StaffMember,
+} from '@delivery-ops/domain';
+import { readPage } from '../database/paging';
+import { deleteAlert, insertAlertIfNew, searchAlerts, type AlertRow } from '../repositories/alerts';
+import type { Context } from './context';
+import type { Write } from './write';
+
+type NewAlert = {
+  category: AlertCategory;
+  /** One sentence, with its full stop, that names the record. */
+  message: string;
+  /** A reader whose withdrawal limit is below this is told that it needs a super admin. */
+  amountToApprove?: Money;
+} & ({ entityId: string; caseId?: undefined } | { entityId: string | null; caseId: string });
+
+/** Does nothing while the same cause has an open alert, so an episode alerts once. */
+export async function raiseAlert(opened: Write, alert: NewAlert): Promise<void> {
+  const { category, entityId, message, amountToApprove } = alert;
+  const causeId = alert.caseId === undefined ? alert.entityId : alert.caseId;
+  const raised = await insertAlertIfNew(opened.db, {
+    category,
+    causeId,
+    entityId,
+    message,
+    amountToApprove,
+    raisedAt: opened.now,
+  });
+  if (!raised) return;
+  await opened.publish('alert.raised', entityId ?? causeId, describeAlert(raised));
+  opened.announce(areaOfAlert(category), { topic: 'alerts' });
+}
+
+/** Ends the episode, if there is one. `causeId` is the case's id, or else the record's. */
+export async function resolveAlert(
+  opened: Write,
+  category: AlertCategory,
+  causeId: string,
+): Promise<void> {
+  const resolved = await deleteAlert(opened.db, { category, causeId });
+  if (resolved) opened.announce(areaOfAlert(category), { topic: 'alerts' });
+}
+
+export async function listAlerts(
+  { database }: Context,
+  reader: StaffMember,
+  query: PageQuery,
+): Promise<Page<StaffAlert>> {
+  const categories = alertCategoriesOf(reader.role);
+  const page = await readPage<'raisedAt', AlertRow>(query, 'raisedAt', (window) =>
+    searchAlerts(database.db, { ...window, categories }),
+  );
+  const items = page.items.map((row) => describeAlert({ ...row, message: wordedFor(reader, row) }));
+  return { ...page, items };
+}
+
+function describeAlert({ seq, category, entityId, message, raisedAt }: AlertRow): StaffAlert {
+  return { id: String(seq), category, ...alertKinds[category], entityId, message, raisedAt };
+}
+
+function wordedFor(
+  { role, withdrawalLimit }: StaffMember,
+  { message, amountToApprove }: AlertRow,
+): string {
+  const isOverLimit =
+    role !== 'superAdmin' && amountToApprove && exceeds(amountToApprove, withdrawalLimit);
+  return isOverLimit ? `${message} It is over your limit and needs a super admin.` : message;
+}
