@@ -1,0 +1,43 @@
+// Remakes docs/screens.png from a running demo: node scripts/screenshots.js [address]
+import { chromium } from 'playwright-core';
+
+const address = process.argv[2] ?? 'http://127.0.0.1:4000';
+const phone = { width: 390, height: 844 };
+const browser = await chromium.launch({
+  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+});
+const page = await browser.newPage({ viewport: phone });
+const press = (name) =>
+  page.getByRole('button', { name }).filter({ visible: true }).first().click();
+
+const shots = [];
+async function shoot(colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(3000);
+  shots.push(await page.screenshot());
+}
+
+await page.goto(address);
+const [popup] = await Promise.all([page.waitForEvent('popup'), press('Sign in with')]);
+await popup.getByRole('button', { name: 'admin@example.test' }).click({ noWaitAfter: true });
+await page.getByRole('tablist').waitFor();
+await shoot('light');
+await page.getByRole('tab', { name: 'Orders' }).click();
+await shoot('light');
+await page.getByText('Accepted', { exact: true }).filter({ visible: true }).last().click();
+await shoot('dark');
+await press(/^Assign (rider|service pro)$/);
+await shoot('dark');
+
+const strip = await browser.newPage({
+  viewport: { width: shots.length * (phone.width + 16) + 16, height: phone.height + 32 },
+});
+const images = shots.map(
+  (shot) =>
+    `<img style="border-radius:24px" src="data:image/png;base64,${shot.toString('base64')}">`,
+);
+await strip.setContent(
+  `<body style="display:flex;gap:16px;margin:16px;background:#E8EAF5">${images.join('')}</body>`,
+);
+await strip.screenshot({ path: 'docs/screens.png' });
+await browser.close();
