@@ -111,6 +111,7 @@ CREATE TABLE "riders" (
 	"lat" double precision,
 	"lng" double precision,
 	"last_seen_at" timestamp (3) with time zone,
+	"offline_since" timestamp (3) with time zone,
 	"active_order_count" integer DEFAULT 0 NOT NULL,
 	"completed_count" integer DEFAULT 0 NOT NULL,
 	"rating" double precision DEFAULT 0 NOT NULL,

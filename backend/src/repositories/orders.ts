@@ -19,7 +19,7 @@ export type OrderRow = typeof orders.$inferSelect;
 
 const orderColumns = { ...getTableColumns(orders), riderName: riders.name };
 
-function isStuckSince(threshold: Slot): SQL | undefined {
+export function isStuckSince(threshold: Slot): SQL | undefined {
   return and(isOneOf(orders.status, waitingOrderStatuses), lt(orders.waitingSince, threshold));
 }
 

@@ -105,7 +105,7 @@ export const lockRiders = statement((db, slots: Slots<{ ids: string[] } & Presen
     .for('no key update'),
 );
 
-export const addToRiderCounts = statement(
+export const addToRiderCounts = rowStatement(
   (db, slots: Slots<{ id: string; active: number; completed: number }>) =>
     db
       .update(riders)
@@ -113,7 +113,8 @@ export const addToRiderCounts = statement(
         activeOrderCount: sql`${riders.activeOrderCount} + ${slots.active}`,
         completedCount: sql`${riders.completedCount} + ${slots.completed}`,
       })
-      .where(eq(riders.id, slots.id)),
+      .where(eq(riders.id, slots.id))
+      .returning({ activeOrderCount: riders.activeOrderCount }),
 );
 
 export async function upsertRider(
@@ -130,7 +131,7 @@ export async function upsertRider(
 
 export type Sighting = Pick<Rider, 'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt'>;
 
-const applySightings = statement((db, slots: Slots<{ json: string }>) =>
+const applySightings = statement((db, slots: Slots<{ json: string } & Presence>) =>
   db
     .update(riders)
     .set({
@@ -138,6 +139,10 @@ const applySightings = statement((db, slots: Slots<{ json: string }>) =>
       lat: sql`seen.lat`,
       lng: sql`seen.lng`,
       lastSeenAt: sql`seen."lastSeenAt"`,
+      offlineSince: sql`case
+        when seen.online then null
+        when ${isOnline(slots.silentBefore)} then seen."lastSeenAt"
+        else coalesce(${riders.offlineSince}, ${riders.lastSeenAt}) end`,
     })
     .from(
       sql`json_to_recordset(${slots.json}::text::json)
@@ -146,6 +151,10 @@ const applySightings = statement((db, slots: Slots<{ json: string }>) =>
     .where(eq(riders.id, sql`seen.id`)),
 );
 
-export async function saveSightings(db: Db, sightings: Sighting[]): Promise<void> {
-  await applySightings(db, { json: JSON.stringify(sightings) });
+export async function saveSightings(
+  db: Db,
+  sightings: Sighting[],
+  silentBefore: Instant,
+): Promise<void> {
+  await applySightings(db, { json: JSON.stringify(sightings), silentBefore });
 }

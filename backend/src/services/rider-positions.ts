@@ -1,5 +1,6 @@
 import { silenceThreshold, type RiderPosition } from '@delivery-ops/domain';
 import { lockRiders, saveSightings, type Sighting } from '../repositories/riders';
+import { resolveAlert } from './alerts';
 import type { Context } from './context';
 import { write } from './write';
 
@@ -7,9 +8,11 @@ export function recordPositions(
   context: Context,
   positions: RiderPosition[],
 ): Promise<{ unknownRiderIds: string[] }> {
-  return write(context, async ({ db, now, announce }) => {
+  return write(context, async (opened) => {
+    const { db, now, announce } = opened;
+    const silentBefore = silenceThreshold(now);
     const ids = [...new Set(positions.map(({ riderId }) => riderId))];
-    const before = await lockRiders(db, { ids, silentBefore: silenceThreshold(now) });
+    const before = await lockRiders(db, { ids, silentBefore });
     const latest = new Map<string, Sighting>(before.map((rider) => [rider.id, rider]));
     const moved = new Map<string, Sighting>();
 
@@ -21,7 +24,12 @@ export function recordPositions(
       if (online !== known.online) announce('riders', { id });
     }
 
-    await saveSightings(db, [...moved.values()]);
+    await saveSightings(db, [...moved.values()], silentBefore);
+    for (const { id, online, activeOrderCount } of before) {
+      const seen = moved.get(id);
+      const isBack = !online && seen?.online && seen.lastSeenAt && seen.lastSeenAt >= silentBefore;
+      if (isBack && activeOrderCount > 0) await resolveAlert(opened, 'riderOffline', id);
+    }
     announce('riders', { topic: 'positions' });
     return { unknownRiderIds: ids.filter((id) => !latest.has(id)) };
   });

@@ -1,5 +1,6 @@
+import { dispatchAlerts } from './dispatch-alerts';
 import { pruning } from './pruning';
 import type { Worker } from './scheduler';
 
 /** In the order in which they catch up: one may make work for those after it. */
-export const workers: Worker[] = [pruning];
+export const workers: Worker[] = [dispatchAlerts, pruning];

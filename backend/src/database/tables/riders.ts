@@ -26,6 +26,8 @@ export const riders = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     lastSeenAt: instant(),
+    /** Set while the rider reports being offline, which moves `lastSeenAt` too. */
+    offlineSince: instant(),
     activeOrderCount: integer().notNull().default(0),
     completedCount: integer().notNull().default(0),
     rating: doublePrecision().notNull().default(0),

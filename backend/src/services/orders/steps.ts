@@ -13,6 +13,7 @@ import {
 import { enforce, Refusal } from '../../core/errors';
 import { insertOrderEvent, updateOrder, type OrderRow } from '../../repositories/orders';
 import { addToRiderCounts } from '../../repositories/riders';
+import { resolveAlert } from '../alerts';
 import type { Write } from '../write';
 import { publishOrder } from './reading';
 
@@ -68,12 +69,16 @@ export async function takeStep(opened: Write, order: OrderRow, step: Step): Prom
   const freed = occupiesRider(order.status) ? order.riderId : null;
   const occupied = occupiesRider(status) ? riderId : null;
   if (freed && freed !== occupied) {
-    await addToRiderCounts(db, { id: freed, active: -1, completed: action === 'complete' ? 1 : 0 });
+    const completed = action === 'complete' ? 1 : 0;
+    const left = await addToRiderCounts(db, { id: freed, active: -1, completed });
+    if (left?.activeOrderCount === 0) await resolveAlert(opened, 'riderOffline', freed);
   }
   if (occupied && occupied !== freed) {
     await addToRiderCounts(db, { id: occupied, active: 1, completed: 0 });
   }
   for (const id of [freed, occupied]) if (id) opened.announce('riders', { id });
+  if (action === 'assign' || action === 'cancel')
+    await resolveAlert(opened, 'orderUnassigned', order.id);
 
   return publishOrder(opened, order.id);
 }
