@@ -2,6 +2,7 @@ import type { Permission } from '@delivery-ops/domain';
 import type { ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
 import { Dashboard } from '../screens/dashboard/Dashboard';
+import { Finance } from '../screens/finance/Finance';
 import { More } from '../screens/more/More';
 import { AssignRider } from '../screens/orders/AssignRider';
 import { OrderDetail } from '../screens/orders/OrderDetail';
@@ -51,6 +52,14 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     component: AssignRider,
   },
 
+  Finance: {
+    title: 'Finance',
+    path: 'finance',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: Finance,
+  },
+
   More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },
 };
 
@@ -64,6 +73,7 @@ export interface Tab {
 export const tabs: readonly Tab[] = [
   { root: 'Dashboard', icon: 'grid-outline', chosenIcon: 'grid' },
   { root: 'Orders', icon: 'receipt-outline', chosenIcon: 'receipt' },
+  { root: 'Finance', icon: 'wallet-outline', chosenIcon: 'wallet' },
   {
     root: 'More',
     icon: 'ellipsis-horizontal-circle-outline',

@@ -9,6 +9,8 @@ export type ScreenParams = {
   OrderDetail: { id: string };
   AssignRider: { id: string; replaces?: string };
 
+  Finance: undefined;
+
   More: undefined;
 };
 
