@@ -48,3 +48,10 @@ export async function onlineRider(world, { activeOrders = 0, ...fields } = {}) {
   for (let count = 0; count < activeOrders; count++) await assignedOrder(world, id);
   return rider;
 }
+
+export const readOrder = (world, { id }) => ok(world.ops.get(`/orders/${id}`));
+export const readRider = (world, { id }) => ok(world.ops.get(`/riders/${id}`));
+
+export async function auditOfOrder(world, { id }) {
+  return (await ok(world.admin.get(`/audit?entityType=order&entityId=${id}`))).items;
+}
