@@ -12,6 +12,10 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
   },
   { files: ['mobile/**'], extends: [expo] },
+  // The config runs in Node, where no variable has to be inlined.
+  { files: ['mobile/app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  // Jest's mock factories cannot use imports.
+  { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['*/src/**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { projectService: true } },
