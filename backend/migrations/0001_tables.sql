@@ -42,6 +42,20 @@ CREATE TABLE "changes" (
 	CONSTRAINT "changes_position_seq_pk" PRIMARY KEY("position","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "daily_metrics" (
+	"time_zone" text NOT NULL,
+	"date" date NOT NULL,
+	"vertical" text NOT NULL,
+	"order_count" integer NOT NULL,
+	"gross_value" numeric(20, 2) NOT NULL,
+	"completed" integer NOT NULL,
+	"cancelled" integer NOT NULL,
+	"new_customers" integer NOT NULL,
+	"avg_delivery_min" double precision NOT NULL,
+	"settled" boolean NOT NULL,
+	CONSTRAINT "daily_metrics_time_zone_date_vertical_pk" PRIMARY KEY("time_zone","date","vertical")
+);
+--> statement-breakpoint
 CREATE TABLE "order_events" (
 	"order_id" text NOT NULL,
 	"seq" bigserial,
@@ -217,6 +231,7 @@ CREATE INDEX "audit_entries_by_entity" ON "audit_entries" USING btree ("entity_i
 CREATE INDEX "orders_newest" ON "orders" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_vertical" ON "orders" USING btree ("vertical","created_at","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_customer" ON "orders" USING btree ("customer_id","created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_code" ON "orders" USING gin ("searchable_code" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_waiting" ON "orders" USING btree ("waiting_since","seq") WHERE "orders"."status" in ('pending', 'accepted');--> statement-breakpoint
 CREATE INDEX "orders_active" ON "orders" USING btree ("rider_id") WHERE "orders"."status" in ('assigned', 'pickedUp');--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { alertRoutes } from './alerts/routes';
+import { analyticsRoutes } from './analytics/routes';
 import { auditRoutes } from './audit/routes';
 import { changeFeedRoutes } from './change-feed/routes';
 import { dashboardRoutes } from './dashboard/routes';
@@ -12,6 +13,7 @@ export const routes = {
   ...signInRoutes,
   ...sessionRoutes,
   ...dashboardRoutes,
+  ...analyticsRoutes,
   ...orderRoutes,
   ...riderRoutes,
   ...alertRoutes,

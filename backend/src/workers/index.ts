@@ -1,6 +1,7 @@
 import { dispatchAlerts } from './dispatch-alerts';
+import { metricsRollUp } from './daily-metrics';
 import { pruning } from './pruning';
 import type { Worker } from './scheduler';
 
 /** In the order in which they catch up: one may make work for those after it. */
-export const workers: Worker[] = [dispatchAlerts, pruning];
+export const workers: Worker[] = [dispatchAlerts, metricsRollUp, pruning];

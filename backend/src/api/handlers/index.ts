@@ -1,5 +1,6 @@
 import type { Routes } from '@delivery-ops/domain';
 import { alertHandlers } from './alerts';
+import { analyticsHandlers } from './analytics';
 import { auditHandlers } from './audit';
 import { changeFeedHandlers } from './change-feed';
 import { dashboardHandlers } from './dashboard';
@@ -13,6 +14,7 @@ export const handlers: HandlersOf<Routes> = {
   ...signInHandlers,
   ...sessionHandlers,
   ...dashboardHandlers,
+  ...analyticsHandlers,
   ...orderHandlers,
   ...riderHandlers,
   ...alertHandlers,

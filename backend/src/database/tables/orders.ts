@@ -47,6 +47,7 @@ export const orders = pgTable(
     index('orders_newest').on(table.createdAt, table.seq),
     index('orders_by_status').on(table.status, table.createdAt, table.seq),
     index('orders_by_vertical').on(table.vertical, table.createdAt, table.seq),
+    index('orders_by_customer').on(table.customerId, table.createdAt, table.seq),
     index('orders_by_code').using('gin', table.searchableCode.op('gin_trgm_ops')),
     index('orders_waiting')
       .on(table.waitingSince, table.seq)

@@ -1,0 +1,9 @@
+import type { analyticsRoutes } from '@delivery-ops/domain';
+import { readMetrics } from '../../services/analytics';
+import type { HandlersOf } from './types';
+
+export const analyticsHandlers: HandlersOf<typeof analyticsRoutes> = {
+  getMetrics: async (context, { query }) => ({
+    items: await readMetrics(context, Number(query.days)),
+  }),
+};
