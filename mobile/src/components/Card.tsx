@@ -8,6 +8,8 @@ interface Props {
   onPress?: () => void;
   /** Read out in place of the contents of a card that can be pressed. */
   label?: string;
+  /** Makes a card that can be pressed a checkbox. */
+  checked?: boolean;
   /** Replaces the default padding and gap. */
   className?: string;
   children: ReactNode;
@@ -17,11 +19,12 @@ export function Card({
   caption,
   onPress,
   label,
+  checked,
   className = 'gap-3 p-4',
   children,
 }: Props): ReactElement {
   const style = { boxShadow: usePalette().shadow };
-  const surface = `rounded-lg border border-line bg-card ${className}`;
+  const surface = `rounded-lg border bg-card ${checked ? 'border-brand' : 'border-line'} ${className}`;
   const contents = (
     <>
       {caption ? (
@@ -34,7 +37,8 @@ export function Card({
   );
   return onPress ? (
     <Pressable
-      role="button"
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
       aria-label={label}
       onPress={onPress}
       className={`${surface} active:bg-muted`}

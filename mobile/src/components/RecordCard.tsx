@@ -11,6 +11,8 @@ interface Props {
   title: string;
   subtitle: string;
   status?: Look;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   onPress?: () => void;
   /** The footer under the hairline: usually two `Remark`s. */
   children?: ReactNode;
@@ -22,11 +24,12 @@ export function RecordCard({
   title,
   subtitle,
   status,
+  checked,
   onPress,
   children,
 }: Props): ReactElement {
   return (
-    <Card onPress={onPress} className="gap-2.5 px-4 py-3">
+    <Card checked={checked} onPress={onPress} className="gap-2.5 px-4 py-3">
       <View className="flex-row items-center gap-3">
         <IconSquare icon={mark.icon} tone={mark.tone} />
         <View className="flex-1 gap-0.5">

@@ -25,6 +25,8 @@ export interface Action {
   destructive?: boolean;
   /** Hides the button, or disables it with the reason, as the domain's rule says. */
   verdict?: Verdict;
+  /** For an action that needs no confirmation, while it is on its way. */
+  busy?: boolean;
   onPress: () => void;
 }
 

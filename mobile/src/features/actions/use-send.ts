@@ -35,3 +35,8 @@ export function useSend(onFailure?: (failure: CallFailure) => void): Sender {
   };
   return { send, ...state };
 }
+
+/** For an action with no dialog or form to show its failure in. */
+export function useToastedSend(): Sender {
+  return useSend(({ message }) => toast.error(message));
+}
