@@ -30,7 +30,9 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
     logger: loggerOptions(settings),
     bodyLimit: limits.bodyBytes,
     trustProxy: settings.trustedProxies ?? false,
-    frameworkErrors: replyWithFailure,
+    // These are raised before routing, where no hook runs.
+    frameworkErrors: (error, request, reply) =>
+      replyWithFailure(error, request, reply.header(SERVER_TIME_HEADER, clock.now())),
   });
   const background = new Background(app.log);
   const live = new LiveBus(database, background);
