@@ -58,7 +58,7 @@ export const riderPosition = z
     lng: longitude.nullish(),
     at: instantInput.nullish(),
   })
-  .refine(({ lat, lng }) => typeof lat === typeof lng, {
+  .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
     path: ['lng'],
     error: 'Send lat and lng together',
   });
