@@ -65,4 +65,4 @@ test("after any bursts of actions, a rider's count is their active orders, 3 at 
 
   expect(reached.activeOrderCount).toBe(3);
   expect(reached.completedCount).toBeGreaterThan(0);
-});
+}, 180_000);

@@ -1,0 +1,112 @@
+import { once } from 'node:events';
+import { liveMessage, liveProtocols } from '@delivery-ops/domain';
+import { eq } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
+import WebSocket from 'ws';
+import { staff } from '../src/database/tables/staff';
+import { LiveBus } from '../src/services/live-bus';
+import { write } from '../src/services/write';
+import { assignedOrder, createOrder, onlineRider } from './support/dispatch';
+import { ok, useWorld } from './support/world';
+
+const world = useWorld();
+
+async function listenAs({ token }) {
+  const socket = new WebSocket(
+    `${world.url.replace('http', 'ws')}/api/v1/live`,
+    liveProtocols(token),
+  );
+  const messages = [];
+  socket.on('message', (text) => messages.push(liveMessage.parse(JSON.parse(text))));
+  const closed = new Promise((resolve) => socket.on('close', resolve));
+  await once(socket, 'open');
+  onTestFinished(() => socket.terminate());
+  const changes = () => messages.flatMap((message) => message.changes ?? []);
+  return {
+    socket,
+    messages,
+    closed,
+    topics: () => changes().map(({ topic }) => topic),
+    heardOf: (topic, id) =>
+      changes().some((change) => change.topic === topic && (change.ids?.includes(id) ?? true)),
+  };
+}
+
+test('a new order is announced by its id alone', async () => {
+  const phone = await listenAs(world.ops);
+  const order = await createOrder(world);
+
+  await expect.poll(() => phone.heardOf('orders', order.id)).toBe(true);
+  expect(phone.topics()).toContain('dashboard');
+  expect(JSON.stringify(phone.messages)).not.toContain(order.customerName);
+  expect(phone.socket.protocol).not.toContain(world.ops.token);
+});
+
+test('each role hears only of what it may read', async () => {
+  const [ops, analyst, finance] = await Promise.all(
+    [world.ops, world.analyst, world.finance].map(listenAs),
+  );
+  const rider = await onlineRider(world);
+  const order = await assignedOrder(world, rider.id);
+  await expect.poll(() => ops.heardOf('riders', rider.id)).toBe(true);
+  await expect.poll(() => analyst.heardOf('orders', order.id)).toBe(true);
+  await expect.poll(finance.topics).toContain('dashboard');
+
+  expect(ops.topics()).toContain('positions');
+  expect(new Set(analyst.topics())).toEqual(new Set(['orders', 'dashboard']));
+  expect(new Set(finance.topics())).toEqual(new Set(['dashboard']));
+});
+
+test('a token that is not staff opens no connection', async () => {
+  await expect(listenAs(world.platform)).rejects.toThrow('401');
+  await expect(listenAs(await world.signIn('stranger@example.test'))).rejects.toThrow('403');
+});
+
+test('a write that rolls back announces nothing', async () => {
+  const phone = await listenAs(world.partners);
+  const announce = (id, then = () => {}) =>
+    write(world.context, async (opened) => then(opened.announce('stores', { id })));
+  await expect(announce('undone', () => Promise.reject(new Error('No')))).rejects.toThrow('No');
+  await announce('done');
+
+  await expect.poll(() => phone.heardOf('stores', 'done')).toBe(true);
+  expect(phone.heardOf('stores', 'undone')).toBe(false);
+});
+
+test('a burst of 500 changes on another node arrives as one message', async () => {
+  const phone = await listenAs(world.finance);
+  const otherNode = new LiveBus(world.database, world.context.background);
+  for (let count = 0; count < 500; count++) {
+    otherNode.announce({ area: 'withdrawals', topic: 'withdrawals', id: `withdrawal-${count}` });
+  }
+  await expect.poll(() => phone.heardOf('withdrawals', 'withdrawal-499')).toBe(true);
+  expect(phone.topics().filter((topic) => topic === 'withdrawals')).toHaveLength(1);
+});
+
+test('phones are told to catch up when changes may have been missed', async () => {
+  const phone = await listenAs(world.ops);
+  world.context.live.emit('gap');
+  await expect.poll(() => phone.messages).toContainEqual({ type: 'resync' });
+});
+
+test("a change to a person's record closes their connection, and no other", async () => {
+  const [changed, other] = [await listenAs(world.ops), await listenAs(world.admin)];
+  world.context.live.announce({ area: 'staff', topic: 'staff', id: 'opsLead' });
+
+  expect(await changed.closed).toBe(4001);
+  await expect.poll(other.topics).toContain('staff');
+  expect(other.socket.readyState).toBe(WebSocket.OPEN);
+});
+
+test('the beat closes connections whose sign-in or role has gone', async () => {
+  const leaving = await world.signIn('ops@example.test');
+  const [signedOut, demoted, staying] = await Promise.all(
+    [leaving, world.finance, world.ops].map(listenAs),
+  );
+  await ok(leaving.post('/auth/sign-out'));
+  await world.database.db.update(staff).set({ role: 'analyst' }).where(eq(staff.id, 'financeLead'));
+  world.context.live.emit('beat');
+
+  expect([await signedOut.closed, await demoted.closed]).toEqual([4001, 4001]);
+  await expect.poll(() => staying.messages).toContainEqual({ type: 'beat' });
+});

@@ -1,0 +1,103 @@
+import { describe, expect, test } from 'vitest';
+import {
+  amount,
+  byDistanceFrom,
+  distanceKm,
+  formatMoney,
+  isStuck,
+  judgeAssignee,
+  judgeOrderAction,
+  multiplyMoney,
+  orderStatusLabel,
+  orderSteps,
+  spanOfDay,
+  sumMoney,
+} from '../src';
+
+describe('orders', () => {
+  const actionsOf = (role, status) =>
+    Object.keys(orderSteps).filter(
+      (action) => judgeOrderAction(action, { status, vertical: 'food' }, role).allowed,
+    );
+
+  test.each([
+    ['pending', ['accept', 'cancel']],
+    ['accepted', ['assign', 'cancel']],
+    ['assigned', ['reassign', 'unassign', 'pickUp', 'cancel']],
+    ['pickedUp', ['complete']],
+    ['completed', []],
+    ['cancelled', []],
+  ])('%s allows %j, to those who dispatch', (status, actions) => {
+    for (const role of ['superAdmin', 'opsLead']) expect(actionsOf(role, status)).toEqual(actions);
+    for (const role of ['partnerManager', 'financeLead', 'analyst']) {
+      expect(actionsOf(role, status)).toEqual([]);
+    }
+  });
+
+  test('stuck means waiting for more than 10 minutes', () => {
+    const stuckAt = (status, time) =>
+      isStuck({ status, waitingSince: '2030-03-15T09:00:00.000Z' }, `2030-03-15T${time}Z`);
+    expect(stuckAt('pending', '09:10:00.000')).toBe(false);
+    expect(stuckAt('pending', '09:10:00.001')).toBe(true);
+    expect(stuckAt('accepted', '09:10:00.001')).toBe(true);
+    expect(stuckAt('assigned', '12:00:00.000')).toBe(false);
+  });
+
+  test('a service is in progress where a delivery is picked up', () => {
+    expect(orderStatusLabel('pickedUp', 'cleaning')).toBe('In progress');
+    expect(orderStatusLabel('pickedUp', 'food')).toBe('Picked up');
+  });
+});
+
+describe('riders', () => {
+  const free = { id: 'ada', name: 'Ada', status: 'active', online: true, verticals: [] };
+
+  test.each([
+    [{ activeOrderCount: 2, verticals: ['food'] }, undefined],
+    [{ activeOrderCount: 3 }, 'Ada already has 3 active orders'],
+    [{ status: 'suspended' }, 'Ada is suspended'],
+    [{ id: 'holder' }, 'Ada already has this order'],
+  ])('%j is refused with: %s', (fields, message) => {
+    const rider = { ...free, activeOrderCount: 0, ...fields };
+    const verdict = judgeAssignee(rider, { vertical: 'food', riderId: 'holder' });
+    expect([verdict.allowed, verdict.message]).toEqual([!message, message]);
+  });
+
+  test('come nearest first, the less busy of equals first, and without a position last', () => {
+    const at = (id, lat, activeOrderCount = 0) => ({ id, lat, lng: 0, activeOrderCount });
+    const riders = [at('unplaced', null), at('far', 1), at('busy', 0, 2), at('idle', 0)];
+    const ranked = byDistanceFrom({ lat: 0, lng: 0 }, riders);
+    expect(ranked.map(({ rider, km }) => `${rider.id} ${km}`)).toEqual([
+      'idle 0',
+      'busy 0',
+      'far 111.2',
+      'unplaced null',
+    ]);
+  });
+
+  test('distance takes the short way across the date line', () => {
+    expect(distanceKm({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBe(111.2);
+  });
+});
+
+describe('money', () => {
+  test.each([120, '0', '0.00', '-1', '1.005', '1e3', '1,000', '', '1000000000000'])(
+    '%j is no amount',
+    (value) => expect(amount.safeParse(value).success).toBe(false),
+  );
+
+  test('is exact at the largest amounts', () => {
+    expect(sumMoney(['0.10', '0.20', '999999999999.69'])).toBe('999999999999.99');
+    expect(multiplyMoney('999999999999.99', 9999)).toBe('9998999999999900.01');
+    expect(formatMoney('9998999999999900.01', 'NGN')).toBe('₦9,998,999,999,999,900.01');
+    expect(formatMoney('-1200.5', 'KES')).toBe('-KES 1,200.50');
+  });
+});
+
+test.each([
+  ['Africa/Lagos', '2030-03-15', '2030-03-14T23:00:00.000Z', '2030-03-15T23:00:00.000Z'],
+  ['Europe/London', '2030-03-31', '2030-03-31T00:00:00.000Z', '2030-03-31T23:00:00.000Z'],
+  ['Europe/London', '2030-10-27', '2030-10-26T23:00:00.000Z', '2030-10-28T00:00:00.000Z'],
+])('in %s, %s runs from midnight to midnight', (zone, day, from, until) => {
+  expect(spanOfDay(day, zone)).toEqual({ from, until });
+});
