@@ -1,0 +1,29 @@
+import type { billPaymentRoutes } from '@delivery-ops/domain';
+import { actOnBill, checkBill, revealToken } from '../../services/bill-payments/actions';
+import { actOnBills } from '../../services/bill-payments/bulk';
+import { exportBills } from '../../services/bill-payments/export';
+import { receiveBill } from '../../services/bill-payments/intake';
+import { listBills, readBill } from '../../services/bill-payments/reading';
+import { listBillerHealth, readAttention, readTotals } from '../../services/bill-payments/summaries';
+import type { HandlersOf } from './types';
+
+export const billPaymentHandlers: HandlersOf<typeof billPaymentRoutes> = {
+  listBillPayments: (context, { query }) => listBills(context, query),
+  getBillAttention: (context) => readAttention(context),
+  getBillTotals: (context, { query }) => readTotals(context, query.date),
+  listBillerHealth: async (context) => ({ items: await listBillerHealth(context) }),
+  exportBillPayments: (context, { query }) => ({
+    fileName: query.date ? `bill-payments-${query.date}.csv` : 'bill-payments.csv',
+    content: exportBills(context, query),
+  }),
+  getBillPayment: ({ database }, { params }) => readBill(database.db, params.id),
+  retryBillPayment: (context, { actor, params, body }) =>
+    actOnBill(context, actor, 'retry', { ...params, ...body }),
+  refundBillPayment: (context, { actor, params, body }) =>
+    actOnBill(context, actor, 'refund', { ...params, ...body }),
+  checkBillPayment: (context, { actor, params, body }) =>
+    checkBill(context, actor, { ...params, ...body }),
+  revealBillToken: (context, { actor, params }) => revealToken(context, actor, params.id),
+  actOnBillPayments: (context, { actor, body }) => actOnBills(context, actor, body),
+  receiveBillPayment: (context, { body }) => receiveBill(context, body),
+};

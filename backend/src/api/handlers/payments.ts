@@ -1,0 +1,20 @@
+import type { paymentRoutes } from '@delivery-ops/domain';
+import { hearCallback } from '../../services/payments/callbacks';
+import { closeCase, listOpenCases, readCase } from '../../services/payments/cases';
+import { reconcileOnDemand } from '../../services/payments/reconciliation';
+import { settleAttempt } from '../../services/payments/settling';
+import type { HandlersOf } from './types';
+
+export const paymentHandlers: HandlersOf<typeof paymentRoutes> = {
+  listPaymentCases: (context, { query }) => listOpenCases(context, query),
+  getPaymentCase: ({ database }, { params }) => readCase(database.db, params.id),
+  closePaymentCase: (context, { actor, params, body }) => closeCase(context, actor, params.id, body),
+  settlePaymentAttempt: (context, { actor, params, body }) =>
+    settleAttempt(context, actor, params.ref, body),
+  reconcilePayments: (context, { actor }) => reconcileOnDemand(context, actor),
+  async receiveProviderCallback(context, { body, request }) {
+    const headers = request.headers as Record<string, string>;
+    await hearCallback(context, body.ref, { body: request.rawBody, headers });
+    return {};
+  },
+};

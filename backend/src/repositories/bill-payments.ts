@@ -1,0 +1,159 @@
+import type {
+  AttemptState,
+  BillCategory,
+  BillPaymentDetail,
+  BillStatus,
+  DaySpan,
+  Instant,
+} from '@delivery-ops/domain';
+import { and, eq, getTableColumns, gte, like, lt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
+import { rowStatement, statement, type Slots } from '../database/statement';
+import { billPayments as bills } from '../database/tables/bill-payments';
+import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
+import { attemptLogOf } from './payment-attempts';
+import { casesOf } from './payment-cases';
+import { staffNameOf } from './staff';
+
+export type BillRow = typeof bills.$inferSelect;
+
+const isAttemptOfBill = and(
+  isOneOf(attempts.entityType, ['billPayment']),
+  eq(attempts.entityId, bills.id),
+);
+const isFailed = isOneOf(bills.status, ['failed']);
+
+interface BillSearch extends PageWindow, Partial<DaySpan> {
+  category?: BillCategory;
+  statuses?: BillStatus[];
+  billerName?: string;
+  pattern?: string;
+  attentionBy?: Instant;
+}
+
+export const searchBills = statement((db, slots: Slots<BillSearch>) => {
+  const sort = slots.attentionBy
+    ? oldestFirst(bills.waitingSince, bills.seq)
+    : newestFirst(bills.createdAt, bills.seq);
+  return db
+    .select()
+    .from(bills)
+    .where(
+      and(
+        slots.category && eq(bills.category, slots.category),
+        slots.statuses && isAnyOf(bills.status, slots.statuses),
+        slots.billerName && eq(bills.billerName, slots.billerName),
+        slots.from && gte(bills.createdAt, slots.from),
+        slots.until && lt(bills.createdAt, slots.until),
+        slots.pattern && like(bills.searchable, slots.pattern),
+        slots.attentionBy && lte(bills.attentionSince, slots.attentionBy),
+        sort.after(slots),
+      ),
+    )
+    .orderBy(...sort.orderBy)
+    .limit(slots.rowCount);
+});
+
+const refunds = jsonList<NonNullable<BillPaymentDetail['refund']>>(
+  {
+    amount: sql`${ledger.amount}::text`,
+    staffName: staffNameOf(ledger.staffId),
+    at: isoTime(ledger.at),
+  },
+  {
+    from: ledger,
+    where: and(isOneOf(ledger.kind, ['refund']), eq(ledger.entityId, bills.id)),
+    orderBy: ledger.seq,
+  },
+);
+
+const token = sql`
+  select ${attempts.token} from ${attempts}
+  where ${isAttemptOfBill} and ${attempts.state} = 'delivered' and ${attempts.token} <> ''
+  order by ${attempts.number} limit 1`;
+
+export const findBillDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db
+    .select({
+      ...getTableColumns(bills),
+      attemptLog: attemptLogOf('billPayment', bills.id),
+      cases: casesOf('billPayment', bills.id),
+      refunds,
+      token: sql<string | null>`(${token})`,
+    })
+    .from(bills)
+    .where(eq(bills.id, slots.id)),
+);
+
+export const lockBill = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db.select().from(bills).where(eq(bills.id, slots.id)).for('no key update'),
+);
+
+export const lockNewlyLongPending = statement((db, slots: Slots<{ since: Instant }>) =>
+  db
+    .select()
+    .from(bills)
+    .where(
+      and(
+        isOneOf(bills.status, ['pending']),
+        lt(bills.statusSince, slots.since),
+        not(bills.alertedAsPending),
+      ),
+    )
+    .limit(100)
+    .for('no key update', { skipLocked: true }),
+);
+
+export const insertBillIfNew = rowStatement((db, slots: Slots<typeof bills.$inferInsert>) =>
+  db.insert(bills).values(slots).onConflictDoNothing().returning({ id: bills.id }),
+);
+
+export const updateBill = statement(
+  (db, { id, ...changed }: Slots<Pick<BillRow, 'id'> & Partial<BillRow>>) =>
+    db.update(bills).set(changed).where(eq(bills.id, id)),
+);
+
+export const countFailedBills = rowStatement((db) =>
+  db.select(tally(bills.amount)).from(bills).where(isFailed),
+);
+
+export const tallyBillsNeedingAttention = rowStatement((db, slots: Slots<{ now: Instant }>) =>
+  db.select(tally(bills.amount)).from(bills).where(lte(bills.attentionSince, slots.now)),
+);
+
+export const tallyBillsByStatus = statement((db, slots: Slots<DaySpan>) =>
+  db
+    .select({ status: bills.status, ...tally(bills.amount) })
+    .from(bills)
+    .where(and(gte(bills.createdAt, slots.from), lt(bills.createdAt, slots.until)))
+    .groupBy(bills.status),
+);
+
+const biller = { billerName: bills.billerName, category: bills.category };
+
+export const tallyFailedByBiller = statement((db) =>
+  db
+    .select({ ...biller, ...tally(bills.amount) })
+    .from(bills)
+    .where(isFailed)
+    .groupBy(bills.billerName, bills.category),
+);
+
+function countIn(...states: AttemptState[]): SQL<number> {
+  return sql`count(*) filter (where ${isOneOf(attempts.state, states)})`.mapWith(Number);
+}
+
+export const countAttemptsByBiller = statement((db, slots: Slots<{ since: Instant }>) =>
+  db
+    .select({
+      ...biller,
+      delivered: countIn('delivered'),
+      failed: countIn('failed', 'reversed'),
+      open: countIn('open'),
+    })
+    .from(attempts)
+    .innerJoin(bills, isAttemptOfBill)
+    .where(gte(attempts.createdAt, slots.since))
+    .groupBy(bills.billerName, bills.category),
+);

@@ -1,0 +1,69 @@
+import type { PayableType, PaymentCase } from '@delivery-ops/domain';
+import { and, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isOneOf, isoTime, jsonList, tally } from '../database/expressions';
+import { newestFirst, type PageWindow } from '../database/paging';
+import { rowStatement, statement, type Slots } from '../database/statement';
+import { paymentCases as cases } from '../database/tables/payments';
+import { staffNameOf } from './staff';
+
+export type CaseRow = typeof cases.$inferSelect;
+
+const caseColumns = { ...getTableColumns(cases), closedByName: staffNameOf(cases.closedBy) };
+const isOpen = isNull(cases.closedAt);
+const newest = newestFirst(cases.openedAt, cases.seq);
+
+export const insertCaseIfNew = rowStatement((db, slots: Slots<typeof cases.$inferInsert>) =>
+  db.insert(cases).values(slots).onConflictDoNothing().returning({ id: cases.id }),
+);
+
+export const findCase = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db.select(caseColumns).from(cases).where(eq(cases.id, slots.id)),
+);
+
+export const searchOpenCases = statement((db, slots: Slots<PageWindow>) =>
+  db
+    .select(caseColumns)
+    .from(cases)
+    .where(and(isOpen, newest.after(slots)))
+    .orderBy(...newest.orderBy)
+    .limit(slots.rowCount),
+);
+
+export const tallyOpenCases = rowStatement((db) =>
+  db.select(tally(cases.amount)).from(cases).where(isOpen),
+);
+
+type Closing = Pick<CaseRow, 'id' | 'closedAt' | 'closedBy' | 'outcome' | 'note'>;
+
+export const closeCaseIfOpen = rowStatement((db, { id, ...closing }: Slots<Closing>) =>
+  db
+    .update(cases)
+    .set(closing)
+    .where(and(eq(cases.id, id), isOpen))
+    .returning({ id: cases.id }),
+);
+
+/** A record's cases, open and closed, as one column of its detail query. */
+export function casesOf(type: PayableType, id: SQLWrapper): SQL<PaymentCase[]> {
+  return jsonList<PaymentCase>(
+    {
+      id: cases.id,
+      entityType: cases.entityType,
+      entityId: cases.entityId,
+      ref: cases.ref,
+      cause: cases.cause,
+      summary: cases.summary,
+      amount: sql`${cases.amount}::text`,
+      openedAt: isoTime(cases.openedAt),
+      closedAt: isoTime(cases.closedAt),
+      closedByName: staffNameOf(cases.closedBy),
+      outcome: cases.outcome,
+      note: cases.note,
+    },
+    {
+      from: cases,
+      where: and(isOneOf(cases.entityType, [type]), eq(cases.entityId, id)),
+      orderBy: cases.seq,
+    },
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  billPayment,
+  billStatusOf,
+  formatMoney,
+  LONG_PENDING_MS,
+  shift,
+  type BillPaymentDetail,
+  type Instant,
+} from '@delivery-ops/domain';
+import { lockBill, updateBill, type BillRow } from '../../repositories/bill-payments';
+import type { AttemptRow } from '../../repositories/payment-attempts';
+import { raiseAlert, resolveAlert } from '../alerts';
+import { openCase } from '../payments/case-opening';
+import type { Payable } from '../payments/payable';
+import type { Write } from '../write';
+import { readBill, searchable, type Bill } from './reading';
+
+export const payableBill: Payable = {
+  lock: ({ db }, id) => lockBill(db, { id }),
+  async follow(opened, id, moved) {
+    if (moved?.state === 'delivered') await openCaseIfPaidTwice(opened, moved);
+    await restateBill(opened, id);
+  },
+};
+
+async function openCaseIfPaidTwice(opened: Write, delivered: AttemptRow): Promise<void> {
+  const { id, customerName, amount, refund, attemptLog } = await readBill(
+    opened.db,
+    delivered.entityId,
+  );
+  if (!refund && attemptLog.filter(({ state }) => state === 'delivered').length === 1) return;
+  const bill = `${customerName}'s bill ${id} of ${formatMoney(amount, delivered.request.currency)}`;
+  await openCase(opened, delivered, {
+    cause: refund ? 'deliveredAfterRefund' : 'deliveredTwice',
+    summary: `${bill} was delivered ${refund ? 'after it was refunded' : 'more than once'}.`,
+    amount,
+  });
+}
+
+/** Stores what a locked bill's attempts, refund and cases now make of it, and tells everyone. */
+export async function restateBill(opened: Write, id: string): Promise<BillPaymentDetail> {
+  const before = await readBill(opened.db, id);
+  const standing = standingOf(before, opened.now);
+  await updateBill(opened.db, { id, ...standing });
+  const bill = { ...before, ...standing };
+  if (bill.status !== before.status) await moveAlerts(opened, before, bill);
+  await opened.publish('billPayment.changed', id, billPayment.parse(bill));
+  opened.announce('billPayments', { id });
+  return bill;
+}
+
+function standingOf(bill: Bill, now: Instant): Partial<BillRow> {
+  const { attemptLog } = bill;
+  const states = attemptLog.map(({ state }) => state);
+  const status = billStatusOf(states, Boolean(bill.refund));
+  const hasMoved = status !== bill.status || attemptLog.length !== bill.attempts;
+  const statusSince = hasMoved ? now : bill.statusSince;
+  const deciding = attemptLog.find(({ state }) => state === 'delivered') ?? attemptLog.at(-1);
+  const caseSince = bill.cases.find(({ closedAt }) => !closedAt)?.openedAt;
+  const isUnsettled = status === 'failed' || status === 'pending';
+  const graceMs = status === 'pending' ? LONG_PENDING_MS : 0;
+  const references = attemptLog.flatMap(({ ref, providerRef }) => [ref, providerRef ?? '']);
+
+  return {
+    status,
+    statusSince,
+    version: bill.version + Number(hasMoved),
+    attempts: attemptLog.length,
+    providerRef: deciding?.providerRef ?? null,
+    reason: status === 'failed' || status === 'refunded' ? (deciding?.reason ?? null) : null,
+    hasOpenCase: caseSince !== undefined,
+    waitingSince: earliest(caseSince, isUnsettled && statusSince),
+    attentionSince: earliest(caseSince, isUnsettled && shift(statusSince, graceMs)),
+    alertedAsPending: bill.alertedAsPending && !hasMoved,
+    searchable: searchable(bill.id, bill.customerName, bill.customerRef, ...references),
+  };
+}
+
+function earliest(...times: (Instant | false | undefined)[]): Instant | null {
+  return times.filter((time) => typeof time === 'string').sort()[0] ?? null;
+}
+
+async function moveAlerts(opened: Write, before: Bill, bill: Bill): Promise<void> {
+  if (before.alertedAsPending) await resolveAlert(opened, 'billPaymentPending', bill.id);
+  if (before.status === 'failed') await resolveAlert(opened, 'billPaymentFailed', bill.id);
+  if (bill.status !== 'failed') return;
+  await raiseAlert(opened, {
+    category: 'billPaymentFailed',
+    entityId: bill.id,
+    message: `${bill.customerName}'s payment to ${bill.billerName} failed.`,
+  });
+}

@@ -1,0 +1,17 @@
+import { Refusal } from '../../core/errors';
+import { findAttempt } from '../../repositories/payment-attempts';
+import type { Context } from '../context';
+import { checkAttempt } from './attempts';
+
+/** A callback is only a reason to ask, so its repeats and its order cannot matter. */
+export async function hearCallback(
+  context: Context,
+  ref: string,
+  signed: { body: string; headers: Record<string, string> },
+): Promise<void> {
+  if (!context.payments.hasSigned(signed.body, signed.headers)) {
+    throw new Refusal('unauthenticated', 'The signature is wrong or out of date');
+  }
+  const attempt = await findAttempt(context.database.db, { ref });
+  if (attempt) await checkAttempt(context, attempt);
+}

@@ -1,0 +1,100 @@
+import {
+  businessDayOf,
+  formatMoney,
+  RECONCILED_DAYS,
+  shiftDay,
+  spanOfDay,
+  type BusinessDay,
+  type Reconciliation,
+} from '@delivery-ops/domain';
+import type { Operation } from '../../providers/payments';
+import {
+  findAcknowledgedRefs,
+  findAttempt,
+  findAttemptsByRef,
+  type AttemptRow,
+} from '../../repositories/payment-attempts';
+import { findLatestReconciliation, insertReconciliation } from '../../repositories/reconciliations';
+import type { Context } from '../context';
+import { staffWrite, write, type Actor, type Write } from '../write';
+import { wasAnswered } from './attempts';
+import { openCase } from './case-opening';
+import { agrees, learn, type Lesson } from './learning';
+
+type Findings = Omit<Reconciliation, 'ranAt'>;
+
+export async function reconcileOnDemand(context: Context, actor: Actor): Promise<Reconciliation> {
+  const findings = await compareWithStatements(context);
+  return staffWrite(context, actor, (opened) => keep(opened, findings));
+}
+
+/** Due from the business's midnight until a run has finished. */
+export async function reconcileNightly(context: Context): Promise<void> {
+  const { timeZone } = context.settings;
+  const today = spanOfDay(businessDayOf(context.clock.now(), timeZone), timeZone);
+  if (await findLatestReconciliation(context.database.db, today)) return;
+  await wasAnswered(context, async () => {
+    const findings = await compareWithStatements(context);
+    await write(context, (opened) => keep(opened, findings));
+  });
+}
+
+async function keep(opened: Write, findings: Findings): Promise<Reconciliation> {
+  const run = { ...findings, ranAt: opened.now };
+  await insertReconciliation(opened.db, run);
+  opened.announce('billPayments', { topic: 'billPayments' });
+  return run;
+}
+
+async function compareWithStatements(context: Context): Promise<Findings> {
+  const { database, clock, settings } = context;
+  const today = businessDayOf(clock.now(), settings.timeZone);
+  const days = Array.from({ length: RECONCILED_DAYS + 1 }, (_, back) => shiftDay(today, -back));
+  const listed = new Set<string>();
+  const lessons: Record<Lesson, number> = { nothing: 0, moved: 0, surprise: 0 };
+
+  for await (const operations of statementPages(context, days)) {
+    const refs = operations.map(({ ref }) => ref);
+    const attempts = await findAttemptsByRef(database.db, { refs });
+    for (const operation of operations) {
+      listed.add(operation.ref);
+      const attempt = attempts.find(({ ref }) => ref === operation.ref);
+      if (!attempt) lessons[await reportUnknown(context, operation)] += 1;
+      else if (!agrees(attempt, operation)) lessons[await askAgain(context, attempt)] += 1;
+    }
+  }
+  for (const day of days) {
+    const ours = await findAcknowledgedRefs(database.db, spanOfDay(day, settings.timeZone));
+    for (const unlisted of ours.filter(({ ref }) => !listed.has(ref))) {
+      const attempt = await findAttempt(database.db, unlisted);
+      if (attempt) lessons[await askAgain(context, attempt)] += 1;
+    }
+  }
+  return { operations: listed.size, corrected: lessons.moved, mismatches: lessons.surprise };
+}
+
+async function* statementPages(context: Context, days: BusinessDay[]): AsyncGenerator<Operation[]> {
+  for (const day of days) {
+    let cursor: string | undefined;
+    do {
+      const page = await context.payments.readStatement(day, cursor);
+      yield page.items;
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+  }
+}
+
+/** A statement may be out of date by the time it is read, so the record itself decides. */
+async function askAgain(context: Context, attempt: AttemptRow): Promise<Lesson> {
+  const record = await context.payments.find(attempt.ref);
+  return record || attempt.acknowledged ? learn(context, attempt, record) : 'nothing';
+}
+
+async function reportUnknown(context: Context, { ref, amount }: Operation): Promise<Lesson> {
+  const shown = formatMoney(amount, context.settings.currency);
+  const summary = `The provider's statement has operation ${ref} of ${shown}, which we never sent.`;
+  await write(context, (opened) =>
+    openCase(opened, { ref }, { cause: 'unknownOperation', summary, amount }),
+  );
+  return 'surprise';
+}
