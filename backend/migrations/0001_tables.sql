@@ -27,6 +27,30 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bill_payments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"customer_id" text NOT NULL,
+	"customer_name" text NOT NULL,
+	"category" text NOT NULL,
+	"biller_name" text NOT NULL,
+	"customer_ref" text NOT NULL,
+	"amount" numeric(20, 2) NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"status_since" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"provider_ref" text,
+	"reason" text,
+	"has_open_case" boolean DEFAULT false NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"attention_since" timestamp (3) with time zone,
+	"alerted_as_pending" boolean DEFAULT false NOT NULL,
+	"searchable" text DEFAULT '' NOT NULL,
+	CONSTRAINT "bill_payments_amount" CHECK ("bill_payments"."amount" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "change_feed_eras" (
 	"base" bigint PRIMARY KEY NOT NULL,
 	"table_oid" bigint NOT NULL
@@ -102,6 +126,63 @@ CREATE TABLE "orders" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "orders_active_have_rider" CHECK ("orders"."rider_id" is not null or not "orders"."status" in ('assigned', 'pickedUp'))
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"entity_id" text NOT NULL,
+	"owner_type" text NOT NULL,
+	"owner_id" text NOT NULL,
+	"amount" numeric(20, 2) NOT NULL,
+	"staff_id" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_once" UNIQUE("kind","entity_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"ref" text PRIMARY KEY NOT NULL,
+	"entity_type" text NOT NULL,
+	"entity_id" text NOT NULL,
+	"number" integer NOT NULL,
+	"request" json NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"acknowledged" boolean DEFAULT false NOT NULL,
+	"provider_ref" text,
+	"reason" text,
+	"token" text,
+	"checks" integer DEFAULT 0 NOT NULL,
+	"next_check_at" timestamp (3) with time zone NOT NULL,
+	"staff_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "payment_attempts_in_turn" UNIQUE("entity_type","entity_id","number"),
+	CONSTRAINT "payment_attempts_limit" CHECK ("payment_attempts"."number" between 1 and 3)
+);
+--> statement-breakpoint
+CREATE TABLE "payment_cases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"entity_type" text NOT NULL,
+	"entity_id" text NOT NULL,
+	"ref" text NOT NULL,
+	"cause" text NOT NULL,
+	"summary" text NOT NULL,
+	"amount" numeric(20, 2) NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"closed_by" text,
+	"outcome" text,
+	"note" text,
+	CONSTRAINT "payment_cases_once" UNIQUE("ref","cause")
+);
+--> statement-breakpoint
+CREATE TABLE "reconciliations" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
+	"ran_at" timestamp (3) with time zone NOT NULL,
+	"operations" integer NOT NULL,
+	"corrected" integer NOT NULL,
+	"mismatches" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "platform_keys" (
@@ -228,6 +309,12 @@ CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("at","seq");
 CREATE INDEX "audit_entries_by_type" ON "audit_entries" USING btree ("entity_type","at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_staff" ON "audit_entries" USING btree ("staff_id","at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_entity" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
+CREATE INDEX "bill_payments_newest" ON "bill_payments" USING btree ("created_at","seq");--> statement-breakpoint
+CREATE INDEX "bill_payments_by_status" ON "bill_payments" USING btree ("status","created_at","seq");--> statement-breakpoint
+CREATE INDEX "bill_payments_by_category" ON "bill_payments" USING btree ("category","created_at","seq");--> statement-breakpoint
+CREATE INDEX "bill_payments_by_biller" ON "bill_payments" USING btree ("biller_name","created_at","seq");--> statement-breakpoint
+CREATE INDEX "bill_payments_by_text" ON "bill_payments" USING gin ("searchable" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "bill_payments_waiting" ON "bill_payments" USING btree ("waiting_since","seq") WHERE "bill_payments"."attention_since" is not null;--> statement-breakpoint
 CREATE INDEX "orders_newest" ON "orders" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_vertical" ON "orders" USING btree ("vertical","created_at","seq");--> statement-breakpoint
@@ -235,6 +322,12 @@ CREATE INDEX "orders_by_customer" ON "orders" USING btree ("customer_id","create
 CREATE INDEX "orders_by_code" ON "orders" USING gin ("searchable_code" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_waiting" ON "orders" USING btree ("waiting_since","seq") WHERE "orders"."status" in ('pending', 'accepted');--> statement-breakpoint
 CREATE INDEX "orders_active" ON "orders" USING btree ("rider_id") WHERE "orders"."status" in ('assigned', 'pickedUp');--> statement-breakpoint
+CREATE INDEX "ledger_entries_by_owner" ON "ledger_entries" USING btree ("owner_type","owner_id");--> statement-breakpoint
+CREATE INDEX "payment_attempts_newest" ON "payment_attempts" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "payment_attempts_due" ON "payment_attempts" USING btree ("next_check_at") WHERE "payment_attempts"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "payment_cases_by_entity" ON "payment_cases" USING btree ("entity_type","entity_id");--> statement-breakpoint
+CREATE INDEX "payment_cases_open" ON "payment_cases" USING btree ("opened_at","seq") WHERE "payment_cases"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "reconciliations_newest" ON "reconciliations" USING btree ("ran_at");--> statement-breakpoint
 CREATE INDEX "riders_newest" ON "riders" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stored_replies_created" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint

@@ -40,6 +40,12 @@ const networkList = z
   .transform((list) => list.split(',').map((entry) => entry.trim()))
   .refine((list) => list.every(isNetwork), 'Use addresses or ranges, such as 127.0.0.1,10.0.0.0/8');
 
+const isSigningSecret = (secret: string): boolean =>
+  z
+    .base64()
+    .min(32)
+    .safeParse(secret.replace(/^whsec_/, '')).success;
+
 const PORT = wholeNumber(0, 65_535).default(4000);
 const APP_SCHEME = z
   .string()
@@ -58,6 +64,11 @@ export const serveEnvironment = databaseEnvironment.extend({
   OIDC_ISSUER: secureUrl,
   OIDC_CLIENT_ID: z.string(),
   OIDC_CLIENT_SECRET: z.string(),
+  PAYMENTS_URL: secureUrl,
+  PAYMENTS_KEY: z.string(),
+  PAYMENTS_CALLBACK_SECRET: z
+    .string()
+    .refine(isSigningSecret, 'Use whsec_ and at least 24 bytes in base64'),
   CURRENCY: z.string().toUpperCase().pipe(currencyCode),
   TIME_ZONE: timeZone,
   HOST: z.string().default('127.0.0.1'),

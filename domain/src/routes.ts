@@ -1,9 +1,11 @@
 import { alertRoutes } from './alerts/routes';
 import { analyticsRoutes } from './analytics/routes';
 import { auditRoutes } from './audit/routes';
+import { billPaymentRoutes } from './bill-payments/routes';
 import { changeFeedRoutes } from './change-feed/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { orderRoutes } from './orders/routes';
+import { paymentRoutes } from './payments/routes';
 import { riderRoutes } from './riders/routes';
 import type { ReplyOf, SentTo } from './route-spec';
 import { sessionRoutes, signInRoutes } from './sign-in/routes';
@@ -16,6 +18,8 @@ export const routes = {
   ...analyticsRoutes,
   ...orderRoutes,
   ...riderRoutes,
+  ...billPaymentRoutes,
+  ...paymentRoutes,
   ...alertRoutes,
   ...auditRoutes,
   ...changeFeedRoutes,

@@ -13,6 +13,7 @@ import { checkAccess } from './access';
 import { handlers } from './handlers';
 import type { CsvFile } from './handlers/types';
 import { liveChannel } from './live';
+import { keepRawBodies } from './raw-body';
 
 /** `HandlersOf` has matched each handler to its route. Here they are all treated alike. */
 type AnyHandler = (context: Context, call: object) => Promise<unknown>;
@@ -23,6 +24,7 @@ const actionHeaders = z.looseObject({
 
 export function registerRoutes(app: FastifyInstance, context: Context): void {
   app.decorateRequest('actor', null);
+  keepRawBodies(app);
   for (const [name, route] of Object.entries<RouteSpec>(routes)) {
     const handler = handlers[name as keyof typeof handlers] as AnyHandler;
     app.route({

@@ -1,4 +1,5 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Money } from '@delivery-ops/domain';
+import { count, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /** Like `inArray`, for a slot that holds an array. */
 export function isAnyOf(column: SQLWrapper, list: SQLWrapper): SQL {
@@ -17,6 +18,11 @@ export function literally(text: string): string {
 
 export function containing(text: string): string {
   return `%${literally(text)}%`;
+}
+
+/** How many rows there are, and what their amounts add up to. */
+export function tally(amount: SQLWrapper): { count: SQL<number>; amount: SQL<Money> } {
+  return { count: count(), amount: sql`coalesce(sum(${amount}), 0.00)` };
 }
 
 /** A time inside `jsonList`, in the form that `toISOString` gives. */

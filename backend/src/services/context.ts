@@ -3,6 +3,7 @@ import type { Clock } from '../core/clock';
 import type { Settings } from '../core/settings';
 import type { Database } from '../database/database';
 import type { IdentityProvider } from '../providers/identity';
+import type { PaymentProvider } from '../providers/payments';
 import type { LiveBus } from './live-bus';
 
 /** What a server is given: everything that differs between production, the demo and a test. */
@@ -11,6 +12,7 @@ export interface Surroundings {
   clock: Clock;
   settings: Settings;
   identity: IdentityProvider;
+  payments: PaymentProvider;
 }
 
 /** The first argument of every service. */

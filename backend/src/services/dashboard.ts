@@ -11,6 +11,7 @@ import {
   type Role,
 } from '@delivery-ops/domain';
 import type { Db } from '../database/database';
+import { countFailedBills } from '../repositories/bill-payments';
 import { countOrdersByVertical, countStuckOrders } from '../repositories/orders';
 import { countOnlineRiders } from '../repositories/riders';
 import type { Context } from './context';
@@ -32,6 +33,7 @@ const tiles: Tile[] = [
     area: 'riders',
     count: (db, now) => countOnlineRiders(db, { silentBefore: silenceThreshold(now) }),
   },
+  { name: 'failedBillPayments', area: 'billPayments', count: (db) => countFailedBills(db, {}) },
 ];
 
 export async function readDashboard(context: Context, role: Role): Promise<Dashboard> {

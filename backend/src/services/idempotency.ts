@@ -31,6 +31,15 @@ export async function withReplay<Reply>(
     const first = key && (await findStoredReply(context.database.db, key));
     if (!first) throw error;
     if (first.requestDigest === key.requestDigest) return first.reply as Reply;
-    throw new Refusal('key_reused', 'This Idempotency-Key was already used for another request');
+    throw keyReused();
   }
+}
+
+/** For an action of several transactions, which must not begin again. `withReplay` then answers. */
+export async function refuseIfKeyUsed(context: Context, key?: RequestKey): Promise<void> {
+  if (key && (await findStoredReply(context.database.db, key))) throw keyReused();
+}
+
+function keyReused(): Refusal {
+  return new Refusal('key_reused', 'This Idempotency-Key was already used for another request');
 }

@@ -1,5 +1,6 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openIdProvider } from '@delivery-ops/backend/providers/identity';
+import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer } from '@delivery-ops/backend/server';
 import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
 import { Command } from 'commander';
@@ -25,6 +26,11 @@ export const serveCommand = new Command('serve')
         },
         callbackUrlOf(env.PUBLIC_URL),
       ),
+      payments: httpPaymentProvider({
+        url: env.PAYMENTS_URL,
+        key: env.PAYMENTS_KEY,
+        callbackSecret: env.PAYMENTS_CALLBACK_SECRET,
+      }),
       settings: {
         currency: env.CURRENCY,
         timeZone: env.TIME_ZONE,

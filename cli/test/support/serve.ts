@@ -70,6 +70,10 @@ export async function settingsFor() {
     OIDC_ISSUER: issuer,
     OIDC_CLIENT_ID: settings.clientId,
     OIDC_CLIENT_SECRET: settings.clientSecret,
+    // Answers 404 to everything. A test that pays puts a provider of its own here.
+    PAYMENTS_URL: `${issuer}/no-payments`,
+    PAYMENTS_KEY: 'made-up',
+    PAYMENTS_CALLBACK_SECRET: `whsec_${'A'.repeat(32)}`,
     CURRENCY: 'NGN',
     TIME_ZONE: 'Africa/Lagos',
   };

@@ -1,9 +1,13 @@
 import { systemClock, type Clock } from '@delivery-ops/backend/core/clock';
+import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer, type Server } from '@delivery-ops/backend/server';
 import { APP_REDIRECT_PATH, MINUTE } from '@delivery-ops/domain';
 import { choosePort, localSignIn } from '../identity/local-sign-in';
+import { adoptSeededAttempts } from '../payments/books';
+import { SandboxProvider } from '../payments/provider';
 import { CITY_CURRENCY, CITY_TIME_ZONE } from './city/districts';
 import { lockFolder, openCity, tidy } from './data-folder';
+import { demoOutcomeOf } from './provider-mood';
 import { startSimulator, type Simulator } from './simulator/simulator';
 
 /** The port that `npm run phone` gives Expo. */
@@ -41,10 +45,22 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
   const { identity, signInRedirects, mountOn } = localSignIn(origin, options.appScheme);
   if (lanAddress) signInRedirects.push(`exp://${lanAddress}:${EXPO_PORT}/--/${APP_REDIRECT_PATH}`);
 
+  const { db } = database;
+  const provider = new SandboxProvider({
+    db,
+    clock,
+    origin,
+    timeZone: CITY_TIME_ZONE,
+    decide: demoOutcomeOf,
+  });
+  const payments = httpPaymentProvider(await provider.start());
+  await adoptSeededAttempts(db);
+
   const server = await createServer({
     database,
     clock,
     identity,
+    payments,
     settings: {
       currency: CITY_CURRENCY,
       timeZone: CITY_TIME_ZONE,
@@ -69,6 +85,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     clearInterval(tidying);
     await context.background.settled();
     await app.close();
+    await provider.close();
     await database.close();
     await unlock();
   }

@@ -17,7 +17,12 @@ export type Outcome = (typeof outcomes)[number];
 type Entry = typeof operations.$inferSelect;
 
 const STATEMENT_PAGE = 200;
-const stateAfter = { deliver: 'delivered', deliverSilently: 'delivered', fail: 'failed', hold: 'open' } as const;
+const stateAfter = {
+  deliver: 'delivered',
+  deliverSilently: 'delivered',
+  fail: 'failed',
+  hold: 'open',
+} as const;
 
 interface ProviderOptions {
   db: Db;
@@ -114,7 +119,9 @@ export class SandboxProvider {
     if (outcome === 'loseRequest') return false;
     const { amount, destination } = request;
     const isPrepaid = 'category' in destination && destination.category === 'electricity';
-    const token = isPrepaid ? Array.from({ length: 5 }, () => randomInt(1000, 10_000)).join(' ') : null;
+    const token = isPrepaid
+      ? Array.from({ length: 5 }, () => randomInt(1000, 10_000)).join(' ')
+      : null;
     await this.options.db
       .insert(operations)
       .values({ ...this.entryFor(ref, stateAfter[outcome], amount), token })

@@ -3,16 +3,20 @@ import type { Settings } from '@delivery-ops/backend/core/settings';
 import type { Database } from '@delivery-ops/backend/database/database';
 import { platformKeys } from '@delivery-ops/backend/database/tables/platform-keys';
 import { staff } from '@delivery-ops/backend/database/tables/staff';
+import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer, type Server } from '@delivery-ops/backend/server';
 import type { Instant } from '@delivery-ops/domain';
 import { staffAccounts } from '../identity/accounts';
 import { choosePort, localSignIn } from '../identity/local-sign-in';
+import { SandboxProvider } from '../payments/provider';
 import { registerFaults } from './faults';
 import { MovableClock } from './movable-clock';
+import { registerProviderSwitches } from './provider-switches';
 import { registerSwitches } from './switches';
 
 export const STAND_IN_KEY = 'stand-in-key';
 const HOST = '127.0.0.1';
+const TIME_ZONE = 'Africa/Lagos';
 
 export interface StandInOptions {
   /** Migrated here, and left open on close. */
@@ -24,6 +28,7 @@ export interface StandInOptions {
 
 export interface StandIn extends Server {
   url: string;
+  provider: SandboxProvider;
   close(): Promise<void>;
 }
 
@@ -35,14 +40,17 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
   await addAccounts(database, clock.now());
 
   const port = await choosePort(HOST, options.port ?? 0);
-  const { identity, signInRedirects, mountOn } = localSignIn(`http://${HOST}:${port}`);
+  const origin = `http://${HOST}:${port}`;
+  const { identity, signInRedirects, mountOn } = localSignIn(origin);
+  const provider = new SandboxProvider({ db: database.db, clock, timeZone: TIME_ZONE, origin });
   const server = await createServer({
     database,
     clock,
     identity,
+    payments: httpPaymentProvider(await provider.start()),
     settings: {
       currency: 'NGN',
-      timeZone: 'Africa/Lagos',
+      timeZone: TIME_ZONE,
       signInRedirects,
       rateLimited: false,
       logLevel: 'error',
@@ -52,9 +60,10 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
   mountOn(server.app);
   registerFaults(server.app);
   registerSwitches(server, clock);
+  registerProviderSwitches(server.app, provider);
 
   const url = await server.app.listen({ host: HOST, port });
-  return { ...server, url, close: () => server.app.close() };
+  return { ...server, url, provider, close: () => server.app.close().then(() => provider.close()) };
 }
 
 async function addAccounts({ db }: Database, createdAt: Instant): Promise<void> {

@@ -4,7 +4,11 @@ import { actOnBills } from '../../services/bill-payments/bulk';
 import { exportBills } from '../../services/bill-payments/export';
 import { receiveBill } from '../../services/bill-payments/intake';
 import { listBills, readBill } from '../../services/bill-payments/reading';
-import { listBillerHealth, readAttention, readTotals } from '../../services/bill-payments/summaries';
+import {
+  listBillerHealth,
+  readAttention,
+  readTotals,
+} from '../../services/bill-payments/summaries';
 import type { HandlersOf } from './types';
 
 export const billPaymentHandlers: HandlersOf<typeof billPaymentRoutes> = {

@@ -2,9 +2,11 @@ import type { Routes } from '@delivery-ops/domain';
 import { alertHandlers } from './alerts';
 import { analyticsHandlers } from './analytics';
 import { auditHandlers } from './audit';
+import { billPaymentHandlers } from './bill-payments';
 import { changeFeedHandlers } from './change-feed';
 import { dashboardHandlers } from './dashboard';
 import { orderHandlers } from './orders';
+import { paymentHandlers } from './payments';
 import { riderHandlers } from './riders';
 import { sessionHandlers } from './sessions';
 import { signInHandlers } from './sign-in';
@@ -17,6 +19,8 @@ export const handlers: HandlersOf<Routes> = {
   ...analyticsHandlers,
   ...orderHandlers,
   ...riderHandlers,
+  ...billPaymentHandlers,
+  ...paymentHandlers,
   ...alertHandlers,
   ...auditHandlers,
   ...changeFeedHandlers,

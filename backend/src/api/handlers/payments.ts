@@ -8,7 +8,8 @@ import type { HandlersOf } from './types';
 export const paymentHandlers: HandlersOf<typeof paymentRoutes> = {
   listPaymentCases: (context, { query }) => listOpenCases(context, query),
   getPaymentCase: ({ database }, { params }) => readCase(database.db, params.id),
-  closePaymentCase: (context, { actor, params, body }) => closeCase(context, actor, params.id, body),
+  closePaymentCase: (context, { actor, params, body }) =>
+    closeCase(context, actor, params.id, body),
   settlePaymentAttempt: (context, { actor, params, body }) =>
     settleAttempt(context, actor, params.ref, body),
   reconcilePayments: (context, { actor }) => reconcileOnDemand(context, actor),

@@ -27,7 +27,11 @@ function columnsFor({ currency, timeZone }: Context['settings']) {
   } satisfies Record<string, (bill: BillPayment) => unknown>;
 }
 
-const format = { record_delimiter: 'windows', quoted_match: /[\r\n]/, escape_formulas: true } as const;
+const format = {
+  record_delimiter: 'windows',
+  quoted_match: /[\r\n]/,
+  escape_formulas: true,
+} as const;
 
 /** Read a page at a time, so that a slow download holds no connection to the database. */
 export function exportBills(context: Context, selection: BillSelection): Readable {

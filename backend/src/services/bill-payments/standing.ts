@@ -6,6 +6,7 @@ import {
   shift,
   type BillPaymentDetail,
   type Instant,
+  type NewBillPayment,
 } from '@delivery-ops/domain';
 import { lockBill, updateBill, type BillRow } from '../../repositories/bill-payments';
 import type { AttemptRow } from '../../repositories/payment-attempts';
@@ -49,7 +50,9 @@ export async function restateBill(opened: Write, id: string): Promise<BillPaymen
   return bill;
 }
 
-function standingOf(bill: Bill, now: Instant): Partial<BillRow> {
+type Standing = Omit<BillRow, keyof NewBillPayment | 'seq' | 'createdAt'>;
+
+export function standingOf(bill: Bill, now: Instant): Standing {
   const { attemptLog } = bill;
   const states = attemptLog.map(({ state }) => state);
   const status = billStatusOf(states, Boolean(bill.refund));

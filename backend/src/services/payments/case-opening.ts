@@ -17,7 +17,16 @@ export async function openCase(
 ): Promise<boolean> {
   const id = randomUUID();
   const { ref, entityType = 'paymentCase', entityId = id } = operation;
-  const row = { id, entityType, entityId, ref, cause, summary, amount, openedAt: opened.now };
+  const row = {
+    id,
+    entityType,
+    entityId,
+    ref,
+    cause,
+    summary,
+    amount,
+    openedAt: opened.now,
+  } as const;
   if (!(await insertCaseIfNew(opened.db, row))) return false;
   await raiseAlert(opened, {
     category: caseAlertOf(entityType),
