@@ -1,0 +1,17 @@
+import { alertKinds, type AlertCategory } from '@delivery-ops/domain';
+import type { Look } from '../../components/Icon';
+
+const marks: Record<AlertCategory, Omit<Look, 'label'>> = {
+  orderUnassigned: { icon: 'hourglass-outline', tone: 'red' },
+  riderOffline: { icon: 'bicycle-outline', tone: 'amber' },
+  storeSubmitted: { icon: 'storefront-outline', tone: 'cyan' },
+  withdrawalRequested: { icon: 'wallet-outline', tone: 'blue' },
+  withdrawalCase: { icon: 'warning-outline', tone: 'violet' },
+  billPaymentFailed: { icon: 'flash-off-outline', tone: 'red' },
+  billPaymentPending: { icon: 'time-outline', tone: 'amber' },
+  billPaymentCase: { icon: 'warning-outline', tone: 'violet' },
+};
+
+export function alertLook(category: AlertCategory): Look {
+  return { ...marks[category], label: alertKinds[category].title };
+}

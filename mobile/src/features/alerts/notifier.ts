@@ -1,0 +1,44 @@
+import { MINUTE, type StaffAlert } from '@delivery-ops/domain';
+import { tray } from '../../services/push/tray';
+import type { TrayItem } from '../../services/push/types';
+import { isCategoryOn } from '../../store/push-settings';
+
+const BURST_WINDOW_MS = MINUTE;
+const MOST_SHOWN_SINGLY = 3;
+
+function single({ id, title, message, entityType, entityId }: StaffAlert): TrayItem {
+  return { id, title, body: message, target: { entityType, entityId } };
+}
+
+function summary(alerts: StaffAlert[]): TrayItem {
+  const counts = new Map<string, number>();
+  for (const { title } of alerts) counts.set(title, (counts.get(title) ?? 0) + 1);
+  const body = [...counts].map(([title, count]) => `${title} (${count})`).join(', ');
+  return { id: 'summary', title: `${alerts.length} new alerts`, body, target: {} };
+}
+
+/** Shows the alerts that are switched on. More than a few in a minute become one summary. */
+export function createNotifier(): (alerts: StaffAlert[]) => void {
+  let recent: { alert: StaffAlert; at: number }[] = [];
+  let showing: Promise<unknown> = Promise.resolve();
+
+  return (received) => {
+    const wanted = received.filter(({ category }) => isCategoryOn(category));
+    if (wanted.length === 0) return;
+    const at = Date.now();
+    const earlier = recent.filter((each) => each.at > at - BURST_WINDOW_MS);
+    recent = [...earlier, ...wanted.map((alert) => ({ alert, at }))];
+    const burst = recent.map(({ alert }) => alert);
+
+    async function show(): Promise<void> {
+      if (burst.length <= MOST_SHOWN_SINGLY) {
+        for (const alert of wanted) await tray.show(single(alert));
+        return;
+      }
+      const quiet = earlier.length > MOST_SHOWN_SINGLY;
+      if (!quiet) for (const { alert } of earlier) await tray.dismiss(alert.id);
+      await tray.show({ ...summary(burst), quiet });
+    }
+    showing = showing.then(show, show);
+  };
+}
