@@ -1,0 +1,53 @@
+import type { Dashboard, Permission } from '@delivery-ops/domain';
+import type { Look } from '../../components/Icon';
+import type { Navigator } from '../../services/navigation';
+
+export interface Tile extends Look {
+  /** Without it, the figure is shown but opens nothing. */
+  needs: Permission;
+  /** Opens the list that holds exactly what the tile counted. */
+  opens?: (navigator: Navigator) => void;
+}
+
+export type TileCounts = Omit<Dashboard, 'ordersToday'> & { ordersToday: number };
+
+export const tiles: Record<keyof TileCounts, Tile> = {
+  ordersToday: {
+    label: 'Orders today',
+    icon: 'receipt-outline',
+    tone: 'brand',
+    needs: 'orders.read',
+    opens: (navigator) => navigator.navigate('Orders', { date: 'today' }),
+  },
+  stuckOrders: {
+    label: 'Stuck orders',
+    icon: 'hourglass-outline',
+    tone: 'red',
+    needs: 'orders.read',
+    opens: (navigator) => navigator.navigate('Orders', { status: 'stuck' }),
+  },
+  onlineRiders: {
+    label: 'Online riders',
+    icon: 'bicycle-outline',
+    tone: 'green',
+    needs: 'riders.manage',
+  },
+  pendingStores: {
+    label: 'Pending store reviews',
+    icon: 'storefront-outline',
+    tone: 'cyan',
+    needs: 'stores.manage',
+  },
+  pendingWithdrawals: {
+    label: 'Pending withdrawals',
+    icon: 'wallet-outline',
+    tone: 'blue',
+    needs: 'withdrawals.manage',
+  },
+  failedBillPayments: {
+    label: 'Failed bill payments',
+    icon: 'flash-off-outline',
+    tone: 'red',
+    needs: 'billPayments.manage',
+  },
+};

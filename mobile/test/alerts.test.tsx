@@ -1,0 +1,125 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { press, setUpApp } from './support/app';
+import { device } from './support/device';
+import { acceptedOrder, placeOrder } from './support/dispatch';
+import { systemTray } from './support/notifications';
+
+const { standIn, relay, openAs, launch, quit } = setUpApp();
+const waitElevenMinutes = () => standIn.control('POST /clock', { advanceSeconds: 660 });
+
+function notificationSaying(words: string) {
+  return waitFor(() => {
+    expect(systemTray.find(words)).toBeDefined();
+    return systemTray.find(words);
+  });
+}
+
+afterEach(async () => {
+  systemTray.reset();
+  const { items } = await standIn.as('opsLead', 'GET /orders?status=pending,accepted&limit=200');
+  for (const { id } of items) {
+    await standIn.platform(`POST /orders/${id}/transition`, { to: 'cancelled', note: 'Tidied' });
+  }
+});
+
+test('12. Unassigned alert: the ops lead is notified, and a tap opens the order', async () => {
+  const order = await acceptedOrder(standIn);
+  await openAs('opsLead');
+  await waitElevenMinutes();
+
+  systemTray.tap(await notificationSaying(order.code));
+  expect(await screen.findByRole('button', { name: 'Assign rider' })).toBeOnTheScreen();
+  expect(relay.requests.join()).toContain(`/orders/${order.id}`);
+  expect(relay.requests.join()).toContain('/devices');
+});
+
+test('a tap while the app is closed opens the record after sign-in, and only once', async () => {
+  const order = await acceptedOrder(standIn);
+  await waitElevenMinutes();
+  await openAs('opsLead');
+  const notification = await notificationSaying(order.code);
+  await quit();
+  const tap = systemTray.tap(notification);
+
+  device.keychain.clear();
+  launch();
+  await screen.findByText('Sign in with your organisation');
+  await quit();
+  await openAs('opsLead');
+  await screen.findByText('Timeline');
+  await press('Back');
+  await screen.findByRole('button', { name: 'Alerts, 1 open' });
+
+  await quit();
+  systemTray.lastTap = tap;
+  await openAs('opsLead');
+  await screen.findByRole('button', { name: 'Alerts, 1 open' });
+  await screen.findByText('Waiting longest');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  expect(systemTray.sounds).toBe(1);
+});
+
+test('fifty alerts within a minute leave one summary, which opens the list', async () => {
+  await placeOrder(standIn);
+  await openAs('opsLead');
+  await waitElevenMinutes();
+  await notificationSaying('has waited');
+  for (const [more, total] of [
+    [24, 25],
+    [25, 50],
+  ]) {
+    await Promise.all(Array.from({ length: more }, () => placeOrder(standIn)));
+    await waitElevenMinutes();
+    await notificationSaying(`Order unassigned (${total})`);
+  }
+
+  expect(systemTray.shown.size).toBe(1);
+  expect(systemTray.sounds).toBe(2);
+  systemTray.tap(systemTray.find('(50)'));
+  expect(await screen.findByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
+});
+
+test('a category that is off stays off after a restart, and shows only under the bell', async () => {
+  await openAs('opsLead', 'more/notifications');
+  expect(await screen.findAllByRole('switch')).toHaveLength(2);
+  fireEvent(screen.getByRole('switch', { name: 'Order unassigned' }), 'valueChange', false);
+  await waitFor(async () => expect(await AsyncStorage.getItem('push-settings')).toContain('false'));
+  await quit();
+
+  await acceptedOrder(standIn);
+  await waitElevenMinutes();
+  await openAs('opsLead');
+  await screen.findByRole('button', { name: 'Alerts, 1 open' });
+  await press('More', 'tab');
+  await press(/Notification settings/);
+  await press('Send a test alert');
+  await notificationSaying('Alerts reach this device');
+  expect(systemTray.sounds).toBe(1);
+});
+
+test('the test alert opens an order, and signing out empties the tray', async () => {
+  const order = await placeOrder(standIn);
+  await openAs('opsLead', 'more/notifications');
+  await press('Send a test alert');
+  systemTray.tap(await notificationSaying(order.code));
+  await screen.findByText('Timeline');
+
+  await press('Back');
+  await press('Send a test alert');
+  await notificationSaying(order.code);
+  await press('Back');
+  await press(/Sign out/);
+  await waitFor(() => expect(systemTray.shown.size).toBe(0));
+});
+
+test('More says when notifications are denied, and leads to the system settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  systemTray.granted = false;
+  await openAs('financeLead', 'more');
+
+  await screen.findByText(/Notifications are off/);
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+});
