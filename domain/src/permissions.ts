@@ -35,6 +35,7 @@ const rolesWith = {
   'overview.read': roles,
   'orders.read': ['superAdmin', 'opsLead', 'analyst'],
   'audit.read': ['superAdmin', 'opsLead', 'partnerManager', 'financeLead'],
+  'alerts.receive': ['superAdmin', 'opsLead', 'partnerManager', 'financeLead'],
   'attempts.settle': ['superAdmin'],
 } satisfies Record<string, readonly Role[]>;
 

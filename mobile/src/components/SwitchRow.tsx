@@ -17,7 +17,12 @@ export function SwitchRow({ on, onSwitch, ...look }: Props): ReactElement {
   // A browser colours the thumb of a switch that is on by a property of its own.
   const colors = { trackColor, thumbColor: thumb, activeThumbColor: thumb };
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onSwitch(!on)} className="active:bg-muted">
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onSwitch(!on)}
+      className="active:bg-muted"
+    >
       <Row {...look}>
         <View>
           <Switch aria-label={look.label} value={on} onValueChange={onSwitch} {...colors} />

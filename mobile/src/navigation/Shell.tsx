@@ -6,6 +6,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { queryClient, savedReadsOf } from '../api/cache';
 import { stayLive } from '../api/live';
 import { Confirmations } from '../features/actions/Confirmations';
+import { AlertDelivery } from '../features/alerts/AlertDelivery';
 import { navigationRef } from '../services/navigation';
 import { useStaff } from '../store/session';
 import { palettes, type Palette } from '../theme/tokens';
@@ -62,6 +63,7 @@ export function Shell({ owner }: { owner: string }): ReactElement {
             ))}
         </Tabs.Navigator>
         <Confirmations />
+        {can(role, 'alerts.receive') && <AlertDelivery />}
       </NavigationContainer>
     </PersistQueryClientProvider>
   );

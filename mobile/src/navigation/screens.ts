@@ -1,6 +1,9 @@
 import type { Permission } from '@delivery-ops/domain';
 import type { ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
+import { Bell } from '../features/alerts/Bell';
+import { Alerts } from '../screens/alerts/Alerts';
+import { NotificationSettings } from '../screens/alerts/NotificationSettings';
 import { Dashboard } from '../screens/dashboard/Dashboard';
 import { Finance } from '../screens/finance/Finance';
 import { More } from '../screens/more/More';
@@ -28,6 +31,14 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Dashboard',
     needs: 'overview.read',
     component: Dashboard,
+    topRight: Bell,
+  },
+  Alerts: {
+    title: 'Alerts',
+    path: 'alerts',
+    tab: 'Dashboard',
+    needs: 'alerts.receive',
+    component: Alerts,
   },
 
   Orders: {
@@ -61,6 +72,13 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
   },
 
   More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },
+  NotificationSettings: {
+    title: 'Notification settings',
+    path: 'more/notifications',
+    tab: 'More',
+    needs: 'alerts.receive',
+    component: NotificationSettings,
+  },
 };
 
 export interface Tab {

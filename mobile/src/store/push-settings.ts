@@ -18,7 +18,10 @@ export const usePushSettings = create<PushSetting>()(
   }),
 );
 
-export function isCategoryOn(category: AlertCategory, settings = usePushSettings.getState()): boolean {
+export function isCategoryOn(
+  category: AlertCategory,
+  settings = usePushSettings.getState(),
+): boolean {
   return settings.categories[category] !== false;
 }
 

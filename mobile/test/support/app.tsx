@@ -24,6 +24,11 @@ export function setUpApp() {
       store.setState(store.getInitialState(), true);
     }
     device.keychain = kept;
+    // Setting this store also writes it to storage, which is to stay as it was.
+    const saved = await AsyncStorage.getItem('push-settings');
+    const { usePushSettings } = source('store/push-settings');
+    usePushSettings.setState(usePushSettings.getInitialState(), true);
+    if (saved) await AsyncStorage.setItem('push-settings', saved);
   }
 
   /** Starts the app on whatever the phone holds, at a deep link such as `orders/7`. */

@@ -56,6 +56,8 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key: string) => mockDevice.keychain.delete(key),
 }));
 
+jest.mock('expo-notifications', () => require('./notifications').notificationsModule);
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: mockDevice.isConnected }),
   addNetworkStateListener: (listener: () => void) => {

@@ -20,7 +20,8 @@ export const systemTray = {
     return response;
   },
 
-  reset: () => Object.assign(systemTray, { granted: true, shown: new Map(), sounds: 0, lastTap: null }),
+  reset: () =>
+    Object.assign(systemTray, { granted: true, shown: new Map(), sounds: 0, lastTap: null }),
 };
 
 const permission = async () => ({ granted: systemTray.granted, canAskAgain: false });

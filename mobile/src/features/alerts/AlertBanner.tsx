@@ -21,7 +21,11 @@ export function AlertBanner(): ReactElement | null {
   if (!item) return null;
 
   return (
-    <View role="status" aria-label="New alert" className="absolute left-[52px] right-[52px] top-0.5">
+    <View
+      role="status"
+      aria-label="New alert"
+      className="absolute left-[52px] right-[52px] top-0.5"
+    >
       <Card className="flex-row items-center">
         <Pressable
           role="link"
@@ -39,7 +43,12 @@ export function AlertBanner(): ReactElement | null {
             </Text>
           </View>
         </Pressable>
-        <IconButton icon="close" label="Dismiss alert" size={18} onPress={() => closeBanner(item.id)} />
+        <IconButton
+          icon="close"
+          label="Dismiss alert"
+          size={18}
+          onPress={() => closeBanner(item.id)}
+        />
       </Card>
     </View>
   );

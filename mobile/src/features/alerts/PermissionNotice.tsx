@@ -18,8 +18,16 @@ export function PermissionNotice(): ReactElement | null {
   );
   if (!denied) return null;
   return (
-    <Notice icon="notifications-off-outline" message="Notifications are off. Alerts show only under the bell.">
-      <Button compact kind="outline" label="Open settings" onPress={() => void Linking.openSettings()} />
+    <Notice
+      icon="notifications-off-outline"
+      message="Notifications are off. Alerts show only under the bell."
+    >
+      <Button
+        compact
+        kind="outline"
+        label="Open settings"
+        onPress={() => void Linking.openSettings()}
+      />
     </Notice>
   );
 }

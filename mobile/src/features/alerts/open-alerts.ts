@@ -1,12 +1,14 @@
 import { limits, type Page, type StaffAlert } from '@delivery-ops/domain';
 import { useRead } from '../../api/reads';
 import { usePushSettings } from '../../store/push-settings';
+import { useCan } from '../../store/session';
 
 const MOST_REMEMBERED = 5 * limits.rowsPerPage;
 
 /** The newest open alerts, kept current by the live channel. */
 export function useOpenAlerts(): Page<StaffAlert> | undefined {
-  return useRead('listAlerts', { query: { limit: limits.rowsPerPage } }).data;
+  const enabled = useCan('alerts.receive');
+  return useRead('listAlerts', { query: { limit: limits.rowsPerPage } }, { enabled }).data;
 }
 
 /** A server restored from a backup gives out some ids again. */

@@ -1,4 +1,4 @@
-import { roleLabels } from '@delivery-ops/domain';
+import { can, roleLabels } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -8,13 +8,17 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { APP_VERSION } from '../../config/settings';
+import { PermissionNotice } from '../../features/alerts/PermissionNotice';
 import { signOut } from '../../features/sign-in/sign-out';
 import { useStaff } from '../../store/session';
+import type { ScreenProps } from '../../types/screens';
 
-export function More(): ReactElement {
+export function More({ navigation }: ScreenProps<'More'>): ReactElement {
   const { displayName, email, role } = useStaff();
+  const getsAlerts = can(role, 'alerts.receive');
   return (
     <Page>
+      {getsAlerts && <PermissionNotice />}
       <Card className="flex-row items-center gap-4 p-4">
         <Avatar name={displayName} size={60} />
         <View className="flex-1 items-start gap-0.5">
@@ -26,6 +30,14 @@ export function More(): ReactElement {
         </View>
       </Card>
       <RowGroup caption="Account">
+        {getsAlerts && (
+          <Row
+            icon="notifications-outline"
+            tone="amber"
+            label="Notification settings"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
         <Row destructive icon="log-out-outline" label="Sign out" onPress={signOut} />
       </RowGroup>
       <Text variant="small" tone="secondary" className="text-center">
