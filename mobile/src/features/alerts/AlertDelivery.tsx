@@ -1,5 +1,5 @@
 import { areaOfEntity, areasOf, type Role } from '@delivery-ops/domain';
-import { findFocusedRoute, StackActions } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { call } from '../../api/client';
@@ -14,16 +14,12 @@ import { AlertBanner } from './AlertBanner';
 import { createNotifier } from './notifier';
 import { takeUntold, useOpenAlerts } from './open-alerts';
 
-function isShowingAlerts(): boolean {
-  return findFocusedRoute(navigationRef.getRootState())?.name === 'Alerts';
-}
-
 function openTarget(role: Role, { entityType, entityId }: PushTarget): void {
   // The notification may have been meant for whoever was signed in before.
   if (entityType && entityId && areasOf[role].includes(areaOfEntity[entityType])) {
     openRecord(entityType, entityId);
-  } else if (!isShowingAlerts()) {
-    navigationRef.dispatch(StackActions.push('Alerts'));
+  } else {
+    navigationRef.dispatch(CommonActions.navigate('Alerts'));
   }
 }
 
