@@ -331,4 +331,6 @@ CREATE INDEX "reconciliations_newest" ON "reconciliations" USING btree ("ran_at"
 CREATE INDEX "riders_newest" ON "riders" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stored_replies_created" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "stores_by_status" ON "stores" USING btree ("review_status","created_at","seq");
+CREATE INDEX "stores_by_status" ON "stores" USING btree ("review_status","created_at","seq");--> statement-breakpoint
+CREATE INDEX "stores_newest" ON "stores" USING btree ("created_at","seq");--> statement-breakpoint
+CREATE INDEX "stores_by_name" ON "stores" USING gin ("name" gin_trgm_ops);

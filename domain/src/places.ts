@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { requiredText } from './fields';
 
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+export const latitude = z.number('Use a number from -90 to 90').min(-90).max(90);
+export const longitude = z.number('Use a number from -180 to 180').min(-180).max(180);
 
 export const place = z.object({ lat: latitude, lng: longitude, text: requiredText(500) });
 export type Place = z.infer<typeof place>;

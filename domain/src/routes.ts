@@ -9,6 +9,7 @@ import { paymentRoutes } from './payments/routes';
 import { riderRoutes } from './riders/routes';
 import type { ReplyOf, SentTo } from './route-spec';
 import { sessionRoutes, signInRoutes } from './sign-in/routes';
+import { storeRoutes } from './stores/routes';
 
 /** The whole API. The server registers from it, OpenAPI is made from it, the app is typed by it. */
 export const routes = {
@@ -18,6 +19,7 @@ export const routes = {
   ...analyticsRoutes,
   ...orderRoutes,
   ...riderRoutes,
+  ...storeRoutes,
   ...billPaymentRoutes,
   ...paymentRoutes,
   ...alertRoutes,

@@ -7,6 +7,8 @@ export interface Settings {
   trustedProxies?: string[];
   /** The folder of the app's web build. Without one, only the API is served. */
   webDir?: string;
+  /** For the demo, which serves its own store documents without TLS. */
+  allowsHttpDocuments?: boolean;
   rateLimited: boolean;
   logLevel: 'silent' | 'error' | 'warn' | 'info' | 'debug';
 }

@@ -14,6 +14,7 @@ import type { Db } from '../database/database';
 import { countFailedBills } from '../repositories/bill-payments';
 import { countOrdersByVertical, countStuckOrders } from '../repositories/orders';
 import { countOnlineRiders } from '../repositories/riders';
+import { countStoresUnderReview } from '../repositories/stores';
 import type { Context } from './context';
 
 interface Tile {
@@ -34,6 +35,7 @@ const tiles: Tile[] = [
     count: (db, now) => countOnlineRiders(db, { silentBefore: silenceThreshold(now) }),
   },
   { name: 'failedBillPayments', area: 'billPayments', count: (db) => countFailedBills(db, {}) },
+  { name: 'pendingStores', area: 'stores', count: (db) => countStoresUnderReview(db, {}) },
 ];
 
 export async function readDashboard(context: Context, role: Role): Promise<Dashboard> {

@@ -1,3 +1,10 @@
+import { z } from 'zod';
+import { bankAccount } from '../bank';
+import { instant, nameText, phoneNumber, requiredText } from '../fields';
+import { money } from '../money';
+import { place } from '../places';
+import { vertical, verticalList } from '../verticals';
+
 export const reviewStatuses = [
   'pendingReview',
   'changesRequested',
@@ -5,3 +12,58 @@ export const reviewStatuses = [
   'rejected',
   'suspended',
 ] as const;
+export const reviewStatus = z.enum(reviewStatuses);
+export type ReviewStatus = z.infer<typeof reviewStatus>;
+
+export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 08:30');
+
+const openingPeriod = z.object({
+  day: z.int().min(0).max(6).describe('0 is Sunday'),
+  open: timeOfDay,
+  close: timeOfDay.describe('On the next day, unless it is later than `open`'),
+});
+export type OpeningPeriod = z.infer<typeof openingPeriod>;
+
+const storeDocument = z.object({
+  kind: requiredText(100),
+  url: requiredText(2000).check(
+    z.url({ protocol: /^https?$/, error: 'Use a link that starts with https://' }),
+  ),
+});
+
+const COMMISSION_RANGE = 'Use a number from 0 to 100';
+
+export const storeProfile = z.object({
+  name: nameText,
+  verticals: verticalList,
+  address: place,
+  phone: phoneNumber,
+  commissionPct: z
+    .number(COMMISSION_RANGE)
+    .min(0, COMMISSION_RANGE)
+    .max(100, COMMISSION_RANGE)
+    .multipleOf(0.01, 'Use at most two decimals'),
+  hours: z.array(openingPeriod).max(28, 'At most 28 opening periods').optional(),
+  documents: z.array(storeDocument).max(20, 'At most 20 documents').optional(),
+  bank: bankAccount.optional(),
+});
+export type StoreProfile = z.output<typeof storeProfile>;
+
+export const store = z.object({
+  id: z.string(),
+  name: z.string(),
+  verticals: z.array(vertical),
+  address: place,
+  phone: z.string(),
+  hours: z.array(openingPeriod),
+  documents: z.array(storeDocument),
+  commissionPct: z.number(),
+  reviewStatus,
+  reviewNote: z.string().nullable(),
+  bankCode: z.string().nullable(),
+  accountLast4: z.string().nullable(),
+  payoutRecipientRef: z.string().nullable(),
+  balance: money,
+  createdAt: instant,
+});
+export type Store = z.infer<typeof store>;

@@ -2,14 +2,20 @@ import { seedOrders } from './seeds/orders';
 import { seedRiders } from './seeds/riders';
 import type { Seed } from './seeds/seed';
 import { seedStaff } from './seeds/staff';
-import { seedActiveStores } from './seeds/stores';
+import { seedActiveStores, seedStoreReviews } from './seeds/stores';
 import type { Actor } from './simulator/actor';
 import { customers } from './simulator/customers';
 import { colleague } from './simulator/colleague';
 import { ridersOnTheRoad } from './simulator/riders';
 
 /** Run in this order, once, when a demo is made. */
-export const seeds: Seed[] = [seedStaff, seedActiveStores, seedRiders, seedOrders];
+export const seeds: Seed[] = [
+  seedStaff,
+  seedActiveStores,
+  seedStoreReviews,
+  seedRiders,
+  seedOrders,
+];
 
 /** Keep the city busy while the demo runs. */
 export const actors: Actor[] = [ridersOnTheRoad, customers, colleague];

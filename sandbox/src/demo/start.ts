@@ -9,6 +9,7 @@ import { CITY_CURRENCY, CITY_TIME_ZONE } from './city/districts';
 import { lockFolder, openCity, tidy } from './data-folder';
 import { demoOutcomeOf } from './provider-mood';
 import { startSimulator, type Simulator } from './simulator/simulator';
+import { serveDocuments } from './store-documents';
 
 /** The port that `npm run phone` gives Expo. */
 const EXPO_PORT = 8081;
@@ -66,12 +67,14 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       timeZone: CITY_TIME_ZONE,
       signInRedirects,
       webDir,
+      allowsHttpDocuments: true,
       rateLimited: true,
       logLevel: 'warn',
     },
   });
   const { app, context } = server;
   mountOn(app);
+  await serveDocuments(server, origin);
   await app.listen({ host, port });
 
   const simulator = await startSimulator(context, origin);

@@ -10,6 +10,7 @@ import { paymentHandlers } from './payments';
 import { riderHandlers } from './riders';
 import { sessionHandlers } from './sessions';
 import { signInHandlers } from './sign-in';
+import { storeHandlers } from './stores';
 import type { HandlersOf } from './types';
 
 export const handlers: HandlersOf<Routes> = {
@@ -19,6 +20,7 @@ export const handlers: HandlersOf<Routes> = {
   ...analyticsHandlers,
   ...orderHandlers,
   ...riderHandlers,
+  ...storeHandlers,
   ...billPaymentHandlers,
   ...paymentHandlers,
   ...alertHandlers,

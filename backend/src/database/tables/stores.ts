@@ -1,4 +1,4 @@
-import { reviewStatuses, verticals, type Place } from '@delivery-ops/domain';
+import { reviewStatuses, verticals, type Place, type Store } from '@delivery-ops/domain';
 import { sql } from 'drizzle-orm';
 import { check, index, jsonb, numeric, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, payeeColumns, sequence } from '../columns';
@@ -12,8 +12,8 @@ export const stores = pgTable(
     verticals: text({ enum: verticals }).array().notNull(),
     address: jsonb().$type<Place>().notNull(),
     phone: text().notNull(),
-    hours: jsonb().$type<{ day: number; open: string; close: string }[]>().notNull().default([]),
-    documents: jsonb().$type<{ kind: string; url: string }[]>().notNull().default([]),
+    hours: jsonb().$type<Store['hours']>().notNull().default([]),
+    documents: jsonb().$type<Store['documents']>().notNull().default([]),
     commissionPct: numeric({ precision: 5, scale: 2, mode: 'number' }).notNull(),
     reviewStatus: text({ enum: reviewStatuses }).notNull(),
     reviewNote: text(),
@@ -22,6 +22,8 @@ export const stores = pgTable(
   },
   (table) => [
     index('stores_by_status').on(table.reviewStatus, table.createdAt, table.seq),
+    index('stores_newest').on(table.createdAt, table.seq),
+    index('stores_by_name').using('gin', table.name.op('gin_trgm_ops')),
     check('stores_balance', sql`${table.balance} >= 0`),
   ],
 );

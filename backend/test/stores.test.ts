@@ -1,0 +1,142 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { createOrder, orderBody } from './support/dispatch';
+import { ok, useWorld } from './support/world';
+
+const world = useWorld();
+const bank = { bankCode: '058', accountNumber: '0123456789' };
+let made = 0;
+
+const profile = (fields = {}) => ({
+  name: 'Ofada Corner',
+  verticals: ['food'],
+  address: { lat: 6.5, lng: 3.35, text: '4 Market Road' },
+  phone: '+2348000000003',
+  commissionPct: 12.5,
+  hours: [{ day: 5, open: '18:00', close: '02:00' }],
+  bank,
+  ...fields,
+});
+const resubmit = (id, fields) => world.platform.put(`/platform/stores/${id}`, profile(fields));
+const submit = (fields) => ok(resubmit(`store-${++made}`, fields));
+const review = (id, decision, note) =>
+  world.partners.post(`/stores/${id}/review`, { decision, note });
+const itemsOf = async (path) => (await ok(world.partners.get(path))).items;
+const alertsOn = async (id) => (await itemsOf('/alerts')).filter((each) => each.entityId === id);
+const pendingCount = async () => (await ok(world.partners.get('/dashboard'))).pendingStores;
+
+describe('review', () => {
+  test('a blocked approval lists all that is missing, and passes once it is added', async () => {
+    const { id } = await submit({ verticals: [], hours: undefined, bank: undefined });
+    const { status, body } = await review(id, 'approve');
+    expect(status).toBe(409);
+    expect(body.message).toContain('at least one vertical, opening hours, bank details');
+
+    await ok(world.partners.patch(`/stores/${id}`, profile()));
+    expect((await ok(review(id, 'approve'))).reviewStatus).toBe('active');
+    expect((await itemsOf(`/audit?entityId=${id}`)).map(({ detail }) => detail)).toEqual([
+      'Approved Ofada Corner',
+      'Edited Ofada Corner: verticals, opening hours, bank details',
+    ]);
+  });
+
+  test.each(['requestChanges', 'reject', 'suspend'])('%s needs a note', async (decision) => {
+    const { status, body } = await review((await submit()).id, decision, '  ');
+    expect([status, body.details]).toEqual([400, [{ field: 'note', message: 'Note required' }]]);
+  });
+
+  test('the alert and the count follow a store through changes and resubmission', async () => {
+    const before = await pendingCount();
+    const { id } = await submit();
+    await ok(resubmit(id));
+    expect(await alertsOn(id)).toHaveLength(1);
+
+    await ok(review(id, 'requestChanges', 'Send the permit'));
+    expect([await alertsOn(id), await pendingCount()]).toEqual([[], before + 1]);
+    expect((await ok(resubmit(id))).reviewStatus).toBe('pendingReview');
+    expect(await alertsOn(id)).toHaveLength(1);
+
+    await ok(review(id, 'reject', 'No permit'));
+    expect([await alertsOn(id), await pendingCount()]).toEqual([[], before]);
+    expect((await resubmit(id)).status).toBe(409);
+  });
+
+  test('suspending blocks new orders, cancels none, and outlasts a resubmission', async () => {
+    const { id: storeId } = await submit();
+    await ok(review(storeId, 'approve'));
+    const order = await createOrder(world, { storeId });
+    await ok(review(storeId, 'suspend', 'Failed an inspection'));
+
+    expect((await ok(resubmit(storeId, { name: 'New Name' }))).reviewStatus).toBe('suspended');
+    const place = () => world.platform.post('/platform/orders', orderBody({ storeId }));
+    expect((await place()).status).toBe(409);
+    expect((await ok(world.ops.get(`/orders/${order.id}`))).status).toBe('pending');
+
+    await ok(review(storeId, 'reinstate'));
+    expect((await place()).status).toBe(200);
+  });
+
+  test('of Approve and Reject at once, one happens', async () => {
+    const { id } = await submit();
+    const replies = await Promise.all([review(id, 'approve'), review(id, 'reject', 'No')]);
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(await itemsOf(`/audit?entityId=${id}`)).toHaveLength(1);
+  });
+});
+
+describe('profile', () => {
+  test.each([
+    [{ commissionPct: -1 }, 'commissionPct'],
+    [{ commissionPct: 100.01 }, 'commissionPct'],
+    [{ commissionPct: 12.345 }, 'commissionPct'],
+    [{ hours: [{ day: 1, open: '25:00', close: '09:00' }] }, 'hours.0.open'],
+    [{ documents: [{ kind: 'Permit', url: 'http://example.test/a' }] }, 'documents.0.url'],
+    [{ documents: [{ kind: 'Permit', url: 'permit.pdf' }] }, 'documents.0.url'],
+    [{ bank: { bankCode: '058', accountNumber: '1234' } }, 'bank.accountNumber'],
+  ])('refuses %j', async (fields, field) => {
+    const { status, body } = await world.partners.post('/stores', profile(fields));
+    expect([status, body.details[0].field]).toEqual([400, field]);
+  });
+
+  test('a repeated creation makes one store, which a search finds', async () => {
+    const create = () =>
+      ok(
+        world.partners.post('/stores', profile({ name: '100% Juice' }), { 'idempotency-key': 'a' }),
+      );
+    const store = await create();
+    expect(store).toMatchObject({ reviewStatus: 'pendingReview', commissionPct: 12.5 });
+    expect(await create()).toEqual(store);
+    expect(await itemsOf('/stores?q=%25%20juice&reviewStatus=pendingReview')).toEqual([store]);
+    expect(await itemsOf('/stores?q=juice&reviewStatus=active,suspended')).toEqual([]);
+  });
+
+  test('an edit keeps the fields that it leaves out', async () => {
+    const store = await submit();
+    const edited = await ok(world.partners.patch(`/stores/${store.id}`, { commissionPct: 8.29 }));
+    expect(edited).toEqual({ ...store, commissionPct: 8.29 });
+  });
+
+  test('a full account number reaches no table and no reply', async () => {
+    const accountNumber = '7351908246';
+    const fields = { bank: { bankCode: '044', accountNumber } };
+    const edited = `/stores/${(await submit()).id}`;
+    const replies = [
+      await submit(fields),
+      await ok(world.partners.post('/stores', profile(fields), { 'idempotency-key': 'b' })),
+      await ok(world.partners.patch(edited, fields, { 'idempotency-key': 'c' })),
+    ];
+    expect(replies.map(({ accountLast4 }) => accountLast4)).toEqual(['8246', '8246', '8246']);
+
+    const { db } = world.database;
+    const tables = await db.execute(
+      sql`select tablename from pg_tables where schemaname = 'public'`,
+    );
+    let everything = '';
+    for (const { tablename } of tables.rows) {
+      const { rows } = await db.execute(sql`select t::text from ${sql.identifier(tablename)} t`);
+      everything += JSON.stringify(rows);
+    }
+    expect(everything).toContain('8246');
+    expect(everything + JSON.stringify(replies)).not.toContain(accountNumber);
+  });
+});

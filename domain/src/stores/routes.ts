@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { byId, commaList, freeText, searchText } from '../fields';
+import { limits } from '../limits';
+import { pageOf, pageQuery } from '../paging';
+import type { RouteTable } from '../route-spec';
+import { reviewDecisions, reviewSteps } from './rules';
+import { reviewStatus, store, storeProfile } from './schemas';
+
+const storeFilter = pageQuery.extend({
+  reviewStatus: commaList(reviewStatus).optional(),
+  q: searchText.optional().describe('Any part of a name'),
+});
+export type StoreFilter = z.output<typeof storeFilter>;
+
+const review = z
+  .object({ decision: z.enum(reviewDecisions), note: freeText(limits.noteCharacters).nullish() })
+  .refine(({ decision, note }) => !reviewSteps[decision].needsNote || Boolean(note), {
+    path: ['note'],
+    error: 'Note required',
+  });
+export type StoreReview = z.output<typeof review>;
+
+export const storeRoutes = {
+  listStores: {
+    method: 'GET',
+    path: '/stores',
+    access: 'stores.manage',
+    summary: 'Stores, newest first',
+    query: storeFilter,
+    output: pageOf(store),
+    refreshOn: ['stores'],
+  },
+  getStore: {
+    method: 'GET',
+    path: '/stores/:id',
+    access: 'stores.manage',
+    summary: 'A store',
+    params: byId,
+    output: store,
+    refreshOn: ['stores'],
+  },
+  createStore: {
+    method: 'POST',
+    path: '/stores',
+    access: 'stores.manage',
+    summary: 'Create a store, in Pending review',
+    body: storeProfile,
+    output: store,
+  },
+  editStore: {
+    method: 'PATCH',
+    path: '/stores/:id',
+    access: 'stores.manage',
+    summary: 'Change the given fields of a store',
+    params: byId,
+    body: storeProfile.partial(),
+    output: store,
+  },
+  reviewStore: {
+    method: 'POST',
+    path: '/stores/:id/review',
+    access: 'stores.manage',
+    summary: 'Approve, request changes, reject, suspend or reinstate',
+    params: byId,
+    body: review,
+    output: store,
+  },
+  submitStore: {
+    method: 'PUT',
+    path: '/platform/stores/:id',
+    access: 'platform',
+    summary: 'Submit a store for review, or submit it again',
+    params: byId,
+    body: storeProfile,
+    output: store,
+  },
+} as const satisfies RouteTable;
