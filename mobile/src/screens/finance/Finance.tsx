@@ -1,13 +1,83 @@
 import type { ReactElement } from 'react';
-import { Page } from '../../components/Page';
+import { useRead } from '../../api/reads';
+import { CountTile } from '../../components/CountTile';
+import { Row, RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
+import { BillerRow } from '../../features/bill-payments/BillerRow';
+import { agePolling } from '../../features/bill-payments/filters';
+import { Outdated, LoadedPage } from '../../features/loading/Loaded';
+import { counted, useMoneyFormat } from '../../features/payments/wording';
+import type { ScreenProps } from '../../types/screens';
 
-export function Finance(): ReactElement {
+const BILLERS_SHOWN = 2;
+
+function BillersOwing(): ReactElement {
+  const reading = useRead('listBillerHealth', {}, agePolling);
+  const owing = reading.data?.items.filter(({ owedCount }) => owedCount > 0) ?? [];
   return (
-    <Page>
-      <Text variant="caption" role="heading">
-        Bill payments
-      </Text>
-    </Page>
+    <>
+      {owing.length > 0 && (
+        <Text variant="caption" role="heading" className="mt-2 px-1">
+          Worst billers now
+        </Text>
+      )}
+      <Outdated reading={reading} />
+      {owing.slice(0, BILLERS_SHOWN).map((biller) => (
+        <BillerRow key={`${biller.category} ${biller.billerName}`} biller={biller} />
+      ))}
+    </>
+  );
+}
+
+export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
+  const money = useMoneyFormat();
+  const attention = useRead('getBillAttention', {}, agePolling);
+  return (
+    <LoadedPage reading={attention}>
+      {({ count, amount, openCases, amountInCases }) => (
+        <>
+          <CountTile
+            label={`Needs attention · ${counted(count, 'bill')}`}
+            icon={count > 0 ? 'alert-circle-outline' : 'checkmark-done-outline'}
+            tone={count > 0 ? 'red' : 'green'}
+            figure={money(amount)}
+            onPress={() => navigation.navigate('BillPayments', { status: 'attention' })}
+          />
+          <RowGroup>
+            <Row
+              icon="flash-outline"
+              tone="amber"
+              label="Bill payments"
+              detail="Search, retry and refund"
+              onPress={() => navigation.navigate('BillPayments')}
+            />
+            <Row
+              icon="pulse-outline"
+              tone="cyan"
+              label="Biller health"
+              detail="Success rates in the last hour"
+              onPress={() => navigation.navigate('Billers')}
+            />
+            <Row
+              icon="calculator-outline"
+              tone="violet"
+              label="Daily totals"
+              detail="Reconciliation and export"
+              onPress={() => navigation.navigate('BillTotals')}
+            />
+            <Row
+              icon="flag-outline"
+              tone={openCases > 0 ? 'red' : 'grey'}
+              label="Cases"
+              detail={
+                openCases > 0 ? `${openCases} open · ${money(amountInCases)} at risk` : 'None open'
+              }
+              onPress={() => navigation.navigate('PaymentCases')}
+            />
+          </RowGroup>
+          <BillersOwing />
+        </>
+      )}
+    </LoadedPage>
   );
 }

@@ -1,0 +1,66 @@
+import { billStatusLabels, judgeBillAction, type BillPaymentDetail } from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { askToConfirm } from '../actions/action';
+import { ActionBar } from '../actions/ActionBar';
+import { useToastedSend } from '../actions/use-send';
+import { useStaff } from '../../store/session';
+import { useMoneyFormat } from '../payments/wording';
+import { attemptCount } from './BillRow';
+
+export function BillActions({ bill }: { bill: BillPaymentDetail }): ReactElement {
+  const { role } = useStaff();
+  const amount = useMoneyFormat()(bill.amount);
+  const { send, busy } = useToastedSend();
+  const params = { id: bill.id };
+  const asSeen = { params, body: { version: bill.version } };
+  const nextAttempt = attemptCount(bill.attempts + 1);
+
+  const retry = () =>
+    askToConfirm({
+      title: `Retry ${amount}?`,
+      message: `${nextAttempt} goes to ${bill.billerName} for ${bill.customerRef}.`,
+      label: 'Retry',
+      send: async (write) => {
+        await write('retryBillPayment', asSeen);
+        return `${nextAttempt} sent`;
+      },
+    });
+
+  const refund = () =>
+    askToConfirm({
+      title: `Refund ${amount} to ${bill.customerName}?`,
+      message: 'The full amount goes to their wallet. The bill cannot be retried afterwards.',
+      label: 'Refund',
+      send: async (write) => {
+        await write('refundBillPayment', asSeen);
+        return `${amount} refunded to ${bill.customerName}`;
+      },
+    });
+
+  const check = () =>
+    send(async (write) => {
+      const { status } = await write('checkBillPayment', { params, body: {} });
+      const change = status === bill.status ? 'still' : 'now';
+      return `Checked with the provider: ${change} ${billStatusLabels[status].toLowerCase()}`;
+    });
+
+  return (
+    <ActionBar
+      actions={[
+        {
+          label: 'Retry',
+          icon: 'refresh-outline',
+          verdict: judgeBillAction('retry', bill, role),
+          onPress: retry,
+        },
+        {
+          label: 'Refund to wallet',
+          icon: 'wallet-outline',
+          verdict: judgeBillAction('refund', bill, role),
+          onPress: refund,
+        },
+        { label: 'Check now', icon: 'sync-outline', busy, onPress: check },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { billCategoryLabels } from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
+import { RecordHeading } from '../../components/RecordHeading';
+import { BillActions } from '../../features/bill-payments/BillActions';
+import { BillFacts, BillHistory, BillNotice } from '../../features/bill-payments/BillCards';
+import { billStatusLook } from '../../features/bill-payments/looks';
+import { LoadedPage } from '../../features/loading/Loaded';
+import { CaseRow } from '../../features/payments/CaseRow';
+import { SettleCard } from '../../features/payments/SettleCard';
+import { useMoneyFormat } from '../../features/payments/wording';
+import type { ScreenProps } from '../../types/screens';
+
+export function BillPaymentDetail({ route }: ScreenProps<'BillPaymentDetail'>): ReactElement {
+  const money = useMoneyFormat();
+  const reading = useRead('getBillPayment', { params: { id: route.params.id } });
+  return (
+    <LoadedPage reading={reading} footer={(bill) => <BillActions bill={bill} />}>
+      {(bill) => (
+        <>
+          <RecordHeading
+            caption={`${billCategoryLabels[bill.category]} bill`}
+            title={money(bill.amount)}
+            status={billStatusLook(bill.status)}
+          />
+          <BillNotice bill={bill} />
+          {bill.cases.map((paymentCase) => (
+            <CaseRow key={paymentCase.id} paymentCase={paymentCase} />
+          ))}
+          <BillFacts bill={bill} />
+          <BillHistory bill={bill} />
+          {bill.attemptLog.map((attempt) => (
+            <SettleCard key={attempt.ref} attempt={attempt} />
+          ))}
+        </>
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,154 @@
+import type { BillPayment } from '@delivery-ops/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useListing, useRead } from '../../api/reads';
+import { Button } from '../../components/Button';
+import { FilterBar, PickerLine } from '../../components/FilterBar';
+import { FilterPills } from '../../components/FilterPills';
+import { Picker } from '../../components/Picker';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { ActionTrigger } from '../../features/actions/ActionBar';
+import { useToastedSend } from '../../features/actions/use-send';
+import { BillRow } from '../../features/bill-payments/BillRow';
+import { BulkBar } from '../../features/bill-payments/BulkBar';
+import { BulkProgress } from '../../features/bill-payments/BulkProgress';
+import { exportBills } from '../../features/bill-payments/export';
+import {
+  agePolling,
+  billQuery,
+  billStatusChoices,
+  categoryChoices,
+  knownBillFilters,
+} from '../../features/bill-payments/filters';
+import { useBulkRun } from '../../features/bill-payments/use-bulk-run';
+import { RecordList } from '../../features/loading/RecordList';
+import { counted, useMoneyFormat } from '../../features/payments/wording';
+import { DayPicker } from '../../features/time/DayPicker';
+import { useToday } from '../../features/time/hooks';
+import type { ScreenProps } from '../../types/screens';
+
+function AtStake(): ReactElement | null {
+  const money = useMoneyFormat();
+  const { data } = useRead('getBillAttention', {}, agePolling);
+  if (!data) return null;
+  return (
+    <Text variant="label" tone="red">
+      {`${money(data.amount)} at stake in ${counted(data.count, 'bill')}`}
+    </Text>
+  );
+}
+
+export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>): ReactElement {
+  const today = useToday();
+  const filters = knownBillFilters(route.params ?? {});
+  const query = billQuery(filters);
+  const bills = useListing('listBillPayments', { query }, query.attention ? agePolling : {});
+  const { run, start, dismiss } = useBulkRun();
+  const exporting = useToastedSend();
+
+  // A selection belongs to its filters, so that nothing out of sight is acted on.
+  const [selection, setSelection] = useState<{ list?: string; bills?: BillPayment[] }>({});
+  const chosen = selection.list === bills.identity ? selection.bills : undefined;
+  const choose = (next?: BillPayment[]) => setSelection({ list: bills.identity, bills: next });
+
+  function choiceOf(bill: BillPayment) {
+    if (!chosen) return undefined;
+    const others = chosen.filter(({ id }) => id !== bill.id);
+    const isChosen = others.length < chosen.length;
+    if (!isChosen && bill.status !== 'failed') return undefined;
+    return { chosen: isChosen, toggle: () => choose(isChosen ? others : [...others, bill]) };
+  }
+
+  if (run) return <BulkProgress run={run} onDone={dismiss} />;
+
+  const filterCount = Object.values(filters).filter(Boolean).length;
+  const isAllAttention = query.attention && filterCount === 1;
+  return (
+    <>
+      <FilterBar>
+        <SearchField
+          placeholder="Customer, phone, meter or reference"
+          value={filters.q}
+          onSearch={(q) => navigation.setParams({ q })}
+        />
+        <PickerLine>
+          <Picker
+            label="Category"
+            icon="apps-outline"
+            choices={categoryChoices}
+            value={filters.category}
+            onChange={(category) => navigation.setParams({ category })}
+          />
+          <DayPicker
+            anyLabel="All dates"
+            value={filters.date}
+            onChange={(date) => navigation.setParams({ date })}
+          />
+        </PickerLine>
+        <FilterPills
+          label="Status"
+          choices={billStatusChoices}
+          value={filters.status}
+          onChange={(status) => navigation.setParams({ status })}
+        />
+      </FilterBar>
+      <RecordList
+        listing={bills}
+        ranked={Boolean(query.attention)}
+        header={
+          <View className="-mt-2 flex-row items-center gap-2">
+            <View className="flex-1 items-start">
+              {isAllAttention && <AtStake />}
+              {filters.billerName && (
+                <Button
+                  compact
+                  kind="soft"
+                  icon="close"
+                  label={filters.billerName}
+                  spokenLabel={`Stop showing only ${filters.billerName}`}
+                  onPress={() => navigation.setParams({ billerName: undefined })}
+                />
+              )}
+              {!isAllAttention && !filters.billerName && (
+                <Text variant="caption">
+                  {query.attention ? 'Longest waiting' : 'Newest'} first
+                </Text>
+              )}
+            </View>
+            <ActionTrigger
+              compact
+              kind="outline"
+              icon="share-outline"
+              label="CSV"
+              spokenLabel="Export CSV"
+              busy={exporting.busy}
+              onPress={() => exporting.send(() => exportBills(query, today))}
+            />
+          </View>
+        }
+        renderRow={(bill) => <BillRow bill={bill} choice={choiceOf(bill)} />}
+        empty={{
+          icon: isAllAttention ? 'checkmark-done-outline' : 'flash-outline',
+          title: isAllAttention ? 'Nothing needs attention' : 'No bill payments to show',
+          message: 'Bills appear here as soon as they match.',
+          button:
+            filterCount > 0
+              ? { label: 'Show all bills', onPress: () => navigation.replaceParams({}) }
+              : undefined,
+        }}
+      />
+      {(chosen || bills.data?.some(({ status }) => status === 'failed')) && (
+        <BulkBar
+          query={query}
+          chosen={chosen}
+          onChoose={choose}
+          onStart={(action, confirmed) => {
+            choose(undefined);
+            void start(action, confirmed);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  caseCauseLabels,
+  caseOutcomeLabels,
+  caseOutcomes,
+  type CaseOutcome,
+} from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
+import { Card } from '../../components/Card';
+import { CopyButton } from '../../components/CopyButton';
+import { Fact } from '../../components/Fact';
+import { RecordHeading } from '../../components/RecordHeading';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { askToConfirm, type Action } from '../../features/actions/action';
+import { ActionBar } from '../../features/actions/ActionBar';
+import { LoadedPage } from '../../features/loading/Loaded';
+import { caseLook } from '../../features/payments/CaseRow';
+import { useMoneyFormat } from '../../features/payments/wording';
+import { useMomentFormat } from '../../features/time/hooks';
+import { openRecord } from '../../services/navigation';
+import type { ScreenProps } from '../../types/screens';
+
+function closing(id: string, amount: string, outcome: CaseOutcome): Action {
+  const words = caseOutcomeLabels[outcome].toLowerCase();
+  return {
+    label: `Mark ${words}`,
+    destructive: outcome === 'writtenOff',
+    onPress: () =>
+      askToConfirm({
+        title: `Close ${amount} as ${words}?`,
+        message: 'This records the outcome. It moves no money.',
+        label: 'Close case',
+        text: { label: 'Note', whenEmpty: 'Say how the case ended' },
+        send: async (write, note) => {
+          await write('closePaymentCase', { params: { id }, body: { outcome, note } });
+          return `Case closed as ${words}`;
+        },
+      }),
+  };
+}
+
+export function PaymentCaseDetail({ route }: ScreenProps<'PaymentCaseDetail'>): ReactElement {
+  const money = useMoneyFormat();
+  const formatMoment = useMomentFormat();
+  const reading = useRead('getPaymentCase', { params: { id: route.params.id } });
+  return (
+    <LoadedPage
+      reading={reading}
+      footer={({ id, amount, closedAt }) =>
+        !closedAt && (
+          <ActionBar actions={caseOutcomes.map((outcome) => closing(id, money(amount), outcome))} />
+        )
+      }
+    >
+      {(found) => (
+        <>
+          <RecordHeading
+            caption="Money at risk"
+            title={money(found.amount)}
+            status={caseLook(found)}
+          />
+          <Card caption={caseCauseLabels[found.cause]}>
+            <Text>{found.summary}</Text>
+            <Fact label="Opened" value={formatMoment(found.openedAt)} />
+            <Fact label="Operation" value={found.ref}>
+              <CopyButton what="operation reference" value={found.ref} />
+            </Fact>
+          </Card>
+          {found.closedAt && (
+            <Card caption="Outcome">
+              <Text>{found.note}</Text>
+              <Text variant="small" tone="secondary">
+                {[found.closedByName, formatMoment(found.closedAt)].filter(Boolean).join(' · ')}
+              </Text>
+            </Card>
+          )}
+          <RowGroup>
+            {found.entityType !== 'paymentCase' && (
+              <Row
+                icon="document-text-outline"
+                label={`View the ${found.entityType === 'withdrawal' ? 'withdrawal' : 'bill'}`}
+                onPress={() => openRecord(found.entityType, found.entityId)}
+              />
+            )}
+          </RowGroup>
+        </>
+      )}
+    </LoadedPage>
+  );
+}
