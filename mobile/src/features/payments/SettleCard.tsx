@@ -25,7 +25,7 @@ export function SettleCard({ attempt }: { attempt: PaymentAttempt }): ReactEleme
 
   const ask = (state: keyof typeof consequences) =>
     askToConfirm({
-      title: `Settle ${attempt.ref} as ${state}?`,
+      title: `Settle attempt ${attempt.number} as ${state}?`,
       message: consequences[state],
       label: 'Settle',
       text: { label: "The provider's evidence", whenEmpty: 'Say what the provider told you' },

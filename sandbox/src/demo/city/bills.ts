@@ -1,0 +1,50 @@
+import type { OperationRequest } from '@delivery-ops/backend/providers/payments';
+import type { BillCategory, NewBillPayment } from '@delivery-ops/domain';
+import type { Outcome } from '../../payments/provider';
+import type { Chance } from '../chance';
+import { customerNumber } from './people';
+
+export interface Biller {
+  billerName: string;
+  category: BillCategory;
+}
+
+/** The one that is having a bad day. */
+export const troubledBiller: Biller = { billerName: 'Lagoon Power', category: 'electricity' };
+
+export const healthyBillers: Biller[] = [
+  { billerName: 'Harmattan Electric', category: 'electricity' },
+  { billerName: 'Kolanut Mobile', category: 'airtime' },
+  { billerName: 'Sunbird Telecom', category: 'airtime' },
+  { billerName: 'Weaver Broadband', category: 'data' },
+  { billerName: 'Baobab TV', category: 'tv' },
+  { billerName: 'Creekside Water', category: 'water' },
+];
+
+const usualAmounts: Record<BillCategory, number[]> = {
+  airtime: [200, 500, 1000, 2000],
+  data: [1500, 3500, 6000, 11_000],
+  electricity: [3000, 5000, 7500, 10_000, 15_000, 25_000],
+  tv: [4400, 9300, 19_000],
+  water: [2500, 4200, 6800],
+};
+
+export function madeUpBill(number: number, biller: Biller, chance: Chance): NewBillPayment {
+  const { customerId, customerName, customerPhone } = customerNumber(chance.whole(1, 500));
+  const isForPhone = biller.category === 'airtime' || biller.category === 'data';
+  return {
+    id: `bill-${number}`,
+    customerId,
+    customerName,
+    ...biller,
+    customerRef: isForPhone ? customerPhone : chance.digits(11),
+    amount: `${chance.pick(usualAmounts[biller.category])}.00`,
+  };
+}
+
+/** What the demo's provider does with a new payment. */
+export function outcomeInCity({ destination }: OperationRequest, chance: Chance): Outcome {
+  const isTroubled =
+    'billerName' in destination && destination.billerName === troubledBiller.billerName;
+  return chance.weighted({ deliver: 18, deliverSilently: 1, fail: isTroubled ? 19 : 0 });
+}
