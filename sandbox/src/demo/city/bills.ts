@@ -1,7 +1,6 @@
-import type { OperationRequest } from '@delivery-ops/backend/providers/payments';
 import type { BillCategory, NewBillPayment } from '@delivery-ops/domain';
-import type { Outcome } from '../../payments/provider';
 import type { Chance } from '../chance';
+import { TROUBLED_BILLER } from '../provider-mood';
 import { customerNumber } from './people';
 
 export interface Biller {
@@ -9,8 +8,7 @@ export interface Biller {
   category: BillCategory;
 }
 
-/** The one that is having a bad day. */
-export const troubledBiller: Biller = { billerName: 'Lagoon Power', category: 'electricity' };
+export const troubledBiller: Biller = { billerName: TROUBLED_BILLER, category: 'electricity' };
 
 export const healthyBillers: Biller[] = [
   { billerName: 'Harmattan Electric', category: 'electricity' },
@@ -40,11 +38,4 @@ export function madeUpBill(number: number, biller: Biller, chance: Chance): NewB
     customerRef: isForPhone ? customerPhone : chance.digits(11),
     amount: `${chance.pick(usualAmounts[biller.category])}.00`,
   };
-}
-
-/** What the demo's provider does with a new payment. */
-export function outcomeInCity({ destination }: OperationRequest, chance: Chance): Outcome {
-  const isTroubled =
-    'billerName' in destination && destination.billerName === troubledBiller.billerName;
-  return chance.weighted({ deliver: 18, deliverSilently: 1, fail: isTroubled ? 19 : 0 });
 }

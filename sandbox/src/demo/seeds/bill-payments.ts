@@ -12,7 +12,6 @@ import {
   type Instant,
   type NewBillPayment,
 } from '@delivery-ops/domain';
-import { adoptSeededAttempts, openBooks } from '../../payments/books';
 import type { Chance } from '../chance';
 import { healthyBillers, madeUpBill, troubledBiller, type Biller } from '../city/bills';
 import { CITY_CURRENCY } from '../city/districts';
@@ -130,6 +129,4 @@ export const seedBillPayments: Seed = async ({ db, now, chance }) => {
     const endedAt = deeds.at(-1)?.at ?? createdAt;
     await payableBill.follow({ ...unheard, db, now: endedAt }, entityId, attempts.at(-1));
   }
-  await openBooks(db);
-  await adoptSeededAttempts(db);
 };
