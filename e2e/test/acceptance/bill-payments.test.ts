@@ -96,7 +96,10 @@ describe('Bill payments', () => {
   });
 
   test('a meter number finds its bill, and the day reconciles and exports', async () => {
-    await billAfter(standIn, ['deliver'], { customerName: 'Sadé Coker', customerRef: '7788990011' });
+    await billAfter(standIn, ['deliver'], {
+      customerName: 'Sadé Coker',
+      customerRef: '7788990011',
+    });
     const page = await app.openAs('financeLead', '/bill-payments');
     await page.getByPlaceholder('Customer, phone').fill('7788 990');
     await text(page, /Ngozi Eze/).waitFor({ state: 'detached' });

@@ -122,7 +122,11 @@ export const seedBillPayments: Seed = async ({ db, now, chance }) => {
       const detail = `Refunded ${formatMoney(amount, CITY_CURRENCY)} to ${customerName}'s wallet`;
       deeds.push({ at, action: 'billPayment.refund', detail });
     }
-    const entries = deeds.map((deed) => ({ ...deed, ...byLead, entityType: 'billPayment' as const }));
+    const entries = deeds.map((deed) => ({
+      ...deed,
+      ...byLead,
+      entityType: 'billPayment' as const,
+    }));
     await insertAll(db, auditEntries, entries);
 
     const unheard = { publish: () => Promise.resolve(), announce() {}, afterCommit() {} };
