@@ -5,6 +5,12 @@ import { Bell } from '../features/alerts/Bell';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
 import { Dashboard } from '../screens/dashboard/Dashboard';
+import { BillPayments } from '../screens/bill-payments/BillPayments';
+import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
+import { Billers } from '../screens/bill-payments/Billers';
+import { BillTotals } from '../screens/bill-payments/BillTotals';
+import { PaymentCases } from '../screens/payments/PaymentCases';
+import { PaymentCaseDetail } from '../screens/payments/PaymentCaseDetail';
 import { Finance } from '../screens/finance/Finance';
 import { More } from '../screens/more/More';
 import { AssignRider } from '../screens/orders/AssignRider';
@@ -69,6 +75,48 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Finance',
     needs: 'billPayments.manage',
     component: Finance,
+  },
+  BillPayments: {
+    title: 'Bill payments',
+    path: 'bill-payments',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: BillPayments,
+  },
+  BillPaymentDetail: {
+    title: 'Bill payment',
+    path: 'bill-payments/:id',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: BillPaymentDetail,
+  },
+  Billers: {
+    title: 'Biller health',
+    path: 'billers',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: Billers,
+  },
+  BillTotals: {
+    title: 'Daily totals',
+    path: 'bill-totals',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: BillTotals,
+  },
+  PaymentCases: {
+    title: 'Cases',
+    path: 'payment-cases',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: PaymentCases,
+  },
+  PaymentCaseDetail: {
+    title: 'Case',
+    path: 'payment-cases/:id',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: PaymentCaseDetail,
   },
 
   More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },

@@ -11,6 +11,14 @@ export type ScreenParams = {
   AssignRider: { id: string; replaces?: string };
 
   Finance: undefined;
+  BillPayments:
+    | { status?: string; category?: string; date?: string; billerName?: string; q?: string }
+    | undefined;
+  BillPaymentDetail: { id: string };
+  Billers: undefined;
+  BillTotals: { date?: string } | undefined;
+  PaymentCases: undefined;
+  PaymentCaseDetail: { id: string };
 
   More: undefined;
   NotificationSettings: undefined;
@@ -22,4 +30,6 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 /** The screen that shows each kind of record, for alerts and audit entries. Each takes `{ id }`. */
 export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   order: 'OrderDetail',
+  billPayment: 'BillPaymentDetail',
+  paymentCase: 'PaymentCaseDetail',
 };
