@@ -16,6 +16,9 @@ import { More } from '../screens/more/More';
 import { AssignRider } from '../screens/orders/AssignRider';
 import { OrderDetail } from '../screens/orders/OrderDetail';
 import { Orders } from '../screens/orders/Orders';
+import { EditStore, NewStore } from '../screens/stores/EditStore';
+import { StoreDetail } from '../screens/stores/StoreDetail';
+import { NewStoreButton, Stores } from '../screens/stores/Stores';
 import type { ScreenName, ScreenProps } from '../types/screens';
 
 interface ScreenEntry<Name extends ScreenName> {
@@ -119,6 +122,36 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     component: PaymentCaseDetail,
   },
 
+  Stores: {
+    title: 'Stores',
+    path: 'stores',
+    tab: 'Stores',
+    needs: 'stores.manage',
+    component: Stores,
+    topRight: NewStoreButton,
+  },
+  NewStore: {
+    title: 'New store',
+    path: 'new-store',
+    tab: 'Stores',
+    needs: 'stores.manage',
+    component: NewStore,
+  },
+  StoreDetail: {
+    title: 'Store',
+    path: 'stores/:id',
+    tab: 'Stores',
+    needs: 'stores.manage',
+    component: StoreDetail,
+  },
+  EditStore: {
+    title: 'Edit store',
+    path: 'stores/:id/edit',
+    tab: 'Stores',
+    needs: 'stores.manage',
+    component: EditStore,
+  },
+
   More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },
   NotificationSettings: {
     title: 'Notification settings',
@@ -139,6 +172,7 @@ export interface Tab {
 export const tabs: readonly Tab[] = [
   { root: 'Dashboard', icon: 'grid-outline', chosenIcon: 'grid' },
   { root: 'Orders', icon: 'receipt-outline', chosenIcon: 'receipt' },
+  { root: 'Stores', icon: 'storefront-outline', chosenIcon: 'storefront' },
   { root: 'Finance', icon: 'wallet-outline', chosenIcon: 'wallet' },
   {
     root: 'More',

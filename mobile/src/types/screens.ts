@@ -20,6 +20,11 @@ export type ScreenParams = {
   PaymentCases: undefined;
   PaymentCaseDetail: { id: string };
 
+  Stores: { status?: string; q?: string } | undefined;
+  NewStore: undefined;
+  StoreDetail: { id: string };
+  EditStore: { id: string };
+
   More: undefined;
   NotificationSettings: undefined;
 };
@@ -30,6 +35,7 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 /** The screen that shows each kind of record, for alerts and audit entries. Each takes `{ id }`. */
 export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   order: 'OrderDetail',
+  store: 'StoreDetail',
   billPayment: 'BillPaymentDetail',
   paymentCase: 'PaymentCaseDetail',
 };

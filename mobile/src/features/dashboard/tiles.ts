@@ -37,6 +37,7 @@ export const tiles: Record<keyof TileCounts, Tile> = {
     icon: 'storefront-outline',
     tone: 'cyan',
     needs: 'stores.manage',
+    opens: (navigator) => navigator.navigate('Stores', { status: 'pendingReview' }),
   },
   pendingWithdrawals: {
     label: 'Pending withdrawals',

@@ -1,0 +1,82 @@
+import { expect, test } from 'vitest';
+import { button, confirm, text } from '../support/browser';
+import { setUpWebApp } from '../support/suite';
+
+const app = setUpWebApp();
+const { standIn } = app;
+
+const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
+async function fill(page, typed) {
+  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value);
+}
+
+test('8. Incomplete store', async () => {
+  await standIn.platform('PUT /stores/pantry', {
+    name: 'Palm & Pantry',
+    verticals: ['store'],
+    address: { lat: 6.5, lng: 3.35, text: '4 Market Road' },
+    phone: '+2348000000003',
+    commissionPct: 15,
+    hours: [{ day: 1, open: '08:00', close: '20:00' }],
+  });
+  const page = await app.openAs('partnerManager');
+  await button(page, /Pending store reviews/).click();
+  await text(page, 'Palm & Pantry').click();
+
+  await text(page, 'Cannot be approved yet. Missing: bank details').waitFor();
+  expect(await button(page, 'Approve').isDisabled()).toBe(true);
+  await expect(
+    standIn.as('partnerManager', 'POST /stores/pantry/review', { decision: 'approve' }),
+  ).rejects.toThrow(/409.*Missing: bank details/);
+});
+
+test('a store is created, completed and approved without leaving the app', async () => {
+  const page = await app.openAs('partnerManager', '/stores');
+  await button(page, 'New store').click();
+  await fill(page, {
+    Name: 'Suya Yard',
+    Phone: '+234 (800) 000-0004',
+    'Commission %': '100.01',
+    'Street address': '9 Ember Close',
+    Latitude: '6,5',
+    Longitude: ' 3.35 ',
+    'Bank code': '058',
+    'Account number': '0123 456 789',
+  });
+  await page.getByRole('checkbox', { name: 'Food' }).click();
+  await button(page, 'Create store').click();
+  await text(page, 'Use a number from 0 to 100').waitFor();
+  await button(page, 'Back').click();
+  await confirm(page, 'Keep editing');
+  await fill(page, { 'Commission %': '12.5%' });
+  await button(page, 'Create store').click();
+  await confirm(page, 'Create');
+
+  await text(page, 'Cannot be approved yet. Missing: opening hours').waitFor();
+  await button(page, 'Edit').click();
+  await button(page, 'Add hours').click();
+  await button(page, 'Add document').click();
+  await fill(page, {
+    Opens: '6pm',
+    Closes: '200',
+    'Kind of document': 'Permit',
+    Link: 'http://example.test/permit',
+  });
+  await button(page, 'Save').click();
+  await confirm(page, 'Save');
+  await text(page, 'Use a link that starts with https://').waitFor();
+  await fill(page, { Link: 'https://example.test/permit' });
+  await button(page, 'Save').click();
+  await confirm(page, 'Save');
+
+  await text(page, '18:00 – 02:00 next day').waitFor();
+  await text(page, '•••• 6789').waitFor();
+  await button(page, 'Approve').click();
+  await confirm(page, 'Approve');
+  await button(page, 'Suspend').waitFor();
+
+  const { items } = await standIn.as('partnerManager', 'GET /stores?reviewStatus=active');
+  expect(items).toMatchObject([
+    { phone: '+2348000000004', commissionPct: 12.5, address: { lat: 6.5, lng: 3.35 } },
+  ]);
+});

@@ -1,0 +1,96 @@
+import { formatMoney, type Store } from '@delivery-ops/domain';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CallButton } from '../../components/CallButton';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { Fact } from '../../components/Fact';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/Toasts';
+import { useStaff } from '../../store/session';
+import { hoursOn, weekdays } from './hours';
+import { verticalsOf } from './looks';
+
+interface Props {
+  store: Store;
+}
+
+function EmptyCard({ caption }: { caption: string }): ReactElement {
+  return (
+    <Card caption={caption}>
+      <Text tone="secondary">None yet. Use Edit to add them.</Text>
+    </Card>
+  );
+}
+
+export function ProfileCard({ store }: Props): ReactElement {
+  const { currency } = useStaff();
+  return (
+    <Card>
+      <Fact label="Verticals" value={verticalsOf(store)} />
+      <Fact label="Phone" value={store.phone}>
+        <CallButton name={store.name} phone={store.phone} />
+      </Fact>
+      <Columns>
+        <Fact label="Commission" value={`${store.commissionPct}%`} />
+        <Fact label="Balance" value={formatMoney(store.balance, currency)} />
+      </Columns>
+    </Card>
+  );
+}
+
+export function AddressCard({ store: { address } }: Props): ReactElement {
+  return (
+    <Card>
+      <Fact label="Address" value={address.text} />
+    </Card>
+  );
+}
+
+export function HoursCard({ store: { hours } }: Props): ReactElement {
+  if (hours.length === 0) return <EmptyCard caption="Opening hours" />;
+  return (
+    <Card caption="Opening hours" className="gap-2 p-4">
+      {weekdays.map(({ day, label }) => (
+        <View key={day} className="flex-row gap-3">
+          <Text tone="secondary">{label}</Text>
+          <Text className="flex-1 text-right">{hoursOn(day, hours)}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function BankCard({ store: { bankCode, accountLast4 } }: Props): ReactElement {
+  if (!bankCode) return <EmptyCard caption="Bank details" />;
+  return (
+    <Card>
+      <Columns>
+        <Fact label="Bank code" value={bankCode} />
+        <Fact label="Account" value={`•••• ${accountLast4}`} />
+      </Columns>
+    </Card>
+  );
+}
+
+function openDocument(url: string): void {
+  openBrowserAsync(url).catch(() => toast.error('The document could not be opened.'));
+}
+
+export function DocumentsCard({ store: { documents } }: Props): ReactElement {
+  if (documents.length === 0) return <EmptyCard caption="Documents" />;
+  return (
+    <RowGroup caption="Documents">
+      {documents.map(({ kind, url }, index) => (
+        <Row
+          key={index}
+          icon="document-text-outline"
+          label={kind}
+          onPress={() => openDocument(url)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

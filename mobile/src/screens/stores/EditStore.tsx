@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
+import { Missing } from '../../features/loading/Loaded';
+import { StoreForm } from '../../features/stores/StoreForm';
+import type { ScreenProps } from '../../types/screens';
+
+export function EditStore({ route }: ScreenProps<'EditStore'>): ReactElement {
+  const reading = useRead('getStore', { params: { id: route.params.id } });
+  if (!reading.data) return <Missing reading={reading} />;
+  return <StoreForm key={reading.data.id} store={reading.data} />;
+}
+
+export function NewStore(): ReactElement {
+  return <StoreForm />;
+}
