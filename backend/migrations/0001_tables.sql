@@ -298,6 +298,22 @@ CREATE TABLE "stores" (
 	CONSTRAINT "stores_balance" CHECK ("stores"."balance" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "withdrawals" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigserial,
+	"owner_type" text NOT NULL,
+	"owner_id" text NOT NULL,
+	"amount" numeric(20, 2) NOT NULL,
+	"currency" text NOT NULL,
+	"recipient_ref" text NOT NULL,
+	"account_last4" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"decided_by" text,
+	"decided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_notes" ADD CONSTRAINT "order_notes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,4 +349,6 @@ CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_
 CREATE INDEX "stored_replies_created" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "stores_by_status" ON "stores" USING btree ("review_status","created_at","seq");--> statement-breakpoint
 CREATE INDEX "stores_newest" ON "stores" USING btree ("created_at","seq");--> statement-breakpoint
-CREATE INDEX "stores_by_name" ON "stores" USING gin ("name" gin_trgm_ops);
+CREATE INDEX "stores_by_name" ON "stores" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "withdrawals_newest" ON "withdrawals" USING btree ("created_at","seq");--> statement-breakpoint
+CREATE INDEX "withdrawals_by_status" ON "withdrawals" USING btree ("status","created_at","seq");

@@ -39,3 +39,6 @@ export * from './stores/schemas';
 export * from './time';
 export * from './verdict';
 export * from './verticals';
+export * from './withdrawals/routes';
+export * from './withdrawals/rules';
+export * from './withdrawals/schemas';

@@ -10,6 +10,7 @@ import { riderRoutes } from './riders/routes';
 import type { ReplyOf, SentTo } from './route-spec';
 import { sessionRoutes, signInRoutes } from './sign-in/routes';
 import { storeRoutes } from './stores/routes';
+import { withdrawalRoutes } from './withdrawals/routes';
 
 /** The whole API. The server registers from it, OpenAPI is made from it, the app is typed by it. */
 export const routes = {
@@ -22,6 +23,7 @@ export const routes = {
   ...storeRoutes,
   ...billPaymentRoutes,
   ...paymentRoutes,
+  ...withdrawalRoutes,
   ...alertRoutes,
   ...auditRoutes,
   ...changeFeedRoutes,

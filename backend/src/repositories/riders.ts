@@ -120,13 +120,16 @@ export const addToRiderCounts = rowStatement(
 export async function upsertRider(
   db: Db,
   id: string,
-  profile: RiderProfile,
+  profile: Omit<RiderProfile, 'bank'> & { payoutRecipientRef?: string },
   now: Instant,
 ): Promise<void> {
+  const bankChangedAt = sql`case
+    when ${riders.payoutRecipientRef} <> excluded.payout_recipient_ref then ${now}
+    else ${riders.bankChangedAt} end`;
   await db
     .insert(riders)
     .values({ ...profile, id, createdAt: now })
-    .onConflictDoUpdate({ target: riders.id, set: profile });
+    .onConflictDoUpdate({ target: riders.id, set: { ...profile, bankChangedAt } });
 }
 
 export type Sighting = Pick<Rider, 'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt'>;

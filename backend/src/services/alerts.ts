@@ -2,7 +2,7 @@ import {
   alertCategoriesOf,
   alertKinds,
   areaOfAlert,
-  exceeds,
+  isOverLimit,
   type AlertCategory,
   type Money,
   type Page,
@@ -67,11 +67,8 @@ function describeAlert({ seq, category, entityId, message, raisedAt }: AlertRow)
   return { id: String(seq), category, ...alertKinds[category], entityId, message, raisedAt };
 }
 
-function wordedFor(
-  { role, withdrawalLimit }: StaffMember,
-  { message, amountToApprove }: AlertRow,
-): string {
-  const isOverLimit =
-    role !== 'superAdmin' && amountToApprove && exceeds(amountToApprove, withdrawalLimit);
-  return isOverLimit ? `${message} It is over your limit and needs a super admin.` : message;
+function wordedFor(reader: StaffMember, { message, amountToApprove }: AlertRow): string {
+  return amountToApprove && isOverLimit(amountToApprove, reader)
+    ? `${message} It is over your limit and needs a super admin.`
+    : message;
 }

@@ -15,6 +15,7 @@ import { countFailedBills } from '../repositories/bill-payments';
 import { countOrdersByVertical, countStuckOrders } from '../repositories/orders';
 import { countOnlineRiders } from '../repositories/riders';
 import { countStoresUnderReview } from '../repositories/stores';
+import { countPendingWithdrawals } from '../repositories/withdrawals';
 import type { Context } from './context';
 
 interface Tile {
@@ -36,6 +37,11 @@ const tiles: Tile[] = [
   },
   { name: 'failedBillPayments', area: 'billPayments', count: (db) => countFailedBills(db, {}) },
   { name: 'pendingStores', area: 'stores', count: (db) => countStoresUnderReview(db, {}) },
+  {
+    name: 'pendingWithdrawals',
+    area: 'withdrawals',
+    count: (db) => countPendingWithdrawals(db, {}),
+  },
 ];
 
 export async function readDashboard(context: Context, role: Role): Promise<Dashboard> {

@@ -13,6 +13,7 @@ import type { Db } from '../database/database';
 import { containing } from '../database/expressions';
 import { readPage } from '../database/paging';
 import { findRiderDetail, searchRiders, upsertRider } from '../repositories/riders';
+import { registerBankAccount } from './bank-accounts';
 import type { Context } from './context';
 import { write } from './write';
 
@@ -44,13 +45,14 @@ export function getRider({ database, clock }: Context, id: string): Promise<Ride
   return readRider(database.db, id, clock.now());
 }
 
-export function saveRider(
+export async function saveRider(
   context: Context,
   id: string,
-  profile: RiderProfile,
+  { bank, ...profile }: RiderProfile,
 ): Promise<RiderDetail> {
+  const account = bank && (await registerBankAccount(context, bank));
   return write(context, async ({ db, now, publish, announce }) => {
-    await upsertRider(db, id, profile, now);
+    await upsertRider(db, id, { ...profile, ...account }, now);
     const rider = await readRider(db, id, now);
     await publish('rider.changed', id, rider);
     announce('riders', { id });

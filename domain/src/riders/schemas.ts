@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bankAccount } from '../bank';
 import { instant, instantInput, nameText, phoneNumber, recordId } from '../fields';
 import { money } from '../money';
 import { order } from '../orders/schemas';
@@ -47,6 +48,7 @@ export const riderProfile = z.object({
   vehicle: z.enum(vehicles),
   rating: z.number().min(0).max(5).optional(),
   verticals: verticalList.optional(),
+  bank: bankAccount.optional(),
 });
 export type RiderProfile = z.output<typeof riderProfile>;
 

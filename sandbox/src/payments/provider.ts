@@ -1,4 +1,4 @@
-import { randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { createHmac, randomBytes, randomInt, randomUUID } from 'node:crypto';
 import type { Clock } from '@delivery-ops/backend/core/clock';
 import type { Db } from '@delivery-ops/backend/database/database';
 import type {
@@ -110,7 +110,11 @@ export class SandboxProvider {
     app.get<{ Querystring: { date: string; cursor?: string } }>('/statement', ({ query }) =>
       this.statement(query.date, Number(query.cursor ?? 0)),
     );
-    app.post('/recipients', () => ({ recipientRef: `recipient-${randomUUID()}` }));
+    app.post('/recipients', ({ body }) => {
+      // One account keeps one ref, which does not give its number away.
+      const digest = createHmac('sha256', this.key).update(JSON.stringify(body)).digest('hex');
+      return { recipientRef: `recipient-${digest.slice(0, 24)}` };
+    });
   }
 
   /** Resolves to whether the caller gets a reply. */

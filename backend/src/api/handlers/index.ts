@@ -12,6 +12,7 @@ import { sessionHandlers } from './sessions';
 import { signInHandlers } from './sign-in';
 import { storeHandlers } from './stores';
 import type { HandlersOf } from './types';
+import { withdrawalHandlers } from './withdrawals';
 
 export const handlers: HandlersOf<Routes> = {
   ...signInHandlers,
@@ -23,6 +24,7 @@ export const handlers: HandlersOf<Routes> = {
   ...storeHandlers,
   ...billPaymentHandlers,
   ...paymentHandlers,
+  ...withdrawalHandlers,
   ...alertHandlers,
   ...auditHandlers,
   ...changeFeedHandlers,

@@ -17,6 +17,7 @@ import {
 } from '../../repositories/orders';
 import { findStoreStanding } from '../../repositories/stores';
 import type { Context } from '../context';
+import { requireOwnCurrency } from '../currency';
 import { write } from '../write';
 import { publishOrder, readOrder } from './reading';
 import { legalActionTowards, takeStep } from './steps';
@@ -24,10 +25,7 @@ import { legalActionTowards, takeStep } from './steps';
 export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
   const { note, ...fields } = order;
   const { id, storeId } = order;
-  const { currency } = context.settings;
-  if (order.currency !== currency) {
-    throw invalidInput({ field: 'currency', message: `This business uses ${currency}` });
-  }
+  requireOwnCurrency(context, order.currency);
   const intakeDigest = digestOf(JSON.stringify(order));
 
   return write(context, async (opened) => {

@@ -1,9 +1,13 @@
 import type { PayableType } from '@delivery-ops/domain';
 import { payableBill } from '../bill-payments/standing';
+import { payableWithdrawal } from '../withdrawals/payout';
 import type { Payable } from './payable';
 
-const payables: Partial<Record<PayableType, Payable>> = { billPayment: payableBill };
+const payables: Record<PayableType, Payable> = {
+  billPayment: payableBill,
+  withdrawal: payableWithdrawal,
+};
 
 export function payableOf(type: PayableType): Payable {
-  return payables[type] as Payable;
+  return payables[type];
 }

@@ -1,0 +1,16 @@
+import type { withdrawalRoutes } from '@delivery-ops/domain';
+import { receiveEarning } from '../../services/withdrawals/balances';
+import { approveWithdrawal, rejectWithdrawal } from '../../services/withdrawals/decisions';
+import { receiveWithdrawal } from '../../services/withdrawals/intake';
+import { listWithdrawals, readWithdrawal } from '../../services/withdrawals/reading';
+import type { HandlersOf } from './types';
+
+export const withdrawalHandlers: HandlersOf<typeof withdrawalRoutes> = {
+  listWithdrawals: (context, { query }) => listWithdrawals(context, query),
+  getWithdrawal: (context, { params }) => readWithdrawal(context.database.db, params.id),
+  approveWithdrawal: (context, { actor, params }) => approveWithdrawal(context, actor, params.id),
+  rejectWithdrawal: (context, { actor, params, body }) =>
+    rejectWithdrawal(context, actor, params.id, body.reason),
+  receiveEarning: (context, { body }) => receiveEarning(context, body),
+  receiveWithdrawal: (context, { body }) => receiveWithdrawal(context, body),
+};

@@ -1,0 +1,115 @@
+import type { Instant, Money, WithdrawalStatus } from '@delivery-ops/domain';
+import { and, count, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Db } from '../database/database';
+import { isAnyOf, isOneOf, isoTime } from '../database/expressions';
+import { newestFirst, type PageWindow } from '../database/paging';
+import { rowStatement, statement, type Slots } from '../database/statement';
+import { paymentAttempts, paymentCases } from '../database/tables/payments';
+import { riders } from '../database/tables/riders';
+import { stores } from '../database/tables/stores';
+import { withdrawals } from '../database/tables/withdrawals';
+import { attemptLogOf } from './payment-attempts';
+import { casesOf } from './payment-cases';
+import { staffNameOf } from './staff';
+
+export type WithdrawalRow = typeof withdrawals.$inferSelect;
+
+const ofOwner = (column: 'name' | 'balance' | 'bankChangedAt') =>
+  sql`coalesce(${stores[column]}, ${riders[column]})`;
+
+const listedColumns = {
+  ...getTableColumns(withdrawals),
+  ownerName: sql<string>`${ofOwner('name')}`,
+  availableBalance: sql<Money>`${ofOwner('balance')}`,
+  providerRef: sql<string | null>`(
+    select ${paymentAttempts.providerRef} from ${paymentAttempts}
+    where ${paymentAttempts.entityType} = 'withdrawal'
+      and ${paymentAttempts.entityId} = ${withdrawals.id})`,
+};
+
+const ownedByStore = and(
+  isOneOf(withdrawals.ownerType, ['store']),
+  eq(stores.id, withdrawals.ownerId),
+);
+const ownedByRider = and(
+  isOneOf(withdrawals.ownerType, ['rider']),
+  eq(riders.id, withdrawals.ownerId),
+);
+const newest = newestFirst(withdrawals.createdAt, withdrawals.seq);
+
+interface WithdrawalSearch extends PageWindow {
+  /** One status is kept apart from a list, because only then does its index give the order. */
+  status?: WithdrawalStatus;
+  statuses?: WithdrawalStatus[];
+}
+
+export const searchWithdrawals = statement((db, slots: Slots<WithdrawalSearch>) =>
+  db
+    .select(listedColumns)
+    .from(withdrawals)
+    .leftJoin(stores, ownedByStore)
+    .leftJoin(riders, ownedByRider)
+    .where(
+      and(
+        slots.status && eq(withdrawals.status, slots.status),
+        slots.statuses && isAnyOf(withdrawals.status, slots.statuses),
+        newest.after(slots),
+      ),
+    )
+    .orderBy(...newest.orderBy)
+    .limit(slots.rowCount),
+);
+
+function openCasesOfOwner(db: Db) {
+  const sibling = alias(withdrawals, 'sibling');
+  return db
+    .select({ id: paymentCases.id })
+    .from(paymentCases)
+    .innerJoin(sibling, eq(sibling.id, paymentCases.entityId))
+    .where(
+      and(
+        isNull(paymentCases.closedAt),
+        isOneOf(paymentCases.entityType, ['withdrawal']),
+        eq(sibling.ownerType, withdrawals.ownerType),
+        eq(sibling.ownerId, withdrawals.ownerId),
+      ),
+    );
+}
+
+export const findWithdrawalDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db
+    .select({
+      ...listedColumns,
+      decidedByName: staffNameOf(withdrawals.decidedBy),
+      bankChangedAt: sql<Instant | null>`${isoTime(ofOwner('bankChangedAt'))}`,
+      ownerHasOpenCase: sql<boolean>`${exists(openCasesOfOwner(db))}`,
+      attemptLog: attemptLogOf('withdrawal', withdrawals.id),
+      cases: casesOf('withdrawal', withdrawals.id),
+    })
+    .from(withdrawals)
+    .leftJoin(stores, ownedByStore)
+    .leftJoin(riders, ownedByRider)
+    .where(eq(withdrawals.id, slots.id)),
+);
+
+export const countPendingWithdrawals = rowStatement((db) =>
+  db
+    .select({ count: count() })
+    .from(withdrawals)
+    .where(isOneOf(withdrawals.status, ['pending'])),
+);
+
+export const lockWithdrawal = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db.select().from(withdrawals).where(eq(withdrawals.id, slots.id)).for('no key update'),
+);
+
+export const insertWithdrawalIfNew = rowStatement(
+  (db, slots: Slots<typeof withdrawals.$inferInsert>) =>
+    db.insert(withdrawals).values(slots).onConflictDoNothing().returning({ id: withdrawals.id }),
+);
+
+export const updateWithdrawal = statement(
+  (db, { id, ...changed }: Slots<Pick<WithdrawalRow, 'id'> & Partial<WithdrawalRow>>) =>
+    db.update(withdrawals).set(changed).where(eq(withdrawals.id, id)),
+);

@@ -1,0 +1,64 @@
+import { areaOfEntity, type Earning, type Money } from '@delivery-ops/domain';
+import { found, invalidInput, Refusal } from '../../core/errors';
+import type { Db } from '../../database/database';
+import { balancesOf, insertLedgerEntryIfNew } from '../../repositories/balances';
+import { findLedgerEntry } from '../../repositories/ledger';
+import type { Context } from '../context';
+import { write, type Write } from '../write';
+
+interface Payee {
+  name: string;
+  balance: Money;
+  recipientRef: string | null;
+  accountLast4: string | null;
+}
+
+export async function findOwner(
+  db: Db,
+  { ownerType, ownerId }: Pick<Earning, 'ownerType' | 'ownerId'>,
+): Promise<Payee> {
+  const owner = await balancesOf[ownerType].find(db, { id: ownerId });
+  if (!owner) throw invalidInput({ field: 'ownerId', message: `No such ${ownerType}` });
+  return owner;
+}
+
+/** The only way that a balance changes. A record makes each kind of move once: a repeat gives false. */
+export async function moveBalance(
+  opened: Write,
+  kind: 'earning' | 'reserve' | 'release',
+  { id, ownerType, ownerId, amount: size }: Earning,
+  staffId?: string,
+): Promise<boolean> {
+  const amount = kind === 'reserve' ? `-${size}` : size;
+  const entry = { kind, entityId: id, ownerType, ownerId, amount, staffId, at: opened.now };
+  if (!(await insertLedgerEntryIfNew(opened.db, entry))) return false;
+  await balancesOf[ownerType].add(opened.db, { id: ownerId, amount });
+  opened.announce(areaOfEntity[ownerType], { id: ownerId });
+  opened.announce('withdrawals', { topic: 'withdrawals' });
+  return true;
+}
+
+export function isSameClaim(
+  kept: Record<keyof Omit<Earning, 'id'>, string>,
+  sent: Earning,
+): boolean {
+  return (
+    kept.ownerType === sent.ownerType &&
+    kept.ownerId === sent.ownerId &&
+    kept.amount === sent.amount
+  );
+}
+
+export function receiveEarning(context: Context, earning: Earning): Promise<{ balance: Money }> {
+  return write(context, async (opened) => {
+    if (!(await moveBalance(opened, 'earning', earning))) {
+      const kept = await findLedgerEntry(opened.db, { kind: 'earning', entityId: earning.id });
+      if (!isSameClaim(found(kept, 'earning'), earning)) {
+        throw new Refusal('id_taken', `Another earning already has the id ${earning.id}`);
+      }
+    }
+    // An unknown owner is refused here, which rolls the entry back.
+    const { balance } = await findOwner(opened.db, earning);
+    return { balance };
+  });
+}

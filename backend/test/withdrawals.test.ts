@@ -1,0 +1,235 @@
+import { chanceFrom } from '@delivery-ops/sandbox/demo/chance';
+import { describe, expect, test } from 'vitest';
+import { ok, useWorld } from './support/world';
+
+const world = useWorld();
+const ACCOUNT = '0123456789';
+let made = 0;
+
+const saveRider = (id, accountNumber) =>
+  world.platform.put(`/platform/riders/${id}`, {
+    name: `Rider ${id}`,
+    phone: '+2348000000002',
+    vehicle: 'bike',
+    bank: accountNumber && { bankCode: '058', accountNumber },
+  });
+const earn = (owner, amount, id = `earning-${++made}`) =>
+  world.platform.post('/platform/earnings', { id, ...owner, amount });
+const ask = (owner, amount, id = `withdrawal-${++made}`, currency = 'NGN') =>
+  world.platform.post('/platform/withdrawals', { id, ...owner, amount, currency });
+const approve = ({ id }, who = 'finance') => world[who].post(`/withdrawals/${id}/approve`);
+const reject = ({ id }, reason) => world.finance.post(`/withdrawals/${id}/reject`, { reason });
+const read = ({ id }) => ok(world.finance.get(`/withdrawals/${id}`));
+const script = (...outcomes) => ok(world.switches.post('/provider/script', { outcomes }));
+const query = async (text) => (await world.database.db.execute(text)).rows;
+const statusesOf = (replies) => replies.map(({ status }) => status).sort();
+
+async function riderWith(balance) {
+  const owner = { ownerType: 'rider', ownerId: `payee-${++made}` };
+  await ok(saveRider(owner.ownerId, ACCOUNT));
+  await ok(earn(owner, balance));
+  return owner;
+}
+
+async function payout(owner, amount, outcome) {
+  const request = await ok(ask(owner, amount));
+  await script(outcome);
+  await ok(approve(request));
+  await world.advance(0);
+  return read(request);
+}
+
+async function providerSays(request, state) {
+  const [{ ref }] = (await read(request)).attemptLog;
+  await ok(world.switches.post(`/provider/operations/${ref}`, { state, notify: true }));
+  await world.advance(0);
+  return read(request);
+}
+
+describe('Intake', () => {
+  test('credits an earning once, however often it is sent', async () => {
+    const owner = await riderWith('300');
+    const replies = await Promise.all([1, 2, 3].map(() => ok(earn(owner, '0.10', 'tip'))));
+    expect(replies).toEqual(Array(3).fill({ balance: '300.10' }));
+    expect((await earn(owner, '0.20', 'tip')).body.code).toBe('id_taken');
+    expect((await earn({ ...owner, ownerType: 'store' }, '1')).status).toBe(400);
+  });
+
+  test('refuses a request with no bank details, in another currency or under a used id', async () => {
+    await ok(saveRider('unbanked'));
+    const unbanked = await ask({ ownerType: 'rider', ownerId: 'unbanked' }, '10');
+    expect(unbanked.body.message).toContain('no bank details');
+    const owner = await riderWith('300');
+    expect((await ask(owner, '10', 'in-dollars', 'USD')).status).toBe(400);
+    const first = await ok(ask(owner, '10', 'twice'));
+    expect(await ok(ask(owner, '10.00', 'twice'))).toEqual(first);
+    expect((await ask(owner, '11', 'twice')).body.code).toBe('id_taken');
+  });
+
+  test('pays the account that the request was made with, and shows a later change', async () => {
+    const owner = await riderWith('300');
+    const request = await ok(ask(owner, '10'));
+    const [{ ref }] = await query(
+      `select payout_recipient_ref as ref from riders where id = '${owner.ownerId}'`,
+    );
+    await ok(saveRider(owner.ownerId, '01234 56789'));
+    expect((await read(request)).bankChangedAt).toBeNull();
+    await ok(saveRider(owner.ownerId, '9999990000'));
+    expect(await ok(approve(request))).toMatchObject({
+      accountLast4: '6789',
+      bankChangedAt: expect.any(String),
+    });
+    await world.advance(0);
+    const [sent] = await query(
+      `select request::text from payment_attempts where entity_id = '${request.id}'`,
+    );
+    expect(sent.request).toContain(ref);
+  });
+});
+
+describe('Deciding', () => {
+  test('a request alerts and counts until it is rejected, which needs a reason', async () => {
+    const pending = async () => (await ok(world.finance.get('/dashboard'))).pendingWithdrawals;
+    const alerted = async () =>
+      (await ok(world.finance.get('/alerts'))).items.map((a) => a.entityId);
+    const listed = async (status) =>
+      (await ok(world.finance.get(`/withdrawals?status=${status}`))).items;
+    const before = await pending();
+    const request = await ok(ask(await riderWith('300'), '120'));
+    expect(await pending()).toBe(before + 1);
+    expect(await alerted()).toContain(request.id);
+    expect(await listed('pending')).toContainEqual(request);
+
+    expect((await reject(request, ' ')).status).toBe(400);
+    await ok(reject(request, 'Wrong name'));
+    expect(await listed('rejected,failed')).toMatchObject([
+      { id: request.id, reason: 'Wrong name', availableBalance: '300.00' },
+    ]);
+    expect(await pending()).toBe(before);
+    expect(await alerted()).not.toContain(request.id);
+    expect((await approve(request)).body.code).toBe('wrong_state');
+  });
+
+  test('a finance lead approves up to their limit, and a super admin beyond it', async () => {
+    const owner = await riderWith('2000');
+    const over = await ok(ask(owner, '500.01'));
+    expect(await approve(over)).toMatchObject({
+      status: 403,
+      body: { message: 'Needs super admin' },
+    });
+    await ok(approve(await ok(ask(owner, '500'))));
+    expect((await ok(approve(over, 'admin'))).availableBalance).toBe('999.99');
+  });
+
+  test('of two withdrawals of 200.00 approved at once against 300.00, one succeeds', async () => {
+    const owner = await riderWith('300');
+    const requests = [await ok(ask(owner, '200')), await ok(ask(owner, '200'))];
+    expect(statusesOf(await Promise.all(requests.map((each) => approve(each))))).toEqual([
+      200, 409,
+    ]);
+    expect((await read(requests[0])).availableBalance).toBe('100.00');
+  });
+
+  test('approvals and rejections of one request at once make one decision', async () => {
+    const request = await ok(ask(await riderWith('300'), '10'));
+    const tries = [1, 2, 3].flatMap(() => [approve(request), reject(request, 'No')]);
+    expect(statusesOf(await Promise.all(tries))).toEqual([200, 409, 409, 409, 409, 409]);
+    const audit = await ok(world.admin.get(`/audit?entityType=withdrawal&entityId=${request.id}`));
+    expect(audit.items).toHaveLength(1);
+    await world.advance(0);
+  });
+});
+
+describe('A payout', () => {
+  test.each(['deliverSilently', 'loseRequest'])('holds its reserve through %s', async (outcome) => {
+    const request = await payout(await riderWith('300'), '120', outcome);
+    expect(request).toMatchObject({ status: 'processing', availableBalance: '180.00' });
+    await world.advance(11);
+    await world.advance(0);
+    expect(await read(request)).toMatchObject({
+      status: 'paid',
+      availableBalance: '180.00',
+      providerRef: expect.any(String),
+      attemptLog: [{ ref: request.attemptLog[0].ref }],
+    });
+  });
+
+  test('that is reversed after being paid fails, and returns the amount', async () => {
+    const request = await payout(await riderWith('300'), '120', 'deliver');
+    expect(await providerSays(request, 'reversed')).toMatchObject({
+      status: 'failed',
+      availableBalance: '300.00',
+    });
+  });
+
+  test("delivered after failing opens a case, which blocks its owner's approvals", async () => {
+    const owner = await riderWith('300');
+    const request = await payout(owner, '120', 'fail');
+    const late = await providerSays(request, 'delivered');
+    expect(late).toMatchObject({
+      status: 'failed',
+      availableBalance: '300.00',
+      cases: [{ cause: 'deliveredAfterRelease', amount: '120.00' }],
+    });
+    const next = await ok(ask(owner, '10'));
+    expect((await approve(next)).body.code).toBe('blocked');
+    expect((await payout(await riderWith('10'), '10', 'deliver')).status).toBe('paid');
+
+    expect((await providerSays(request, 'reversed')).availableBalance).toBe('300.00');
+    const closing = { outcome: 'recovered', note: 'Sent back' };
+    await ok(world.finance.post(`/payment-cases/${late.cases[0].id}/close`, closing));
+    await ok(approve(next));
+  });
+});
+
+test('balances survive random bursts of decisions against an unreliable provider', async () => {
+  const chance = chanceFrom('payouts');
+  const outcomes = ['deliver', 'fail', 'hold', 'deliverSilently', 'loseRequest'];
+  const requests = [];
+  for (let round = 0; round < 10; round++) {
+    const owner = await riderWith('400');
+    const asked = await Promise.all(
+      [1, 2, 3, 4].map(() => ok(ask(owner, `${chance.whole(50, 250)}`))),
+    );
+    requests.push(...asked);
+    await script(...asked.map(() => chance.pick(outcomes)));
+    const surprises = (await world.provider.list()).filter(() => chance.happens(0.15));
+    const replies = await Promise.all([
+      earn(owner, '25.55'),
+      ...asked.flatMap((each) => [
+        approve(each),
+        chance.happens(0.3) ? reject(each, 'No') : approve(each),
+      ]),
+      ...surprises.map(({ ref }) => {
+        const state = chance.pick(['failed', 'delivered', 'reversed']);
+        return world.switches.post(`/provider/operations/${ref}`, { state, notify: true });
+      }),
+    ]);
+    expect(statusesOf(replies).filter((status) => status !== 200 && status !== 409)).toEqual([]);
+    await world.advance(30);
+  }
+
+  const ended = await Promise.all(requests.map(read));
+  expect(ended.map(({ status }) => status)).toEqual(expect.arrayContaining(['paid', 'failed']));
+  for (const { status, attemptLog, cases } of ended) {
+    if (status === 'paid') expect(attemptLog).toMatchObject([{ state: 'delivered' }]);
+    if (status === 'failed' && attemptLog[0].state === 'delivered') expect(cases).not.toEqual([]);
+  }
+  const offBalance = await query(`
+    select id from riders r, lateral (
+      select coalesce(sum(amount), 0) as total,
+        coalesce(sum(amount) filter (where kind = 'earning'), 0) as earned
+      from ledger_entries where owner_id = r.id) ledger
+    where balance <> total or balance <> earned - (
+      select coalesce(sum(amount), 0) from withdrawals
+      where owner_id = r.id and status in ('processing', 'paid'))`);
+  expect(offBalance).toEqual([]);
+});
+
+test("a rider's full account number is in no table", async () => {
+  const tables = await query(`select tablename from pg_tables where schemaname = 'public'`);
+  for (const { tablename } of tables) {
+    const holding = await query(`select 1 from "${tablename}" t where t::text like '%${ACCOUNT}%'`);
+    expect(holding, tablename).toEqual([]);
+  }
+});

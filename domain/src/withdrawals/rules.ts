@@ -1,0 +1,52 @@
+import { exceeds, formatMoney, type Money } from '../money';
+import { can } from '../permissions';
+import type { StaffMember } from '../staff/schemas';
+import { DAY, shift, type Instant } from '../time';
+import { allow, refuse, roleForbids, type Verdict } from '../verdict';
+import type { Withdrawal, WithdrawalDetail, WithdrawalStatus } from './schemas';
+
+type Approver = Pick<StaffMember, 'role' | 'withdrawalLimit'>;
+
+export const NEEDS_SUPER_ADMIN = 'Needs super admin';
+
+export const withdrawalStatusLabels: Record<WithdrawalStatus, string> = {
+  pending: 'Pending',
+  processing: 'Processing',
+  paid: 'Paid',
+  failed: 'Failed',
+  rejected: 'Rejected',
+};
+
+export function isOverLimit(amount: Money, { role, withdrawalLimit }: Approver): boolean {
+  return role !== 'superAdmin' && exceeds(amount, withdrawalLimit);
+}
+
+export function judgeWithdrawalRejection(
+  { status }: Pick<Withdrawal, 'status'>,
+  { role }: Approver,
+): Verdict {
+  if (!can(role, 'withdrawals.manage')) return roleForbids;
+  if (status === 'pending') return allow;
+  const decision = status === 'rejected' ? 'rejected' : 'approved';
+  return refuse('wrong_state', `This withdrawal was already ${decision}`);
+}
+
+export function judgeWithdrawalApproval(request: WithdrawalDetail, staff: Approver): Verdict {
+  const { amount, availableBalance, currency, ownerName } = request;
+  const mayDecide = judgeWithdrawalRejection(request, staff);
+  if (!mayDecide.allowed) return mayDecide;
+  if (isOverLimit(amount, staff)) return refuse('over_limit', NEEDS_SUPER_ADMIN);
+  if (request.ownerHasOpenCase) {
+    return refuse('blocked', `Close the open payout case of ${ownerName} first`);
+  }
+  if (exceeds(amount, availableBalance)) {
+    const available = formatMoney(availableBalance, currency);
+    return refuse('blocked', `${ownerName} has only ${available} available`);
+  }
+  return allow;
+}
+
+/** A new account just before a withdrawal is how a stolen login is cashed out. */
+export function isRecentBankChange(changedAt: Instant, now: Instant): boolean {
+  return now < shift(changedAt, 7 * DAY);
+}
