@@ -19,6 +19,8 @@ import { Orders } from '../screens/orders/Orders';
 import { EditStore, NewStore } from '../screens/stores/EditStore';
 import { StoreDetail } from '../screens/stores/StoreDetail';
 import { NewStoreButton, Stores } from '../screens/stores/Stores';
+import { WithdrawalDetail } from '../screens/withdrawals/WithdrawalDetail';
+import { Withdrawals } from '../screens/withdrawals/Withdrawals';
 import type { ScreenName, ScreenProps } from '../types/screens';
 
 interface ScreenEntry<Name extends ScreenName> {
@@ -150,6 +152,21 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Stores',
     needs: 'stores.manage',
     component: EditStore,
+  },
+
+  Withdrawals: {
+    title: 'Withdrawals',
+    path: 'withdrawals',
+    tab: 'Finance',
+    needs: 'withdrawals.manage',
+    component: Withdrawals,
+  },
+  WithdrawalDetail: {
+    title: 'Withdrawal',
+    path: 'withdrawals/:id',
+    tab: 'Finance',
+    needs: 'withdrawals.manage',
+    component: WithdrawalDetail,
   },
 
   More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },

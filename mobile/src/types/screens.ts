@@ -25,6 +25,9 @@ export type ScreenParams = {
   StoreDetail: { id: string };
   EditStore: { id: string };
 
+  Withdrawals: { status?: string } | undefined;
+  WithdrawalDetail: { id: string };
+
   More: undefined;
   NotificationSettings: undefined;
 };
@@ -35,6 +38,7 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 /** The screen that shows each kind of record, for alerts and audit entries. Each takes `{ id }`. */
 export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   order: 'OrderDetail',
+  withdrawal: 'WithdrawalDetail',
   store: 'StoreDetail',
   billPayment: 'BillPaymentDetail',
   paymentCase: 'PaymentCaseDetail',

@@ -44,6 +44,7 @@ export const tiles: Record<keyof TileCounts, Tile> = {
     icon: 'wallet-outline',
     tone: 'blue',
     needs: 'withdrawals.manage',
+    opens: (navigator) => navigator.navigate('Withdrawals', { status: 'pending' }),
   },
   failedBillPayments: {
     label: 'Failed bill payments',

@@ -8,6 +8,7 @@ import { agePolling } from '../../features/bill-payments/filters';
 import { Outdated, LoadedPage } from '../../features/loading/Loaded';
 import { counted, useMoneyFormat } from '../../features/payments/wording';
 import type { ScreenProps } from '../../types/screens';
+import { WithdrawalsRow } from '../../features/withdrawals/WithdrawalsRow';
 
 const BILLERS_SHOWN = 2;
 
@@ -44,6 +45,7 @@ export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
             onPress={() => navigation.navigate('BillPayments', { status: 'attention' })}
           />
           <RowGroup>
+            <WithdrawalsRow />
             <Row
               icon="flash-outline"
               tone="amber"
