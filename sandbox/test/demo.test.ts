@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { verticals } from '@delivery-ops/domain';
+import { totalsOf, verticals } from '@delivery-ops/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startDemo } from '../src/demo/start';
 import { actors } from '../src/demo/parts';
@@ -51,6 +51,14 @@ test('the city has 90 days of consistent history in every vertical', async () =>
   await expectConsistentCity();
   expect(await count('(select distinct vertical from orders) v')).toBe(verticals.length);
   expect(await count('(select distinct created_at::date from orders) d')).toBeGreaterThan(89);
+});
+
+test('analytics cover the whole history from the start', async () => {
+  const analyst = await signInAt(demo.origin, 'analyst@example.test', 'deliveryops://signed-in');
+  const { items } = await analyst('getMetrics', { query: { days: '90' } });
+  const inRange = `orders where created_at >= '${items[0].date} Africa/Lagos'`;
+  expect(totalsOf(items).orderCount).toBe(await count(inRange));
+  expect(new Set(items.filter((row) => row.completed > 0).map((row) => row.date)).size).toBe(90);
 });
 
 test('a phone signs in through Expo Go or its own build, and finds work waiting', async () => {

@@ -1,5 +1,5 @@
 import type { Permission } from '@delivery-ops/domain';
-import type { ComponentType } from 'react';
+import { lazy, type ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
 import { Bell } from '../features/alerts/Bell';
 import { Alerts } from '../screens/alerts/Alerts';
@@ -50,6 +50,15 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Dashboard',
     needs: 'alerts.receive',
     component: Alerts,
+  },
+  Analytics: {
+    title: 'Analytics',
+    path: 'analytics',
+    tab: 'Dashboard',
+    needs: 'overview.read',
+    component: lazy(async () => ({
+      default: (await import('../screens/analytics/Analytics')).Analytics,
+    })),
   },
 
   Orders: {

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** Params also arrive from typed addresses, so each is a string, and a screen checks what it gets. */
 export type ScreenParams = {
   Dashboard: undefined;
+  Analytics: { days?: string } | undefined;
   Alerts: undefined;
 
   Orders: { status?: string; vertical?: string; date?: string; q?: string } | undefined;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
+import { AnalyticsRow } from '../../features/analytics/AnalyticsRow';
 import { Greeting } from '../../features/dashboard/Greeting';
 import { OrdersByVertical } from '../../features/dashboard/OrdersByVertical';
 import { StuckOrders } from '../../features/dashboard/StuckOrders';
@@ -21,6 +22,7 @@ export function Dashboard(): ReactElement {
             <Greeting summary={`${total} ${total === 1 ? 'order' : 'orders'} today`} />
             <TileGrid counts={{ ...counts, ordersToday: total }} />
             {readsOrders && <StuckOrders />}
+            <AnalyticsRow />
             <OrdersByVertical counts={ordersToday} />
           </>
         );

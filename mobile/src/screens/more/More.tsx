@@ -9,6 +9,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { APP_VERSION } from '../../config/settings';
 import { PermissionNotice } from '../../features/alerts/PermissionNotice';
+import { AnalyticsRow } from '../../features/analytics/AnalyticsRow';
 import { signOut } from '../../features/sign-in/sign-out';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
@@ -29,6 +30,7 @@ export function More({ navigation }: ScreenProps<'More'>): ReactElement {
           <StatusChip tone="brand" label={roleLabels[role]} />
         </View>
       </Card>
+      <AnalyticsRow />
       <RowGroup caption="Account">
         {getsAlerts && (
           <Row

@@ -1,0 +1,44 @@
+import { beforeAll, expect, test } from 'vitest';
+import { assignedOrder, onlineRider, placeOrder } from '../../mobile/test/support/dispatch';
+import { accessFaults } from './support/axe';
+import { button, text } from './support/browser';
+import { setUpWebApp } from './support/suite';
+
+const app = setUpWebApp();
+
+beforeAll(async () => {
+  const { standIn } = app;
+  const move = ({ id }, to, reason) =>
+    standIn.platform(`POST /orders/${id}/transition`, { to, reason });
+  await move(await placeOrder(standIn), 'cancelled', 'Customer left');
+  await standIn.control('POST /clock', { advanceSeconds: 10 * 86_400 });
+  const order = await assignedOrder(standIn, (await onlineRider(standIn, { name: 'Tunde' })).id);
+  await move(order, 'pickedUp');
+  await move(order, 'completed');
+  await standIn.control('POST /clock', { advanceSeconds: 0 });
+});
+
+test.each([
+  ['light', 'Dashboard'],
+  ['dark', 'More'],
+] as const)('five charts fit 360 points in each range: %s, from %s', async (colorScheme, tab) => {
+  const phone = { colorScheme, viewport: { width: 360, height: 640 } };
+  const page = await app.openAs('analyst', tab === 'More' ? '/more' : '/', phone);
+  await button(page, /Analytics/).click();
+
+  for (const [range, rate] of Object.entries({ 7: '100.0%', 30: '50.0%', 90: '50.0%' })) {
+    const reply = range === '7' || page.waitForResponse(new RegExp(`days=${range}`));
+    await page.getByRole('radio', { name: `${range} days` }).click();
+    await reply;
+    await text(page, rate).waitFor();
+    await text(page, '₦7,000.00').waitFor();
+    await text(page, '100%').waitFor();
+    const charts = await page.getByRole('img', { name: /by day/ }).all();
+    expect(charts).toHaveLength(5);
+    for (const chart of charts) {
+      const { x, width } = await chart.boundingBox();
+      expect(x + width).toBeLessThanOrEqual(360);
+    }
+  }
+  expect(await accessFaults(page)).toEqual([]);
+});

@@ -1,0 +1,148 @@
+import {
+  formatMoney,
+  totalsOf,
+  verticals,
+  type DailyMetric,
+  type MetricTotals,
+} from '@delivery-ops/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { IconSquare } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useStaff } from '../../store/session';
+import type { Tone } from '../../theme/tokens';
+import { verticalLook } from '../orders/looks';
+import { DayChart } from './DayChart';
+import { splitByDay } from './plot';
+
+const GROSS_TITLE = 'Gross order value';
+
+interface Trend {
+  figure: Exclude<keyof MetricTotals, 'grossValue'>;
+  title: string;
+  meaning: string;
+  /** A figure that some days lack is drawn as bars, since a line would dive to zero there. */
+  shape: 'bars' | 'line';
+  tone: Tone;
+  unit?: string;
+  format: (value: number) => string;
+}
+
+const counts = {
+  shape: 'line',
+  tone: 'brand',
+  format: (value: number) => value.toLocaleString('en-US'),
+} as const;
+
+const trends: Trend[] = [
+  { ...counts, figure: 'orderCount', title: 'Order count', meaning: 'By the day they were placed' },
+  {
+    ...counts,
+    figure: 'newCustomers',
+    title: 'New customers',
+    meaning: 'Placed their first order',
+  },
+  {
+    figure: 'completionPercent',
+    title: 'Completion rate',
+    meaning: 'Of orders completed or cancelled',
+    shape: 'bars',
+    tone: 'green',
+    unit: '%',
+    format: (value) => `${value.toFixed(1)}%`,
+  },
+  {
+    figure: 'avgDeliveryMin',
+    title: 'Average delivery time',
+    meaning: 'Minutes from placing, or the booked time, to completion',
+    shape: 'bars',
+    tone: 'cyan',
+    format: (value) => `${Math.round(value)} min`,
+  },
+];
+
+interface CardProps {
+  title: string;
+  headline: string;
+  meaning: string;
+  children: ReactNode;
+}
+
+function MetricCard({ title, headline, meaning, children }: CardProps): ReactElement {
+  return (
+    <Card caption={title}>
+      <View className="-mt-2">
+        <Text variant="figure">{headline}</Text>
+        <Text variant="small" tone="secondary">
+          {meaning}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactElement {
+  const { currency } = useStaff();
+  const totals = totalsOf(metrics);
+  const days = [...splitByDay(metrics)].map(([date, rows]) => ({ date, rows, ...totalsOf(rows) }));
+
+  return (
+    <>
+      <MetricCard
+        title={GROSS_TITLE}
+        headline={formatMoney(totals.grossValue, currency)}
+        meaning={`Completed orders by vertical, in ${currency}`}
+      >
+        <DayChart
+          title={GROSS_TITLE}
+          shape="bars"
+          days={days.map(({ date, rows }) => ({
+            date,
+            parts: rows.map((row) => ({
+              value: Number(row.grossValue),
+              tone: verticalLook(row.vertical).tone,
+            })),
+          }))}
+        />
+        <Columns>
+          {verticals.map((kind) => {
+            const { icon, tone, label } = verticalLook(kind);
+            const { grossValue } = totalsOf(metrics.filter((row) => row.vertical === kind));
+            return (
+              <View key={kind} className="flex-row items-center gap-2">
+                <IconSquare icon={icon} tone={tone} size={28} />
+                <View className="flex-1">
+                  <Text variant="chip" tone={tone}>
+                    {label}
+                  </Text>
+                  <Text variant="small">{formatMoney(grossValue, currency)}</Text>
+                </View>
+              </View>
+            );
+          })}
+        </Columns>
+      </MetricCard>
+      {trends.map(({ figure, title, meaning, shape, tone, unit, format }) => (
+        <MetricCard
+          key={figure}
+          title={title}
+          headline={totals[figure] === null ? 'None yet' : format(totals[figure])}
+          meaning={meaning}
+        >
+          <DayChart
+            title={title}
+            shape={shape}
+            unit={unit}
+            days={days.map((day) => ({
+              date: day.date,
+              parts: [{ value: day[figure] ?? 0, tone }],
+            }))}
+          />
+        </MetricCard>
+      ))}
+    </>
+  );
+}
