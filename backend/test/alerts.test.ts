@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { createServer } from '../src/server';
+import { dispatchAlerts } from '../src/workers/dispatch-alerts';
 import {
   acceptedOrder,
   assignedOrder,
@@ -62,6 +64,20 @@ describe('An unassigned order', () => {
     expect(await alertsAbout(order)).toEqual([]);
     await world.advance(360);
     expect((await alertsAbout(order))[0].id).not.toBe(first.id);
+  });
+
+  test('alerts once when two nodes sweep together, and not again after a restart', async () => {
+    const orders = await Promise.all(Array.from({ length: 20 }, () => createOrder(world)));
+    const later = new Date(Date.parse(orders[0].createdAt) + 660_000).toISOString();
+    async function sweepOnNewNode() {
+      const node = await createServer({ ...world.context, clock: { now: () => later } });
+      await dispatchAlerts.run(node.context);
+      await node.app.close();
+    }
+    await Promise.all([sweepOnNewNode(), sweepOnNewNode()]);
+    await sweepOnNewNode();
+
+    expect(await Promise.all(orders.map(timesRaised))).toEqual(orders.map(() => 1));
   });
 
   test('booked for tomorrow raises nothing today', async () => {

@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { acceptedOrder, placeOrder } from '../../mobile/test/support/dispatch';
+import { button, text } from './support/browser';
+import { setUpWebApp } from './support/suite';
+
+const app = setUpWebApp();
+const { standIn } = app;
+
+const TILE = /^(Orders today|Stuck orders|Online riders|Pending \w+.*|Failed bill payments)$/;
+
+test.each([
+  ['opsLead', ['Orders today', 'Stuck orders', 'Online riders']],
+  ['partnerManager', ['Orders today', 'Pending store reviews']],
+  ['financeLead', ['Orders today', 'Pending withdrawals', 'Failed bill payments']],
+])('the %s sees the tiles of their own areas', async (role, labels) => {
+  const page = await app.openAs(role);
+  await text(page, 'Today by vertical').waitFor();
+  expect(await page.getByText(TILE).allTextContents()).toEqual(labels);
+});
+
+test("a vertical's count is live, and opens the orders that it counted", async () => {
+  const page = await app.openAs('opsLead');
+  const food = await placeOrder(standIn);
+  const errand = await placeOrder(standIn, { vertical: 'errand' });
+  await button(page, /^Errand\s*1$/).click();
+
+  await text(page, errand.code).waitFor();
+  expect(await text(page, food.code).count()).toBe(0);
+});
+
+test('the bell lists alerts raised while the app was closed, until they resolve', async () => {
+  const order = await acceptedOrder(standIn);
+  await standIn.control('POST /clock', { advanceSeconds: 660 });
+  const page = await app.openAs('opsLead');
+  await button(page, /^Alerts, \d open$/).click();
+  const row = button(page, new RegExp(`${order.code} has waited`));
+  await row.waitFor();
+
+  await standIn.platform(`POST /orders/${order.id}/transition`, { to: 'cancelled', note: 'Gone' });
+  await row.waitFor({ state: 'detached' });
+});
+
+test('a switch answers a tap on itself or on its row, and is kept', async () => {
+  const page = await app.openAs('opsLead', '/more/notifications');
+  await page.getByRole('switch', { name: 'Order unassigned' }).click();
+  await text(page, 'Rider offline on an order').click();
+  await page.reload();
+
+  await button(page, 'Switch one on to send a test alert').waitFor();
+});
