@@ -51,5 +51,6 @@ export const tiles: Record<keyof TileCounts, Tile> = {
     icon: 'flash-off-outline',
     tone: 'red',
     needs: 'billPayments.manage',
+    opens: (navigator) => navigator.navigate('BillPayments', { status: 'failed' }),
   },
 };
