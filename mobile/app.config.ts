@@ -22,6 +22,9 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_FINE_LOCATION',
     ],
   },
+  extra: {
+    mapsKeyed: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+  },
   web: { output: 'single' },
   plugins: [
     'expo-font',

@@ -1,5 +1,5 @@
 import type { EntityType } from '@delivery-ops/domain';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { statement, type Slots } from '../database/statement';
@@ -38,3 +38,15 @@ export const searchAuditEntries = statement((db, slots: Slots<AuditSearch>) =>
     .orderBy(...newest.orderBy)
     .limit(slots.rowCount),
 );
+
+export const findAuditedPeople = statement((db, slots: Slots<Pick<AuditSearch, 'entityTypes'>>) => {
+  const theirs = and(
+    eq(auditEntries.staffId, staff.id),
+    isAnyOf(auditEntries.entityType, slots.entityTypes),
+  );
+  return db
+    .select({ id: staff.id, name: staff.displayName })
+    .from(staff)
+    .where(exists(db.select().from(auditEntries).where(theirs)))
+    .orderBy(staff.displayName);
+});

@@ -161,3 +161,7 @@ export async function saveSightings(
 ): Promise<void> {
   await applySightings(db, { json: JSON.stringify(sightings), silentBefore });
 }
+
+export async function saveRiderStatus(db: Db, id: string, status: Rider['status']): Promise<void> {
+  await db.update(riders).set({ status }).where(eq(riders.id, id));
+}

@@ -2,13 +2,15 @@ import {
   areaOfEntity,
   areasOf,
   entityTypes,
+  entityTypesIn,
   type AuditEntry,
   type AuditFilter,
   type Page,
   type Role,
+  type RouteReply,
 } from '@delivery-ops/domain';
 import { readPage } from '../database/paging';
-import { searchAuditEntries } from '../repositories/audit';
+import { findAuditedPeople, searchAuditEntries } from '../repositories/audit';
 import type { Context } from './context';
 
 export function listAuditEntries(
@@ -25,4 +27,13 @@ export function listAuditEntries(
       staffId: filter.staffId,
     }),
   );
+}
+
+export async function listAuditedPeople(
+  { database }: Context,
+  role: Role,
+): Promise<RouteReply<'listAuditedPeople'>> {
+  return {
+    items: await findAuditedPeople(database.db, { entityTypes: entityTypesIn(areasOf[role]) }),
+  };
 }

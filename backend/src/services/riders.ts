@@ -1,4 +1,5 @@
 import {
+  judgeRiderStatus,
   limits,
   silenceThreshold,
   type Instant,
@@ -8,14 +9,20 @@ import {
   type RiderFilter,
   type RiderProfile,
 } from '@delivery-ops/domain';
-import { found } from '../core/errors';
+import { enforce, found } from '../core/errors';
 import type { Db } from '../database/database';
 import { containing } from '../database/expressions';
 import { readPage } from '../database/paging';
-import { findRiderDetail, searchRiders, upsertRider } from '../repositories/riders';
+import {
+  findRiderDetail,
+  lockRiders,
+  saveRiderStatus,
+  searchRiders,
+  upsertRider,
+} from '../repositories/riders';
 import { registerBankAccount } from './bank-accounts';
 import type { Context } from './context';
-import { write } from './write';
+import { staffWrite, write, type Actor } from './write';
 
 export function listRiders(
   { database, clock }: Context,
@@ -56,6 +63,30 @@ export async function saveRider(
     const rider = await readRider(db, id, now);
     await publish('rider.changed', id, rider);
     announce('riders', { id });
+    return rider;
+  });
+}
+
+const statusDeeds = {
+  suspended: { action: 'rider.suspend', verb: 'Suspended' },
+  active: { action: 'rider.reactivate', verb: 'Reactivated' },
+} as const;
+
+export function setRiderStatus(
+  context: Context,
+  actor: Actor,
+  id: string,
+  status: Rider['status'],
+): Promise<RiderDetail> {
+  return staffWrite(context, actor, async ({ db, now, publish, audit }) => {
+    const [locked] = await lockRiders(db, { ids: [id], silentBefore: silenceThreshold(now) });
+    enforce(judgeRiderStatus(found(locked, 'rider'), status));
+    await saveRiderStatus(db, id, status);
+
+    const rider = await readRider(db, id, now);
+    const { action, verb } = statusDeeds[status];
+    await audit({ action, entityType: 'rider', entityId: id, detail: `${verb} ${rider.name}` });
+    await publish('rider.changed', id, rider);
     return rider;
   });
 }

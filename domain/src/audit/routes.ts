@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { commaList, recordId } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { areas } from '../permissions';
@@ -21,5 +21,13 @@ export const auditRoutes = {
     query: auditFilter,
     output: pageOf(auditEntry),
     refreshOn: areas,
+  },
+  listAuditedPeople: {
+    method: 'GET',
+    path: '/audit/people',
+    access: 'audit.read',
+    summary: "Who has an entry in the role's own areas, by name",
+    output: z.object({ items: z.array(z.object({ id: z.string(), name: z.string() })) }),
+    refreshOn: ['staff'],
   },
 } as const satisfies RouteTable;

@@ -24,6 +24,10 @@ export const areaOfEntity: Record<EntityType, Area> = {
   staff: 'staff',
 };
 
+export function entityTypesIn(areas: readonly Area[]): EntityType[] {
+  return entityTypes.filter((type) => areas.includes(areaOfEntity[type]));
+}
+
 export const auditEntry = z.object({
   id: z.string(),
   staffId: z.string(),

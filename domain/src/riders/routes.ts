@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, commaList, queryFlag, searchText } from '../fields';
+import { byId, commaList, nothing, queryFlag, searchText } from '../fields';
 import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
@@ -30,6 +30,24 @@ export const riderRoutes = {
     params: byId,
     output: riderDetail,
     refreshOn: ['riders', 'positions'],
+  },
+  suspendRider: {
+    method: 'POST',
+    path: '/riders/:id/suspend',
+    access: 'riders.manage',
+    summary: 'Give a rider no new work. Their active orders stay with them',
+    params: byId,
+    body: nothing,
+    output: riderDetail,
+  },
+  reactivateRider: {
+    method: 'POST',
+    path: '/riders/:id/reactivate',
+    access: 'riders.manage',
+    summary: 'Let a suspended rider take work again',
+    params: byId,
+    body: nothing,
+    output: riderDetail,
   },
   saveRider: {
     method: 'PUT',

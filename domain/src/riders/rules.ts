@@ -43,3 +43,18 @@ export function byDistanceFrom(pickup: Coordinates, riders: readonly Rider[]): R
     })
     .sort((a, b) => rank(a) - rank(b) || a.rider.activeOrderCount - b.rider.activeOrderCount);
 }
+
+export function judgeRiderStatus(rider: Rider, wanted: Rider['status']): Verdict {
+  return rider.status === wanted
+    ? refuse('wrong_state', `${rider.name} is already ${wanted}`)
+    : allow;
+}
+
+const STALE_AFTER_MS = 2 * MINUTE;
+
+export type MapState = 'idle' | 'busy' | 'stale';
+
+export function mapStateOf({ lastSeenAt, activeOrderCount }: Rider, now: Instant): MapState {
+  if (lastSeenAt === null || lastSeenAt < shift(now, -STALE_AFTER_MS)) return 'stale';
+  return activeOrderCount > 0 ? 'busy' : 'idle';
+}

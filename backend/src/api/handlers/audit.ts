@@ -1,8 +1,9 @@
 import type { auditRoutes } from '@delivery-ops/domain';
-import { listAuditEntries } from '../../services/audit';
+import { listAuditedPeople, listAuditEntries } from '../../services/audit';
 import type { HandlersOf } from './types';
 
 export const auditHandlers: HandlersOf<typeof auditRoutes> = {
   listAuditEntries: (context, { actor, query }) =>
     listAuditEntries(context, actor.staff.role, query),
+  listAuditedPeople: (context, { actor }) => listAuditedPeople(context, actor.staff.role),
 };

@@ -1,11 +1,15 @@
 import type { riderRoutes } from '@delivery-ops/domain';
 import { recordPositions } from '../../services/rider-positions';
-import { getRider, listRiders, saveRider } from '../../services/riders';
+import { getRider, listRiders, saveRider, setRiderStatus } from '../../services/riders';
 import type { HandlersOf } from './types';
 
 export const riderHandlers: HandlersOf<typeof riderRoutes> = {
   listRiders: (context, { query }) => listRiders(context, query),
   getRider: (context, { params }) => getRider(context, params.id),
+  suspendRider: (context, { actor, params }) =>
+    setRiderStatus(context, actor, params.id, 'suspended'),
+  reactivateRider: (context, { actor, params }) =>
+    setRiderStatus(context, actor, params.id, 'active'),
   saveRider: (context, { params, body }) => saveRider(context, params.id, body),
   reportRiderPositions: (context, { body }) => recordPositions(context, body.positions),
 };

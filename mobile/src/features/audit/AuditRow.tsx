@@ -1,0 +1,31 @@
+import { areaOfEntity, type Area, type AuditEntry } from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import type { Look } from '../../components/Icon';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { openRecord } from '../../services/navigation';
+import { recordScreens } from '../../types/screens';
+import { useMomentFormat } from '../time/hooks';
+
+export const areaLooks: Record<Area, Look> = {
+  orders: { label: 'Orders', icon: 'receipt-outline', tone: 'brand' },
+  riders: { label: 'Riders', icon: 'bicycle-outline', tone: 'green' },
+  stores: { label: 'Stores', icon: 'storefront-outline', tone: 'amber' },
+  withdrawals: { label: 'Withdrawals', icon: 'wallet-outline', tone: 'blue' },
+  billPayments: { label: 'Bill payments', icon: 'flash-outline', tone: 'cyan' },
+  staff: { label: 'Staff', icon: 'people-outline', tone: 'violet' },
+};
+
+export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
+  const formatMoment = useMomentFormat();
+  const { entityType, entityId } = entry;
+  return (
+    <RowGroup>
+      <Row
+        {...areaLooks[areaOfEntity[entityType]]}
+        label={entry.detail}
+        detail={`${entry.staffName} · ${formatMoment(entry.at)}`}
+        onPress={recordScreens[entityType] && (() => openRecord(entityType, entityId))}
+      />
+    </RowGroup>
+  );
+}

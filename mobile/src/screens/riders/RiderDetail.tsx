@@ -1,0 +1,51 @@
+import { formatMoney, verticalLabels } from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
+import { CallButton } from '../../components/CallButton';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { Fact } from '../../components/Fact';
+import { RecordHeading } from '../../components/RecordHeading';
+import { ActionBar } from '../../features/actions/ActionBar';
+import { LoadedPage } from '../../features/loading/Loaded';
+import { riderActions } from '../../features/riders/actions';
+import { formatRating, riderLook } from '../../features/riders/looks';
+import { presencePolling } from '../../features/riders/presence';
+import { ActiveOrders, Whereabouts } from '../../features/riders/RiderFacts';
+import { useStaff } from '../../store/session';
+import type { ScreenProps } from '../../types/screens';
+
+export function RiderDetail({ route, navigation }: ScreenProps<'RiderDetail'>): ReactElement {
+  const { currency } = useStaff();
+  const reading = useRead('getRider', { params: { id: route.params.id } }, presencePolling);
+  return (
+    <LoadedPage reading={reading} footer={(rider) => <ActionBar actions={riderActions(rider)} />}>
+      {(rider) => (
+        <>
+          <RecordHeading caption="Rider" title={rider.name} status={riderLook(rider)} />
+          <Card className="gap-3 p-4">
+            <Fact label="Phone" value={rider.phone}>
+              <CallButton name={rider.name} phone={rider.phone} />
+            </Fact>
+            <Whereabouts rider={rider} />
+            <Columns>
+              <Fact label="Completed" value={String(rider.completedCount)} />
+              <Fact label="Rating" value={formatRating(rider.rating)} />
+              <Fact
+                label="Serves"
+                value={
+                  rider.verticals.map((kind) => verticalLabels[kind]).join(', ') || 'All verticals'
+                }
+              />
+              <Fact label="Balance" value={formatMoney(rider.balance, currency)} />
+            </Columns>
+          </Card>
+          <ActiveOrders
+            orders={rider.activeOrders}
+            onOpen={(id) => navigation.push('OrderDetail', { id })}
+          />
+        </>
+      )}
+    </LoadedPage>
+  );
+}

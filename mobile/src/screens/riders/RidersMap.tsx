@@ -1,0 +1,89 @@
+import { mapStateOf, type MapState, type Rider } from '@delivery-ops/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { useListing } from '../../api/reads';
+import { MarkerMap } from '../../components/maps/MarkerMap';
+import { Page, PinnedBar } from '../../components/Page';
+import { Placard } from '../../components/Placard';
+import { StatusChip } from '../../components/StatusChip';
+import { Loaded, Outdated } from '../../features/loading/Loaded';
+import { mapStateLooks } from '../../features/riders/looks';
+import { presencePolling } from '../../features/riders/presence';
+import { RiderSheet } from '../../features/riders/RiderSheet';
+import { useClock } from '../../store/clock';
+
+/** The browser's map has no streets, so the pick-up points of open orders stand in for them. */
+const showsPickups = Platform.OS === 'web';
+
+type PlacedRider = Rider & { lat: number; lng: number };
+
+function isPlaced(rider: Rider): rider is PlacedRider {
+  return rider.lat !== null && rider.lng !== null;
+}
+
+export function RidersMap(): ReactElement {
+  const online = useListing('listRiders', { query: { online: true } }, presencePolling);
+  const riders = useMemo(() => online.data?.filter(isPlaced) ?? [], [online.data]);
+  if (riders.length === 0) {
+    return (
+      <Page>
+        <Loaded reading={online}>
+          {() => (
+            <Placard
+              icon="map-outline"
+              title="No riders to show"
+              message="Online riders appear here once they report a position."
+            />
+          )}
+        </Loaded>
+      </Page>
+    );
+  }
+  return (
+    <>
+      <Outdated reading={online} />
+      <LiveMap riders={riders} />
+    </>
+  );
+}
+
+function LiveMap({ riders }: { riders: PlacedRider[] }): ReactElement {
+  const [chosenId, choose] = useState<string>();
+  const chosen = riders.find(({ id }) => id === chosenId);
+  if (chosenId && !chosen) choose(undefined);
+
+  const { data: orders } = useListing(
+    'listOrders',
+    { query: { status: 'pending,accepted,assigned' } },
+    { enabled: showsPickups },
+  );
+  const pickups = useMemo(() => orders?.map(({ pickup }) => pickup), [orders]);
+
+  // One string, so that the clock's tick redraws the map only when some rider's state changes.
+  const states = useClock((now) => riders.map((rider) => mapStateOf(rider, now)).join()).split(
+    ',',
+  ) as MapState[];
+  const markers = riders.map(({ id, lat, lng, name }, index) => {
+    const { label, tone } = mapStateLooks[states[index] ?? 'stale'];
+    return { id, lat, lng, tone, label: `${name}: ${label}` };
+  });
+
+  return (
+    <>
+      <MarkerMap label="Online riders" markers={markers} landmarks={pickups} onPress={choose} />
+      <PinnedBar>
+        <View className="flex-row flex-wrap justify-center gap-2">
+          {Object.entries(mapStateLooks).map(([state, look]) => (
+            <StatusChip
+              key={state}
+              {...look}
+              label={`${look.label} · ${states.filter((each) => each === state).length}`}
+            />
+          ))}
+          {showsPickups && <StatusChip icon="ellipse-outline" tone="amber" label="Pick-up" />}
+        </View>
+      </PinnedBar>
+      {chosen && <RiderSheet rider={chosen} onClose={() => choose(undefined)} />}
+    </>
+  );
+}
