@@ -1,15 +1,19 @@
+import type { StaffChange, StaffMember } from '@delivery-ops/domain';
 import {
   and,
   eq,
   getTableColumns,
   isNull,
   notExists,
+  or,
   sql,
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
+import { newestFirst, type PageWindow } from '../database/paging';
+import { rowStatement, statement, type Slots } from '../database/statement';
 import { staff } from '../database/tables/staff';
 
 export const staffColumns = getTableColumns(staff);
@@ -32,4 +36,29 @@ export async function bindInvitation(db: Db, email: string, subject: string): Pr
         notExists(db.select().from(bound).where(eq(bound.authSubject, subject))),
       ),
     );
+}
+
+const newest = newestFirst(staff.createdAt, staff.seq);
+
+export const pageOfStaff = statement((db, slots: Slots<PageWindow>) =>
+  db.select().from(staff).where(newest.after(slots)).orderBy(...newest.orderBy).limit(slots.rowCount),
+);
+
+export const findStaffMember = rowStatement((db, slots: Slots<{ id: string }>) =>
+  db.select().from(staff).where(eq(staff.id, slots.id)),
+);
+
+/** Gives nothing when the address is taken. */
+export async function insertStaffMember(db: Db, member: typeof staff.$inferInsert): Promise<StaffMember | undefined> {
+  const [inserted] = await db.insert(staff).values(member).onConflictDoNothing().returning();
+  return inserted;
+}
+
+/** Locks every super admin too, so that two of them cannot each count on the other staying. */
+export async function lockWithSuperAdmins(db: Db, id: string): Promise<StaffMember[]> {
+  return db.select().from(staff).where(or(eq(staff.id, id), eq(staff.role, 'superAdmin'))).orderBy(staff.id).for('no key update');
+}
+
+export async function saveStaffAccess(db: Db, id: string, change: StaffChange): Promise<void> {
+  await db.update(staff).set(change).where(eq(staff.id, id));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { instant } from '../fields';
-import { money } from '../money';
+import { instant, nameText } from '../fields';
+import { amountOrZero, money } from '../money';
 import { role } from '../permissions';
 
 export const staffMember = z.object({
@@ -14,3 +14,11 @@ export const staffMember = z.object({
   createdAt: instant,
 });
 export type StaffMember = z.infer<typeof staffMember>;
+
+export const emailAddress = z.string().trim().toLowerCase().max(254).regex(z.regexes.email, 'Use an address such as ada@example.com');
+
+export const staffInvitation = z.object({ email: emailAddress, role, displayName: nameText.optional(), withdrawalLimit: amountOrZero.optional() });
+export type StaffInvitation = z.output<typeof staffInvitation>;
+
+export const staffChange = z.object({ role, active: z.boolean(), withdrawalLimit: amountOrZero }).partial();
+export type StaffChange = z.output<typeof staffChange>;

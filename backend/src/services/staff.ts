@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { formatMoney, judgeStaffChange, roleLabels, type Page, type PageQuery, type RouteReply, type StaffChange, type StaffInvitation, type StaffMember } from '@delivery-ops/domain';
+import { enforce, found, invalidInput } from '../core/errors';
+import { readPage } from '../database/paging';
+import { findStaffMember, insertStaffMember, lockWithSuperAdmins, pageOfStaff, saveStaffAccess } from '../repositories/staff';
+import type { Context } from './context';
+import { staffWrite, type Actor } from './write';
+
+export function listStaff({ database }: Context, query: PageQuery): Promise<Page<StaffMember>> {
+  return readPage(query, 'createdAt', (window) => pageOfStaff(database.db, window));
+}
+
+export async function getStaffMember({ database }: Context, id: string): Promise<StaffMember> {
+  return found(await findStaffMember(database.db, { id }), 'staff member');
+}
+
+export function inviteStaffMember(context: Context, actor: Actor, invitation: StaffInvitation): Promise<RouteReply<'inviteStaffMember'>> {
+  const { mailer, settings } = context;
+  const { email, role, displayName = email.replace(/@.*/, '') } = invitation;
+  return staffWrite(context, actor, async (write) => {
+    const id = randomUUID();
+    const member = await insertStaffMember(write.db, { ...invitation, id, displayName, createdAt: write.now });
+    if (!member) throw invalidInput({ field: 'email', message: 'Already on the staff list' });
+
+    const limit = formatMoney(member.withdrawalLimit, settings.currency);
+    const detail = `Invited ${email} as ${roleLabels[role].toLowerCase()}${invitation.withdrawalLimit ? `, withdrawal limit ${limit}` : ''}`;
+    await write.audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
+    if (mailer) write.afterCommit('Mailing an invitation', () => mailer.invite(member));
+    return { ...member, mailing: mailer !== undefined };
+  });
+}
+
+function differences(before: StaffMember, after: StaffMember, currency: string): string[] {
+  const aspects: Record<string, (member: StaffMember) => string> = {
+    role: ({ role }) => roleLabels[role].toLowerCase(),
+    'withdrawal limit': ({ withdrawalLimit }) => formatMoney(withdrawalLimit, currency),
+    access: ({ active }) => (active ? 'enabled' : 'disabled'),
+  };
+  return Object.entries(aspects)
+    .filter(([, of]) => of(before) !== of(after))
+    .map(([aspect, of]) => `${aspect} from ${of(before)} to ${of(after)}`);
+}
+
+export function changeStaffMember(context: Context, actor: Actor, id: string, change: StaffChange): Promise<StaffMember> {
+  return staffWrite(context, actor, async ({ db, audit }) => {
+    const locked = await lockWithSuperAdmins(db, id);
+    const before = found(locked.find((member) => member.id === id), 'staff member');
+    const after = { ...before, ...change };
+    const others = locked.filter((member) => member !== before);
+    enforce(judgeStaffChange(before, after, others));
+
+    const changed = differences(before, after, context.settings.currency);
+    if (changed.length === 0) return before;
+    await saveStaffAccess(db, id, change);
+    const detail = `Changed ${before.displayName}'s ${changed.join(', ')}`;
+    await audit({ action: 'staff.change', entityType: 'staff', entityId: id, detail });
+    return after;
+  });
+}

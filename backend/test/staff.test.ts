@@ -1,0 +1,57 @@
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { smtpMailer } from '../src/providers/mail';
+import { ok, useWorld } from './support/world';
+
+const world = useWorld();
+
+test('an invited person signs in, and a change holds from their next request', async () => {
+  const invitation = { email: ' Ada@Example.test ', role: 'opsLead' };
+  expect((await world.ops.post('/staff', invitation)).status).toBe(403);
+  const { id, ...invited } = await ok(world.admin.post('/staff', invitation));
+  expect(invited).toMatchObject({ email: 'ada@example.test', authSubject: null, mailing: false });
+  expect((await world.admin.post('/staff', invitation)).body.message).toMatch(/Already on/);
+
+  const ada = await world.signIn('ada@example.test');
+  await ok(ada.get('/riders'));
+  await ok(world.admin.patch(`/staff/${id}`, { role: 'financeLead', withdrawalLimit: '500' }));
+  expect((await ada.get('/riders')).body.code).toBe('forbidden');
+  await ok(world.admin.patch(`/staff/${id}`, { active: false }));
+  expect((await ada.get('/me')).body.code).toBe('no_admin_access');
+
+  const { items } = await ok(world.admin.get(`/audit?entityId=${id}`));
+  expect(items.map(({ detail }) => detail)).toEqual([
+    "Changed ada's access from enabled to disabled",
+    expect.stringMatching(/role from operations lead to finance lead, withdrawal limit .*500\.00/),
+    'Invited ada@example.test as operations lead',
+  ]);
+});
+
+test('the mailer hands an invitation to an SMTP server', async () => {
+  const received = [];
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, _session, done) {
+      received.push(await text(stream));
+      done();
+    },
+  });
+  await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
+  onTestFinished(() => server.close());
+
+  const url = `smtp://127.0.0.1:${server.server.address().port}`;
+  await smtpMailer(url, 'ops@example.test', 'https://ops.example.test').invite({ email: 'bisi@example.test', role: 'analyst' });
+  expect(received).toEqual([expect.stringMatching(/To: bisi@example.test.*https:\/\/ops\./s)]);
+});
+
+test('the last super admin who has signed in stays, also when two step down at once', async () => {
+  const stepDown = async (admin) => admin.patch(`/staff/${(await ok(admin.get('/me'))).id}`, { role: 'analyst' });
+  await ok(world.admin.post('/staff', { email: 'second@example.test', role: 'superAdmin' }));
+  expect((await stepDown(world.admin)).body.message).toMatch(/last super admin/);
+
+  const second = await world.signIn('second@example.test');
+  const replies = await Promise.all([world.admin, second].map(stepDown));
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+});

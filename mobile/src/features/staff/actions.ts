@@ -1,0 +1,39 @@
+import { roleLabels, type Role, type StaffChange, type StaffMember } from '@delivery-ops/domain';
+import { askToConfirm, type Action, type Confirmation } from '../actions/action';
+
+function askToChange({ id, displayName }: StaffMember, wording: Omit<Confirmation, 'send'>, change: (typed: string) => StaffChange): void {
+  askToConfirm({
+    ...wording,
+    send: async (write, typed) => {
+      await write('changeStaffMember', { params: { id }, body: change(typed) });
+      return `${displayName} updated`;
+    },
+  });
+}
+
+export function askForRole(member: StaffMember, role: Role): void {
+  if (role === member.role) return;
+  const message = `${member.displayName} goes from ${roleLabels[member.role]} to ${roleLabels[role]} at once.`;
+  askToChange(member, { title: 'Change the role?', message, label: 'Change role' }, () => ({ role }));
+}
+
+export function askForLimit(member: StaffMember): void {
+  askToChange(
+    member,
+    {
+      title: `${member.displayName}'s withdrawal limit`,
+      message: 'Larger withdrawals need a super admin.',
+      text: { label: 'Limit', placeholder: '50000.00', whenEmpty: 'Limit required' },
+      label: 'Set limit',
+    },
+    (withdrawalLimit) => ({ withdrawalLimit }),
+  );
+}
+
+export function accessAction(member: StaffMember): Action {
+  const { active, displayName } = member;
+  const label = active ? 'Disable' : 'Enable';
+  const message = active ? 'They are signed out at once.' : 'They can sign in again.';
+  const wording = { title: `${label} ${displayName}?`, message, label, destructive: active };
+  return { label, destructive: active, onPress: () => askToChange(member, wording, () => ({ active: !active })) };
+}

@@ -1,0 +1,38 @@
+import { roleLabels, staffInvitation, type StaffInvitation } from '@delivery-ops/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Page } from '../../components/Page';
+import { FormField } from '../../components/TextField';
+import { askToConfirm } from '../../features/actions/action';
+import { ActionBar } from '../../features/actions/ActionBar';
+import { RoleChoice } from '../../features/staff/RoleChoice';
+import type { ScreenProps } from '../../types/screens';
+
+export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(staffInvitation),
+    defaultValues: { email: '', displayName: '', role: 'analyst' },
+  });
+
+  function askToInvite(body: StaffInvitation): void {
+    askToConfirm({
+      title: 'Invite this person?',
+      message: `${body.email} can then sign in as ${roleLabels[body.role].toLowerCase()}.`,
+      label: 'Invite',
+      send: async (write) => {
+        const { id, mailing } = await write('inviteStaffMember', { body });
+        navigation.replace('StaffDetail', { id, mail: mailing ? undefined : 'none' });
+        return mailing ? `Mailing the invitation to ${body.email}` : `${body.email} invited`;
+      },
+    });
+  }
+
+  return (
+    <Page footer={<ActionBar actions={[{ label: 'Invite', onPress: () => void handleSubmit(askToInvite)() }]} />}>
+      <FormField control={control} name="displayName" label="Name" autoCapitalize="words" />
+      <FormField control={control} name="email" label="E-mail" hint="The address of their account with your organisation" inputMode="email" autoCapitalize="none" autoCorrect={false} />
+      <Controller control={control} name="role" render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />} />
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { formatMoney, invitationText } from '@delivery-ops/domain';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CopyButton } from '../../components/CopyButton';
+import { Fact } from '../../components/Fact';
+import { Notice } from '../../components/Notice';
+import { RecordHeading } from '../../components/RecordHeading';
+import { SERVER_ORIGIN } from '../../config/settings';
+import { ActionBar } from '../../features/actions/ActionBar';
+import { LoadedPage } from '../../features/loading/Loaded';
+import { accessAction, askForLimit, askForRole } from '../../features/staff/actions';
+import { staffLook } from '../../features/staff/looks';
+import { RoleChoice } from '../../features/staff/RoleChoice';
+import { useOnline } from '../../store/connectivity';
+import { useStaff } from '../../store/session';
+import type { ScreenProps } from '../../types/screens';
+
+export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement {
+  const { id, mail } = route.params;
+  const { currency } = useStaff();
+  const online = useOnline();
+  const reading = useRead('getStaffMember', { params: { id } });
+  return (
+    <LoadedPage reading={reading} footer={(member) => <ActionBar actions={[accessAction(member)]} />}>
+      {(member) => (
+        <>
+          <RecordHeading caption="Staff member" title={member.displayName} status={staffLook(member)} />
+          {mail === 'none' && <Notice message="No mail was sent, as no mail server is set up. Copy the invitation and send it yourself." />}
+          <Card className="gap-4 p-4">
+            <Fact label="E-mail" value={member.email} />
+            <RoleChoice value={member.role} onChange={(role) => askForRole(member, role)} />
+            {member.role === 'financeLead' && (
+              <Fact label="Withdrawal limit" value={formatMoney(member.withdrawalLimit, currency)}>
+                <Button compact kind="outline" label="Set limit" disabled={!online} onPress={() => askForLimit(member)} />
+              </Fact>
+            )}
+          </Card>
+          {member.active && member.authSubject === null && <Invitation text={invitationText(member, SERVER_ORIGIN)} />}
+        </>
+      )}
+    </LoadedPage>
+  );
+}
+
+function Invitation({ text }: { text: string }): ReactElement {
+  return (
+    <Card className="p-4">
+      <Fact label="Invitation" value={text}>
+        <CopyButton what="invitation" value={text} />
+      </Fact>
+    </Card>
+  );
+}
