@@ -42,12 +42,16 @@ test('the mailer hands an invitation to an SMTP server', async () => {
   onTestFinished(() => server.close());
 
   const url = `smtp://127.0.0.1:${server.server.address().port}`;
-  await smtpMailer(url, 'ops@example.test', 'https://ops.example.test').invite({ email: 'bisi@example.test', role: 'analyst' });
+  await smtpMailer(url, 'ops@example.test', 'https://ops.example.test').invite({
+    email: 'bisi@example.test',
+    role: 'analyst',
+  });
   expect(received).toEqual([expect.stringMatching(/To: bisi@example.test.*https:\/\/ops\./s)]);
 });
 
 test('the last super admin who has signed in stays, also when two step down at once', async () => {
-  const stepDown = async (admin) => admin.patch(`/staff/${(await ok(admin.get('/me'))).id}`, { role: 'analyst' });
+  const stepDown = async (admin) =>
+    admin.patch(`/staff/${(await ok(admin.get('/me'))).id}`, { role: 'analyst' });
   await ok(world.admin.post('/staff', { email: 'second@example.test', role: 'superAdmin' }));
   expect((await stepDown(world.admin)).body.message).toMatch(/last super admin/);
 

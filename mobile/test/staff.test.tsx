@@ -26,5 +26,9 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   await screen.findByText('Disabled');
 
   const { items } = await standIn.as('superAdmin', 'GET /staff');
-  expect(items.find(({ email }) => email === 'ada@example.test')).toMatchObject({ role: 'financeLead', withdrawalLimit: '2500.00', active: false });
+  expect(items.find(({ email }) => email === 'ada@example.test')).toMatchObject({
+    role: 'financeLead',
+    withdrawalLimit: '2500.00',
+    active: false,
+  });
 });

@@ -6,9 +6,18 @@ export interface Mailer {
 }
 
 export function smtpMailer(url: string, from: string, publicUrl: string): Mailer {
-  const transport = createTransport({ url, connectionTimeout: 10 * SECOND, socketTimeout: 30 * SECOND });
+  const transport = createTransport({
+    url,
+    connectionTimeout: 10 * SECOND,
+    socketTimeout: 30 * SECOND,
+  });
   return {
     invite: (member) =>
-      transport.sendMail({ from, to: member.email, subject: 'Your invitation to Delivery Ops', text: invitationText(member, publicUrl) }),
+      transport.sendMail({
+        from,
+        to: member.email,
+        subject: 'Your invitation to Delivery Ops',
+        text: invitationText(member, publicUrl),
+      }),
   };
 }

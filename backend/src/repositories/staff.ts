@@ -41,7 +41,12 @@ export async function bindInvitation(db: Db, email: string, subject: string): Pr
 const newest = newestFirst(staff.createdAt, staff.seq);
 
 export const pageOfStaff = statement((db, slots: Slots<PageWindow>) =>
-  db.select().from(staff).where(newest.after(slots)).orderBy(...newest.orderBy).limit(slots.rowCount),
+  db
+    .select()
+    .from(staff)
+    .where(newest.after(slots))
+    .orderBy(...newest.orderBy)
+    .limit(slots.rowCount),
 );
 
 export const findStaffMember = rowStatement((db, slots: Slots<{ id: string }>) =>
@@ -49,14 +54,22 @@ export const findStaffMember = rowStatement((db, slots: Slots<{ id: string }>) =
 );
 
 /** Gives nothing when the address is taken. */
-export async function insertStaffMember(db: Db, member: typeof staff.$inferInsert): Promise<StaffMember | undefined> {
+export async function insertStaffMember(
+  db: Db,
+  member: typeof staff.$inferInsert,
+): Promise<StaffMember | undefined> {
   const [inserted] = await db.insert(staff).values(member).onConflictDoNothing().returning();
   return inserted;
 }
 
 /** Locks every super admin too, so that two of them cannot each count on the other staying. */
 export async function lockWithSuperAdmins(db: Db, id: string): Promise<StaffMember[]> {
-  return db.select().from(staff).where(or(eq(staff.id, id), eq(staff.role, 'superAdmin'))).orderBy(staff.id).for('no key update');
+  return db
+    .select()
+    .from(staff)
+    .where(or(eq(staff.id, id), eq(staff.role, 'superAdmin')))
+    .orderBy(staff.id)
+    .for('no key update');
 }
 
 export async function saveStaffAccess(db: Db, id: string, change: StaffChange): Promise<void> {

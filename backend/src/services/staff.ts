@@ -1,8 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { formatMoney, judgeStaffChange, roleLabels, type Page, type PageQuery, type RouteReply, type StaffChange, type StaffInvitation, type StaffMember } from '@delivery-ops/domain';
+import {
+  formatMoney,
+  judgeStaffChange,
+  roleLabels,
+  type Page,
+  type PageQuery,
+  type RouteReply,
+  type StaffChange,
+  type StaffInvitation,
+  type StaffMember,
+} from '@delivery-ops/domain';
 import { enforce, found, invalidInput } from '../core/errors';
 import { readPage } from '../database/paging';
-import { findStaffMember, insertStaffMember, lockWithSuperAdmins, pageOfStaff, saveStaffAccess } from '../repositories/staff';
+import {
+  findStaffMember,
+  insertStaffMember,
+  lockWithSuperAdmins,
+  pageOfStaff,
+  saveStaffAccess,
+} from '../repositories/staff';
 import type { Context } from './context';
 import { staffWrite, type Actor } from './write';
 
@@ -14,12 +30,21 @@ export async function getStaffMember({ database }: Context, id: string): Promise
   return found(await findStaffMember(database.db, { id }), 'staff member');
 }
 
-export function inviteStaffMember(context: Context, actor: Actor, invitation: StaffInvitation): Promise<RouteReply<'inviteStaffMember'>> {
+export function inviteStaffMember(
+  context: Context,
+  actor: Actor,
+  invitation: StaffInvitation,
+): Promise<RouteReply<'inviteStaffMember'>> {
   const { mailer, settings } = context;
   const { email, role, displayName = email.replace(/@.*/, '') } = invitation;
   return staffWrite(context, actor, async (write) => {
     const id = randomUUID();
-    const member = await insertStaffMember(write.db, { ...invitation, id, displayName, createdAt: write.now });
+    const member = await insertStaffMember(write.db, {
+      ...invitation,
+      id,
+      displayName,
+      createdAt: write.now,
+    });
     if (!member) throw invalidInput({ field: 'email', message: 'Already on the staff list' });
 
     const limit = formatMoney(member.withdrawalLimit, settings.currency);
@@ -41,10 +66,18 @@ function differences(before: StaffMember, after: StaffMember, currency: string):
     .map(([aspect, of]) => `${aspect} from ${of(before)} to ${of(after)}`);
 }
 
-export function changeStaffMember(context: Context, actor: Actor, id: string, change: StaffChange): Promise<StaffMember> {
+export function changeStaffMember(
+  context: Context,
+  actor: Actor,
+  id: string,
+  change: StaffChange,
+): Promise<StaffMember> {
   return staffWrite(context, actor, async ({ db, audit }) => {
     const locked = await lockWithSuperAdmins(db, id);
-    const before = found(locked.find((member) => member.id === id), 'staff member');
+    const before = found(
+      locked.find((member) => member.id === id),
+      'staff member',
+    );
     const after = { ...before, ...change };
     const others = locked.filter((member) => member !== before);
     enforce(judgeStaffChange(before, after, others));

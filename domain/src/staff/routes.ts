@@ -5,9 +5,41 @@ import type { RouteTable } from '../route-spec';
 import { staffChange, staffInvitation, staffMember } from './schemas';
 
 export const staffRoutes = {
-  listStaff: { method: 'GET', path: '/staff', access: 'staff.manage', summary: 'Staff, newest first', query: pageQuery, output: pageOf(staffMember), refreshOn: ['staff'] },
-  getStaffMember: { method: 'GET', path: '/staff/:id', access: 'staff.manage', summary: 'A staff member', params: byId, output: staffMember, refreshOn: ['staff'] },
-  inviteStaffMember: { method: 'POST', path: '/staff', access: 'staff.manage', summary: 'Invite someone by e-mail', body: staffInvitation,
-    output: staffMember.extend({ mailing: z.boolean().describe('False when no mail server is configured') }) },
-  changeStaffMember: { method: 'PATCH', path: '/staff/:id', access: 'staff.manage', summary: 'Set a role or withdrawal limit, or disable or enable', params: byId, body: staffChange, output: staffMember },
+  listStaff: {
+    method: 'GET',
+    path: '/staff',
+    access: 'staff.manage',
+    summary: 'Staff, newest first',
+    query: pageQuery,
+    output: pageOf(staffMember),
+    refreshOn: ['staff'],
+  },
+  getStaffMember: {
+    method: 'GET',
+    path: '/staff/:id',
+    access: 'staff.manage',
+    summary: 'A staff member',
+    params: byId,
+    output: staffMember,
+    refreshOn: ['staff'],
+  },
+  inviteStaffMember: {
+    method: 'POST',
+    path: '/staff',
+    access: 'staff.manage',
+    summary: 'Invite someone by e-mail',
+    body: staffInvitation,
+    output: staffMember.extend({
+      mailing: z.boolean().describe('False when no mail server is configured'),
+    }),
+  },
+  changeStaffMember: {
+    method: 'PATCH',
+    path: '/staff/:id',
+    access: 'staff.manage',
+    summary: 'Set a role or withdrawal limit, or disable or enable',
+    params: byId,
+    body: staffChange,
+    output: staffMember,
+  },
 } as const satisfies RouteTable;

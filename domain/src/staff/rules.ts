@@ -7,7 +7,11 @@ function canAdminister({ role, active, authSubject }: StaffMember): boolean {
   return role === 'superAdmin' && active && authSubject !== null;
 }
 
-export function judgeStaffChange(before: StaffMember, after: StaffMember, others: readonly StaffMember[]): Verdict {
+export function judgeStaffChange(
+  before: StaffMember,
+  after: StaffMember,
+  others: readonly StaffMember[],
+): Verdict {
   return canAdminister(before) && ![after, ...others].some(canAdminister)
     ? refuse('blocked', `${before.displayName} is the last super admin who can sign in`)
     : allow;

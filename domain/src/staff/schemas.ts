@@ -15,10 +15,22 @@ export const staffMember = z.object({
 });
 export type StaffMember = z.infer<typeof staffMember>;
 
-export const emailAddress = z.string().trim().toLowerCase().max(254).regex(z.regexes.email, 'Use an address such as ada@example.com');
+export const emailAddress = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(z.regexes.email, 'Use an address such as ada@example.com');
 
-export const staffInvitation = z.object({ email: emailAddress, role, displayName: nameText.optional(), withdrawalLimit: amountOrZero.optional() });
+export const staffInvitation = z.object({
+  email: emailAddress,
+  role,
+  displayName: nameText.optional(),
+  withdrawalLimit: amountOrZero.optional(),
+});
 export type StaffInvitation = z.output<typeof staffInvitation>;
 
-export const staffChange = z.object({ role, active: z.boolean(), withdrawalLimit: amountOrZero }).partial();
+export const staffChange = z
+  .object({ role, active: z.boolean(), withdrawalLimit: amountOrZero })
+  .partial();
 export type StaffChange = z.output<typeof staffChange>;

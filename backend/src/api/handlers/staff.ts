@@ -1,10 +1,16 @@
 import type { staffRoutes } from '@delivery-ops/domain';
-import { changeStaffMember, getStaffMember, inviteStaffMember, listStaff } from '../../services/staff';
+import {
+  changeStaffMember,
+  getStaffMember,
+  inviteStaffMember,
+  listStaff,
+} from '../../services/staff';
 import type { HandlersOf } from './types';
 
 export const staffHandlers: HandlersOf<typeof staffRoutes> = {
   listStaff: (context, { query }) => listStaff(context, query),
   getStaffMember: (context, { params }) => getStaffMember(context, params.id),
   inviteStaffMember: (context, { actor, body }) => inviteStaffMember(context, actor, body),
-  changeStaffMember: (context, { actor, params, body }) => changeStaffMember(context, actor, params.id, body),
+  changeStaffMember: (context, { actor, params, body }) =>
+    changeStaffMember(context, actor, params.id, body),
 };

@@ -14,7 +14,12 @@ export function RoleChoice({ value, onChange }: Props): ReactElement {
     <Labelled label="Role">
       <View role="radiogroup" aria-label="Role" className="flex-row flex-wrap gap-x-2">
         {roles.map((role) => (
-          <Pill key={role} label={roleLabels[role]} chosen={role === value} onPress={() => onChange(role)} />
+          <Pill
+            key={role}
+            label={roleLabels[role]}
+            chosen={role === value}
+            onPress={() => onChange(role)}
+          />
         ))}
       </View>
     </Labelled>

@@ -1,7 +1,11 @@
 import { roleLabels, type Role, type StaffChange, type StaffMember } from '@delivery-ops/domain';
 import { askToConfirm, type Action, type Confirmation } from '../actions/action';
 
-function askToChange({ id, displayName }: StaffMember, wording: Omit<Confirmation, 'send'>, change: (typed: string) => StaffChange): void {
+function askToChange(
+  { id, displayName }: StaffMember,
+  wording: Omit<Confirmation, 'send'>,
+  change: (typed: string) => StaffChange,
+): void {
   askToConfirm({
     ...wording,
     send: async (write, typed) => {
@@ -14,7 +18,9 @@ function askToChange({ id, displayName }: StaffMember, wording: Omit<Confirmatio
 export function askForRole(member: StaffMember, role: Role): void {
   if (role === member.role) return;
   const message = `${member.displayName} goes from ${roleLabels[member.role]} to ${roleLabels[role]} at once.`;
-  askToChange(member, { title: 'Change the role?', message, label: 'Change role' }, () => ({ role }));
+  askToChange(member, { title: 'Change the role?', message, label: 'Change role' }, () => ({
+    role,
+  }));
 }
 
 export function askForLimit(member: StaffMember): void {
@@ -35,5 +41,9 @@ export function accessAction(member: StaffMember): Action {
   const label = active ? 'Disable' : 'Enable';
   const message = active ? 'They are signed out at once.' : 'They can sign in again.';
   const wording = { title: `${label} ${displayName}?`, message, label, destructive: active };
-  return { label, destructive: active, onPress: () => askToChange(member, wording, () => ({ active: !active })) };
+  return {
+    label,
+    destructive: active,
+    onPress: () => askToChange(member, wording, () => ({ active: !active })),
+  };
 }

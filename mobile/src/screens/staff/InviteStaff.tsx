@@ -29,10 +29,28 @@ export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactEl
   }
 
   return (
-    <Page footer={<ActionBar actions={[{ label: 'Invite', onPress: () => void handleSubmit(askToInvite)() }]} />}>
+    <Page
+      footer={
+        <ActionBar
+          actions={[{ label: 'Invite', onPress: () => void handleSubmit(askToInvite)() }]}
+        />
+      }
+    >
       <FormField control={control} name="displayName" label="Name" autoCapitalize="words" />
-      <FormField control={control} name="email" label="E-mail" hint="The address of their account with your organisation" inputMode="email" autoCapitalize="none" autoCorrect={false} />
-      <Controller control={control} name="role" render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />} />
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        hint="The address of their account with your organisation"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="role"
+        render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />}
+      />
     </Page>
   );
 }

@@ -14,11 +14,25 @@ export function Staff({ navigation }: ScreenProps<'Staff'>): ReactElement {
       <RecordList
         listing={staff}
         renderRow={(member) => (
-          <RecordCard mark={{ icon: 'person-outline', tone: 'brand' }} title={member.displayName} subtitle={`${roleLabels[member.role]} · ${member.email}`} status={staffLook(member)} onPress={() => navigation.navigate('StaffDetail', { id: member.id })} />
+          <RecordCard
+            mark={{ icon: 'person-outline', tone: 'brand' }}
+            title={member.displayName}
+            subtitle={`${roleLabels[member.role]} · ${member.email}`}
+            status={staffLook(member)}
+            onPress={() => navigation.navigate('StaffDetail', { id: member.id })}
+          />
         )}
         empty={{ icon: 'people-outline', title: 'No staff', message: 'Invite a colleague.' }}
       />
-      <ActionBar actions={[{ label: 'Invite', icon: 'person-add-outline', onPress: () => navigation.navigate('InviteStaff') }]} />
+      <ActionBar
+        actions={[
+          {
+            label: 'Invite',
+            icon: 'person-add-outline',
+            onPress: () => navigation.navigate('InviteStaff'),
+          },
+        ]}
+      />
     </>
   );
 }

@@ -23,21 +23,38 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
   const online = useOnline();
   const reading = useRead('getStaffMember', { params: { id } });
   return (
-    <LoadedPage reading={reading} footer={(member) => <ActionBar actions={[accessAction(member)]} />}>
+    <LoadedPage
+      reading={reading}
+      footer={(member) => <ActionBar actions={[accessAction(member)]} />}
+    >
       {(member) => (
         <>
-          <RecordHeading caption="Staff member" title={member.displayName} status={staffLook(member)} />
-          {mail === 'none' && <Notice message="No mail was sent, as no mail server is set up. Copy the invitation and send it yourself." />}
+          <RecordHeading
+            caption="Staff member"
+            title={member.displayName}
+            status={staffLook(member)}
+          />
+          {mail === 'none' && (
+            <Notice message="No mail was sent, as no mail server is set up. Copy the invitation and send it yourself." />
+          )}
           <Card className="gap-4 p-4">
             <Fact label="E-mail" value={member.email} />
             <RoleChoice value={member.role} onChange={(role) => askForRole(member, role)} />
             {member.role === 'financeLead' && (
               <Fact label="Withdrawal limit" value={formatMoney(member.withdrawalLimit, currency)}>
-                <Button compact kind="outline" label="Set limit" disabled={!online} onPress={() => askForLimit(member)} />
+                <Button
+                  compact
+                  kind="outline"
+                  label="Set limit"
+                  disabled={!online}
+                  onPress={() => askForLimit(member)}
+                />
               </Fact>
             )}
           </Card>
-          {member.active && member.authSubject === null && <Invitation text={invitationText(member, SERVER_ORIGIN)} />}
+          {member.active && member.authSubject === null && (
+            <Invitation text={invitationText(member, SERVER_ORIGIN)} />
+          )}
         </>
       )}
     </LoadedPage>
