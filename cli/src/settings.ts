@@ -71,6 +71,8 @@ export const serveEnvironment = databaseEnvironment.extend({
     .refine(isSigningSecret, 'Use whsec_ and at least 24 bytes in base64'),
   CURRENCY: z.string().toUpperCase().pipe(currencyCode),
   TIME_ZONE: timeZone,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtps://user:password@host' }).optional(),
+  MAIL_FROM: z.email().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT,
   TRUSTED_PROXIES: networkList.default([]),

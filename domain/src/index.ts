@@ -32,6 +32,8 @@ export * from './route-spec';
 export * from './routes';
 export * from './sign-in/routes';
 export * from './sign-in/schemas';
+export * from './staff/routes';
+export * from './staff/rules';
 export * from './staff/schemas';
 export * from './stores/routes';
 export * from './stores/rules';

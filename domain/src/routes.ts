@@ -9,6 +9,7 @@ import { paymentRoutes } from './payments/routes';
 import { riderRoutes } from './riders/routes';
 import type { ReplyOf, SentTo } from './route-spec';
 import { sessionRoutes, signInRoutes } from './sign-in/routes';
+import { staffRoutes } from './staff/routes';
 import { storeRoutes } from './stores/routes';
 import { withdrawalRoutes } from './withdrawals/routes';
 
@@ -26,6 +27,7 @@ export const routes = {
   ...withdrawalRoutes,
   ...alertRoutes,
   ...auditRoutes,
+  ...staffRoutes,
   ...changeFeedRoutes,
 };
 

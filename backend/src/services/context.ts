@@ -3,6 +3,7 @@ import type { Clock } from '../core/clock';
 import type { Settings } from '../core/settings';
 import type { Database } from '../database/database';
 import type { IdentityProvider } from '../providers/identity';
+import type { Mailer } from '../providers/mail';
 import type { PaymentProvider } from '../providers/payments';
 import type { LiveBus } from './live-bus';
 
@@ -12,6 +13,7 @@ export interface Surroundings {
   clock: Clock;
   settings: Settings;
   identity: IdentityProvider;
+  mailer?: Mailer;
   payments: PaymentProvider;
 }
 

@@ -1,15 +1,16 @@
 import { grantSuperAdmin } from '@delivery-ops/backend/services/operator';
-import { nameText } from '@delivery-ops/domain';
+import { emailAddress, nameText } from '@delivery-ops/domain';
 import { Command } from 'commander';
-import { z } from 'zod';
 import { checkedBy } from '../arguments';
 import { withDatabase } from '../database';
 
-const address = z.string().trim().toLowerCase().pipe(z.email('Use one such as ada@example.com'));
-
 export const adminCommand = new Command('admin')
   .description('create the first super admin, or restore access to one')
-  .argument('<email>', 'the address that the identity provider has verified', checkedBy(address))
+  .argument(
+    '<email>',
+    'the address that the identity provider has verified',
+    checkedBy(emailAddress),
+  )
   .option('--name <name>', 'the name that colleagues see', checkedBy(nameText))
   .option('--rebind', 'let a new account at the identity provider take this record over')
   .addHelpText('after', '\nNeeds DATABASE_URL.')

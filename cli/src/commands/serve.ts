@@ -1,6 +1,7 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openIdProvider } from '@delivery-ops/backend/providers/identity';
 import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
+import { smtpMailer } from '@delivery-ops/backend/providers/mail';
 import { createServer } from '@delivery-ops/backend/server';
 import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
 import { Command } from 'commander';
@@ -14,6 +15,7 @@ export const serveCommand = new Command('serve')
   .addHelpText('after', () => settingsHelp(serveEnvironment))
   .action(async () => {
     const env = readEnvironment(serveEnvironment);
+    const sender = env.MAIL_FROM ?? `no-reply@${new URL(env.PUBLIC_URL).hostname}`;
     const database = await openMigrated(env.DATABASE_URL, env.DATABASE_POOL_SIZE);
     const { app } = await createServer({
       database,
@@ -31,6 +33,7 @@ export const serveCommand = new Command('serve')
         key: env.PAYMENTS_KEY,
         callbackSecret: env.PAYMENTS_CALLBACK_SECRET,
       }),
+      mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender, env.PUBLIC_URL) : undefined,
       settings: {
         currency: env.CURRENCY,
         timeZone: env.TIME_ZONE,

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 const origin = Platform.OS === 'web' ? window.location.origin : process.env.EXPO_PUBLIC_API_URL;
 if (!origin) throw new Error("Set EXPO_PUBLIC_API_URL to the backend's address");
 
-export const API_URL = origin.replace(/\/+$/, '') + API_PREFIX;
+export const SERVER_ORIGIN = origin.replace(/\/+$/, '');
+export const API_URL = SERVER_ORIGIN + API_PREFIX;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 export const APP_VERSION = Constants.expoConfig?.version ?? '';

@@ -4,6 +4,7 @@ import type { Glyph } from '../components/Icon';
 import { Bell } from '../features/alerts/Bell';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
+import { AuditLog } from '../screens/audit/AuditLog';
 import { Dashboard } from '../screens/dashboard/Dashboard';
 import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
@@ -16,6 +17,11 @@ import { More } from '../screens/more/More';
 import { AssignRider } from '../screens/orders/AssignRider';
 import { OrderDetail } from '../screens/orders/OrderDetail';
 import { Orders } from '../screens/orders/Orders';
+import { RiderDetail } from '../screens/riders/RiderDetail';
+import { Riders } from '../screens/riders/Riders';
+import { InviteStaff } from '../screens/staff/InviteStaff';
+import { Staff } from '../screens/staff/Staff';
+import { StaffDetail } from '../screens/staff/StaffDetail';
 import { EditStore, NewStore } from '../screens/stores/EditStore';
 import { StoreDetail } from '../screens/stores/StoreDetail';
 import { NewStoreButton, Stores } from '../screens/stores/Stores';
@@ -81,6 +87,30 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Orders',
     needs: 'orders.manage',
     component: AssignRider,
+  },
+
+  Riders: {
+    title: 'Riders',
+    path: 'riders',
+    tab: 'Riders',
+    needs: 'riders.manage',
+    component: Riders,
+  },
+  RidersMap: {
+    title: 'Riders map',
+    path: 'riders/map',
+    tab: 'Riders',
+    needs: 'riders.manage',
+    component: lazy(async () => ({
+      default: (await import('../screens/riders/RidersMap')).RidersMap,
+    })),
+  },
+  RiderDetail: {
+    title: 'Rider',
+    path: 'riders/:id',
+    tab: 'Riders',
+    needs: 'riders.manage',
+    component: RiderDetail,
   },
 
   Finance: {
@@ -179,6 +209,34 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
   },
 
   More: { title: 'More', path: 'more', tab: 'More', needs: 'overview.read', component: More },
+  Staff: {
+    title: 'Staff and roles',
+    path: 'staff',
+    tab: 'More',
+    needs: 'staff.manage',
+    component: Staff,
+  },
+  InviteStaff: {
+    title: 'Invite a colleague',
+    path: 'staff/invite',
+    tab: 'More',
+    needs: 'staff.manage',
+    component: InviteStaff,
+  },
+  StaffDetail: {
+    title: 'Staff member',
+    path: 'staff/:id',
+    tab: 'More',
+    needs: 'staff.manage',
+    component: StaffDetail,
+  },
+  AuditLog: {
+    title: 'Audit log',
+    path: 'audit',
+    tab: 'More',
+    needs: 'audit.read',
+    component: AuditLog,
+  },
   NotificationSettings: {
     title: 'Notification settings',
     path: 'more/notifications',
@@ -198,6 +256,7 @@ export interface Tab {
 export const tabs: readonly Tab[] = [
   { root: 'Dashboard', icon: 'grid-outline', chosenIcon: 'grid' },
   { root: 'Orders', icon: 'receipt-outline', chosenIcon: 'receipt' },
+  { root: 'Riders', icon: 'bicycle-outline', chosenIcon: 'bicycle' },
   { root: 'Stores', icon: 'storefront-outline', chosenIcon: 'storefront' },
   { root: 'Finance', icon: 'wallet-outline', chosenIcon: 'wallet' },
   {

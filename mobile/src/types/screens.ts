@@ -11,6 +11,10 @@ export type ScreenParams = {
   OrderDetail: { id: string };
   AssignRider: { id: string; replaces?: string };
 
+  Riders: { status?: string; q?: string } | undefined;
+  RidersMap: undefined;
+  RiderDetail: { id: string };
+
   Finance: undefined;
   BillPayments:
     | { status?: string; category?: string; date?: string; billerName?: string; q?: string }
@@ -30,6 +34,10 @@ export type ScreenParams = {
   WithdrawalDetail: { id: string };
 
   More: undefined;
+  Staff: undefined;
+  InviteStaff: undefined;
+  StaffDetail: { id: string; mail?: string };
+  AuditLog: { area?: string; staffId?: string } | undefined;
   NotificationSettings: undefined;
 };
 
@@ -39,6 +47,8 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 /** The screen that shows each kind of record, for alerts and audit entries. Each takes `{ id }`. */
 export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   order: 'OrderDetail',
+  rider: 'RiderDetail',
+  staff: 'StaffDetail',
   withdrawal: 'WithdrawalDetail',
   store: 'StoreDetail',
   billPayment: 'BillPaymentDetail',

@@ -10,6 +10,7 @@ import { paymentHandlers } from './payments';
 import { riderHandlers } from './riders';
 import { sessionHandlers } from './sessions';
 import { signInHandlers } from './sign-in';
+import { staffHandlers } from './staff';
 import { storeHandlers } from './stores';
 import type { HandlersOf } from './types';
 import { withdrawalHandlers } from './withdrawals';
@@ -27,5 +28,6 @@ export const handlers: HandlersOf<Routes> = {
   ...withdrawalHandlers,
   ...alertHandlers,
   ...auditHandlers,
+  ...staffHandlers,
   ...changeFeedHandlers,
 };

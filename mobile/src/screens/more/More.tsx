@@ -17,6 +17,8 @@ import type { ScreenProps } from '../../types/screens';
 export function More({ navigation }: ScreenProps<'More'>): ReactElement {
   const { displayName, email, role } = useStaff();
   const getsAlerts = can(role, 'alerts.receive');
+  const managesStaff = can(role, 'staff.manage');
+  const readsAudit = can(role, 'audit.read');
   return (
     <Page>
       {getsAlerts && <PermissionNotice />}
@@ -31,6 +33,22 @@ export function More({ navigation }: ScreenProps<'More'>): ReactElement {
         </View>
       </Card>
       <AnalyticsRow />
+      <RowGroup caption="Administration">
+        {managesStaff && (
+          <Row
+            icon="people-outline"
+            label="Staff and roles"
+            onPress={() => navigation.navigate('Staff')}
+          />
+        )}
+        {readsAudit && (
+          <Row
+            icon="document-text-outline"
+            label="Audit log"
+            onPress={() => navigation.navigate('AuditLog')}
+          />
+        )}
+      </RowGroup>
       <RowGroup caption="Account">
         {getsAlerts && (
           <Row
