@@ -31,6 +31,7 @@ export const tiles: Record<keyof TileCounts, Tile> = {
     icon: 'bicycle-outline',
     tone: 'green',
     needs: 'riders.manage',
+    opens: (navigator) => navigator.navigate('Riders', { status: 'online' }),
   },
   pendingStores: {
     label: 'Pending store reviews',
