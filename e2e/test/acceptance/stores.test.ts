@@ -24,6 +24,7 @@ test('8. Incomplete store', async () => {
   await text(page, 'Palm & Pantry').click();
 
   await text(page, 'Cannot be approved yet. Missing: bank details').waitFor();
+  await page.getByRole('region', { name: 'Map of Palm & Pantry' }).waitFor();
   expect(await button(page, 'Approve').isDisabled()).toBe(true);
   await expect(
     standIn.as('partnerManager', 'POST /stores/pantry/review', { decision: 'approve' }),

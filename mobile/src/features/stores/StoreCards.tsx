@@ -1,6 +1,6 @@
 import { formatMoney, type Store } from '@delivery-ops/domain';
 import { openBrowserAsync } from 'expo-web-browser';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
@@ -12,6 +12,10 @@ import { toast } from '../../components/Toasts';
 import { useStaff } from '../../store/session';
 import { hoursOn, weekdays } from './hours';
 import { verticalsOf } from './looks';
+
+const MarkerMap = lazy(async () => ({
+  default: (await import('../../components/maps/MarkerMap')).MarkerMap,
+}));
 
 interface Props {
   store: Store;
@@ -41,10 +45,21 @@ export function ProfileCard({ store }: Props): ReactElement {
   );
 }
 
-export function AddressCard({ store: { address } }: Props): ReactElement {
+export function AddressCard({ store: { id, name, address } }: Props): ReactElement {
+  const { lat, lng } = address;
   return (
     <Card>
       <Fact label="Address" value={address.text} />
+      <View className="min-h-44 overflow-hidden rounded-md bg-muted">
+        <Suspense>
+          <MarkerMap
+            // A map stays where it opened, so a new address needs a new one.
+            key={`${lat} ${lng}`}
+            label={`Map of ${name}`}
+            markers={[{ id, lat, lng, label: name, tone: 'brand' }]}
+          />
+        </Suspense>
+      </View>
     </Card>
   );
 }
