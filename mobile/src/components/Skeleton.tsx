@@ -6,8 +6,10 @@ export function Skeleton({ cards = 4 }: { cards?: number }): ReactElement {
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
+    // In a browser each frame is a render, which keeps restarting that of the awaited screen.
+    if (Platform.OS === 'web') return;
     const fadeTo = (toValue: number) =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
+      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
     const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();

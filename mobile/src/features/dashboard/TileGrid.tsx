@@ -25,7 +25,7 @@ export function TileGrid({ counts }: { counts: TileCounts }): ReactElement {
               icon={icon}
               tone={tone === 'red' && figure === 0 ? 'grey' : tone}
               figure={figure}
-              onPress={opens && can(role, needs) ? () => opens(navigator) : undefined}
+              onPress={can(role, needs) ? () => opens(navigator) : undefined}
             />
           )
         );

@@ -6,7 +6,7 @@ export interface Tile extends Look {
   /** Without it, the figure is shown but opens nothing. */
   needs: Permission;
   /** Opens the list that holds exactly what the tile counted. */
-  opens?: (navigator: Navigator) => void;
+  opens: (navigator: Navigator) => void;
 }
 
 export type TileCounts = Omit<Dashboard, 'ordersToday'> & { ordersToday: number };
