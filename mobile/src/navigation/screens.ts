@@ -4,7 +4,7 @@ import type { Glyph } from '../components/Icon';
 import { Bell } from '../features/alerts/Bell';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
-import { AuditLog } from '../screens/audit/AuditLog';
+import { AuditEntries } from '../screens/audit/AuditEntries';
 import { Dashboard } from '../screens/dashboard/Dashboard';
 import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
@@ -230,12 +230,12 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     needs: 'staff.manage',
     component: StaffDetail,
   },
-  AuditLog: {
+  AuditEntries: {
     title: 'Audit log',
     path: 'audit',
     tab: 'More',
     needs: 'audit.read',
-    component: AuditLog,
+    component: AuditEntries,
   },
   NotificationSettings: {
     title: 'Notification settings',

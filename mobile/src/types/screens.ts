@@ -37,7 +37,7 @@ export type ScreenParams = {
   Staff: undefined;
   InviteStaff: undefined;
   StaffDetail: { id: string; mail?: string };
-  AuditLog: { area?: string; staffId?: string } | undefined;
+  AuditEntries: { area?: string; staffId?: string } | undefined;
   NotificationSettings: undefined;
 };
 

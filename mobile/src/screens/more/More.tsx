@@ -45,7 +45,7 @@ export function More({ navigation }: ScreenProps<'More'>): ReactElement {
           <Row
             icon="document-text-outline"
             label="Audit log"
-            onPress={() => navigation.navigate('AuditLog')}
+            onPress={() => navigation.navigate('AuditEntries')}
           />
         )}
       </RowGroup>

@@ -8,7 +8,7 @@ import { RecordList } from '../../features/loading/RecordList';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
-export function AuditLog({ route, navigation }: ScreenProps<'AuditLog'>): ReactElement {
+export function AuditEntries({ route, navigation }: ScreenProps<'AuditEntries'>): ReactElement {
   const ownAreas = areasOf[useStaff().role];
   const area = ownAreas.find((own) => own === route.params?.area);
   const staffId = route.params?.staffId;
