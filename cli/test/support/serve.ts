@@ -52,6 +52,14 @@ export async function emptyDatabaseUrl() {
   return database.url;
 }
 
+/** Has only empty statements. A test that pays brings a provider of its own. */
+async function startIdlePaymentProvider() {
+  const idle = createServer((_request, reply) => reply.end('{"items":[]}')).listen(0, '127.0.0.1');
+  await once(idle, 'listening');
+  onTestFinished(() => void idle.close());
+  return `http://127.0.0.1:${idle.address().port}`;
+}
+
 /** Valid settings for `serve`, with a database and an identity provider that last for this test. */
 export async function settingsFor() {
   const provider = createServer().listen(0, '127.0.0.1');
@@ -70,8 +78,7 @@ export async function settingsFor() {
     OIDC_ISSUER: issuer,
     OIDC_CLIENT_ID: settings.clientId,
     OIDC_CLIENT_SECRET: settings.clientSecret,
-    // Answers 404 to everything. A test that pays puts a provider of its own here.
-    PAYMENTS_URL: `${issuer}/no-payments`,
+    PAYMENTS_URL: await startIdlePaymentProvider(),
     PAYMENTS_KEY: 'made-up',
     PAYMENTS_CALLBACK_SECRET: `whsec_${'A'.repeat(32)}`,
     CURRENCY: 'NGN',
