@@ -75,6 +75,16 @@ test('a phone signs in through Expo Go or its own build, and finds work waiting'
   expect(items.filter((rider) => !rider.online && rider.activeOrderCount > 0)).toHaveLength(1);
 });
 
+test('there are bills in every state, and the provider knows each attempt', async () => {
+  const finance = await signInAt(demo.origin, 'finance@example.test');
+  expect(await count('(select distinct status from bill_payments) s')).toBe(4);
+  expect(await count("bill_payments where status = 'failed' and attempts = 3")).toBe(1);
+  expect(await finance('reconcilePayments', { body: {} })).toMatchObject({ mismatches: 0 });
+  const { items } = await finance('listBillPayments', { query: { attention: true } });
+  expect(items.filter((bill) => bill.status === 'pending')).toHaveLength(1);
+  expect(items.filter((bill) => bill.hasOpenCase)).toHaveLength(1);
+});
+
 test('left alone for half an hour, orders complete and neither pile up nor run out', async () => {
   const completedBefore = await count("orders where status = 'completed'");
   for (let elapsed = 0; elapsed < 30 * 60_000; elapsed += 5000) {

@@ -1,9 +1,11 @@
+import { seedBillPayments } from './seeds/bill-payments';
 import { seedOrders } from './seeds/orders';
 import { seedRiders } from './seeds/riders';
 import type { Seed } from './seeds/seed';
 import { seedStaff } from './seeds/staff';
 import { seedActiveStores, seedStoreReviews } from './seeds/stores';
 import type { Actor } from './simulator/actor';
+import { billPayers } from './simulator/bill-payers';
 import { customers } from './simulator/customers';
 import { colleague } from './simulator/colleague';
 import { ridersOnTheRoad } from './simulator/riders';
@@ -15,7 +17,8 @@ export const seeds: Seed[] = [
   seedStoreReviews,
   seedRiders,
   seedOrders,
+  seedBillPayments,
 ];
 
 /** Keep the city busy while the demo runs. */
-export const actors: Actor[] = [ridersOnTheRoad, customers, colleague];
+export const actors: Actor[] = [ridersOnTheRoad, customers, colleague, billPayers];

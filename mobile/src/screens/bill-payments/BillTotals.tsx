@@ -54,7 +54,7 @@ function Reconciled({ result }: { result: Reconciliation | null }): ReactElement
       <Text variant="label" tone={mismatches > 0 ? 'red' : 'green'}>
         {mismatches > 0
           ? `${counted(mismatches, 'difference')} from the provider, each with a case`
-          : 'Agrees with the provider'}
+          : 'No differences at the last run'}
       </Text>
       <Text variant="small" tone="secondary">
         {`${formatMoment(ranAt)} · ${counted(operations, 'operation')} over ${RECONCILED_DAYS} days · ${corrected} corrected`}
