@@ -24,7 +24,7 @@ export function BankChangeWarning({ withdrawal: { bankChangedAt } }: Props): Rea
 export function RequestCard({ withdrawal }: Props): ReactElement {
   const { availableBalance, currency, providerRef } = withdrawal;
   return (
-    <Card caption="Request">
+    <Card>
       <Fact label={ownerLooks[withdrawal.ownerType].label} value={withdrawal.ownerName} />
       <Columns>
         <Fact label="Available balance" value={formatMoney(availableBalance, currency)} />

@@ -12,7 +12,7 @@ export function WithdrawalsRow(): ReactElement {
       icon="wallet-outline"
       tone="blue"
       label="Withdrawals"
-      detail="Requests from stores and riders"
+      detail="Stores and riders"
       onPress={() => navigator.navigate('Withdrawals')}
     >
       {pending ? <StatusChip label={`${pending} pending`} tone="amber" /> : null}
