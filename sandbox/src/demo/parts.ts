@@ -4,11 +4,13 @@ import { seedRiders } from './seeds/riders';
 import type { Seed } from './seeds/seed';
 import { seedStaff } from './seeds/staff';
 import { seedActiveStores, seedStoreReviews } from './seeds/stores';
+import { seedWithdrawals } from './seeds/withdrawals';
 import type { Actor } from './simulator/actor';
 import { billPayers } from './simulator/bill-payers';
 import { customers } from './simulator/customers';
 import { colleague } from './simulator/colleague';
 import { ridersOnTheRoad } from './simulator/riders';
+import { ridersCashingOut } from './simulator/withdrawals';
 
 /** Run in this order, once, when a demo is made. */
 export const seeds: Seed[] = [
@@ -18,7 +20,14 @@ export const seeds: Seed[] = [
   seedRiders,
   seedOrders,
   seedBillPayments,
+  seedWithdrawals,
 ];
 
 /** Keep the city busy while the demo runs. */
-export const actors: Actor[] = [ridersOnTheRoad, customers, colleague, billPayers];
+export const actors: Actor[] = [
+  ridersOnTheRoad,
+  customers,
+  colleague,
+  billPayers,
+  ridersCashingOut,
+];
