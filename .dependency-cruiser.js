@@ -16,8 +16,8 @@ export default {
       'workers',
       'services',
       'repositories',
-      'providers',
       'database',
+      'providers',
       'core',
     ]),
     ...downwards('mobile/src/', [
