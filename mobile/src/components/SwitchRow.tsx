@@ -25,7 +25,13 @@ export function SwitchRow({ on, onSwitch, ...look }: Props): ReactElement {
     >
       <Row {...look}>
         <View>
-          <Switch aria-label={look.label} value={on} onValueChange={onSwitch} {...colors} />
+          <Switch
+            accessible
+            aria-label={look.label}
+            value={on}
+            onValueChange={onSwitch}
+            {...colors}
+          />
         </View>
       </Row>
     </Pressable>

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { device } from './device';
@@ -57,6 +58,8 @@ export function setUpApp() {
     await quit();
     device.keychain.clear();
     device.isConnected = true;
+    // The cache saves at most once a second, and a save still due would reach the next test.
+    await sleep(1500);
     await AsyncStorage.clear();
     relay.mend();
     relay.requests = [];
