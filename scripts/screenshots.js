@@ -21,6 +21,7 @@ await page.goto(address);
 const [popup] = await Promise.all([page.waitForEvent('popup'), press('Sign in with')]);
 await popup.getByRole('button', { name: 'admin@example.test' }).click({ noWaitAfter: true });
 await page.getByRole('tablist').waitFor();
+await press('Dismiss alert');
 await shoot('light');
 await page.getByRole('tab', { name: 'Orders' }).click();
 await shoot('light');

@@ -38,7 +38,7 @@ export function AlertBanner(): ReactElement | null {
           <IconSquare icon="notifications-outline" size={28} />
           <View className="flex-1">
             <Text variant="smallLabel">{item.title}</Text>
-            <Text variant="micro" tone="secondary">
+            <Text variant="micro" tone="secondary" numberOfLines={2}>
               {item.body}
             </Text>
           </View>
