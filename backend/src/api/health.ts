@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '../core/errors';
 import { pingDatabase } from '../repositories/upkeep';
 import type { Context } from '../services/context';
 
@@ -15,9 +14,7 @@ export function registerHealth(app: FastifyInstance, { database }: Context): voi
 
   app.get('/health', probe, () => ({ status: 'ok' }));
   app.get('/ready', probe, async () => {
-    await pingDatabase(database.db).catch(() => {
-      throw new Refusal('unavailable', 'The database cannot be reached');
-    });
+    await pingDatabase(database.db);
     return { status: 'ok' };
   });
 }

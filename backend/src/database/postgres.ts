@@ -3,17 +3,26 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { drizzleOptions, type Database, type Db } from './database';
 import { migrationsFolder, refuseNewerDatabase } from './migrations';
+import { PoolSockets } from './outage';
 import { listenOn } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_460_001;
+/** A node that is cut off in a transaction would keep its locks and hold up the change feed. */
+const END_ABANDONED_TRANSACTIONS = "set idle_in_transaction_session_timeout = '10s'";
+
+/** A broken connection fails the query that uses it. Unheard, its event would end the process. */
+const ignore = (): void => undefined;
 
 export function openPostgres(url: string, poolSize = 10): Database {
   const config = { connectionString: url, connectionTimeoutMillis: 5000 };
-  const pool = new pg.Pool({ ...config, max: poolSize });
-
-  // A broken connection fails the query that uses it. Unheard, the event would end the process.
-  const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const sockets = new PoolSockets();
+  const pool = new pg.Pool({
+    ...config,
+    max: poolSize,
+    stream: sockets.open,
+    onConnect: (client) => client.on('error', ignore).query(END_ABANDONED_TRANSACTIONS),
+  });
+  pool.on('error', ignore);
 
   // One handle per connection, so that statements prepared on it outlive a transaction.
   const handles = new WeakMap<pg.PoolClient, Db>();
@@ -42,7 +51,7 @@ export function openPostgres(url: string, poolSize = 10): Database {
       }
     },
 
-    listen: (channel, listener) => listenOn(config, channel, listener),
+    listen: (channel, listener) => listenOn(config, channel, listener, sockets.setSilent),
 
     async migrate() {
       const client = await pool.connect();

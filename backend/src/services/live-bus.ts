@@ -8,7 +8,7 @@ import type { Database } from '../database/database';
 interface Bulletin {
   node: string;
   notices: Notice[];
-  /** An earlier bulletin of this node could not be sent. */
+  /** This node may have missed changes or left some unsent, or may replace one that did. */
   afterGap: boolean;
 }
 
@@ -27,7 +27,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
   private readonly node = randomUUID();
   private readonly gathered = new Map<string, Notice>();
   private readonly beatsSinceHeard = new Map<string, number>();
-  private afterGap = false;
+  private afterGap = true;
   private gathering?: NodeJS.Timeout;
 
   constructor(
@@ -41,7 +41,11 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
   async start(): Promise<() => Promise<void>> {
     const unlisten = await this.database.listen(CHANNEL, {
       onMessage: (payload) => this.hear(JSON.parse(payload) as Bulletin),
-      onGap: () => this.emit('gap'),
+      // Every node is told, since a commit whose answer was lost with the connection went unsent.
+      onGap: () => {
+        this.afterGap = true;
+        void this.send();
+      },
     });
     const beating = setInterval(() => this.beat(), LIVE_BEAT_MS);
     await this.send();
@@ -84,6 +88,8 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
   }
 
   private hear({ node, notices, afterGap }: Bulletin): void {
+    // A new node must hear of this one, to notice if it falls silent.
+    if (node !== this.node && !this.beatsSinceHeard.has(node)) void this.send();
     this.beatsSinceHeard.set(node, 0);
     if (afterGap) this.emit('gap');
     if (notices.length > 0) this.emit('notices', notices);

@@ -5,7 +5,7 @@ import { openTestDatabase } from './database';
 const people = ['admin', 'ops', 'partners', 'finance', 'analyst'];
 
 /** Calls give `{ status, body, headers }`. */
-function clientFor(base, token) {
+export function clientFor(base, token) {
   const call = async (method, path, body, headers = {}) => {
     const reply = await fetch(base + path, {
       method,
