@@ -16,12 +16,12 @@ const ignore = (): void => undefined;
 export function openPostgres(url: string, poolSize = 10): Database {
   const config = { connectionString: url, connectionTimeoutMillis: 5000 };
   const sockets = new PoolSockets();
-  const pool = new pg.Pool({
-    ...config,
-    max: poolSize,
+  const hooks = {
     stream: sockets.open,
-    onConnect: (client) => client.on('error', ignore).query(END_ABANDONED_TRANSACTIONS),
-  });
+    onConnect: (client: pg.ClientBase) =>
+      client.on('error', ignore).query(END_ABANDONED_TRANSACTIONS),
+  };
+  const pool = new pg.Pool({ ...config, ...hooks, max: poolSize });
   pool.on('error', ignore);
 
   // One handle per connection, so that statements prepared on it outlive a transaction.
