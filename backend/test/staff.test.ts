@@ -10,7 +10,7 @@ test('an invited person signs in, and a change holds from their next request', a
   const invitation = { email: ' Ada@Example.test ', role: 'opsLead' };
   expect((await world.ops.post('/staff', invitation)).status).toBe(403);
   const { id, ...invited } = await ok(world.admin.post('/staff', invitation));
-  expect(invited).toMatchObject({ email: 'ada@example.test', authSubject: null, mailing: false });
+  expect(invited).toMatchObject({ email: 'ada@example.test', authSubject: null, mail: 'none' });
   expect((await world.admin.post('/staff', invitation)).body.message).toMatch(/Already on/);
 
   const ada = await world.signIn('ada@example.test');
@@ -28,25 +28,40 @@ test('an invited person signs in, and a change holds from their next request', a
   ]);
 });
 
-test('the mailer hands an invitation to an SMTP server', async () => {
+test('the reply to an invitation says whether the mail server took it', async () => {
   const received = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('unknown') ? new Error('No such mailbox') : null),
     async onData(stream, _session, done) {
       received.push(await text(stream));
       done();
     },
   });
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
-  onTestFinished(() => server.close());
-
   const url = `smtp://127.0.0.1:${server.server.address().port}`;
-  await smtpMailer(url, 'ops@example.test', 'https://ops.example.test').invite({
-    email: 'bisi@example.test',
-    role: 'analyst',
-  });
+  world.context.mailer = smtpMailer(url, 'ops@example.test', 'https://ops.example.test');
+  onTestFinished(() => void (world.context.mailer = undefined));
+  const invite = (name) =>
+    ok(
+      world.admin.post(
+        '/staff',
+        { email: `${name}@example.test`, role: 'analyst' },
+        { 'idempotency-key': name },
+      ),
+    );
+
+  const invited = await invite('bisi');
+  expect(invited.mail).toBe('sent');
+  expect(await invite('bisi')).toEqual(invited);
+  expect((await invite('unknown')).mail).toBe('failed');
   expect(received).toEqual([expect.stringMatching(/To: bisi@example.test.*https:\/\/ops\./s)]);
+
+  await new Promise((closed) => server.close(closed));
+  expect((await invite('chidi')).mail).toBe('failed');
+  await ok((await world.signIn('chidi@example.test')).get('/me'));
 });
 
 test('the last super admin who has signed in stays, also when two step down at once', async () => {

@@ -8,8 +8,10 @@ export interface Mailer {
 export function smtpMailer(url: string, from: string, publicUrl: string): Mailer {
   const transport = createTransport({
     url,
-    connectionTimeout: 10 * SECOND,
-    socketTimeout: 30 * SECOND,
+    // The admin waits for the outcome, so a dead server must be given up before the app gives up.
+    dnsTimeout: 3 * SECOND,
+    connectionTimeout: 4 * SECOND,
+    socketTimeout: 7 * SECOND,
   });
   return {
     invite: (member) =>

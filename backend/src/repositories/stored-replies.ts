@@ -6,6 +6,11 @@ export const insertStoredReply = statement((db, slots: Slots<typeof storedReplie
   db.insert(storedReplies).values(slots),
 );
 
+export const replaceStoredReply = statement(
+  (db, { keyDigest, reply }: Slots<{ keyDigest: string; reply: object }>) =>
+    db.update(storedReplies).set({ reply }).where(eq(storedReplies.keyDigest, keyDigest)),
+);
+
 export const findStoredReply = rowStatement((db, slots: Slots<{ keyDigest: string }>) =>
   db.select().from(storedReplies).where(eq(storedReplies.keyDigest, slots.keyDigest)),
 );

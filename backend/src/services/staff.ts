@@ -19,6 +19,7 @@ import {
   pageOfStaff,
   saveStaffAccess,
 } from '../repositories/staff';
+import { replaceStoredReply } from '../repositories/stored-replies';
 import type { Context } from './context';
 import { staffWrite, type Actor } from './write';
 
@@ -30,11 +31,33 @@ export async function getStaffMember({ database }: Context, id: string): Promise
   return found(await findStaffMember(database.db, { id }), 'staff member');
 }
 
-export function inviteStaffMember(
+type Invited = RouteReply<'inviteStaffMember'>;
+
+/** The record stands whether or not the mail goes: its text can be sent by hand. */
+export async function inviteStaffMember(
   context: Context,
   actor: Actor,
   invitation: StaffInvitation,
-): Promise<RouteReply<'inviteStaffMember'>> {
+): Promise<Invited> {
+  const { database, log, mailer } = context;
+  const unmailed = await addStaffMember(context, actor, invitation);
+  if (!mailer) return unmailed;
+  try {
+    await mailer.invite(unmailed);
+  } catch (err) {
+    log.warn({ err }, 'An invitation could not be mailed');
+    return unmailed;
+  }
+  const reply: Invited = { ...unmailed, mail: 'sent' };
+  if (actor.requestKey) await replaceStoredReply(database.db, { ...actor.requestKey, reply });
+  return reply;
+}
+
+function addStaffMember(
+  context: Context,
+  actor: Actor,
+  invitation: StaffInvitation,
+): Promise<Invited> {
   const { mailer, settings } = context;
   const { email, role, displayName = email.replace(/@.*/, '') } = invitation;
   return staffWrite(context, actor, async (write) => {
@@ -50,8 +73,7 @@ export function inviteStaffMember(
     const limit = formatMoney(member.withdrawalLimit, settings.currency);
     const detail = `Invited ${email} as ${roleLabels[role].toLowerCase()}${invitation.withdrawalLimit ? `, withdrawal limit ${limit}` : ''}`;
     await write.audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
-    if (mailer) write.afterCommit('Mailing an invitation', () => mailer.invite(member));
-    return { ...member, mailing: mailer !== undefined };
+    return { ...member, mail: mailer ? 'failed' : 'none' };
   });
 }
 

@@ -30,7 +30,9 @@ export const staffRoutes = {
     summary: 'Invite someone by e-mail',
     body: staffInvitation,
     output: staffMember.extend({
-      mailing: z.boolean().describe('False when no mail server is configured'),
+      mail: z
+        .enum(['sent', 'failed', 'none'])
+        .describe('Whether the mail server took the invitation; `none` when none is configured'),
     }),
   },
   changeStaffMember: {

@@ -21,9 +21,9 @@ export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactEl
       message: `${body.email} can then sign in as ${roleLabels[body.role].toLowerCase()}.`,
       label: 'Invite',
       send: async (write) => {
-        const { id, mailing } = await write('inviteStaffMember', { body });
-        navigation.replace('StaffDetail', { id, mail: mailing ? undefined : 'none' });
-        return mailing ? `Mailing the invitation to ${body.email}` : `${body.email} invited`;
+        const { id, mail } = await write('inviteStaffMember', { body });
+        navigation.replace('StaffDetail', { id, mail });
+        return mail === 'sent' ? `Invitation mailed to ${body.email}` : `${body.email} invited`;
       },
     });
   }

@@ -17,6 +17,8 @@ import { useOnline } from '../../store/connectivity';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
+const whyNoMail = { none: 'no mail server is set up', failed: 'the mail server did not take it' };
+
 export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement {
   const { id, mail } = route.params;
   const { currency } = useStaff();
@@ -34,8 +36,10 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
             title={member.displayName}
             status={staffLook(member)}
           />
-          {mail === 'none' && (
-            <Notice message="No mail was sent, as no mail server is set up. Copy the invitation and send it yourself." />
+          {(mail === 'none' || mail === 'failed') && (
+            <Notice
+              message={`No mail was sent, as ${whyNoMail[mail]}. Copy the invitation and send it yourself.`}
+            />
           )}
           <Card className="gap-4 p-4">
             <Fact label="E-mail" value={member.email} />
