@@ -53,7 +53,8 @@ export interface PaymentProvider {
   /** Null when the provider has no record of the ref. */
   find(ref: string): Promise<Operation | null>;
   readStatement(date: BusinessDay, cursor?: string): Promise<z.infer<typeof statementPage>>;
-  createRecipient(bank: { bankCode: string; accountNumber: string }): Promise<string>;
+  /** Null when the provider refuses the account. Its own words are dropped: they may quote it. */
+  createRecipient(bank: { bankCode: string; accountNumber: string }): Promise<string | null>;
   hasSigned(body: string, headers: Record<string, string>): boolean;
 }
 
@@ -99,9 +100,8 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
       const query = new URLSearchParams({ date, ...(cursor && { cursor }) });
       return call('GET', `/statement?${query.toString()}`, readAs(statementPage));
     },
-    createRecipient: async ({ bankCode, accountNumber }) =>
-      (await call('POST', '/recipients', readAs(recipient), { bankCode, accountNumber }))
-        .recipientRef,
+    createRecipient: ({ bankCode, accountNumber }) =>
+      call('POST', '/recipients', readRecipientRef, { bankCode, accountNumber }),
     hasSigned(body, headers) {
       try {
         callbacks.verify(body, headers);
@@ -111,6 +111,11 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
       }
     },
   };
+}
+
+async function readRecipientRef(reply: Response): Promise<string | null> {
+  if (reply.status === 400 || reply.status === 422) return reply.text().then(() => null);
+  return (await readAs(recipient)(reply)).recipientRef;
 }
 
 function readAs<Result>(schema: z.ZodType<Result>): (reply: Response) => Promise<Result> {

@@ -41,7 +41,9 @@ export const reviewSteps: Record<ReviewDecision, ReviewStep> = {
   reinstate: { from: ['suspended'], to: 'active', needsNote: false, done: 'Reinstated' },
 };
 
-export function missingForApproval(store: Store): { field: string; message: string }[] {
+type Essentials = Pick<Store, 'verticals' | 'hours' | 'payoutRecipientRef'>;
+
+export function missingForApproval(store: Essentials): { field: string; message: string }[] {
   return [
     store.verticals.length === 0 && { field: 'verticals', message: 'at least one vertical' },
     store.hours.length === 0 && { field: 'hours', message: 'opening hours' },
@@ -54,8 +56,18 @@ export function judgeReview(decision: ReviewDecision, store: Store): Verdict {
     const status = reviewStatusLabels[store.reviewStatus];
     return refuse('wrong_state', `Not possible while the store's status is ${status}`);
   }
-  const missing = decision === 'approve' ? missingForApproval(store) : [];
+  return decision === 'approve' ? judgeComplete(store, 'Cannot be approved yet. Missing') : allow;
+}
+
+/** An approved store keeps all that its approval needed. */
+export function judgeEditedStore(store: Essentials & Pick<Store, 'reviewStatus'>): Verdict {
+  const isApproved = store.reviewStatus === 'active' || store.reviewStatus === 'suspended';
+  return isApproved ? judgeComplete(store, 'An approved store must keep') : allow;
+}
+
+function judgeComplete(store: Essentials, refusal: string): Verdict {
+  const missing = missingForApproval(store);
   if (missing.length === 0) return allow;
   const list = missing.map(({ message }) => message).join(', ');
-  return refuse('blocked', `Cannot be approved yet. Missing: ${list}`, missing);
+  return refuse('blocked', `${refusal}: ${list}`, missing);
 }

@@ -5,7 +5,13 @@ import type {
   OperationRequest,
   PaymentProviderSettings,
 } from '@delivery-ops/backend/providers/payments';
-import { API_PREFIX, routes, spanOfDay, type AttemptState } from '@delivery-ops/domain';
+import {
+  API_PREFIX,
+  routes,
+  spanOfDay,
+  type AttemptState,
+  type BankAccount,
+} from '@delivery-ops/domain';
 import { and, eq, gt, gte, lt } from 'drizzle-orm';
 import fastify, { type FastifyInstance } from 'fastify';
 import { Webhook } from 'standardwebhooks';
@@ -110,7 +116,9 @@ export class SandboxProvider {
     app.get<{ Querystring: { date: string; cursor?: string } }>('/statement', ({ query }) =>
       this.statement(query.date, Number(query.cursor ?? 0)),
     );
-    app.post('/recipients', ({ body }) => {
+    app.post<{ Body: BankAccount }>('/recipients', ({ body }, reply) => {
+      // An account of only zeros shows a refusal.
+      if (/^0+$/.test(body.accountNumber)) return reply.code(422).send({});
       // One account keeps one ref, which does not give its number away.
       const digest = createHmac('sha256', this.key).update(JSON.stringify(body)).digest('hex');
       return { recipientRef: `recipient-${digest.slice(0, 24)}` };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Store, StoreProfile } from '@delivery-ops/domain';
-import { found, invalidInput, Refusal } from '../../core/errors';
+import { judgeEditedStore, type Store, type StoreProfile } from '@delivery-ops/domain';
+import { enforce, found, invalidInput, Refusal } from '../../core/errors';
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
 import { raiseAlert } from '../alerts';
 import { registerBankAccount, type PayoutAccount } from '../bank-accounts';
@@ -123,6 +123,7 @@ async function saveChanges(
   store: StoreRow,
   fields: Partial<StoreRow>,
 ): Promise<Store> {
+  enforce(judgeEditedStore({ ...store, ...fields }));
   const hasNewAccount = changedColumns(store, fields).includes('payoutRecipientRef');
   const bankChangedAt = hasNewAccount ? opened.now : undefined;
   const row = await updateStore(opened.db, { ...fields, id: store.id, bankChangedAt });
