@@ -6,7 +6,7 @@ import { paymentSteps } from './support/payments';
 import { ok, useWorld } from './support/world';
 
 const world = useWorld();
-const { act, auditOf, billAfter } = paymentSteps(world);
+const { act, auditOf, billAfter, script } = paymentSteps(world);
 const get = (path) => ok(world.finance.get(`/bill-payments${path}`));
 const idsOf = async (query) => (await get(`?${query}`)).items.map(({ id }) => id);
 
@@ -72,6 +72,20 @@ test('a token is shown only on request, and that is audited', async () => {
   expect(JSON.stringify(bill)).not.toContain(token);
   expect(await auditOf(bill)).toEqual(['billPayment.revealToken']);
   expect((await act('token', { id: 'failed' })).status).toBe(409);
+});
+
+test('a retry that fails keeps its place in Needs attention', async () => {
+  const waiting = { category: 'data', billerName: 'Example Data' };
+  const older = await billAfter(['fail'], waiting);
+  await world.advance(60);
+  const newer = await billAfter(['fail'], waiting);
+  await world.advance(60);
+  await script('fail');
+  await ok(act('retry', older));
+  await world.advance(0);
+  expect((await get('?attention=true&category=data')).items).toMatchObject(
+    [older, newer].map(({ id, createdAt }) => ({ id, status: 'failed', waitingSince: createdAt })),
+  );
 });
 
 test('a provider that hangs gets 16 calls at once, and every caller an answer', async () => {

@@ -237,6 +237,9 @@ describe('surprises', () => {
     const cases = await ok(world.finance.get('/payment-cases'));
     expect(cases.items[0]).toMatchObject({ cause: 'unknownOperation', amount: '9.00' });
     expect((await ok(world.finance.post('/reconciliations'))).corrected).toBe(0);
+    expect((await ok(world.finance.get('/audit?entityType=reconciliation'))).items).toMatchObject([
+      { action: 'reconciliation.run', detail: expect.stringContaining('0 corrected') },
+    ]);
     expect(await ok(world.finance.get('/payment-cases'))).toEqual(cases);
     expect(await read(bill.id)).toEqual(reversed);
   });

@@ -9,6 +9,7 @@ export const entityTypes = [
   'withdrawal',
   'billPayment',
   'paymentCase',
+  'reconciliation',
   'staff',
 ] as const;
 export const entityType = z.enum(entityTypes);
@@ -21,6 +22,7 @@ export const areaOfEntity: Record<EntityType, Area> = {
   withdrawal: 'withdrawals',
   billPayment: 'billPayments',
   paymentCase: 'billPayments',
+  reconciliation: 'billPayments',
   staff: 'staff',
 };
 

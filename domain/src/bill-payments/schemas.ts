@@ -38,6 +38,9 @@ export const billPayment = z.object({
   attentionSince: instant
     .nullable()
     .describe('From when the bill needs attention. Ahead of now while it is newly pending'),
+  waitingSince: instant
+    .nullable()
+    .describe('The intake of a pending or failed bill, else the opening of its open case'),
   version: z.int(),
   createdAt: instant,
 });

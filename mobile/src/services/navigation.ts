@@ -19,5 +19,7 @@ export function useNavigator(): Navigator {
 /** Opens a record over whatever is showing. It works outside screens too. */
 export function openRecord(type: EntityType, id: string): void {
   const screen = recordScreens[type];
-  if (screen) navigationRef.dispatch(StackActions.push(screen, { id }));
+  // A reconciliation goes by the day on which it ran.
+  const params = type === 'reconciliation' ? { date: id } : { id };
+  if (screen) navigationRef.dispatch(StackActions.push(screen, params));
 }

@@ -44,7 +44,7 @@ export type ScreenParams = {
 export type ScreenName = keyof ScreenParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
 
-/** The screen that shows each kind of record, for alerts and audit entries. Each takes `{ id }`. */
+/** The screen that shows each kind of record, for alerts and audit entries. */
 export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   order: 'OrderDetail',
   rider: 'RiderDetail',
@@ -53,4 +53,5 @@ export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   store: 'StoreDetail',
   billPayment: 'BillPaymentDetail',
   paymentCase: 'PaymentCaseDetail',
+  reconciliation: 'BillTotals',
 };

@@ -72,7 +72,8 @@ export function standingOf(bill: Bill, now: Instant): Standing {
     providerRef: deciding?.providerRef ?? null,
     reason: status === 'failed' || status === 'refunded' ? (deciding?.reason ?? null) : null,
     hasOpenCase: caseSince !== undefined,
-    waitingSince: earliest(caseSince, isUnsettled && statusSince),
+    // A retry does not send the customer to the back of the queue.
+    waitingSince: earliest(caseSince, isUnsettled && bill.createdAt),
     attentionSince: earliest(caseSince, isUnsettled && shift(statusSince, graceMs)),
     alertedAsPending: bill.alertedAsPending && !hasMoved,
     searchable: searchable(bill.id, bill.customerName, bill.customerRef, ...references),

@@ -25,7 +25,16 @@ type Findings = Omit<Reconciliation, 'ranAt'>;
 
 export async function reconcileOnDemand(context: Context, actor: Actor): Promise<Reconciliation> {
   const findings = await compareWithStatements(context);
-  return staffWrite(context, actor, (opened) => keep(opened, findings));
+  const { operations, corrected, mismatches } = findings;
+  return staffWrite(context, actor, async (opened) => {
+    await opened.audit({
+      action: 'reconciliation.run',
+      entityType: 'reconciliation',
+      entityId: businessDayOf(opened.now, context.settings.timeZone),
+      detail: `Reconciled with the provider: ${operations} compared, ${corrected} corrected, ${mismatches} mismatched`,
+    });
+    return keep(opened, findings);
+  });
 }
 
 /** Due from the business's midnight until a run has finished. */

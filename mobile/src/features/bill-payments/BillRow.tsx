@@ -8,10 +8,12 @@ import { formatDuration } from '../time/format';
 import { useAge } from '../time/hooks';
 import { billCategoryLook, billStatusLook } from './looks';
 
-/** How long the customer of a bill that needs attention has waited, kept ticking. */
+/** How long a bill that needs attention has waited, kept ticking. */
 export function useWaitingFor(bill: BillPayment): string | undefined {
   return useClock((now) =>
-    needsAttention(bill, now) ? formatDuration(bill.createdAt, now) : undefined,
+    bill.waitingSince && needsAttention(bill, now)
+      ? formatDuration(bill.waitingSince, now)
+      : undefined,
   );
 }
 
