@@ -22,7 +22,7 @@ import {
 } from '../repositories/riders';
 import { registerBankAccount } from './bank-accounts';
 import type { Context } from './context';
-import { staffWrite, write, type Actor } from './write';
+import { staffWrite, write, type Actor, type Write } from './write';
 
 export function listRiders(
   { database, clock }: Context,
@@ -48,6 +48,14 @@ async function readRider(db: Db, id: string, now: Instant): Promise<RiderDetail>
   return found(await findRiderDetail(db, { id, silentBefore: silenceThreshold(now) }), 'rider');
 }
 
+/** Tells the platform and the phones how a write left a rider. */
+export async function publishRider(opened: Write, id: string): Promise<RiderDetail> {
+  const rider = await readRider(opened.db, id, opened.now);
+  await opened.publish('rider.changed', id, rider);
+  opened.announce('riders', { id });
+  return rider;
+}
+
 export function getRider({ database, clock }: Context, id: string): Promise<RiderDetail> {
   return readRider(database.db, id, clock.now());
 }
@@ -58,12 +66,9 @@ export async function saveRider(
   { bank, ...profile }: RiderProfile,
 ): Promise<RiderDetail> {
   const account = bank && (await registerBankAccount(context, bank));
-  return write(context, async ({ db, now, publish, announce }) => {
-    await upsertRider(db, id, { ...profile, ...account }, now);
-    const rider = await readRider(db, id, now);
-    await publish('rider.changed', id, rider);
-    announce('riders', { id });
-    return rider;
+  return write(context, async (opened) => {
+    await upsertRider(opened.db, id, { ...profile, ...account }, opened.now);
+    return publishRider(opened, id);
   });
 }
 

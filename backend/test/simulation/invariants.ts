@@ -1,11 +1,15 @@
 import { businessDayOf, sumMoney } from '@delivery-ops/domain';
-import { inArray } from 'drizzle-orm';
+import { gte } from 'drizzle-orm';
 import { alerts } from '../../src/database/tables/alerts';
 import { auditEntries } from '../../src/database/tables/audit';
 import { billPayments } from '../../src/database/tables/bill-payments';
 import { changes } from '../../src/database/tables/change-feed';
 import { ledgerEntries, paymentAttempts, paymentCases } from '../../src/database/tables/payments';
+import { riders } from '../../src/database/tables/riders';
+import { stores } from '../../src/database/tables/stores';
+import { withdrawals } from '../../src/database/tables/withdrawals';
 import { readTotals } from '../../src/services/bill-payments/summaries';
+import { balanceRules, payoutRules } from './payout-invariants';
 
 function lookUp(rows, keyOf = (row) => row.entityId) {
   const groups = new Map();
@@ -14,12 +18,12 @@ function lookUp(rows, keyOf = (row) => row.entityId) {
 }
 
 /** Checked after each round, since a later answer would hide the mistake. */
-export async function findUnfoundedFailures({ node, everFailed }, ids) {
+export async function findUnfoundedFailures({ node, everFailed }, since) {
   const { db } = node.context.database;
   const attempts = await db
     .select()
     .from(paymentAttempts)
-    .where(inArray(paymentAttempts.entityId, ids));
+    .where(gte(paymentAttempts.createdAt, since));
   const violations = [];
   for (const { ref, state, entityId } of attempts) {
     if (state !== 'failed' || everFailed.has(ref)) continue;
@@ -29,16 +33,19 @@ export async function findUnfoundedFailures({ node, everFailed }, ids) {
   return violations;
 }
 
-/** Once all is quiet, holds every bill against the provider's own records. */
-export async function findViolations({ context, provider }) {
+/** Once all is quiet, holds every bill, payout and balance against the provider's own records. */
+export async function findViolations({ node: { context, provider }, earnings }) {
   const all = (table) => context.database.db.select().from(table);
   const [bills, attempts, operations] = [
     await all(billPayments),
     await all(paymentAttempts),
     await provider.list(),
   ];
-  const [ledger, cases] = [await all(ledgerEntries), await all(paymentCases)];
-  const [attemptsOf, creditsOf, casesOf] = [attempts, ledger, cases].map((rows) => lookUp(rows));
+  const [ledger, cases] = [
+    await all(ledgerEntries).orderBy(ledgerEntries.seq),
+    await all(paymentCases),
+  ];
+  const [attemptsOf, entriesOf, casesOf] = [attempts, ledger, cases].map((rows) => lookUp(rows));
   const [auditOf, alertsOf] = [lookUp(await all(auditEntries)), lookUp(await all(alerts))];
   const feedOf = lookUp(await all(changes).orderBy(changes.position, changes.seq));
   const recordsOf = lookUp(operations, ({ ref }) => ref);
@@ -51,7 +58,7 @@ export async function findViolations({ context, provider }) {
     );
 
   for (const bill of bills) {
-    const [ours, credits, feed] = [attemptsOf(bill.id), creditsOf(bill.id), feedOf(bill.id)];
+    const [ours, credits, feed] = [attemptsOf(bill.id), entriesOf(bill.id), feedOf(bill.id)];
     const theirs = ours.map(({ ref }) => recordsOf(ref)[0]?.state ?? 'open');
     const deliveries = theirs.filter((state) => state === 'delivered').length;
     const history = feed
@@ -92,6 +99,26 @@ export async function findViolations({ context, provider }) {
     });
   }
 
+  const requests = await all(withdrawals);
+  for (const request of requests) {
+    const { id } = request;
+    const traces = {
+      attempts: attemptsOf(id),
+      entries: entriesOf(id),
+      cases: casesOf(id),
+      audit: auditOf(id),
+      alerts: alertsOf(id),
+      feed: feedOf(id),
+    };
+    hold(id, payoutRules(request, traces, recordsOf(traces.attempts[0]?.ref)[0]));
+  }
+  const ofOwner = [[...earnings.values()], requests, ledger].map((rows) =>
+    lookUp(rows, ({ ownerId }) => ownerId),
+  );
+  for (const owner of [...(await all(stores)), ...(await all(riders))]) {
+    hold(owner.id, balanceRules(owner, ...ofOwner.map((of) => of(owner.id)), feedOf(owner.id)));
+  }
+
   const known = new Set(attempts.map(({ ref }) => ref));
   hold('provider', {
     'every operation is one of ours': operations.every(({ ref }) => known.has(ref)),
@@ -108,14 +135,22 @@ export async function findViolations({ context, provider }) {
         sumMoney([delivered, refunded, pending, owed]) ===
         sumMoney(ofDay.map(({ amount }) => amount)),
       'refunds are the ledger':
-        refunded === sumMoney(ofDay.flatMap(({ id }) => creditsOf(id)).map(({ amount }) => amount)),
+        refunded === sumMoney(ofDay.flatMap(({ id }) => entriesOf(id)).map(({ amount }) => amount)),
     });
   }
+  const ended = lookUp(requests, ({ status }) => status);
+  const about = (type, rows) => rows.filter(({ entityType }) => entityType === type).length;
   const counts = {
     bills: bills.length,
-    retries: attempts.length - bills.length,
-    refunds: ledger.length,
-    cases: cases.length,
+    retries: about('billPayment', attempts) - bills.length,
+    refunds: bills.filter(({ status }) => status === 'refunded').length,
+    billCases: about('billPayment', cases),
+    withdrawals: requests.length,
+    paid: ended('paid').length,
+    failed: ended('failed').length,
+    processing: ended('processing').length,
+    rejected: ended('rejected').length,
+    payoutCases: about('withdrawal', cases),
   };
   return { violations, counts };
 }

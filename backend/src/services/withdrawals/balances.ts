@@ -1,9 +1,12 @@
-import { areaOfEntity, type Earning, type Money } from '@delivery-ops/domain';
+import { type Earning, type Money, type OwnerType } from '@delivery-ops/domain';
 import { found, invalidInput, Refusal } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { balancesOf, insertLedgerEntryIfNew } from '../../repositories/balances';
 import { findLedgerEntry } from '../../repositories/ledger';
+import { findStore } from '../../repositories/stores';
 import type { Context } from '../context';
+import { publishRider } from '../riders';
+import { publishStore } from '../stores/reading';
 import { write, type Write } from '../write';
 
 interface Payee {
@@ -13,12 +16,16 @@ interface Payee {
   accountLast4: string | null;
 }
 
+function noSuch(ownerType: OwnerType): Refusal {
+  return invalidInput({ field: 'ownerId', message: `No such ${ownerType}` });
+}
+
 export async function findOwner(
   db: Db,
   { ownerType, ownerId }: Pick<Earning, 'ownerType' | 'ownerId'>,
 ): Promise<Payee> {
   const owner = await balancesOf[ownerType].find(db, { id: ownerId });
-  if (!owner) throw invalidInput({ field: 'ownerId', message: `No such ${ownerType}` });
+  if (!owner) throw noSuch(ownerType);
   return owner;
 }
 
@@ -32,8 +39,10 @@ export async function moveBalance(
   const amount = kind === 'reserve' ? `-${size}` : size;
   const entry = { kind, entityId: id, ownerType, ownerId, amount, staffId, at: opened.now };
   if (!(await insertLedgerEntryIfNew(opened.db, entry))) return false;
-  await balancesOf[ownerType].add(opened.db, { id: ownerId, amount });
-  opened.announce(areaOfEntity[ownerType], { id: ownerId });
+  if (!(await balancesOf[ownerType].add(opened.db, { id: ownerId, amount })))
+    throw noSuch(ownerType);
+  if (ownerType === 'rider') await publishRider(opened, ownerId);
+  else await publishStore(opened, await findStore(opened.db, { id: ownerId }));
   opened.announce('withdrawals', { topic: 'withdrawals' });
   return true;
 }
@@ -57,7 +66,6 @@ export function receiveEarning(context: Context, earning: Earning): Promise<{ ba
         throw new Refusal('id_taken', `Another earning already has the id ${earning.id}`);
       }
     }
-    // An unknown owner is refused here, which rolls the entry back.
     const { balance } = await findOwner(opened.db, earning);
     return { balance };
   });
