@@ -1,8 +1,13 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { totalsOf, verticals } from '@delivery-ops/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { contradictions } from '../../backend/test/support/contradictions';
+import { cli, root, startCli } from '../../cli/test/support/serve';
 import { startDemo } from '../src/demo/start';
 import { actors } from '../src/demo/parts';
 import { MovableClock } from '../src/stand-in/movable-clock';
@@ -14,8 +19,18 @@ const clock = new MovableClock('2030-03-15T12:00:00.000Z');
 let options;
 let demo;
 
+/** Leaves a lock and half a database behind. */
+async function killFirstStart(folder) {
+  const env = { ...process.env, PORT: '0' };
+  const child = spawn(process.execPath, [...cli, 'demo', '--data', folder], { cwd: root, env });
+  const isHalfMade = () => existsSync(join(folder, 'database-draft/base'));
+  await vi.waitUntil(isHalfMade, 90_000).finally(() => child.kill('SIGKILL'));
+  await once(child, 'exit');
+}
+
 beforeAll(async () => {
   const folder = await mkdtemp(join(tmpdir(), 'delivery-ops-demo-'));
+  await killFirstStart(folder);
   options = { folder, port: 0, lanAddress, clock, say: () => undefined };
   demo = await startDemo(options);
   demo.simulator.stop();
@@ -30,24 +45,13 @@ afterAll(async () => {
 const count = async (from) =>
   Number((await demo.context.database.pglite.query(`select count(*) from ${from}`)).rows[0].count);
 
-const contradictions = [
-  `riders r where active_order_count <>
-    (select count(*) from orders where rider_id = r.id and status in ('assigned', 'pickedUp'))`,
-  `riders r where completed_count <>
-    (select count(*) from orders where rider_id = r.id and status = 'completed')`,
-  `orders o where version <> 1 + (select count(*) from order_events where order_id = o.id)`,
-  `orders o where status <> coalesce(
-    (select to_status from order_events where order_id = o.id order by seq desc limit 1), 'pending')`,
-  `order_events e where staff_id is not null and not exists
-    (select from audit_entries a where a.entity_id = e.order_id and a.at = e.at)`,
-];
-
 async function expectConsistentCity() {
-  for (const from of contradictions) expect(await count(from), from).toBe(0);
+  for (const [rule, from] of Object.entries(contradictions))
+    expect(await count(from), rule).toBe(0);
   expect(await count(`orders where updated_at > '${clock.now()}'`)).toBe(0);
 }
 
-test('the city has 90 days of consistent history in every vertical', async () => {
+test('after a killed first start, the city has 90 days of consistent history', async () => {
   await expectConsistentCity();
   expect(await count('(select distinct vertical from orders) v')).toBe(verticals.length);
   expect(await count('(select distinct created_at::date from orders) d')).toBeGreaterThan(89);
@@ -98,10 +102,29 @@ test('left alone for half an hour, orders complete and neither pile up nor run o
   await expectConsistentCity();
 });
 
-test('a second demo on the same folder is refused, and the city survives a restart', async () => {
-  await expect(startDemo(options)).rejects.toThrow('Another demo is using');
+test('a second demo is refused, and a kill in mid-write loses nothing acknowledged', async () => {
   const orders = await count('orders');
   await demo.close();
+  const other = await startCli(
+    ['demo', '--data', options.folder],
+    { PORT: '0' },
+    /ready at (\S+)\n/,
+  );
+  await expect(startDemo(options)).rejects.toThrow('Another demo is using');
+
+  const ops = await signInAt(other.origin, 'ops@example.test');
+  const params = { id: (await ops('listOrders', { query: {} })).items[0].id };
+  let acknowledged = 0;
+  const writeNote = async () => {
+    await ops('addOrderNote', { params, body: { text: 'Before the kill' } });
+    if (++acknowledged === 5) await other.stop('SIGKILL');
+  };
+  await Promise.allSettled(Array.from({ length: 40 }, writeNote));
+  expect(acknowledged).toBeGreaterThanOrEqual(5);
+
   demo = await startDemo(options);
+  expect(await count("order_notes where text = 'Before the kill'")).toBeGreaterThanOrEqual(
+    acknowledged,
+  );
   expect(await count('orders')).toBeGreaterThanOrEqual(orders);
 });

@@ -10,7 +10,7 @@ import { onTestFinished } from 'vitest';
 import { openTestDatabase } from '../../../backend/test/support/database';
 
 export const root = fileURLToPath(new URL('../../..', import.meta.url));
-const cli = ['--import=tsx', 'cli/src/main.ts'];
+export const cli = ['--import=tsx', 'cli/src/main.ts'];
 const { PATH } = process.env;
 
 /** Gives `{ code, stdout, stderr }`, also when the command fails. */
@@ -29,8 +29,12 @@ export async function startProcess(command, args, options, ready) {
   const exited = once(child, 'exit');
   onTestFinished(() => child.kill('SIGKILL'));
   let output = '';
-  const match = await new Promise((resolve, reject) => {
-    const hear = (chunk) => ready.test((output += chunk)) && resolve(ready.exec(output));
+  let match;
+  await new Promise((resolve, reject) => {
+    const hear = (chunk) => {
+      output += chunk;
+      if ((match ??= ready.exec(output))) resolve();
+    };
     child.stdout.on('data', hear);
     child.stderr.on('data', hear);
     exited.then(() => reject(new Error(`It exited early:\n${output}`)));
@@ -41,10 +45,12 @@ export async function startProcess(command, args, options, ready) {
 
 export const LISTENING = /listening at (http:[^"]+)"/;
 
-export function startServe(env) {
+export function startCli(args, env, ready) {
   const options = { cwd: root, env: { PATH, ...env } };
-  return startProcess(process.execPath, [...cli, 'serve'], options, LISTENING);
+  return startProcess(process.execPath, [...cli, ...args], options, ready);
 }
+
+export const startServe = (env) => startCli(['serve'], env, LISTENING);
 
 export async function emptyDatabaseUrl() {
   const database = await openTestDatabase();
@@ -61,11 +67,11 @@ async function startIdlePaymentProvider() {
 }
 
 /** Valid settings for `serve`, with a database and an identity provider that last for this test. */
-export async function settingsFor() {
+export async function settingsFor(databaseUrl) {
   const provider = createServer().listen(0, '127.0.0.1');
   await once(provider, 'listening');
   onTestFinished(() => void provider.close());
-  const DATABASE_URL = await emptyDatabaseUrl();
+  const DATABASE_URL = databaseUrl ?? (await emptyDatabaseUrl());
   const PORT = String(await choosePort('127.0.0.1', 0));
   const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
   const issuer = `http://127.0.0.1:${provider.address().port}`;
