@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { liveMessage, liveProtocols } from '@delivery-ops/domain';
 import { eq } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { staff } from '../src/database/tables/staff';
 import { LiveBus } from '../src/services/live-bus';
@@ -87,6 +87,27 @@ test('phones are told to catch up when changes may have been missed', async () =
   const phone = await listenAs(world.ops);
   world.context.live.emit('gap');
   await expect.poll(() => phone.messages).toContainEqual({ type: 'resync' });
+});
+
+test('a node that starts, and one that falls silent, count as gaps on the others', async () => {
+  const [staying, leaving] = [1, 2].map(
+    () => new LiveBus(world.database, world.context.background),
+  );
+  const startOf = (node) => Promise.all([node.start(), once(staying, 'gap')]);
+  const [stopStaying] = await startOf(staying);
+  const [stopLeaving] = await startOf(leaving);
+  await stopLeaving();
+  staying.announce({ area: 'stores', topic: 'stores' });
+  await once(staying, 'notices');
+
+  const gap = vi.fn();
+  staying.on('gap', gap);
+  staying.beat();
+  staying.beat();
+  expect(gap).not.toHaveBeenCalled();
+  staying.beat();
+  expect(gap).toHaveBeenCalled();
+  await stopStaying();
 });
 
 test("a change to a person's record closes their connection, and no other", async () => {
