@@ -24,7 +24,7 @@ export async function listenOn(
   }
 
   async function connect(): Promise<void> {
-    const next = (client = new pg.Client(config));
+    const next = (client = new pg.Client({ ...config, application_name: 'delivery-ops listener' }));
     next.on('error', () => client === next && hangUp());
     next.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
     await next.connect();

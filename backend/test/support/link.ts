@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+/** How long one end goes on believing in a connection whose closing was swallowed. */
+const UNNOTICED_MS = 120_000;
+
 /** A stretch of network in front of a server, to be broken and mended. Its `url` leads through it. */
 export async function openLinkTo(url) {
   const { hostname, port } = new URL(url);
@@ -8,17 +11,14 @@ export async function openLinkTo(url) {
   let swallowed = [];
 
   function carry(direction, from, to) {
-    const unlessSwallowed = (pass) => (bytes) => swallowed.includes(direction) || pass(bytes);
+    const isSwallowed = () => swallowed.includes(direction);
     sockets.add(from.setNoDelay());
-    from.on('error', () => undefined).on('close', () => sockets.delete(from));
-    from.on(
-      'data',
-      unlessSwallowed((bytes) => to.write(bytes)),
-    );
-    from.on(
-      'close',
-      unlessSwallowed(() => to.end()),
-    );
+    from.on('error', () => undefined);
+    from.on('data', (bytes) => isSwallowed() || to.write(bytes));
+    from.on('close', () => {
+      sockets.delete(from);
+      setTimeout(() => to.end(), isSwallowed() ? UNNOTICED_MS : 0).unref();
+    });
   }
 
   const server = createServer((near) => {
