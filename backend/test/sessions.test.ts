@@ -50,6 +50,19 @@ test('reusing a token after its successor was used ends that sign-in, and no oth
   expect(await readMe(otherPhone)).toBe(200);
 });
 
+test('of two pairs from one token, using the one makes the other a copy', async () => {
+  const first = await signIn();
+  const [kept, copy] = [await ok(refresh(first)), await ok(refresh(first))];
+  const next = await ok(refresh(kept));
+
+  expect((await refresh(copy)).status).toBe(401);
+  await expectEnded(next);
+});
+
+test('a refresh token opens no route', async () => {
+  expect(await readMe({ accessToken: (await signIn()).refreshToken })).toBe(401);
+});
+
 test('an access token does not refresh', async () => {
   const { accessToken } = await signIn();
   expect((await refresh({ refreshToken: accessToken })).status).toBe(401);

@@ -2,9 +2,7 @@ import * as oidc from 'openid-client';
 
 export interface Identity {
   subject: string;
-  email: string | null;
-  emailVerified: boolean;
-  name: string | null;
+  verifiedEmail: string | null;
 }
 
 /** The secrets that tie the provider's answer to the one sign-in that asked for it. */
@@ -28,6 +26,8 @@ export interface IdentitySettings {
 }
 
 const TIMEOUT_SECONDS = 10;
+/** Some other letters turn into these in lower case, and could then claim another's invitation. */
+const ASCII = /^[!-~]+$/;
 
 export function openIdProvider(settings: IdentitySettings, callbackUrl: string): IdentityProvider {
   // Found on first use, so that a provider that is down does not keep the server from starting.
@@ -60,7 +60,7 @@ export function openIdProvider(settings: IdentitySettings, callbackUrl: string):
       const claims = tokens.claims();
       if (!claims) throw new Error('The identity provider sent no ID token');
       const fromToken = identityIn(claims);
-      if (fromToken.emailVerified || !provider.serverMetadata().userinfo_endpoint) return fromToken;
+      if (fromToken.verifiedEmail || !provider.serverMetadata().userinfo_endpoint) return fromToken;
       return identityIn(await oidc.fetchUserInfo(provider, tokens.access_token, claims.sub));
     },
   };
@@ -77,13 +77,10 @@ function discover(settings: IdentitySettings): Promise<oidc.Configuration> {
 
 /** Reads one set of claims alone, so that one address's verification never vouches for another. */
 function identityIn(claims: oidc.IDToken | oidc.UserInfoResponse): Identity {
-  const email = typeof claims.email === 'string' ? claims.email : null;
+  const { sub: subject, email } = claims;
   // Microsoft Entra sends `xms_edov` instead, and some providers send the flag as text.
-  const verified = claims.email_verified ?? claims.xms_edov;
-  return {
-    subject: claims.sub,
-    email,
-    emailVerified: email !== null && (verified === true || verified === 'true' || verified === '1'),
-    name: typeof claims.name === 'string' ? claims.name : null,
-  };
+  const flag = claims.email_verified ?? claims.xms_edov;
+  const isVerified = flag === true || flag === 'true' || flag === '1';
+  const isUsable = isVerified && typeof email === 'string' && ASCII.test(email);
+  return { subject, verifiedEmail: isUsable ? email : null };
 }

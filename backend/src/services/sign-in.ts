@@ -25,8 +25,11 @@ import { write } from './write';
 
 const LOGIN_LIFE_MS = 15 * MINUTE;
 const CODE_LIFE_MS = MINUTE;
+const S256_CHALLENGE = /^[\w-]{43}$/;
 
 const refusals = {
+  notCodeFlow: { error: 'unsupported_response_type', error_description: 'Use response_type=code.' },
+  noPkce: { error: 'invalid_request', error_description: 'Send an S256 code_challenge.' },
   expired: { error: 'access_denied', error_description: 'Signing in took too long. Try again.' },
   denied: { error: 'access_denied', error_description: 'Signing in was cancelled or refused.' },
   providerFailed: {
@@ -54,6 +57,12 @@ export async function beginSignIn(
     throw invalidInput({ field: 'redirect_uri', message: 'Not an address of this app' });
   }
   const app = { redirectUri: query.redirect_uri, appState: query.state ?? null };
+  const { code_challenge: codeChallenge = '' } = query;
+  if (query.response_type !== 'code') return backToApp(app, refusals.notCodeFlow);
+  if (query.code_challenge_method !== 'S256' || !S256_CHALLENGE.test(codeChallenge)) {
+    return backToApp(app, refusals.noPkce);
+  }
+
   const { state, ...proof } = { state: newSecret(), nonce: newSecret(), codeVerifier: newSecret() };
 
   const loginUrl = await identity
@@ -65,7 +74,7 @@ export async function beginSignIn(
     ...app,
     ...proof,
     stateDigest: digestOf(state),
-    codeChallenge: query.code_challenge,
+    codeChallenge,
     expiresAt: shift(clock.now(), LOGIN_LIFE_MS),
   });
   return loginUrl;
@@ -86,13 +95,13 @@ export async function finishSignIn(
     .identify(answer, { ...pending, state: answer.state })
     .catch((err: unknown) => log.error({ err }, "The identity provider's answer was not accepted"));
   if (!person) return backToApp(pending, refusals[person === null ? 'denied' : 'providerFailed']);
-  if (!person.emailVerified) log.warn('An account signed in with no verified e-mail address');
+  if (!person.verifiedEmail) log.warn('An account signed in with no verified e-mail address');
 
   const code = newSecret();
   await insertCode(database.db, {
     digest: digestOf(code),
     subject: person.subject,
-    verifiedEmail: person.emailVerified ? person.email : null,
+    verifiedEmail: person.verifiedEmail,
     redirectUri: pending.redirectUri,
     codeChallenge: pending.codeChallenge,
     expiresAt: shift(clock.now(), CODE_LIFE_MS),
@@ -130,6 +139,6 @@ function backToApp(
   { redirectUri, appState }: Pick<PendingSignIn, 'redirectUri' | 'appState'>,
   result: Record<string, string>,
 ): string {
-  const query = new URLSearchParams(appState === null ? result : { ...result, state: appState });
+  const query = new URLSearchParams(appState ? { ...result, state: appState } : result);
   return `${redirectUri}?${query.toString()}`;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { freeText, nothing, requiredText } from '../fields';
+import { nothing } from '../fields';
 import { liveMessage } from '../live';
 import type { RouteTable } from '../route-spec';
 import { APP_CLIENT_ID, secret, sessionTokens, signedInStaff } from './schemas';
@@ -11,12 +11,16 @@ export const signInRoutes = {
     access: 'open',
     summary: "Start signing in; redirects to the organisation's identity provider",
     query: z.object({
-      response_type: z.literal('code'),
       client_id: z.literal(APP_CLIENT_ID),
-      redirect_uri: requiredText(2000),
-      state: freeText(512).optional(),
-      code_challenge: z.string().regex(/^[\w-]{43}$/, 'Use the S256 challenge of a PKCE verifier'),
-      code_challenge_method: z.literal('S256'),
+      redirect_uri: z.string(),
+      state: z
+        .string()
+        .regex(/^[ -~]{0,512}$/, 'Use at most 512 ASCII characters')
+        .optional(),
+      // A fault in one of these is reported to the app at its redirect address.
+      response_type: z.string().optional().describe('Required: `code`'),
+      code_challenge: z.string().optional().describe('Required: the challenge of a PKCE verifier'),
+      code_challenge_method: z.string().optional().describe('Required: `S256`'),
     }),
     output: z.string(),
     repliesWith: 'redirect',
@@ -35,7 +39,13 @@ export const signInRoutes = {
     path: '/auth/token',
     access: 'open',
     summary: 'Exchange a sign-in code for tokens',
-    body: z.object({ code: secret, codeVerifier: secret, redirectUri: requiredText(2000) }),
+    body: z.object({
+      code: secret,
+      codeVerifier: z
+        .string()
+        .regex(/^[\w.~-]{43,128}$/, 'Use a PKCE verifier of 43 to 128 characters'),
+      redirectUri: z.string(),
+    }),
     output: sessionTokens,
   },
 } as const satisfies RouteTable;

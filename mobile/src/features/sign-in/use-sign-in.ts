@@ -1,5 +1,6 @@
 import { APP_CLIENT_ID, APP_REDIRECT_PATH, routes } from '@delivery-ops/domain';
 import { makeRedirectUri, useAuthRequest } from 'expo-auth-session';
+import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useState } from 'react';
 import { call, loadStaff } from '../../api/client';
@@ -22,9 +23,11 @@ interface SignIn {
 
 export function useSignIn(): SignIn {
   const [state, setState] = useState<Omit<SignIn, 'start'>>({ busy: false });
+  // A new value makes a new request, so that no two attempts share a state or a PKCE verifier.
+  const [attempt, setAttempt] = useState(randomUUID);
   const redirectUri = makeRedirectUri({ path: APP_REDIRECT_PATH });
   const [request, , openBrowser] = useAuthRequest(
-    { clientId: APP_CLIENT_ID, redirectUri },
+    { clientId: APP_CLIENT_ID, redirectUri, state: attempt },
     discovery,
   );
 
@@ -45,8 +48,11 @@ export function useSignIn(): SignIn {
     setState({ busy: true });
     void signIn(request.codeVerifier)
       .catch((error: unknown) => (error instanceof CallFailure ? error.message : NO_BROWSER))
-      .then((problem) => setState({ busy: false, problem }));
+      .then((problem) => {
+        setAttempt(randomUUID());
+        setState({ busy: false, problem });
+      });
   }
 
-  return { start, problem: state.problem, busy: state.busy || !request };
+  return { start, problem: state.problem, busy: state.busy || request?.state !== attempt };
 }
