@@ -4,7 +4,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { registerDocs } from './api/docs';
 import { replyWithFailure } from './api/errors';
 import { registerHealth } from './api/health';
-import { registerProtections } from './api/protections';
+import { registerProtections, slowCallerTimeouts } from './api/protections';
 import { registerRoutes } from './api/routes';
 import { useZodSchemas } from './api/schemas';
 import { registerWebApp } from './api/web-app';
@@ -28,6 +28,7 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
   const { database, clock, settings } = surroundings;
   const app = fastify({
     logger: loggerOptions(settings),
+    ...slowCallerTimeouts,
     bodyLimit: limits.bodyBytes,
     trustProxy: settings.trustedProxies ?? false,
     // These are raised before routing, where no hook runs.
@@ -47,6 +48,8 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
   });
   await app.register(websocket, {
     options: { maxPayload: 1024, handleProtocols: () => LIVE_PROTOCOL },
+    // A broken frame is the caller's fault, and no error of ours to log.
+    errorHandler: (_error, socket) => socket.terminate(),
   });
   await registerProtections(app, settings);
   await registerDocs(app);

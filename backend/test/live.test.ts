@@ -62,6 +62,49 @@ test('a token that is not staff opens no connection', async () => {
   await expect(listenAs(await world.signIn('stranger@example.test'))).rejects.toThrow('403');
 });
 
+test.each([
+  ['talks', (socket) => socket.send('{}')],
+  ['sends too large a frame', (socket) => socket.send(Buffer.alloc(100_000))],
+  ['sends text that is not UTF-8', (socket) => socket.send(Buffer.of(0xff), { binary: false })],
+  ['floods pings', (socket) => Array.from({ length: 500 }, () => socket.ping())],
+  ['floods pongs', (socket) => Array.from({ length: 500 }, () => socket.pong())],
+])('a connection that %s is dropped, and no other', async (_, misbehave) => {
+  const [unruly, other] = [await listenAs(world.ops), await listenAs(world.ops)];
+  other.socket.ping();
+  misbehave(unruly.socket);
+  await unruly.closed;
+
+  const { id } = await createOrder(world);
+  await expect.poll(() => other.heardOf('orders', id)).toBe(true);
+});
+
+test('a connection that stops reading is dropped, and another misses nothing', async () => {
+  const { clients } = world.app.websocketServer;
+  await expect.poll(() => clients.size).toBe(0);
+  const [stalled, reading] = [await listenAs(world.partners), await listenAs(world.partners)];
+  stalled.socket.pause();
+
+  const ids = ['x'.repeat(100_000)];
+  let sent = 0;
+  for (; clients.size === 2 && sent < 1000; sent++) {
+    world.context.live.emit('notices', [{ area: 'stores', topic: 'stores', ids }]);
+    await once(reading.socket, 'message');
+  }
+  expect(clients.size).toBe(1);
+  await expect
+    .poll(() => reading.topics().filter((topic) => topic === 'stores'))
+    .toHaveLength(sent);
+});
+
+test.each([
+  ['/live', 'bearer.', 401],
+  ['/live', `bearer.${'x'.repeat(5000)}`, 401],
+  ['/nowhere', 'delivery-ops', 404],
+])('a handshake for %s with a broken token is refused (%#)', async (path, protocol, status) => {
+  const socket = new WebSocket(`${world.url.replace('http', 'ws')}/api/v1${path}`, protocol);
+  await expect(once(socket, 'open')).rejects.toThrow(String(status));
+});
+
 test('a write that rolls back announces nothing', async () => {
   const phone = await listenAs(world.partners);
   const announce = (id, then = () => {}) =>

@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { defaultRateLimits } from '@delivery-ops/backend/core/settings';
 import { currencyCode } from '@delivery-ops/domain';
 import { z } from 'zod';
 
@@ -46,6 +47,8 @@ const isSigningSecret = (secret: string): boolean =>
     .min(32)
     .safeParse(secret.replace(/^whsec_/, '')).success;
 
+const requestsPerMinute = wholeNumber(1, 1_000_000_000);
+
 const PORT = wholeNumber(0, 65_535).default(4000);
 const APP_SCHEME = z
   .string()
@@ -78,6 +81,9 @@ export const serveEnvironment = databaseEnvironment.extend({
   TRUSTED_PROXIES: networkList.default([]),
   APP_SCHEME,
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  STAFF_RATE_LIMIT: requestsPerMinute.default(defaultRateLimits.staff),
+  PLATFORM_RATE_LIMIT: requestsPerMinute.default(defaultRateLimits.platform),
+  ANONYMOUS_RATE_LIMIT: requestsPerMinute.default(defaultRateLimits.anonymous),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'Use silent, error, warn, info or debug')
     .default('info'),

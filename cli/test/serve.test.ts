@@ -44,16 +44,14 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
   test('serve limits one runaway person alone, and finishes a request on SIGTERM', async () => {
     const env = await settingsFor();
     const [{ origin, stop }] = await Promise.all([
-      startServe(env),
+      startServe({ ...env, STAFF_RATE_LIMIT: '20' }),
       ...['ada', 'bola'].map((name) => runCli(['admin', `${name}@example.test`], env)),
     ]);
     expect((await fetch(`${origin}/ready`)).status).toBe(200);
     expect((await fetch(`${origin}/stand-in/clock`, { method: 'POST' })).status).toBe(404);
 
     const ada = await signInAt(origin, 'ada@example.test');
-    for (let round = 0; round < 60; round++) {
-      await Promise.all(Array.from({ length: 20 }, () => ada('getMe', {})));
-    }
+    await Promise.all(Array.from({ length: 20 }, () => ada('getMe', {})));
     await expect(ada('getMe', {})).rejects.toThrow('429');
     const bola = await signInAt(origin, 'bola@example.test');
     expect(await bola('getMe', {})).toMatchObject({ email: 'bola@example.test' });

@@ -3,16 +3,18 @@ import type { WebSocket } from '@fastify/websocket';
 import type { RouteOptions } from 'fastify';
 import { invalidInput, Refusal } from '../core/errors';
 import type { Context } from '../services/context';
-import { authenticateStaff } from '../services/sessions';
+import { actorOf, findSession } from '../services/sessions';
 import { bearerOf } from './access';
 
 const MAX_UNSENT_BYTES = 256 * 1024;
+const MAX_PINGS_PER_BEAT = 20;
 const ACCESS_CHANGED = 4001;
 
 interface Listener {
   socket: WebSocket;
   staff: StaffMember;
   accessToken: string;
+  pingsSinceBeat: number;
 }
 
 /** Passes the bus's notices on to this node's phones, each as far as its role may hear them. */
@@ -34,6 +36,7 @@ export function liveChannel(context: Context): Pick<RouteOptions, 'handler' | 'w
   context.live.on('beat', () => {
     void context.background.run('Checking live connections', async () => {
       for (const listener of listeners) {
+        listener.pingsSinceBeat = 0;
         if (await hasSameAccess(context, listener)) send(listener, { type: 'beat' });
         else dismiss(listener);
       }
@@ -46,11 +49,21 @@ export function liveChannel(context: Context): Pick<RouteOptions, 'handler' | 'w
     },
     wsHandler(socket, request) {
       if (!request.actor) return socket.terminate();
-      const listener = { socket, staff: request.actor.staff, accessToken: bearerOf(request) };
+      const listener = {
+        socket,
+        staff: request.actor.staff,
+        accessToken: bearerOf(request),
+        pingsSinceBeat: 0,
+      };
       listeners.add(listener);
       socket.on('close', () => listeners.delete(listener));
       // Phones only listen, so one that talks is not one of ours.
       socket.on('message', () => socket.terminate());
+      // A proxy may ping now and then. Each ping is answered, so a flood of them would pile up.
+      const countPing = (): void => {
+        if (++listener.pingsSinceBeat > MAX_PINGS_PER_BEAT) socket.terminate();
+      };
+      socket.on('ping', countPing).on('pong', countPing);
     },
   };
 }
@@ -67,7 +80,7 @@ function dismiss({ socket }: Listener): void {
 
 async function hasSameAccess(context: Context, { staff, accessToken }: Listener): Promise<boolean> {
   try {
-    return (await authenticateStaff(context, accessToken)).staff.role === staff.role;
+    return actorOf(context, await findSession(context, accessToken)).staff.role === staff.role;
   } catch (error) {
     if (error instanceof Refusal) return false;
     throw error;

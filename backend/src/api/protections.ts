@@ -1,15 +1,15 @@
-import { API_PREFIX, MINUTE } from '@delivery-ops/domain';
+import { MINUTE, SECOND } from '@delivery-ops/domain';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../core/settings';
+import { registerRateLimits } from './rate-limits';
 
-const PEOPLE_PER_MINUTE = 1200;
-const SERVERS_PER_MINUTE = 60_000;
-
-function isMadeByPeople({ actor, routeOptions }: FastifyRequest): boolean {
-  return Boolean(actor ?? routeOptions.url?.startsWith(`${API_PREFIX}/auth/`));
-}
+/** How long a caller may take to send its headers, to send its whole request, and to stay silent. */
+export const slowCallerTimeouts = {
+  http: { headersTimeout: 10 * SECOND, connectionsCheckingInterval: SECOND },
+  requestTimeout: 30 * SECOND,
+  connectionTimeout: 5 * MINUTE,
+};
 
 export async function registerProtections(app: FastifyInstance, settings: Settings): Promise<void> {
   await app.register(helmet, {
@@ -17,14 +17,5 @@ export async function registerProtections(app: FastifyInstance, settings: Settin
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
-
-  if (!settings.rateLimited) return;
-  await app.register(rateLimit, {
-    // After the access check, so that people behind one address are counted one by one.
-    hook: 'preParsing',
-    keyGenerator: (request) =>
-      request.actor?.staff.id ?? `${request.ip} ${request.routeOptions.url}`,
-    max: (request) => (isMadeByPeople(request) ? PEOPLE_PER_MINUTE : SERVERS_PER_MINUTE),
-    timeWindow: MINUTE,
-  });
+  await registerRateLimits(app, settings.rateLimits);
 }

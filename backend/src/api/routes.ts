@@ -9,7 +9,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod';
 import type { Context } from '../services/context';
 import { requestKeyOf, withReplay } from '../services/idempotency';
-import { checkAccess } from './access';
+import { guardOf } from './access';
 import { handlers } from './handlers';
 import type { CsvFile } from './handlers/types';
 import { liveChannel } from './live';
@@ -31,7 +31,7 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
       method: route.method,
       url: API_PREFIX + route.path,
       schema: schemaOf(name, route),
-      onRequest: (request) => checkAccess(context, route.access, request),
+      ...guardOf(context, route),
       ...(route.repliesWith === 'socket'
         ? liveChannel(context)
         : {

@@ -1,3 +1,7 @@
+/** Requests a minute. docs/deploying.md says whom each counts. */
+export const defaultRateLimits = { staff: 1200, platform: 60_000, anonymous: 1200 };
+export type RateLimits = typeof defaultRateLimits;
+
 export interface Settings {
   currency: string;
   timeZone: string;
@@ -9,6 +13,7 @@ export interface Settings {
   webDir?: string;
   /** For the demo, which serves its own store documents without TLS. */
   allowsHttpDocuments?: boolean;
-  rateLimited: boolean;
+  /** Without them, nobody is limited. */
+  rateLimits?: RateLimits;
   logLevel: 'silent' | 'error' | 'warn' | 'info' | 'debug';
 }

@@ -9,17 +9,15 @@ import { staffColumns } from './staff';
 export const findByAccessToken = rowStatement(
   (db, slots: Slots<{ digest: string; now: Instant }>) =>
     db
-      .select({ sessionId: sessions.id, staff: staffColumns })
+      .select({
+        sessionId: sessions.id,
+        accessExpiresAt: sessionTokens.accessExpiresAt,
+        staff: staffColumns,
+      })
       .from(sessionTokens)
       .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
       .leftJoin(staff, eq(staff.authSubject, sessions.subject))
-      .where(
-        and(
-          eq(sessionTokens.accessDigest, slots.digest),
-          gt(sessionTokens.accessExpiresAt, slots.now),
-          gt(sessions.expiresAt, slots.now),
-        ),
-      ),
+      .where(and(eq(sessionTokens.accessDigest, slots.digest), gt(sessions.expiresAt, slots.now))),
 );
 
 export const lockByRefreshToken = rowStatement(

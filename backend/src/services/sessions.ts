@@ -42,7 +42,11 @@ export async function startSession(
  * Replies get lost, so the refresh token used last stays good until one issued from it is used.
  * Any other token of the session can only be a copy, and ends the session.
  */
-export async function refreshSession(context: Context, token: string): Promise<SessionTokens> {
+export async function refreshSession(
+  context: Context,
+  token: string,
+  admit: (sessionId: string) => Promise<void>,
+): Promise<SessionTokens> {
   const digest = digestOf(token);
   const tokens = await write(context, async (opened) => {
     const session = await lockByRefreshToken(opened.db, { digest, now: opened.now });
@@ -51,6 +55,7 @@ export async function refreshSession(context: Context, token: string): Promise<S
       await deleteSessionOf(opened.db, digest);
       return undefined;
     }
+    await admit(session.id);
     if (!session.hasAccess) throw noAdminAccess();
     await markRefreshed(opened.db, session.id, digest);
     return issueTokens(opened, session.id, digest);
@@ -63,12 +68,18 @@ export async function endSession({ database }: Context, token: string): Promise<
   if (!(await deleteSessionOf(database.db, digestOf(token)))) throw signInAgain();
 }
 
-export async function authenticateStaff(context: Context, accessToken: string): Promise<Actor> {
-  const session = await findByAccessToken(context.database.db, {
-    digest: digestOf(accessToken),
-    now: context.clock.now(),
-  });
-  if (!session) throw signInAgain();
+type FoundSession = Awaited<ReturnType<typeof findByAccessToken>>;
+
+/** The sign-in that an access token belongs to. `actorOf` says whether it may still be used. */
+export function findSession(
+  { database, clock }: Context,
+  accessToken: string,
+): Promise<FoundSession> {
+  return findByAccessToken(database.db, { digest: digestOf(accessToken), now: clock.now() });
+}
+
+export function actorOf({ clock }: Context, session: FoundSession): Actor {
+  if (!session || session.accessExpiresAt <= clock.now()) throw signInAgain();
   if (!session.staff?.active) throw noAdminAccess();
   return { staff: session.staff, sessionId: session.sessionId };
 }

@@ -40,7 +40,11 @@ export const serveCommand = new Command('serve')
         signInRedirects: appRedirects(env.PUBLIC_URL, env.APP_SCHEME),
         trustedProxies: env.TRUSTED_PROXIES,
         webDir,
-        rateLimited: true,
+        rateLimits: {
+          staff: env.STAFF_RATE_LIMIT,
+          platform: env.PLATFORM_RATE_LIMIT,
+          anonymous: env.ANONYMOUS_RATE_LIMIT,
+        },
         logLevel: env.LOG_LEVEL,
       },
     });

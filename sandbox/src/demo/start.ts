@@ -1,3 +1,4 @@
+import { defaultRateLimits } from '@delivery-ops/backend/core/settings';
 import { systemClock, type Clock } from '@delivery-ops/backend/core/clock';
 import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer, type Server } from '@delivery-ops/backend/server';
@@ -69,7 +70,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       signInRedirects,
       webDir,
       allowsHttpDocuments: true,
-      rateLimited: true,
+      rateLimits: defaultRateLimits,
       logLevel: 'warn',
     },
   });

@@ -52,7 +52,6 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
       currency: 'NGN',
       timeZone: TIME_ZONE,
       signInRedirects,
-      rateLimited: false,
       logLevel: 'error',
       ...options.settings,
     },
