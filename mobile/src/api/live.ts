@@ -12,6 +12,10 @@ import { refreshReads } from './refresh';
 const LIVE_URL = API_URL.replace(/^http/, 'ws') + routes.openLiveChannel.path;
 const DEAD_AFTER_MS = 2.5 * LIVE_BEAT_MS;
 
+// partysocket copies each message into a `MessageEvent`, which React Native does not define. The
+// copy goes only to added listeners, and there are none here.
+if (!('MessageEvent' in globalThis)) Object.assign(globalThis, { MessageEvent: Event });
+
 /** Runs before each attempt: it renews the token and finds out whether the server is back. */
 async function credentials(): Promise<string[]> {
   await loadStaff().catch((error: unknown) => {
@@ -61,10 +65,14 @@ export function stayLive(): () => void {
   });
   const checkNetwork = () => void getNetworkStateAsync().then(noteNetwork);
   const network = addNetworkStateListener(noteNetwork);
+  // A suspended app's socket can look open long after the server has dropped it.
+  let wasAway = false;
   const foreground = AppState.addEventListener('change', (state) => {
+    wasAway ||= state === 'background';
     if (state !== 'active') return;
     checkNetwork();
-    if (!isOpen()) socket.reconnect();
+    if (wasAway || !isOpen()) socket.reconnect();
+    wasAway = false;
   });
   checkNetwork();
 
