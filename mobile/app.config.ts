@@ -30,6 +30,8 @@ const config: ExpoConfig = {
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
+    // Android draws only an icon's outline, which for the app's own icon is a blank square.
+    ['expo-notifications', { icon: './assets/icon-foreground.png', color: '#635BFF' }],
     [
       'expo-splash-screen',
       {

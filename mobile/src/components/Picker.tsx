@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { fontFamilies } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
@@ -51,7 +51,8 @@ export function Picker<Value>({
       }}
       containerStyle={{
         minWidth: 172,
-        marginTop: 4,
+        // The library adds Android's status bar, which an edge-to-edge window has counted already.
+        marginTop: 4 - (StatusBar.currentHeight ?? 0),
         overflow: 'hidden',
         borderRadius: 12,
         borderWidth: 1,

@@ -42,7 +42,12 @@ export const tray: Tray = {
     if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
 
-  isDenied: async () => !(await Notifications.getPermissionsAsync()).granted,
+  async isDenied() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    // Android also lets a person block one channel, and leaves the permission granted.
+    const channel = await Notifications.getNotificationChannelAsync(LOUD_CHANNEL);
+    return !granted || channel?.importance === Notifications.AndroidImportance.NONE;
+  },
 
   async show({ id, title, body, target, quiet = false }) {
     await Notifications.scheduleNotificationAsync({
