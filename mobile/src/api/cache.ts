@@ -7,6 +7,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { APP_VERSION } from '../config/settings';
+import { forgetDownloads } from '../services/downloads';
 import { isOnline, useConnectivity } from '../store/connectivity';
 import { useSession } from '../store/session';
 
@@ -63,4 +64,5 @@ export function savedReadsOf(owner: string): Omit<PersistQueryClientOptions, 'qu
 export function forgetCache(): void {
   queryClient.clear();
   void persister.removeClient();
+  forgetDownloads();
 }

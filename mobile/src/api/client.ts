@@ -8,15 +8,20 @@ import { exchange } from './transport';
 const REFUSED_REFRESH = [400, 401, 403];
 let refreshing: Promise<void> | undefined;
 
-/** Calls a route as the signed-in person, refreshing their token once if it has expired. */
-export async function call<Name extends RouteName>(
+export function call<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
   headers?: Record<string, string>,
 ): Promise<RouteReply<Name>> {
+  return asSignedIn((credentials) => exchange(name, input, { ...headers, ...credentials }));
+}
+
+/** Sends a request as the signed-in person, refreshing their token once if it has expired. */
+export async function asSignedIn<Reply>(
+  send: (credentials: Record<string, string>) => Promise<Reply>,
+): Promise<Reply> {
   const currentToken = () => useSession.getState().tokens?.accessToken;
-  const attempt = (token: string | undefined) =>
-    exchange(name, input, { ...headers, ...(token && { authorization: `Bearer ${token}` }) });
+  const attempt = (token?: string) => send(token ? { authorization: `Bearer ${token}` } : {});
 
   const firstToken = currentToken();
   try {

@@ -8,9 +8,10 @@ import {
 } from '@delivery-ops/domain';
 import { create } from 'axios';
 import { API_URL, REQUEST_TIMEOUT_MS } from '../config/settings';
+import { saveCsv } from '../services/downloads';
 import { setServerTime } from '../store/clock';
 import { useConnectivity } from '../store/connectivity';
-import { failureOf } from './failure';
+import { CallFailure, failureOf } from './failure';
 
 const http = create({
   baseURL: API_URL,
@@ -48,4 +49,18 @@ export async function exchange<Name extends RouteName>(
     if (failure.code === 'unreachable') useConnectivity.setState({ serverAnswers: false });
     throw failure;
   }
+}
+
+/** Saves a route's reply as a file. It may take as long as it needs, while bytes keep coming. */
+export async function download<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  headers: Record<string, string>,
+  fileName: string,
+): Promise<void> {
+  const { params, query } = input as Parts;
+  const url = http.getUri({ url: fillPath(routes[name].path, params), params: query });
+  await saveCsv(url, headers, fileName).catch(({ status }: { status?: number }) => {
+    throw new CallFailure('internal', 'The download did not finish. Try again.', status);
+  });
 }

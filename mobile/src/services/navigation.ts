@@ -9,7 +9,7 @@ import { recordScreens, type ScreenParams } from '../types/screens';
 
 export type Navigator = NativeStackNavigationProp<ScreenParams>;
 
-export const navigationRef = createNavigationContainerRef();
+export const navigationRef = createNavigationContainerRef<ScreenParams>();
 
 /** Every tab's stack holds every screen, so Back always returns to where the person was. */
 export function useNavigator(): Navigator {
