@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 import type { Tone } from '../theme/tokens';
 import { Card } from './Card';
 import { IconSquare, type Glyph } from './Icon';
 import { Text } from './Text';
+
+export const useIsToasting = create(() => false);
 
 function show(type: 'success' | 'error', message: string, visibilityTime: number): void {
   Toast.show({ type, text1: message, visibilityTime });
@@ -38,5 +41,12 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 3} />;
+  return (
+    <Toast
+      config={config}
+      topOffset={useSafeAreaInsets().top + 3}
+      onShow={() => useIsToasting.setState(true)}
+      onHide={() => useIsToasting.setState(false)}
+    />
+  );
 }

@@ -5,13 +5,15 @@ import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsToasting } from '../../components/Toasts';
 import { closeBanner, useBanner } from '../../services/push/banner';
 
 const SHOWN_FOR_MS = 8 * SECOND;
 
-/** A browser's notification. It lies over the title and leaves the top bar's buttons in reach. */
+/** A browser's notification. It lies under the top bar, and waits while a toast is showing. */
 export function AlertBanner(): ReactElement | null {
-  const item = useBanner(({ queue }) => queue[0]);
+  const isToasting = useIsToasting();
+  const item = useBanner(({ queue }) => (isToasting ? undefined : queue[0]));
   const id = item?.id;
   useEffect(() => {
     if (!id) return;
@@ -21,11 +23,7 @@ export function AlertBanner(): ReactElement | null {
   if (!item) return null;
 
   return (
-    <View
-      role="status"
-      aria-label="New alert"
-      className="absolute left-[52px] right-[52px] top-0.5"
-    >
+    <View role="status" aria-label="New alert" className="absolute left-2 right-2 top-[60px]">
       <Card className="flex-row items-center">
         <Pressable
           role="link"
@@ -33,12 +31,12 @@ export function AlertBanner(): ReactElement | null {
             useBanner.setState({ tapped: { ...item } });
             closeBanner(item.id);
           }}
-          className="min-h-[52px] flex-1 flex-row items-center gap-2 py-1 pl-2 active:opacity-70"
+          className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"
         >
-          <IconSquare icon="notifications-outline" size={28} />
+          <IconSquare icon="notifications-outline" size={36} />
           <View className="flex-1">
             <Text variant="smallLabel">{item.title}</Text>
-            <Text variant="micro" tone="secondary" numberOfLines={2}>
+            <Text variant="small" tone="secondary" numberOfLines={2}>
               {item.body}
             </Text>
           </View>
