@@ -8,14 +8,9 @@ import { PinnedBar } from '../../components/Page';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
-import { counted, useMoneyFormat } from '../payments/wording';
+import { useMoneyFormat } from '../payments/wording';
+import { deeds, describeRun, type BulkRun } from './bulk-run';
 import { billCategoryLook, billStatusLook } from './looks';
-import type { BulkRun } from './use-bulk-run';
-
-const deeds: Record<BillAction, { doing: string; done: string }> = {
-  retry: { doing: 'Retrying', done: 'Retried' },
-  refund: { doing: 'Refunding', done: 'Refunded' },
-};
 
 interface RowProps {
   action: BillAction;
@@ -54,22 +49,18 @@ function ResultRow({ action, chosen, result }: RowProps): ReactElement {
 export function BulkProgress({ run, onDone }: { run: BulkRun; onDone: () => void }): ReactElement {
   const { action, bills, results } = run;
   const isRunning = results.length < bills.length;
-  const succeeded = results.filter(({ ok }) => ok).length;
   const resultOf = new Map(results.map((result) => [result.id, result]));
   const rows = bills.map((chosen) => ({ chosen, result: resultOf.get(chosen.id) }));
   const isRefused = ({ result }: (typeof rows)[number]) => result?.ok === false;
-  const { doing, done } = deeds[action];
   return (
     <View className="flex-1">
       <View className="gap-2 p-4">
         <Text variant="title" role="heading" aria-live="polite">
-          {isRunning
-            ? `${doing}: ${results.length} of ${bills.length} done`
-            : `${done} ${succeeded} of ${counted(bills.length, 'bill')}`}
+          {describeRun(run)}
         </Text>
         <View
           role="progressbar"
-          aria-label={doing}
+          aria-label={deeds[action].doing}
           aria-valuemax={bills.length}
           aria-valuenow={results.length}
           className="h-2 overflow-hidden rounded-full bg-line"

@@ -1,16 +1,14 @@
 import type { BillPayment } from '@delivery-ops/domain';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useListing, useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
-import { FilterBar, PickerLine } from '../../components/FilterBar';
-import { FilterPills } from '../../components/FilterPills';
-import { Picker } from '../../components/Picker';
-import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { ActionTrigger } from '../../features/actions/ActionBar';
 import { useToastedSend } from '../../features/actions/use-send';
 import { BillRow } from '../../features/bill-payments/BillRow';
+import { dismissBulkRun, startBulkRun, useBulkRun } from '../../features/bill-payments/bulk-run';
 import { BulkBar } from '../../features/bill-payments/BulkBar';
 import { BulkProgress } from '../../features/bill-payments/BulkProgress';
 import { exportBills } from '../../features/bill-payments/export';
@@ -21,10 +19,9 @@ import {
   categoryChoices,
   knownBillFilters,
 } from '../../features/bill-payments/filters';
-import { useBulkRun } from '../../features/bill-payments/use-bulk-run';
+import { ListFilters } from '../../features/loading/ListFilters';
 import { RecordList } from '../../features/loading/RecordList';
 import { counted, useMoneyFormat } from '../../features/payments/wording';
-import { DayPicker } from '../../features/time/DayPicker';
 import { useToday } from '../../features/time/hooks';
 import type { ScreenProps } from '../../types/screens';
 
@@ -44,13 +41,15 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
   const filters = knownBillFilters(route.params ?? {});
   const query = billQuery(filters);
   const bills = useListing('listBillPayments', { query }, query.attention ? agePolling : {});
-  const { run, start, dismiss } = useBulkRun();
+  const { run } = useBulkRun();
   const exporting = useToastedSend();
 
   // A selection belongs to its filters, so that nothing out of sight is acted on.
   const [selection, setSelection] = useState<{ list?: string; bills?: BillPayment[] }>({});
   const chosen = selection.list === bills.identity ? selection.bills : undefined;
   const choose = (next?: BillPayment[]) => setSelection({ list: bills.identity, bills: next });
+  // Back ends a selection before it leaves the list.
+  usePreventRemove(chosen !== undefined, () => choose(undefined));
 
   function choiceOf(bill: BillPayment) {
     if (!chosen) return undefined;
@@ -60,39 +59,19 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
     return { chosen: isChosen, toggle: () => choose(isChosen ? others : [...others, bill]) };
   }
 
-  if (run) return <BulkProgress run={run} onDone={dismiss} />;
+  if (run) return <BulkProgress run={run} onDone={dismissBulkRun} />;
 
   const filterCount = Object.values(filters).filter(Boolean).length;
   const isAllAttention = query.attention && filterCount === 1;
   return (
     <>
-      <FilterBar>
-        <SearchField
-          placeholder="Customer, phone, meter or reference"
-          value={filters.q}
-          onSearch={(q) => navigation.setParams({ q })}
-        />
-        <PickerLine>
-          <Picker
-            label="Category"
-            icon="apps-outline"
-            choices={categoryChoices}
-            value={filters.category}
-            onChange={(category) => navigation.setParams({ category })}
-          />
-          <DayPicker
-            anyLabel="All dates"
-            value={filters.date}
-            onChange={(date) => navigation.setParams({ date })}
-          />
-        </PickerLine>
-        <FilterPills
-          label="Status"
-          choices={billStatusChoices}
-          value={filters.status}
-          onChange={(status) => navigation.setParams({ status })}
-        />
-      </FilterBar>
+      <ListFilters
+        searchHint="Customer, phone, meter or reference"
+        kind={{ name: 'category', label: 'Category', choices: categoryChoices }}
+        statuses={billStatusChoices}
+        filters={filters}
+        onChange={navigation.setParams}
+      />
       <RecordList
         listing={bills}
         ranked={Boolean(query.attention)}
@@ -145,7 +124,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
           onChoose={choose}
           onStart={(action, confirmed) => {
             choose(undefined);
-            void start(action, confirmed);
+            void startBulkRun(action, confirmed);
           }}
         />
       )}

@@ -12,6 +12,30 @@ import { WithdrawalsRow } from '../../features/withdrawals/WithdrawalsRow';
 
 const BILLERS_SHOWN = 2;
 
+const billLinks = [
+  {
+    screen: 'BillPayments',
+    icon: 'flash-outline',
+    tone: 'amber',
+    label: 'Bill payments',
+    detail: 'Search, retry and refund',
+  },
+  {
+    screen: 'Billers',
+    icon: 'pulse-outline',
+    tone: 'cyan',
+    label: 'Biller health',
+    detail: 'Success rates in the last hour',
+  },
+  {
+    screen: 'BillTotals',
+    icon: 'calculator-outline',
+    tone: 'violet',
+    label: 'Daily totals',
+    detail: 'Reconciliation and export',
+  },
+] as const;
+
 function BillersOwing(): ReactElement {
   const reading = useRead('listBillerHealth', {}, agePolling);
   const owing = reading.data?.items.filter(({ owedCount }) => owedCount > 0) ?? [];
@@ -46,27 +70,9 @@ export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
           />
           <RowGroup>
             <WithdrawalsRow />
-            <Row
-              icon="flash-outline"
-              tone="amber"
-              label="Bill payments"
-              detail="Search, retry and refund"
-              onPress={() => navigation.navigate('BillPayments')}
-            />
-            <Row
-              icon="pulse-outline"
-              tone="cyan"
-              label="Biller health"
-              detail="Success rates in the last hour"
-              onPress={() => navigation.navigate('Billers')}
-            />
-            <Row
-              icon="calculator-outline"
-              tone="violet"
-              label="Daily totals"
-              detail="Reconciliation and export"
-              onPress={() => navigation.navigate('BillTotals')}
-            />
+            {billLinks.map(({ screen, ...row }) => (
+              <Row key={screen} {...row} onPress={() => navigation.navigate(screen)} />
+            ))}
             <Row
               icon="flag-outline"
               tone={openCases > 0 ? 'red' : 'grey'}

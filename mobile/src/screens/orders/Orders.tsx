@@ -1,10 +1,7 @@
 import { MIN_CODE_SEARCH } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useListing } from '../../api/reads';
-import { FilterBar, PickerLine } from '../../components/FilterBar';
-import { FilterPills } from '../../components/FilterPills';
-import { Picker } from '../../components/Picker';
-import { SearchField } from '../../components/SearchField';
+import { ListFilters } from '../../features/loading/ListFilters';
 import { RecordList } from '../../features/loading/RecordList';
 import {
   knownFilters,
@@ -14,7 +11,6 @@ import {
   verticalChoices,
 } from '../../features/orders/filters';
 import { OrderRow } from '../../features/orders/OrderRow';
-import { DayPicker } from '../../features/time/DayPicker';
 import { useToday } from '../../features/time/hooks';
 import type { ScreenProps } from '../../types/screens';
 
@@ -29,33 +25,13 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactEleme
 
   return (
     <>
-      <FilterBar>
-        <SearchField
-          placeholder="Search by order code"
-          value={filters.q}
-          onSearch={(q) => navigation.setParams({ q })}
-        />
-        <PickerLine>
-          <Picker
-            label="Vertical"
-            icon="apps-outline"
-            choices={verticalChoices}
-            value={filters.vertical}
-            onChange={(vertical) => navigation.setParams({ vertical })}
-          />
-          <DayPicker
-            anyLabel="All dates"
-            value={filters.date}
-            onChange={(date) => navigation.setParams({ date })}
-          />
-        </PickerLine>
-        <FilterPills
-          label="Status"
-          choices={statusChoices}
-          value={filters.status}
-          onChange={(status) => navigation.setParams({ status })}
-        />
-      </FilterBar>
+      <ListFilters
+        searchHint="Search by order code"
+        kind={{ name: 'vertical', label: 'Vertical', choices: verticalChoices }}
+        statuses={statusChoices}
+        filters={filters}
+        onChange={navigation.setParams}
+      />
       <RecordList
         listing={orders}
         renderRow={(order) => <OrderRow order={order} />}
