@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { press, setUpApp } from './support/app';
 import { device } from './support/device';
 import { acceptedOrder, placeOrder } from './support/dispatch';
-import { systemTray } from './support/notifications';
+import { notificationsModule, systemTray } from './support/notifications';
 
 const { standIn, relay, openAs, launch, quit } = setUpApp();
 const waitElevenMinutes = () => standIn.control('POST /clock', { advanceSeconds: 660 });
@@ -122,4 +122,11 @@ test('More says when notifications are denied, and leads to the system settings'
   await screen.findByText(/Notifications are off/);
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
+
+  systemTray.granted = true;
+  device.setAppState('active');
+  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
+  systemTray.channelImportance = notificationsModule.AndroidImportance.NONE;
+  device.setAppState('active');
+  expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
 });

@@ -1,19 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, setUpApp } from './support/app';
 import { billAfter, settledBill } from './support/bills';
+import { device } from './support/device';
 
-const mockFiles = new Map<string, string>();
-const mockShared: string[] = [];
-jest.mock('expo-sharing', () => ({ shareAsync: async (uri: string) => mockShared.push(uri) }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function (folder: string, name: string) {
-    const uri = `${folder}/${name}`;
-    return { uri, create: jest.fn(), write: (text: string) => mockFiles.set(uri, text) };
-  },
-}));
-
-const { standIn, openAs } = setUpApp();
+const { standIn, relay, openAs } = setUpApp();
+const EXPORT = '/api/v1/bill-payments/export.csv';
+const BULK = '/api/v1/bill-payments/bulk';
 
 test('a bill that failed three times is found from Finance, and refunded', async () => {
   const bill = await billAfter(standIn, ['fail', 'fail', 'fail']);
@@ -32,11 +24,39 @@ test('a bill that failed three times is found from Finance, and refunded', async
   expect((await settledBill(standIn, bill.id)).refund).toMatchObject({ amount: '5000.00' });
 });
 
-test("the day's export reaches the share sheet with one byte order mark", async () => {
+test('an export outlives its token, reaches the share sheet as a file, and goes at sign-out', async () => {
   await billAfter(standIn, ['deliver'], { customerName: 'Adébáyọ̀ Ojo' });
-  await openAs('financeLead', 'bill-totals');
+  await openAs('financeLead', 'bill-payments');
+  await standIn.control('POST /faults', { path: EXPORT, status: 500, times: 1 });
+  await press('Export CSV');
+  await screen.findByText('The download did not finish. Try again.');
+  await standIn.control('POST /faults', { path: EXPORT, status: 401, times: 1 });
   await press('Export CSV');
 
-  await waitFor(() => expect(mockShared).toHaveLength(1));
-  expect(mockFiles.get(mockShared[0])).toMatch(/^\uFEFFId,.*Adébáyọ̀ Ojo/s);
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  expect(device.files.get(device.shared[0])).toMatch(/^\uFEFFId,.*Adébáyọ̀ Ojo/s);
+  expect(relay.requests.filter((sent) => sent.includes(EXPORT))).toEqual(
+    Array(3).fill(`GET ${EXPORT}`),
+  );
+  await press('More', 'tab');
+  await press('Sign out');
+  expect(device.files.size).toBe(0);
+});
+
+test('Back ends a selection first, and a run keeps its results when the list is left', async () => {
+  await billAfter(standIn, ['fail']);
+  await openAs('financeLead', 'bill-payments');
+  await press('Select');
+  await screen.findByText('Tap the failed bills to act on');
+  device.pressBack();
+
+  await press('Select all failed');
+  await press('Refund 1');
+  await standIn.control('POST /faults', { path: BULK, delayMs: 2000, times: 1 });
+  await press('Refund');
+  await screen.findByText('Refunding: 0 of 1 done');
+  device.pressBack();
+  await screen.findByText('Refunded 1 of 1 bill. The results are in Bill payments.');
+  await press(/Search, retry and refund/);
+  expect(await screen.findByText('Refunded 1 of 1 bill')).toBeOnTheScreen();
 });

@@ -1,12 +1,21 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
 import WebSocket from 'ws';
 import { device as mockDevice } from './device';
 
 configure({ asyncUtilTimeout: 20_000 });
 Object.assign(globalThis, { WebSocket });
+// Node has it, and a phone does not.
+delete globalThis.MessageEvent;
 Linking.getInitialURL = async () => mockDevice.launchUrl;
+
+const listenIn = (listeners: Set<unknown>) => (_: string, listener: unknown) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+AppState.addEventListener = listenIn(mockDevice.appStateListeners);
+BackHandler.addEventListener = listenIn(mockDevice.backListeners);
 
 // The cache's day-long timers must not keep Jest from ending.
 timeoutManager.setTimeoutProvider({
@@ -62,6 +71,9 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 jest.mock('expo-notifications', () => require('./notifications').notificationsModule);
+
+jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => mockDevice.shared.push(uri) }));
+jest.mock('expo-file-system', () => require('./file-system'));
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: mockDevice.isConnected }),

@@ -1,6 +1,7 @@
 /** The system's notification tray, behind the interface of expo-notifications. */
 export const systemTray = {
   granted: true,
+  channelImportance: 6,
   /** What is in the tray, by identifier. */
   shown: new Map(),
   /** How many notifications have made a sound. */
@@ -21,15 +22,22 @@ export const systemTray = {
   },
 
   reset: () =>
-    Object.assign(systemTray, { granted: true, shown: new Map(), sounds: 0, lastTap: null }),
+    Object.assign(systemTray, {
+      granted: true,
+      channelImportance: 6,
+      shown: new Map(),
+      sounds: 0,
+      lastTap: null,
+    }),
 };
 
 const permission = async () => ({ granted: systemTray.granted, canAskAgain: false });
 
 export const notificationsModule = {
-  AndroidImportance: { LOW: 4, HIGH: 6 },
+  AndroidImportance: { NONE: 2, LOW: 4, HIGH: 6 },
   setNotificationHandler: () => undefined,
   setNotificationChannelAsync: async () => null,
+  getNotificationChannelAsync: async () => ({ importance: systemTray.channelImportance }),
   getPermissionsAsync: permission,
   requestPermissionsAsync: permission,
   async scheduleNotificationAsync(request) {
