@@ -14,6 +14,19 @@ export default defineConfig(
   { files: ['mobile/**'], extends: [expo] },
   // The config runs in Node, where no variable has to be inlined.
   { files: ['mobile/app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@delivery-ops/domain',
+          importNames: ['businessDayOf', 'spanOfDay'],
+          message: "Hermes cannot give a time zone's offset. Use `wallClock`.",
+        },
+      ],
+    },
+  },
   // Jest's mock factories cannot use imports.
   { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { acceptedOrder, placeOrder } from '../../mobile/test/support/dispatch';
-import { button, text } from './support/browser';
+import { button, confirm, text } from './support/browser';
 import { setUpWebApp } from './support/suite';
 
 const app = setUpWebApp();
@@ -47,4 +47,37 @@ test('a switch answers a tap on itself or on its row, and is kept', async () => 
   await page.reload();
 
   await button(page, 'Switch one on to send a test alert').waitFor();
+});
+
+test('a switch of theme recolours every word, as if the app had opened in it', async () => {
+  const inks = (page) =>
+    page
+      .locator('[dir="auto"]')
+      .evaluateAll((all) => all.map((each) => getComputedStyle(each).color));
+  const [switched, dark] = await Promise.all([
+    app.openAs('analyst', '/more'),
+    app.openAs('analyst', '/more', { colorScheme: 'dark' }),
+  ]);
+  await Promise.all([switched, dark].map((page) => text(page, 'Sign out').waitFor()));
+  expect(await inks(switched)).not.toEqual(await inks(dark));
+
+  await switched.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(() => inks(switched), { timeout: 20_000 }).toEqual(await inks(dark));
+});
+
+test('an alert steps aside for a toast, and comes back after it', async () => {
+  const order = await placeOrder(standIn);
+  const page = await app.openAs('opsLead', `/orders/${order.id}`);
+  await button(page, 'Accept').click();
+  await standIn.control('POST /clock', { advanceSeconds: 660 });
+  const banner = page.getByRole('status', { name: 'New alert' });
+  await banner.waitFor();
+
+  await confirm(page, 'Accept');
+  await page
+    .getByRole('status')
+    .getByText(/accepted/i)
+    .waitFor();
+  expect(await banner.count()).toBe(0);
+  await banner.waitFor();
 });

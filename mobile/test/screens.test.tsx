@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { tiles } from '../src/features/dashboard/tiles';
 import { press, setUpApp } from './support/app';
 import { billAfter } from './support/bills';
@@ -12,6 +13,7 @@ const ids: Record<string, string> = {};
 // Beside each record that a tile counts there is one that it must not.
 beforeAll(async () => {
   const admin = (route: string, body?: object) => standIn.as('superAdmin', route, body);
+  Constants.expoConfig.extra.mapsKeyed = { ios: true, android: true };
   await placeOrder(standIn);
   await standIn.control('POST /clock', { advanceSeconds: 86_400 });
   ids.order = (await acceptedOrder(standIn, { code: 'FD-7777' })).id;
@@ -48,7 +50,7 @@ const visits = () => ({
   OrderDetail: [/Jollof rice/, ids.order],
   AssignRider: [/Musa Bello/, ids.order],
   Riders: [/Musa Bello/],
-  RidersMap: [/Musa Bello/],
+  RidersMap: [/Idle · 1/],
   RiderDetail: [/Musa Bello/, ids.rider],
   Finance: [/Lagoon Power/],
   BillPayments: [/Ngozi Eze/],
@@ -87,14 +89,18 @@ test('every screen shows its data', async () => {
   for (const name of screenNames) {
     const [words, id] = visits()[name];
     navigationRef.dispatch(StackActions.replace(name, id && { id }));
-    await waitFor(() =>
-      expect({
-        name: navigationRef.getCurrentRoute().name,
-        hasData: [...screen.queryAllByText(words), ...screen.queryAllByLabelText(words)].length > 0,
-        loading: screen.queryAllByLabelText('Loading').length,
-        failed: screen.queryAllByText(/did not (load|open)/).length,
-        strayText: strayText(),
-      }).toEqual({ name, hasData: true, loading: 0, failed: 0, strayText: [] }),
+    await waitFor(
+      () =>
+        expect({
+          name: navigationRef.getCurrentRoute().name,
+          hasData:
+            [...screen.queryAllByText(words), ...screen.queryAllByLabelText(words)].length > 0,
+          loading: screen.queryAllByLabelText('Loading').length,
+          failed: screen.queryAllByText(/did not (load|open)/).length,
+          strayText: strayText(),
+        }).toEqual({ name, hasData: true, loading: 0, failed: 0, strayText: [] }),
+      // Looking more often would starve the drawing of a screen that loads late.
+      { interval: 200, timeout: 60_000 },
     );
   }
 });

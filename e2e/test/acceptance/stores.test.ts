@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { submitStore } from '../../../mobile/test/support/partners';
 import { button, confirm, text } from '../support/browser';
 import { setUpWebApp } from '../support/suite';
 
@@ -11,14 +12,7 @@ async function fill(page, typed) {
 }
 
 test('8. Incomplete store', async () => {
-  await standIn.platform('PUT /stores/pantry', {
-    name: 'Palm & Pantry',
-    verticals: ['store'],
-    address: { lat: 6.5, lng: 3.35, text: '4 Market Road' },
-    phone: '+2348000000003',
-    commissionPct: 15,
-    hours: [{ day: 1, open: '08:00', close: '20:00' }],
-  });
+  await submitStore(standIn, 'pantry');
   const page = await app.openAs('partnerManager');
   await button(page, /Pending store reviews/).click();
   await text(page, 'Palm & Pantry').click();

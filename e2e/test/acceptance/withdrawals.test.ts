@@ -1,22 +1,14 @@
 import { describe, expect, test } from 'vitest';
+import { requestWithdrawal } from '../../../mobile/test/support/partners';
 import { button, confirm, text } from '../support/browser';
 import { setUpWebApp } from '../support/suite';
 
 const app = setUpWebApp();
 const { standIn } = app;
 
-async function requestWithdrawal(id: string, amount: string, balance: string) {
-  const bank = { bankCode: '058', accountNumber: '0123456789' };
-  const profile = { name: 'Musa Danjuma', phone: '+2348000000002', vehicle: 'bike', bank };
-  const claim = { id, ownerType: 'rider', ownerId: id };
-  await standIn.platform(`PUT /riders/${id}`, profile);
-  await standIn.platform('POST /earnings', { ...claim, amount: balance });
-  await standIn.platform('POST /withdrawals', { ...claim, amount, currency: 'NGN' });
-}
-
 describe('Acceptance checks', () => {
   test('6. Withdrawal over limit', async () => {
-    await requestWithdrawal('large', '800.00', '1000.00');
+    await requestWithdrawal(standIn, 'large', '800.00', '1000.00');
     const page = await app.openAs('financeLead', '/withdrawals');
     await text(page, '₦800.00').click();
 
@@ -27,7 +19,7 @@ describe('Acceptance checks', () => {
   });
 
   test('7. Failed payout', async () => {
-    await requestWithdrawal('failing', '120.00', '300.00');
+    await requestWithdrawal(standIn, 'failing', '120.00', '300.00');
     await standIn.control('POST /provider/script', { outcomes: ['fail'] });
     const page = await app.openAs('financeLead', '/withdrawals/failing');
     await button(page, 'Approve').click();
