@@ -1,7 +1,9 @@
 import type { BusinessDay } from '@delivery-ops/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BarChart, LineChart } from 'react-native-gifted-charts';
+// The package's index would bundle its seven other kinds of chart.
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { Text } from '../../components/Text';
 import { fontFamilies, type Tone } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
