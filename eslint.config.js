@@ -10,6 +10,7 @@ export default defineConfig(
     ignores: ['mobile/**'],
     extends: [js.configs.recommended, typescript.configs.strict],
     languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   { files: ['mobile/**'], extends: [expo] },
   // The config runs in Node, where no variable has to be inlined.

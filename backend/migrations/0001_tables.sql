@@ -47,7 +47,7 @@ CREATE TABLE "bill_payments" (
 	"waiting_since" timestamp (3) with time zone,
 	"attention_since" timestamp (3) with time zone,
 	"alerted_as_pending" boolean DEFAULT false NOT NULL,
-	"searchable" text DEFAULT '' NOT NULL,
+	"search_keys" "tsvector" DEFAULT '' NOT NULL,
 	CONSTRAINT "bill_payments_amount" CHECK ("bill_payments"."amount" > 0)
 );
 --> statement-breakpoint
@@ -104,7 +104,7 @@ CREATE TABLE "orders" (
 	"id" text PRIMARY KEY NOT NULL,
 	"seq" bigserial,
 	"code" text NOT NULL,
-	"searchable_code" text NOT NULL,
+	"search_keys" "tsvector" NOT NULL,
 	"vertical" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -329,13 +329,13 @@ CREATE INDEX "bill_payments_newest" ON "bill_payments" USING btree ("created_at"
 CREATE INDEX "bill_payments_by_status" ON "bill_payments" USING btree ("status","created_at","seq");--> statement-breakpoint
 CREATE INDEX "bill_payments_by_category" ON "bill_payments" USING btree ("category","created_at","seq");--> statement-breakpoint
 CREATE INDEX "bill_payments_by_biller" ON "bill_payments" USING btree ("biller_name","created_at","seq");--> statement-breakpoint
-CREATE INDEX "bill_payments_by_text" ON "bill_payments" USING gin ("searchable" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "bill_payments_by_text" ON "bill_payments" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "bill_payments_waiting" ON "bill_payments" USING btree ("waiting_since","seq") WHERE "bill_payments"."attention_since" is not null;--> statement-breakpoint
 CREATE INDEX "orders_newest" ON "orders" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_vertical" ON "orders" USING btree ("vertical","created_at","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("customer_id","created_at","seq");--> statement-breakpoint
-CREATE INDEX "orders_by_code" ON "orders" USING gin ("searchable_code" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_by_code" ON "orders" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "orders_waiting" ON "orders" USING btree ("waiting_since","seq") WHERE "orders"."status" in ('pending', 'accepted');--> statement-breakpoint
 CREATE INDEX "orders_active" ON "orders" USING btree ("rider_id") WHERE "orders"."status" in ('assigned', 'pickedUp');--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_owner" ON "ledger_entries" USING btree ("owner_type","owner_id");--> statement-breakpoint

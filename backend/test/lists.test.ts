@@ -66,6 +66,22 @@ describe('the orders list', () => {
       expect(await search(typed)).toEqual([id]);
     for (const typed of ['7q', '%%%', 'GR_7']) expect(await search(typed)).toEqual([]);
   });
+
+  test("search takes quotes and the index's own signs as text", async () => {
+    const { id } = await createOrder(world, { code: "O'K\\&|:*!🛵1" });
+    for (const typed of ["o'k", 'k\\&|:*', '!🛵1']) {
+      expect(await listed(`/orders?q=${encodeURIComponent(typed)}`)).toEqual([id]);
+    }
+  });
+
+  test('search pages through many matches and few in the order of the list', async () => {
+    const ids = [];
+    for (const number of [1, 2, 3, 4, 5]) {
+      ids.unshift((await createOrder(world, { code: `PAGED-${number}` })).id);
+      await createOrder(world);
+    }
+    expect(await pagedThrough('/orders?q=paged&limit=2')).toEqual(ids);
+  });
 });
 
 describe('time', () => {

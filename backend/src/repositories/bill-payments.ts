@@ -6,17 +6,20 @@ import type {
   DaySpan,
   Instant,
 } from '@delivery-ops/domain';
-import { and, eq, getTableColumns, gte, like, lt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lt, lte, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
-import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
+import { newestFirst, oldestFirst } from '../database/paging';
 import { rowStatement, statement, type Slots } from '../database/statement';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
+import { searchedList, type TextSearch } from '../database/text-search';
 import { attemptLogOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
 
 export type BillRow = typeof bills.$inferSelect;
+
+const { searchKeys: _keys, ...listedColumns } = getTableColumns(bills);
 
 const isAttemptOfBill = and(
   isOneOf(attempts.entityType, ['billPayment']),
@@ -24,11 +27,10 @@ const isAttemptOfBill = and(
 );
 const isFailed = isOneOf(bills.status, ['failed']);
 
-interface BillSearch extends PageWindow, Partial<DaySpan> {
+interface BillSearch extends TextSearch, Partial<DaySpan> {
   category?: BillCategory;
   statuses?: BillStatus[];
   billerName?: string;
-  pattern?: string;
   attentionBy?: Instant;
 }
 
@@ -36,22 +38,20 @@ export const searchBills = statement((db, slots: Slots<BillSearch>) => {
   const sort = slots.attentionBy
     ? oldestFirst(bills.waitingSince, bills.seq)
     : newestFirst(bills.createdAt, bills.seq);
+  const filters = and(
+    slots.category && eq(bills.category, slots.category),
+    slots.statuses && isAnyOf(bills.status, slots.statuses),
+    slots.billerName && eq(bills.billerName, slots.billerName),
+    slots.from && gte(bills.createdAt, slots.from),
+    slots.until && lt(bills.createdAt, slots.until),
+    slots.attentionBy && lte(bills.attentionSince, slots.attentionBy),
+  );
+  const { where, orderBy } = searchedList(bills, filters, sort, slots);
   return db
-    .select()
+    .select(listedColumns)
     .from(bills)
-    .where(
-      and(
-        slots.category && eq(bills.category, slots.category),
-        slots.statuses && isAnyOf(bills.status, slots.statuses),
-        slots.billerName && eq(bills.billerName, slots.billerName),
-        slots.from && gte(bills.createdAt, slots.from),
-        slots.until && lt(bills.createdAt, slots.until),
-        slots.pattern && like(bills.searchable, slots.pattern),
-        slots.attentionBy && lte(bills.attentionSince, slots.attentionBy),
-        sort.after(slots),
-      ),
-    )
-    .orderBy(...sort.orderBy)
+    .where(where)
+    .orderBy(...orderBy)
     .limit(slots.rowCount);
 });
 

@@ -6,29 +6,36 @@ import {
   type OrderStatus,
   type Vertical,
 } from '@delivery-ops/domain';
-import { and, count, eq, getTableColumns, gte, like, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList } from '../database/expressions';
-import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
+import { newestFirst, oldestFirst } from '../database/paging';
 import { rowStatement, statement, type Slot, type Slots } from '../database/statement';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
+import { searchedList, type TextSearch } from '../database/text-search';
 import { staffNameOf } from './staff';
 
 export type OrderRow = typeof orders.$inferSelect;
 
-const orderColumns = { ...getTableColumns(orders), riderName: riders.name };
+const {
+  searchKeys: _keys,
+  intakeDigest: _digest,
+  customerId,
+  customerPhone,
+  ...listed
+} = getTableColumns(orders);
+const orderColumns = { ...listed, riderName: riders.name };
 
 export function isStuckSince(threshold: Slot): SQL | undefined {
   return and(isOneOf(orders.status, waitingOrderStatuses), lt(orders.waitingSince, threshold));
 }
 
-interface OrderSearch extends PageWindow {
+interface OrderSearch extends TextSearch {
   vertical?: Vertical;
   statuses?: OrderStatus[];
   from?: Instant;
   until?: Instant;
-  codePattern?: string;
   stuckThreshold?: Instant;
 }
 
@@ -36,22 +43,20 @@ export const searchOrders = statement((db, slots: Slots<OrderSearch>) => {
   const sort = slots.stuckThreshold
     ? oldestFirst(orders.waitingSince, orders.seq)
     : newestFirst(orders.createdAt, orders.seq);
+  const filters = and(
+    slots.vertical && eq(orders.vertical, slots.vertical),
+    slots.statuses && isAnyOf(orders.status, slots.statuses),
+    slots.from && gte(orders.createdAt, slots.from),
+    slots.until && lt(orders.createdAt, slots.until),
+    slots.stuckThreshold && isStuckSince(slots.stuckThreshold),
+  );
+  const { where, orderBy } = searchedList(orders, filters, sort, slots);
   return db
     .select(orderColumns)
     .from(orders)
     .leftJoin(riders, eq(riders.id, orders.riderId))
-    .where(
-      and(
-        slots.vertical && eq(orders.vertical, slots.vertical),
-        slots.statuses && isAnyOf(orders.status, slots.statuses),
-        slots.from && gte(orders.createdAt, slots.from),
-        slots.until && lt(orders.createdAt, slots.until),
-        slots.codePattern && like(orders.searchableCode, slots.codePattern),
-        slots.stuckThreshold && isStuckSince(slots.stuckThreshold),
-        sort.after(slots),
-      ),
-    )
-    .orderBy(...sort.orderBy)
+    .where(where)
+    .orderBy(...orderBy)
     .limit(slots.rowCount);
 });
 
@@ -97,6 +102,8 @@ export const findOrderDetail = rowStatement((db, slots: Slots<{ id: string }>) =
   db
     .select({
       ...orderColumns,
+      customerId,
+      customerPhone,
       riderPhone: riders.phone,
       storeName: stores.name,
       events: timeline,

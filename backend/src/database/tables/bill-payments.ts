@@ -2,6 +2,7 @@ import { billCategories, billStatuses } from '@delivery-ops/domain';
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, money, sequence } from '../columns';
+import { searchKeys } from '../text-search';
 
 export const billPayments = pgTable(
   'bill_payments',
@@ -27,14 +28,14 @@ export const billPayments = pgTable(
     waitingSince: instant(),
     attentionSince: instant(),
     alertedAsPending: boolean().notNull().default(false),
-    searchable: text().notNull().default(''),
+    searchKeys: searchKeys().notNull().default(''),
   },
   (table) => [
     index('bill_payments_newest').on(table.createdAt, table.seq),
     index('bill_payments_by_status').on(table.status, table.createdAt, table.seq),
     index('bill_payments_by_category').on(table.category, table.createdAt, table.seq),
     index('bill_payments_by_biller').on(table.billerName, table.createdAt, table.seq),
-    index('bill_payments_by_text').using('gin', table.searchable.op('gin_trgm_ops')),
+    index('bill_payments_by_text').using('gin', table.searchKeys).with({ fastupdate: false }),
     index('bill_payments_waiting')
       .on(table.waitingSince, table.seq)
       .where(isNotNull(table.attentionSince)),

@@ -11,6 +11,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant, money, sequence } from '../columns';
 import { isOneOf } from '../expressions';
+import { searchKeys } from '../text-search';
 import { riders } from './riders';
 import { stores } from './stores';
 
@@ -20,7 +21,7 @@ export const orders = pgTable(
     id: text().primaryKey(),
     seq: sequence(),
     code: text().notNull(),
-    searchableCode: text().notNull(),
+    searchKeys: searchKeys().notNull(),
     vertical: text({ enum: verticals }).notNull(),
     status: text({ enum: orderStatuses }).notNull().default('pending'),
     version: integer().notNull().default(1),
@@ -48,7 +49,7 @@ export const orders = pgTable(
     index('orders_by_status').on(table.status, table.createdAt, table.seq),
     index('orders_by_vertical').on(table.vertical, table.createdAt, table.seq),
     index('orders_by_customer').on(table.customerId, table.createdAt, table.seq),
-    index('orders_by_code').using('gin', table.searchableCode.op('gin_trgm_ops')),
+    index('orders_by_code').using('gin', table.searchKeys).with({ fastupdate: false }),
     index('orders_waiting')
       .on(table.waitingSince, table.seq)
       .where(isOneOf(table.status, waitingOrderStatuses)),

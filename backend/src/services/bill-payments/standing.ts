@@ -14,7 +14,7 @@ import { raiseAlert, resolveAlert } from '../alerts';
 import { openCase } from '../payments/case-opening';
 import type { Payable } from '../payments/payable';
 import type { Write } from '../write';
-import { readBill, searchable, type Bill } from './reading';
+import { readBill, searchKeysOf, type Bill } from './reading';
 
 export const payableBill: Payable = {
   lock: ({ db }, id) => lockBill(db, { id }),
@@ -62,7 +62,6 @@ export function standingOf(bill: Bill, now: Instant): Standing {
   const caseSince = bill.cases.find(({ closedAt }) => !closedAt)?.openedAt;
   const isUnsettled = status === 'failed' || status === 'pending';
   const graceMs = status === 'pending' ? LONG_PENDING_MS : 0;
-  const references = attemptLog.flatMap(({ ref, providerRef }) => [ref, providerRef ?? '']);
 
   return {
     status,
@@ -76,7 +75,7 @@ export function standingOf(bill: Bill, now: Instant): Standing {
     waitingSince: earliest(caseSince, isUnsettled && bill.createdAt),
     attentionSince: earliest(caseSince, isUnsettled && shift(statusSince, graceMs)),
     alertedAsPending: bill.alertedAsPending && !hasMoved,
-    searchable: searchable(bill.id, bill.customerName, bill.customerRef, ...references),
+    searchKeys: searchKeysOf(bill),
   };
 }
 

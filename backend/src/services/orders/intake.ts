@@ -1,6 +1,5 @@
 import {
   paymentStateOf,
-  searchableCode,
   waitStart,
   type NewOrder,
   type OrderDetail,
@@ -19,7 +18,7 @@ import { findStoreStanding } from '../../repositories/stores';
 import type { Context } from '../context';
 import { requireOwnCurrency } from '../currency';
 import { write } from '../write';
-import { publishOrder, readOrder } from './reading';
+import { publishOrder, readOrder, searchKeysOfCode } from './reading';
 import { legalActionTowards, takeStep } from './steps';
 
 export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
@@ -36,7 +35,7 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
     const isNew = await insertOrderIfNew(db, {
       ...fields,
       intakeDigest,
-      searchableCode: searchableCode(order.code),
+      searchKeys: searchKeysOfCode(order.code),
       waitingSince: waitStart(now, order.scheduledFor ?? null),
       createdAt: now,
       updatedAt: now,

@@ -13,8 +13,14 @@ import {
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
-import { containing, literally } from '../../database/expressions';
 import { readPage } from '../../database/paging';
+import {
+  endingsOf,
+  keyEqualTo,
+  keysOf,
+  keyStartingWith,
+  searchPage,
+} from '../../database/text-search';
 import { findOrderDetail, searchOrders } from '../../repositories/orders';
 import type { Context } from '../context';
 import type { Write } from '../write';
@@ -24,21 +30,26 @@ export function listOrders(
   filter: OrderFilter,
 ): Promise<Page<Order>> {
   return readPage(filter, filter.stuck ? 'waitingSince' : 'createdAt', (window) =>
-    searchOrders(database.db, {
-      ...window,
-      ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
-      vertical: filter.vertical,
-      statuses: filter.status,
-      codePattern: codePatternOf(filter.q ?? ''),
-      stuckThreshold: filter.stuck ? stuckThreshold(clock.now()) : undefined,
-    }),
+    searchPage(wantedKeyOf(filter.q ?? ''), window, (search) =>
+      searchOrders(database.db, {
+        ...search,
+        ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+        vertical: filter.vertical,
+        statuses: filter.status,
+        stuckThreshold: filter.stuck ? stuckThreshold(clock.now()) : undefined,
+      }),
+    ),
   );
 }
 
-function codePatternOf(typed: string): string | undefined {
+export function searchKeysOfCode(code: string): string {
+  return keysOf(endingsOf(searchableCode(code)));
+}
+
+function wantedKeyOf(typed: string): string | undefined {
   const code = searchableCode(typed);
   if (code === '') return undefined;
-  return code.length < MIN_CODE_SEARCH ? literally(code) : containing(code);
+  return code.length < MIN_CODE_SEARCH ? keyEqualTo(code) : keyStartingWith(code);
 }
 
 export async function getOrder(context: Context, role: Role, id: string): Promise<OrderDetail> {

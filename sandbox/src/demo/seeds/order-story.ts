@@ -1,10 +1,10 @@
 import { digestOf } from '@delivery-ops/backend/core/secrets';
 import type { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import type { orderEvents, orderNotes, orders } from '@delivery-ops/backend/database/tables/orders';
+import { searchKeysOfCode } from '@delivery-ops/backend/services/orders/reading';
 import {
   orderStatusLabel,
   orderSteps,
-  searchableCode,
   waitStart,
   type Instant,
   type NewOrder,
@@ -48,7 +48,7 @@ export function rowsOf({
   return {
     order: {
       ...order,
-      searchableCode: searchableCode(order.code),
+      searchKeys: searchKeysOfCode(order.code),
       status,
       version: 1 + steps.length,
       paymentState: !wasPaid ? 'unpaid' : status === 'cancelled' ? 'refunded' : 'paid',

@@ -1,0 +1,81 @@
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { customType, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import type { PageWindow, SortOrder } from './paging';
+import type { Slots } from './statement';
+
+// Any part of a word is the start of one of its endings, so an index of endings finds exactly the
+// rows that match. Trigrams find far more than that in codes and numbers, and slow down with them.
+
+export const searchKeys = customType<{ data: string; driverData: string }>({
+  dataType: () => 'tsvector',
+});
+
+const SHORTEST_ENDING = 3;
+/** Endings grow with the square of a word, and a provider's reference can be any length. */
+const LONGEST_WORD = 200;
+const SKIMMED_ROWS = 1000;
+
+const quoted = (key: string): string => `'${key.replace(/['\\]/g, '$&$&')}'`;
+
+/** The word, and each of its endings from three characters up. */
+export function endingsOf(word: string): string[] {
+  const characters = [...word].slice(0, LONGEST_WORD);
+  const count = Math.max(1, characters.length - SHORTEST_ENDING + 1);
+  return Array.from({ length: count }, (_, start) => characters.slice(start).join(''));
+}
+
+/** A value for a `searchKeys` column. */
+export function keysOf(keys: string[]): string {
+  return keys.filter(Boolean).map(quoted).join(' ');
+}
+
+export const keyEqualTo = quoted;
+
+export function keyStartingWith(text: string): string {
+  return `${quoted(text)}:*`;
+}
+
+/** The two ways to search a list. A statement is given one at a time. */
+export interface TextSearch extends PageWindow {
+  skimFor?: string;
+  lookUp?: string;
+}
+
+/**
+ * A common text fills a page from the list's first rows, while the index would fetch all its
+ * matches. A rare one is the reverse. PostgreSQL cannot tell which it has, so both are tried.
+ */
+export async function searchPage<Row>(
+  key: string | undefined,
+  window: PageWindow,
+  read: (search: TextSearch) => Promise<Row[]>,
+): Promise<Row[]> {
+  const skimmed = await read({ ...window, skimFor: key });
+  if (key === undefined || skimmed.length === window.rowCount) return skimmed;
+  return read({ ...window, lookUp: key });
+}
+
+/** The condition and order for a page of a filtered list, narrowed by the search if there is one. */
+export function searchedList(
+  table: PgTable & Record<'id' | 'searchKeys', PgColumn>,
+  filters: SQL | undefined,
+  sort: SortOrder,
+  slots: Slots<TextSearch>,
+): { where: SQL | undefined; orderBy: SQL[] } {
+  const listed = and(filters, sort.after(slots)) ?? sql`true`;
+  if (slots.skimFor) {
+    const matches = sql`(
+      select id from (
+        select ${table.id}, ${table.searchKeys} from ${table} where ${listed}
+        order by ${sql.join(sort.orderBy, sql`, `)} limit ${sql.raw(String(SKIMMED_ROWS))}
+      ) skimmed where search_keys @@ ${slots.skimFor}::tsquery limit ${slots.rowCount})`;
+    return { where: inArray(table.id, matches), orderBy: sort.orderBy };
+  }
+  if (!slots.lookUp) return { where: listed, orderBy: sort.orderBy };
+  return {
+    // As a subquery the text stays hidden from the planner, which takes any prefix to be common.
+    where: and(listed, sql`${table.searchKeys} @@ (select ${slots.lookUp}::tsquery)`),
+    // No index runs newest first with nulls last, so the whole history is never walked instead.
+    orderBy: sort.orderBy.map((term) => sql`${term} nulls last`),
+  };
+}
