@@ -10,7 +10,7 @@ function downwards(root, layers) {
 
 export default {
   forbidden: [
-    ...downwards('', ['cli', 'sandbox', 'backend', 'mobile', 'domain']),
+    ...downwards('', ['bench', 'cli', 'sandbox', 'backend', 'mobile', 'domain']),
     ...downwards('backend/src/', [
       'api',
       'workers',

@@ -1,9 +1,7 @@
 import type { BusinessDay } from '@delivery-ops/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-// The package's index would bundle its seven other kinds of chart.
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { Text } from '../../components/Text';
 import { fontFamilies, type Tone } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
