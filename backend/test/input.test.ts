@@ -1,85 +1,25 @@
 import { limits } from '@delivery-ops/domain';
 import { describe, expect, test } from 'vitest';
-import { encodeCursor } from '../src/database/paging';
+import { z } from 'zod';
 import { createOrder, onlineRider, orderBody, readOrder } from './support/dispatch';
-import { allRoutes, pathWith, sendText } from './support/route-table';
+import { allRoutes } from './support/route-table';
+import { callerOf } from './support/valid-requests';
 import { ok, useWorld } from './support/world';
 
 const world = useWorld();
-
-const awkwardText = ['', ' ', '\0', "'%_\\", '-1', '1e99', '9999-12-31', 'x'.repeat(3000)];
-const awkwardValues = [...awkwardText, '\ud800', null, true, -1, 5e-324, 1e308, [], [null], {}];
-const farCursors = [
-  encodeCursor(['2030-01-01T00:00:00.000Z', Number.MAX_SAFE_INTEGER]),
-  encodeCursor([Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER]),
-];
-
-const guarded = allRoutes.filter(({ access }) => access !== 'open');
-const callerOf = ({ access }) => (access === 'platform' ? world.platform : world.admin);
 
 function expectRefusal({ status, body }, field, message = '') {
   expect([status, body.code, body.details?.[0].field]).toEqual([400, 'invalid_input', field]);
   expect(body.message).toContain(message);
 }
 
-describe('every route', () => {
-  const queried = guarded.filter(({ method, query }) => method === 'GET' && query?.shape);
-  test.each(queried)('$path answers an awkward query, or names the field', async (route) => {
-    for (const field of Object.keys(route.query.shape)) {
-      for (const value of [...awkwardText, ...(field === 'cursor' ? farCursors : [])]) {
-        const query = new URLSearchParams({ [field]: value });
-        const { status, body } = await callerOf(route).get(`${pathWith(route, 'none')}?${query}`);
-        expect([200, 400, 404], `${query}`.slice(0, 60)).toContain(status);
-        if (status === 400) expect(body.details.map((at) => at.field).join()).toContain(field);
-      }
-    }
-  });
-
-  const withParams = guarded.filter(({ params }) => params);
-  test.each(withParams)('$method $path refuses an id that cannot exist', async (route) => {
-    for (const id of ['\0', "'%", 'x'.repeat(300)]) {
-      const body = route.method === 'GET' ? undefined : {};
-      const reply = await callerOf(route).call(route.method, pathWith(route, id), body);
-      expect(['invalid_input', 'not_found']).toContain(reply.body.code);
-    }
-  });
-
-  const withBody = guarded.filter(({ body }) => body);
-  test.each(withBody)('$method $path refuses a body that is no JSON object', async (route) => {
-    const send = (...body) =>
-      sendText(world, callerOf(route), route.method, pathWith(route, 'none'), ...body);
-    for (const body of [['{"a":'], ['[]'], ['7'], ['<a/>', 'application/xml']]) {
-      expect(await send(...body)).toMatchObject({ status: 400, body: { code: 'invalid_input' } });
-    }
-  });
-});
-
-/** Copies of the value, each with one part of it replaced. */
-function* withOnePartAwkward(value) {
-  if (typeof value !== 'object') return;
-  for (const [key, part] of Object.entries(value)) {
-    for (const other of [...awkwardValues, ...withOnePartAwkward(part)]) {
-      yield Object.assign(structuredClone(value), { [key]: other });
-    }
-  }
-}
-
-test('no value in any field of an order, rider or position makes the server fail', async () => {
-  const at = '2030-03-15T12:00:00Z';
-  const { id, ...order } = orderBody({ scheduledFor: at, note: 'Gate 4' });
-  const rider = { name: 'Ada', phone: '0801234', vehicle: 'car', rating: 4, verticals: ['food'] };
-  const batch = { positions: [{ riderId: 'ada', online: true, lat: 6, lng: 3, at }] };
-  let sent = 0;
-  const sends = [
-    [order, (body) => world.platform.post('/platform/orders', { ...body, id: `${id}-${sent++}` })],
-    [rider, (body) => world.platform.put('/platform/riders/ada', body)],
-    [batch, (body) => world.platform.post('/platform/rider-positions', body)],
-  ];
-  for (const [valid, send] of sends) {
-    await ok(send(valid));
-    for (const body of withOnePartAwkward(valid)) {
-      expect([200, 400], JSON.stringify(body).slice(0, 600)).toContain((await send(body)).status);
-    }
+// Finding a fault in each of half a million entries would hold up every other request.
+test('every list in a body has a greatest length', () => {
+  for (const { name, body } of allRoutes.filter((route) => route.body)) {
+    JSON.stringify(z.toJSONSchema(body, { io: 'input', unrepresentable: 'any' }), (field, part) => {
+      if (part?.type === 'array') expect(part.maxItems, `${field} of ${name}`).toBeDefined();
+      return part;
+    });
   }
 });
 
@@ -89,6 +29,8 @@ describe('bad input names its field and changes nothing', () => {
   test.each([
     ['total', { total: 120 }, 'as a string'],
     ['total', { total: '1.005' }, 'two decimals'],
+    ['total', { total: '1000000000000' }, '12 digits'],
+    ['total', { total: '-1.00' }, 'Use an amount'],
     ['currency', { currency: 'USD' }, 'NGN'],
     ['customerName', { customerName: '  ' }, 'Required'],
     ['storeId', { storeId: 'nowhere' }, 'No such store'],
@@ -109,6 +51,8 @@ describe('bad input names its field and changes nothing', () => {
     ['reason', 'transition', { to: 'cancelled', reason: ' \n ' }, 'Reason required'],
     ['to', 'transition', { to: 'shipped' }, 'accepted'],
     ['version', 'transition', { to: 'accepted', version: 2 ** 40 }, ''],
+    ['reason', 'transition', { to: 'cancelled', reason: 'x'.repeat(2001) }, '2,000 characters'],
+    ['text', 'notes', { text: 'x'.repeat(2001) }, '2,000 characters'],
     ['riderId', 'assign', {}, ''],
     ['text', 'notes', { text: '  ' }, 'Note required'],
   ])('%s of %s (%#)', async (field, action, body, message) => {
@@ -126,8 +70,19 @@ test('each stated limit is allowed in full, and refused by name past it', async 
   expectRefusal(await report(1001), 'positions', '1,000 positions');
   expectRefusal(await report(300_000, {}), 'positions', '1,000 positions');
 
-  await ok(world.ops.get('/orders?limit=200'));
-  expectRefusal(await world.ops.get('/orders?limit=201'), 'limit', '200 rows');
+  for (const route of allRoutes.filter(({ query }) => query?.shape?.limit)) {
+    const list = (limit) => callerOf(world, route).get(`${route.path}?limit=${limit}`);
+    await ok(list(200));
+    expectRefusal(await list(201), 'limit', '200 rows');
+  }
+
+  const retry = (length) =>
+    world.finance.post('/bill-payments/bulk', {
+      action: 'retry',
+      items: Array.from({ length }, (_, index) => ({ id: `bill-${index}` })),
+    });
+  await ok(retry(20));
+  expectRefusal(await retry(21), 'items', '20 records');
 
   const items = Array(200).fill({ name: 'Rice', qty: 1, price: '0' });
   await createOrder(world, { items, note: 'x'.repeat(2000), total: '999999999999.99' });

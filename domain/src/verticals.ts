@@ -4,7 +4,10 @@ export const verticals = ['food', 'store', 'errand', 'cleaning', 'mealPrep', 'sk
 export const vertical = z.enum(verticals);
 export type Vertical = z.infer<typeof vertical>;
 
-export const verticalList = z.array(vertical).overwrite((list) => [...new Set(list)]);
+export const verticalList = z
+  .array(vertical)
+  .max(100, 'At most 100 entries')
+  .overwrite((list) => [...new Set(list)]);
 
 export const verticalLabels: Record<Vertical, string> = {
   food: 'Food',

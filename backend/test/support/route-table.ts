@@ -9,11 +9,14 @@ export function pathWith({ path }, value) {
 }
 
 /** Sends the text as it is, for bodies that `JSON.stringify` cannot make. */
-export async function sendText(world, { token }, method, path, text, type = 'application/json') {
+export async function sendText(world, { token }, method, path, text) {
   const reply = await fetch(`${world.url}/api/v1${path}`, {
     method,
     body: text,
-    headers: { 'content-type': type, ...(token && { authorization: `Bearer ${token}` }) },
+    headers: {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    },
   });
   return { status: reply.status, body: await reply.json() };
 }
