@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { liveMessage, liveProtocols } from '@delivery-ops/domain';
+import { liveMessage } from '@delivery-ops/domain';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
@@ -7,15 +7,13 @@ import { staff } from '../src/database/tables/staff';
 import { LiveBus } from '../src/services/live-bus';
 import { write } from '../src/services/write';
 import { assignedOrder, createOrder, onlineRider } from './support/dispatch';
+import { openLiveSocket } from './support/live';
 import { ok, useWorld } from './support/world';
 
 const world = useWorld();
 
 async function listenAs({ token }) {
-  const socket = new WebSocket(
-    `${world.url.replace('http', 'ws')}/api/v1/live`,
-    liveProtocols(token),
-  );
+  const socket = openLiveSocket(world.url, token);
   const messages = [];
   socket.on('message', (text) => messages.push(liveMessage.parse(JSON.parse(text))));
   const closed = new Promise((resolve) => socket.on('close', resolve));

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { liveProtocols } from '@delivery-ops/domain';
-import WebSocket from 'ws';
+import { openLiveSocket } from '../../backend/test/support/live';
 import { clientFor } from '../../backend/test/support/world';
 
 const PATIENCE_MS = 90_000;
@@ -66,8 +65,7 @@ export function phoneOn(node, session) {
   }
 
   function connect() {
-    const url = `${node.origin.replace('http', 'ws')}/api/v1/live`;
-    socket = new WebSocket(url, liveProtocols(session.accessToken))
+    socket = openLiveSocket(node.origin, session.accessToken)
       .on('open', () => tell('everything'))
       .on('message', (text) => hear(JSON.parse(text)))
       .on('error', () => undefined)
