@@ -42,3 +42,30 @@ export function formatMoney(value: Money, currency: string): string {
     .replace(/\B(?=(\d{3})+\.)/g, ',');
   return `${decimal.isNegative() ? '-' : ''}${currencySigns[currency] ?? `${currency} `}${digits}`;
 }
+
+/** In threes, or in India's twos and a three. */
+const groupedBy = (mark: string): string => `[1-9]\\d{0,2}(?:${mark}\\d{2,3})*${mark}\\d{3}`;
+
+/** A lone dot before three digits is in none of these: 1.500 could be meant either way. */
+const TYPED_AMOUNTS = [
+  new RegExp(`^(\\d+|${groupedBy("[\\s']")})(?:[.,](\\d{1,2}))?$`),
+  new RegExp(`^(${groupedBy(',')})(?:\\.(\\d{1,2}))?$`),
+  new RegExp(`^(${groupedBy('\\.')}),(\\d{1,2})$`),
+];
+
+/** Reads an amount as a person types it: grouped, with a decimal comma, or with its currency. */
+export function typedAmount(currency: string): z.ZodType<Money, string> {
+  return z
+    .string()
+    .overwrite((typed) => {
+      const figure = typed
+        .toUpperCase()
+        .replace(currency, '')
+        .replace(currencySigns[currency] ?? '', '')
+        .trim();
+      const [, whole, cents = '0'] =
+        TYPED_AMOUNTS.map((form) => form.exec(figure)).find(Boolean) ?? [];
+      return whole ? `${whole.replace(/\D/g, '')}.${cents}` : typed;
+    })
+    .pipe(amountOrZero);
+}

@@ -12,6 +12,7 @@ import {
   orderSteps,
   spanOfDay,
   sumMoney,
+  typedAmount,
 } from '../src';
 
 describe('orders', () => {
@@ -100,4 +101,15 @@ test.each([
   ['Europe/London', '2030-10-27', '2030-10-26T23:00:00.000Z', '2030-10-28T00:00:00.000Z'],
 ])('in %s, %s runs from midnight to midnight', (zone, day, from, until) => {
   expect(spanOfDay(day, zone)).toEqual({ from, until });
+});
+
+test('an amount is read as people type it, and refused when it could mean two things', () => {
+  const read = (typed) => typedAmount('NGN').safeParse(typed).data;
+  for (const typed of ['50000', '50,000', ' 50 000 ', '₦50,000.00', 'ngn 50000,0', '50.000,00']) {
+    expect(read(typed), typed).toBe('50000.00');
+  }
+  expect(['1,50,000', '12,5', '0'].map(read)).toEqual(['150000.00', '12.50', '0.00']);
+  for (const typed of ['50.000', '0,500', '5,0000', '5 0', '$50', '-5', '50k', '1'.repeat(13)]) {
+    expect(read(typed), typed).toBeUndefined();
+  }
 });

@@ -8,6 +8,8 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Ada Obi');
   await press('Invite');
   await screen.findByText('Use an address such as ada@example.com');
+  await press('Back');
+  await press('Keep editing');
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'Ada@example.test');
   await press('Invite');
   await screen.findByText('Invite this person?');
@@ -18,7 +20,10 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   await press('Finance lead', 'radio');
   await press('Change role');
   await press('Set limit');
-  fireEvent.changeText(await screen.findByLabelText('Limit'), '2500');
+  fireEvent.changeText(await screen.findByLabelText('Limit'), '2.500');
+  await press('Set limit');
+  await screen.findByText(/Use an amount such as/);
+  fireEvent.changeText(screen.getByLabelText('Limit'), '2,500');
   await press('Set limit');
   await screen.findByText(/2,500\.00/);
   await press('Disable');

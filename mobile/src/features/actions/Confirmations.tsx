@@ -36,7 +36,8 @@ interface Props {
 function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
   const online = useOnline();
   const [tried, setTried] = useState(false);
-  const complaint = draft.trim() === '' ? asked.text?.whenEmpty : undefined;
+  const figure = asked.text?.figure?.safeParse(draft);
+  const complaint = draft.trim() === '' ? asked.text?.whenEmpty : figure?.error?.issues[0]?.message;
 
   function close(): void {
     useConfirmation.setState((now) => (now.asked === asked ? { asked: undefined } : now));
@@ -52,7 +53,7 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
     setTried(true);
     if (complaint) return;
     send(async (write) => {
-      const report = await asked.send(write, draft.trim());
+      const report = await asked.send(write, figure?.data ?? draft.trim());
       close();
       onDraft('');
       return report;
@@ -87,7 +88,8 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
       {asked.body}
       {asked.text && (
         <TextField
-          multiline
+          multiline={!figure}
+          inputMode={figure && 'decimal'}
           autoFocus
           label={asked.text.label}
           placeholder={asked.text.placeholder}

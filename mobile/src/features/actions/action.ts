@@ -1,5 +1,6 @@
 import type { Verdict } from '@delivery-ops/domain';
 import type { ReactNode } from 'react';
+import type { ZodType } from 'zod';
 import { create } from 'zustand';
 import type { Write } from '../../api/writes';
 import type { Glyph } from '../../components/Icon';
@@ -13,7 +14,13 @@ export interface Confirmation {
   label: string;
   destructive?: boolean;
   /** Asks for words, such as a reason. With `whenEmpty` they are required. */
-  text?: { label: string; placeholder?: string; whenEmpty?: string };
+  text?: {
+    label: string;
+    placeholder?: string;
+    whenEmpty?: string;
+    /** Makes the field one for a figure, which `send` gets as this reads it. */
+    figure?: ZodType<string, string>;
+  };
   /** Does the deed and resolves to the toast that reports it. */
   send: (write: Write, text: string) => Promise<string | undefined>;
 }

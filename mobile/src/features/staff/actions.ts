@@ -1,4 +1,11 @@
-import { roleLabels, type Role, type StaffChange, type StaffMember } from '@delivery-ops/domain';
+import {
+  formatMoney,
+  roleLabels,
+  typedAmount,
+  type Role,
+  type StaffChange,
+  type StaffMember,
+} from '@delivery-ops/domain';
 import { askToConfirm, type Action, type Confirmation } from '../actions/action';
 
 function askToChange(
@@ -23,13 +30,18 @@ export function askForRole(member: StaffMember, role: Role): void {
   }));
 }
 
-export function askForLimit(member: StaffMember): void {
+export function askForLimit(member: StaffMember, currency: string): void {
   askToChange(
     member,
     {
       title: `${member.displayName}'s withdrawal limit`,
-      message: 'Larger withdrawals need a super admin.',
-      text: { label: 'Limit', placeholder: '50000.00', whenEmpty: 'Limit required' },
+      message: `It is ${formatMoney(member.withdrawalLimit, currency)} now. Larger withdrawals need a super admin.`,
+      text: {
+        label: 'Limit',
+        placeholder: '50,000.00',
+        whenEmpty: 'Limit required',
+        figure: typedAmount(currency),
+      },
       label: 'Set limit',
     },
     (withdrawalLimit) => ({ withdrawalLimit }),

@@ -1,19 +1,26 @@
 import { roleLabels, staffInvitation, type StaffInvitation } from '@delivery-ops/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Page } from '../../components/Page';
 import { FormField } from '../../components/TextField';
 import { askToConfirm } from '../../features/actions/action';
 import { ActionBar } from '../../features/actions/ActionBar';
+import { LeaveGuard } from '../../features/actions/LeaveGuard';
 import { RoleChoice } from '../../features/staff/RoleChoice';
-import type { ScreenProps } from '../../types/screens';
+import type { ScreenParams, ScreenProps } from '../../types/screens';
 
 export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const [invited, setInvited] = useState<ScreenParams['StaffDetail']>();
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(staffInvitation),
     defaultValues: { email: '', displayName: '', role: 'analyst' },
   });
+
+  // After the redraw, when the guard has stood down.
+  useEffect(() => {
+    if (invited) navigation.replace('StaffDetail', invited);
+  }, [invited, navigation]);
 
   function askToInvite(body: StaffInvitation): void {
     askToConfirm({
@@ -22,7 +29,7 @@ export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactEl
       label: 'Invite',
       send: async (write) => {
         const { id, mail } = await write('inviteStaffMember', { body });
-        navigation.replace('StaffDetail', { id, mail });
+        setInvited({ id, mail });
         return mail === 'sent' ? `Invitation mailed to ${body.email}` : `${body.email} invited`;
       },
     });
@@ -51,6 +58,7 @@ export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactEl
         name="role"
         render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />}
       />
+      <LeaveGuard active={formState.isDirty && !invited} />
     </Page>
   );
 }

@@ -51,7 +51,7 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
                   kind="outline"
                   label="Set limit"
                   disabled={!online}
-                  onPress={() => askForLimit(member)}
+                  onPress={() => askForLimit(member, currency)}
                 />
               </Fact>
             )}
