@@ -16,6 +16,14 @@ const origin = secureUrl
   .refine((value) => /^https?:\/\/[^/?#@]+\/?$/i.test(value), 'Leave out the path')
   .transform((value) => new URL(value).origin);
 
+const isTileTemplate = (value: string): boolean =>
+  /^https?:\/\/[\w.:-]+\//i.test(value) && value.match(/{.*?}/g)?.sort().join('') === '{x}{y}{z}';
+
+const tileTemplate = secureUrl.refine(
+  isTileTemplate,
+  'Use one host, and an address such as https://tiles.example.com/{z}/{x}/{y}.png',
+);
+
 const wholeNumber = (least: number, most: number): z.ZodType<number> => {
   const error = `Use a whole number from ${least} to ${most}`;
   return z.coerce.number(error).int(error).min(least, error).max(most, error);
@@ -76,6 +84,8 @@ export const serveEnvironment = databaseEnvironment.extend({
   TIME_ZONE: timeZone,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtps://user:password@host' }).optional(),
   MAIL_FROM: z.email().optional(),
+  MAP_TILES_URL: tileTemplate.optional(),
+  MAP_TILES_CREDIT: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT,
   TRUSTED_PROXIES: networkList.default([]),

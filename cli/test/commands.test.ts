@@ -15,10 +15,12 @@ test('serve names every missing or wrong setting at once, and repeats no value',
     TIME_ZONE: 'Lagos',
     PORT: 'eighty',
     TRUSTED_PROXIES: 'true',
+    MAP_TILES_URL: 'https://{s}.tiles.example.test/{z}/{x}/{y}.png',
   });
   expect(code).toBe(1);
   expect(stderr).not.toContain('hunter2');
   expect(stderr).toContain('PUBLIC_URL: Use https');
+  expect(stderr).toContain('MAP_TILES_URL: Use one host');
   for (const name of ['OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET', 'CURRENCY']) {
     expect(stderr).toContain(`${name}: Not set`);
   }

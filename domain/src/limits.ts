@@ -5,5 +5,6 @@ export const limits = {
   positionsPerBatch: 1000,
   recordsPerBulkCall: 20,
   rowsPerPage: 200,
+  pickupPoints: 2000,
   onlineRiders: 5000,
 } as const;

@@ -4,13 +4,17 @@ import { requiredText } from './fields';
 export const latitude = z.number('Use a number from -90 to 90').min(-90).max(90);
 export const longitude = z.number('Use a number from -180 to 180').min(-180).max(180);
 
-export const place = z.object({ lat: latitude, lng: longitude, text: requiredText(500) });
+export const coordinates = z.object({ lat: latitude, lng: longitude });
+export type Coordinates = z.infer<typeof coordinates>;
+
+export const place = coordinates.extend({ text: requiredText(500) });
 export type Place = z.infer<typeof place>;
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+export const mapTiles = z.object({
+  url: z.string().describe('A template with {z}, {x} and {y}'),
+  credit: z.string().optional(),
+});
+export type MapTiles = z.infer<typeof mapTiles>;
 
 const EARTH_RADIUS_KM = 6371;
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;

@@ -12,10 +12,13 @@ export const slowCallerTimeouts = {
 };
 
 export async function registerProtections(app: FastifyInstance, settings: Settings): Promise<void> {
+  const tileOrigins = settings.mapTiles ? [new URL(settings.mapTiles.url).origin] : [];
   await app.register(helmet, {
     // The sign-in popup visits the identity provider and must still find its opener afterwards.
     crossOriginOpenerPolicy: false,
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    contentSecurityPolicy: {
+      directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', ...tileOrigins] },
+    },
   });
   await registerRateLimits(app, settings.rateLimits);
 }

@@ -1,3 +1,5 @@
+import type { MapTiles } from '@delivery-ops/domain';
+
 /** Requests a minute. docs/deploying.md says whom each counts. */
 export const defaultRateLimits = { staff: 1200, platform: 60_000, anonymous: 1200 };
 export type RateLimits = typeof defaultRateLimits;
@@ -11,6 +13,8 @@ export interface Settings {
   trustedProxies?: string[];
   /** The folder of the app's web build. Without one, only the API is served. */
   webDir?: string;
+  /** Without them, the browser's maps have no streets and contact no other server. */
+  mapTiles?: MapTiles;
   /** For the demo, which serves its own store documents without TLS. */
   allowsHttpDocuments?: boolean;
   /** Without them, nobody is limited. */

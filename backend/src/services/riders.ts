@@ -2,6 +2,7 @@ import {
   judgeRiderStatus,
   limits,
   silenceThreshold,
+  type Coordinates,
   type Instant,
   type Page,
   type Rider,
@@ -13,6 +14,7 @@ import { enforce, found } from '../core/errors';
 import type { Db } from '../database/database';
 import { containing } from '../database/expressions';
 import { readPage } from '../database/paging';
+import { findPickupPoints } from '../repositories/pickup-points';
 import {
   findRiderDetail,
   lockRiders,
@@ -23,6 +25,10 @@ import {
 import { registerBankAccount } from './bank-accounts';
 import type { Context } from './context';
 import { staffWrite, write, type Actor, type Write } from './write';
+
+export async function listPickupPoints({ database }: Context): Promise<{ items: Coordinates[] }> {
+  return { items: await findPickupPoints(database.db, {}) };
+}
 
 export function listRiders(
   { database, clock }: Context,

@@ -45,6 +45,9 @@ export const serveCommand = new Command('serve')
           platform: env.PLATFORM_RATE_LIMIT,
           anonymous: env.ANONYMOUS_RATE_LIMIT,
         },
+        mapTiles: env.MAP_TILES_URL
+          ? { url: env.MAP_TILES_URL, credit: env.MAP_TILES_CREDIT }
+          : undefined,
         logLevel: env.LOG_LEVEL,
       },
     });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { byId, commaList, nothing, queryFlag, searchText } from '../fields';
 import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
+import { coordinates } from '../places';
 import type { RouteTable } from '../route-spec';
 import { rider, riderDetail, riderPosition, riderProfile, riderStatus } from './schemas';
 
@@ -30,6 +31,13 @@ export const riderRoutes = {
     params: byId,
     output: riderDetail,
     refreshOn: ['riders', 'positions'],
+  },
+  listPickupPoints: {
+    method: 'GET',
+    path: '/pickup-points',
+    access: 'riders.manage',
+    summary: 'Where open orders are picked up: each place once, up to 2,000',
+    output: z.object({ items: z.array(coordinates) }),
   },
   suspendRider: {
     method: 'POST',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mapTiles } from '../places';
 import { staffMember } from '../staff/schemas';
 
 export const APP_CLIENT_ID = 'delivery-ops-app';
@@ -12,5 +13,6 @@ export type SessionTokens = z.infer<typeof sessionTokens>;
 export const signedInStaff = staffMember.extend({
   currency: z.string().describe("The business's one currency"),
   timeZone: z.string().describe('The zone in which business days are counted'),
+  mapTiles: mapTiles.optional().describe("The operator's streets for the browser's maps"),
 });
 export type SignedInStaff = z.infer<typeof signedInStaff>;

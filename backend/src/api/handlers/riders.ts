@@ -1,11 +1,18 @@
 import type { riderRoutes } from '@delivery-ops/domain';
 import { recordPositions } from '../../services/rider-positions';
-import { getRider, listRiders, saveRider, setRiderStatus } from '../../services/riders';
+import {
+  getRider,
+  listPickupPoints,
+  listRiders,
+  saveRider,
+  setRiderStatus,
+} from '../../services/riders';
 import type { HandlersOf } from './types';
 
 export const riderHandlers: HandlersOf<typeof riderRoutes> = {
   listRiders: (context, { query }) => listRiders(context, query),
   getRider: (context, { params }) => getRider(context, params.id),
+  listPickupPoints,
   suspendRider: (context, { actor, params }) =>
     setRiderStatus(context, actor, params.id, 'suspended'),
   reactivateRider: (context, { actor, params }) =>

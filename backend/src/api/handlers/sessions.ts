@@ -14,9 +14,10 @@ export const sessionHandlers: HandlersOf<typeof sessionRoutes> = {
     await endSession(context, body.refreshToken ?? bearerOf(request));
     return {};
   },
-  getMe: ({ settings: { currency, timeZone } }, { actor }) => ({
+  getMe: ({ settings: { currency, timeZone, mapTiles } }, { actor }) => ({
     ...actor.staff,
     currency,
     timeZone,
+    mapTiles,
   }),
 };
