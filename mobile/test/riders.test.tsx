@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { press, setUpApp } from './support/app';
 import { assignedOrder, onlineRider } from './support/dispatch';
@@ -27,11 +27,18 @@ test('a suspension keeps active orders, and is undone from its audit entry', asy
   await screen.findByText('Musa Danjuma reactivated');
 });
 
-test('a build with no maps key says so', async () => {
+test('a build with no maps key says so, and its list finds a rider', async () => {
   await onlineRider(standIn, { name: 'Bisi Coker' });
+  await onlineRider(standIn, { name: 'Tunde Bello' });
   Constants.expoConfig.extra.mapsKeyed = {};
   await openAs('opsLead', 'riders/map');
-  await screen.findByText('No map in this build');
+  await screen.findByText(/built without a Google Maps key/);
+
+  await press('List');
+  await screen.findByText('Tunde Bello');
+  fireEvent.changeText(screen.getByPlaceholderText('Search by name or phone'), ' COK');
+  await waitFor(() => expect(screen.queryByText('Tunde Bello')).toBeNull());
+  await screen.findByText('Bisi Coker');
 });
 
 test('a marker is drawn anew when two silent minutes pass, and opens its rider', async () => {
@@ -48,4 +55,34 @@ test('a marker is drawn anew when two silent minutes pass, and opens its rider',
 
   fireEvent.press(grey);
   await screen.findByText('No active orders');
+});
+
+test('of 2,000 markers, few are drawn: groups from afar, and those in view from near', () => {
+  const { MapSurface } = require('../src/components/maps/MapSurface');
+  Constants.expoConfig.extra.mapsKeyed = { ios: true, android: true };
+  const crowd = Array.from({ length: 2000 }, (_, at) => ({
+    id: String(at),
+    label: `Rider ${at}`,
+    tone: at % 2 ? 'green' : 'grey',
+    lat: 6.4 + Math.floor(at / 40) * 0.004,
+    lng: 3.3 + (at % 40) * 0.004,
+  }));
+  const { rerender } = render(<MapSurface label="Map" markers={crowd} />);
+  expect(screen.getAllByLabelText(/^(Zoom in|Rider)/).length).toBeLessThan(150);
+
+  const corner = { latitude: 6.4, longitude: 3.3, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+  fireEvent(screen.getByLabelText('Map'), 'regionChangeComplete', corner);
+  const drawn = () => screen.getAllByLabelText(/^(Zoom in|Rider)/).map(({ props }) => props);
+  const before = drawn();
+  expect(before.map((props) => props['aria-label']).sort()).toEqual([
+    'Rider 0',
+    'Rider 1',
+    'Rider 40',
+    'Rider 41',
+  ]);
+
+  const moved = crowd.map((marker, at) => ({ ...marker, lat: at === 1 ? 6.401 : marker.lat }));
+  rerender(<MapSurface label="Map" markers={moved} />);
+  const redrawn = drawn().filter((props) => !before.some((old) => old.onPress === props.onPress));
+  expect(redrawn).toMatchObject([{ 'aria-label': 'Rider 1', coordinate: { latitude: 6.401 } }]);
 });

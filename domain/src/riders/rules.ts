@@ -54,7 +54,11 @@ const STALE_AFTER_MS = 2 * MINUTE;
 
 export type MapState = 'idle' | 'busy' | 'stale';
 
-export function mapStateOf({ lastSeenAt, activeOrderCount }: Rider, now: Instant): MapState {
-  if (lastSeenAt === null || lastSeenAt < shift(now, -STALE_AFTER_MS)) return 'stale';
-  return activeOrderCount > 0 ? 'busy' : 'idle';
+/** Gives each rider's state at one moment. */
+export function mapStateAt(now: Instant): (rider: Rider) => MapState {
+  const staleBefore = shift(now, -STALE_AFTER_MS);
+  return ({ lastSeenAt, activeOrderCount }) => {
+    if (lastSeenAt === null || lastSeenAt < staleBefore) return 'stale';
+    return activeOrderCount > 0 ? 'busy' : 'idle';
+  };
 }

@@ -1,9 +1,21 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { afterAll, expect, test } from 'vitest';
 import { submitStore } from '../../../mobile/test/support/partners';
 import { button, confirm, text } from '../support/browser';
 import { setUpWebApp } from '../support/suite';
 
-const app = setUpWebApp();
+const tileServer = createServer((request, reply) => {
+  if (!/^\/\d+\/\d+\/\d+$/.test(request.url)) return void reply.writeHead(404).end();
+  reply.writeHead(200, { 'content-type': 'image/svg+xml' });
+  reply.end('<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>');
+}).listen(0, '127.0.0.1');
+await once(tileServer, 'listening');
+afterAll(() => void tileServer.close());
+
+const app = setUpWebApp({
+  STAND_IN_TILES_URL: `http://127.0.0.1:${tileServer.address().port}/{z}/{x}/{y}`,
+});
 const { standIn } = app;
 
 const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
@@ -74,4 +86,22 @@ test('a store is created, completed and approved without leaving the app', async
   expect(items).toMatchObject([
     { phone: '+2348000000004', commissionPct: 12.5, address: { lat: 6.5, lng: 3.35 } },
   ]);
+});
+
+test("a tap on the operator's own tiles places the pin, and a lost tile server is named", async () => {
+  const page = await app.openAs('partnerManager', '/new-store');
+  const map = page.getByRole('region', { name: 'Map to place the pin' });
+  await fill(page, { Latitude: '9.05', Longitude: '7.49' });
+  await map.locator('.leaflet-tile-loaded[src*="/15/17065/"]').first().waitFor();
+  await text(page, 'Stand-in tiles').waitFor();
+
+  tileServer.close().closeAllConnections();
+  await map.click({ position: { x: 260, y: 40 } });
+  const typed = async (label) => Number(await field(page, label).inputValue());
+  await expect.poll(() => typed('Latitude')).toBeCloseTo(9.054, 2);
+  expect(await typed('Latitude')).toBeGreaterThan(9.05);
+  expect(await typed('Longitude')).toBeGreaterThan(7.49);
+
+  await button(map, 'Zoom in').click();
+  await text(page, /tile server did not send the streets/).waitFor();
 });

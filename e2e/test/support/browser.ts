@@ -25,12 +25,12 @@ export class WebApp {
   crashes: Error[] = [];
   private browser?: Browser;
 
-  async start(): Promise<void> {
+  async start(settings?: Record<string, string>): Promise<void> {
     const webDir = join(ROOT, 'mobile/dist');
     if (!existsSync(webDir)) throw new Error('Build the app first: npm run -w mobile build:web');
     [this.browser] = await Promise.all([
       chromium.launch({ executablePath: findChromium() }),
-      this.standIn.start({ STAND_IN_WEB_DIR: webDir }),
+      this.standIn.start({ STAND_IN_WEB_DIR: webDir, ...settings }),
     ]);
   }
 

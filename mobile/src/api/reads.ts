@@ -28,6 +28,8 @@ interface ReadOptions {
   enabled?: boolean;
   /** Also fetches this often, for answers that change with time alone. */
   refetchInterval?: number;
+  /** False spares comparing a large answer with the one before. */
+  structuralSharing?: boolean;
 }
 
 /** Reads a route, and keeps it current for as long as its screen is in sight. */

@@ -1,10 +1,18 @@
-import { routes, type LiveMessage, type RouteSpec } from '@delivery-ops/domain';
+import { routes, type LiveMessage, type Page, type RouteSpec } from '@delivery-ops/domain';
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import { queryClient, type ReadKey } from './cache';
 
 type Change = Extract<LiveMessage, { type: 'changed' }>['changes'][number];
 
 const REST_PER_PAGE_MS = 400;
+/** A page of thousands, as of all online riders, takes a phone a while to digest. */
+const REST_PER_ROW_MS = 1;
+
+function restAfter({ state }: Query): number {
+  const pages = (state.data as Partial<InfiniteData<Page<unknown>>> | undefined)?.pages ?? [];
+  const rows = pages.reduce((sum, { items }) => sum + items.length, 0);
+  return Math.max(REST_PER_PAGE_MS * Math.max(1, pages.length), REST_PER_ROW_MS * rows);
+}
 
 /** The reads being refreshed, and whether each has been outdated again meanwhile. */
 const refreshing = new Map<Query, boolean>();
@@ -24,8 +32,7 @@ async function refresh(query: Query): Promise<void> {
     if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined);
     refreshing.set(query, false);
     await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-    const pages = (query.state.data as Partial<InfiniteData<unknown>> | undefined)?.pages;
-    await new Promise((resume) => setTimeout(resume, REST_PER_PAGE_MS * (pages?.length ?? 1)));
+    await new Promise((resume) => setTimeout(resume, restAfter(query)));
   } while (refreshing.get(query));
   refreshing.delete(query);
 }

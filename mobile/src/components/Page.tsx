@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useState } from 'react';
 import { usePalette } from '../theme/use-palette';
+import { useFieldInSight } from './use-field-in-sight';
 
 /** Spins for a pull only: a live refresh must not push the content down. */
 export function usePullToRefresh(
@@ -42,6 +43,7 @@ export function Page({ footer, onRefresh, children }: Props): ReactElement {
   return (
     <View className="flex-1">
       <ScrollView
+        {...useFieldInSight()}
         tabIndex={0}
         className="flex-1"
         contentContainerClassName="gap-3 p-4"

@@ -1,12 +1,17 @@
-import type { ReactElement } from 'react';
-import { useController, useFieldArray } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  useController,
+  useFieldArray,
+  type FieldArray,
+  type FieldArrayPath,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Hairline } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Pill, type Choice } from '../../components/FilterPills';
 import { FormField, Labelled } from '../../components/TextField';
-import type { StoreControl } from './form';
+import type { StoreControl, StoreDraft } from './form';
 import { weekdays } from './hours';
 
 interface PartProps {
@@ -43,37 +48,56 @@ export function ChoicesField({ control, name, label, choices }: ChoicesProps): R
   );
 }
 
-export function AddressFields({ control }: PartProps): ReactElement {
+interface RepeatedProps<Name extends FieldArrayPath<StoreDraft>> extends PartProps {
+  name: Name;
+  caption: string;
+  addLabel: string;
+  removeLabel: string;
+  blank: (isFirst: boolean) => FieldArray<StoreDraft, Name>;
+  children: (index: number) => ReactNode;
+}
+
+/** A card whose group of fields can be added and removed any number of times. */
+function Repeated<Name extends FieldArrayPath<StoreDraft>>(
+  props: RepeatedProps<Name>,
+): ReactElement {
+  const { control, name, caption, addLabel, removeLabel, blank, children } = props;
+  const { fields, append, remove } = useFieldArray({ control, name });
   return (
-    <Card caption="Address">
-      <FormField control={control} name="address.text" label="Street address" />
-      <Columns>
-        <FormField
-          control={control}
-          name="address.lat"
-          label="Latitude"
-          keyboardType="numbers-and-punctuation"
-        />
-        <FormField
-          control={control}
-          name="address.lng"
-          label="Longitude"
-          keyboardType="numbers-and-punctuation"
-        />
-      </Columns>
+    <Card caption={caption}>
+      {fields.map(({ id }, index) => (
+        <View key={id} className="gap-3">
+          {children(index)}
+          <Button compact kind="dangerOutline" label={removeLabel} onPress={() => remove(index)} />
+          <Hairline />
+        </View>
+      ))}
+      <Button
+        compact
+        kind="soft"
+        icon="add"
+        label={addLabel}
+        onPress={() => append(blank(fields.length === 0))}
+      />
     </Card>
   );
 }
 
 const dayChoices = weekdays.map(({ day, label }) => ({ value: day, label }));
+const everyDay = weekdays.map(({ day }) => day);
 
 export function HoursFields({ control }: PartProps): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name: 'hours' });
-  const days = fields.length === 0 ? weekdays.map(({ day }) => day) : [];
   return (
-    <Card caption="Opening hours">
-      {fields.map(({ id }, index) => (
-        <View key={id} className="gap-3">
+    <Repeated
+      control={control}
+      name="hours"
+      caption="Opening hours"
+      addLabel="Add hours"
+      removeLabel="Remove these hours"
+      blank={(isFirst) => ({ days: isFirst ? everyDay : [], open: '', close: '' })}
+    >
+      {(index) => (
+        <>
           <ChoicesField
             control={control}
             name={`hours.${index}.days`}
@@ -96,32 +120,24 @@ export function HoursFields({ control }: PartProps): ReactElement {
               keyboardType="numbers-and-punctuation"
             />
           </Columns>
-          <Button
-            compact
-            kind="dangerOutline"
-            label="Remove these hours"
-            onPress={() => remove(index)}
-          />
-          <Hairline />
-        </View>
-      ))}
-      <Button
-        compact
-        kind="soft"
-        icon="add"
-        label="Add hours"
-        onPress={() => append({ days, open: '', close: '' })}
-      />
-    </Card>
+        </>
+      )}
+    </Repeated>
   );
 }
 
 export function DocumentFields({ control }: PartProps): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name: 'documents' });
   return (
-    <Card caption="Documents">
-      {fields.map(({ id }, index) => (
-        <View key={id} className="gap-3">
+    <Repeated
+      control={control}
+      name="documents"
+      caption="Documents"
+      addLabel="Add document"
+      removeLabel="Remove this document"
+      blank={() => ({ kind: '', url: '' })}
+    >
+      {(index) => (
+        <>
           <FormField control={control} name={`documents.${index}.kind`} label="Kind of document" />
           <FormField
             control={control}
@@ -131,22 +147,8 @@ export function DocumentFields({ control }: PartProps): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <Button
-            compact
-            kind="dangerOutline"
-            label="Remove this document"
-            onPress={() => remove(index)}
-          />
-          <Hairline />
-        </View>
-      ))}
-      <Button
-        compact
-        kind="soft"
-        icon="add"
-        label="Add document"
-        onPress={() => append({ kind: '', url: '' })}
-      />
-    </Card>
+        </>
+      )}
+    </Repeated>
   );
 }

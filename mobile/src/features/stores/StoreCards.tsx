@@ -1,6 +1,6 @@
 import { formatMoney, type Store } from '@delivery-ops/domain';
 import { openBrowserAsync } from 'expo-web-browser';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
@@ -10,12 +10,9 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { useStaff } from '../../store/session';
+import { AddressMap } from './AddressMap';
 import { hoursOn, weekdays } from './hours';
 import { verticalsOf } from './looks';
-
-const MarkerMap = lazy(async () => ({
-  default: (await import('../../components/maps/MarkerMap')).MarkerMap,
-}));
 
 interface Props {
   store: Store;
@@ -45,21 +42,11 @@ export function ProfileCard({ store }: Props): ReactElement {
   );
 }
 
-export function AddressCard({ store: { id, name, address } }: Props): ReactElement {
-  const { lat, lng } = address;
+export function AddressCard({ store: { name, address } }: Props): ReactElement {
   return (
     <Card>
       <Fact label="Address" value={address.text} />
-      <View className="min-h-44 overflow-hidden rounded-md bg-muted">
-        <Suspense>
-          <MarkerMap
-            // A map stays where it opened, so a new address needs a new one.
-            key={`${lat} ${lng}`}
-            label={`Map of ${name}`}
-            markers={[{ id, lat, lng, label: name, tone: 'brand' }]}
-          />
-        </Suspense>
-      </View>
+      <AddressMap label={`Map of ${name}`} pin={address} />
     </Card>
   );
 }
@@ -91,7 +78,10 @@ export function BankCard({ store: { bankCode, accountLast4 } }: Props): ReactEle
 }
 
 function openDocument(url: string): void {
-  openBrowserAsync(url).catch(() => toast.error('The document could not be opened.'));
+  // The store chose the link, so its page must not be able to steer the console's tab.
+  openBrowserAsync(url, { windowFeatures: { noopener: true } }).catch(() =>
+    toast.error('The document could not be opened.'),
+  );
 }
 
 export function DocumentsCard({ store: { documents } }: Props): ReactElement {

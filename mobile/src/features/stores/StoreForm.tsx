@@ -12,8 +12,9 @@ import { useNavigator } from '../../services/navigation';
 import { askToConfirm } from '../actions/action';
 import { ActionTrigger } from '../actions/ActionBar';
 import { LeaveGuard } from '../actions/LeaveGuard';
+import { AddressFields } from './AddressFields';
 import { draftOf, editsIn, storeForm, type StoreDraft } from './form';
-import { AddressFields, ChoicesField, DocumentFields, HoursFields } from './FormParts';
+import { ChoicesField, DocumentFields, HoursFields } from './FormParts';
 
 const verticalChoices = verticals.map((value) => ({ value, label: verticalLabels[value] }));
 
@@ -26,7 +27,7 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
   // A live update must not replace what is being typed.
   const [opened] = useState(store);
   const [savedId, setSavedId] = useState<string>();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(storeForm),
     defaultValues: draftOf(opened),
   });
@@ -89,7 +90,7 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
           inputMode="decimal"
         />
       </Card>
-      <AddressFields control={control} />
+      <AddressFields control={control} setValue={setValue} />
       <HoursFields control={control} />
       <Card caption="Bank details">
         <FormField control={control} name="bank.bankCode" label="Bank code" autoCorrect={false} />

@@ -19,6 +19,11 @@ function asNumber(typed: string): number {
 const typedNumber = z.string().transform(asNumber);
 const typedTime = z.string().transform(asTimeOfDay).pipe(timeOfDay);
 
+export const typedCoordinates = z.object({
+  lat: typedNumber.pipe(place.shape.lat),
+  lng: typedNumber.pipe(place.shape.lng),
+});
+
 const sharedHours = z.object({
   days: z.array(z.number()).min(1, 'Choose at least one day'),
   open: typedTime,
@@ -27,10 +32,7 @@ const sharedHours = z.object({
 
 /** Reads what was typed. The rules themselves are the server's. */
 export const storeForm = storeProfile.extend({
-  address: place.extend({
-    lat: typedNumber.pipe(place.shape.lat),
-    lng: typedNumber.pipe(place.shape.lng),
-  }),
+  address: place.extend(typedCoordinates.shape),
   commissionPct: typedNumber.pipe(storeProfile.shape.commissionPct),
   hours: z
     .array(sharedHours)

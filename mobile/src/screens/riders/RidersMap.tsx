@@ -1,7 +1,9 @@
-import { mapStateOf, type MapState, type Rider } from '@delivery-ops/domain';
+import { mapStateAt, type MapState, type Rider } from '@delivery-ops/domain';
+import { StackActions } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useListing } from '../../api/reads';
+import { useListing, useRead } from '../../api/reads';
+import { Button } from '../../components/Button';
 import { MarkerMap } from '../../components/maps/MarkerMap';
 import { Page, PinnedBar } from '../../components/Page';
 import { Placard } from '../../components/Placard';
@@ -10,6 +12,7 @@ import { Loaded, Outdated } from '../../features/loading/Loaded';
 import { mapStateLooks } from '../../features/riders/looks';
 import { presencePolling } from '../../features/riders/presence';
 import { RiderSheet } from '../../features/riders/RiderSheet';
+import { useNavigator } from '../../services/navigation';
 import { useClock } from '../../store/clock';
 
 /** The browser's map has no streets, so the pick-up points of open orders stand in for them. */
@@ -22,7 +25,11 @@ function isPlaced(rider: Rider): rider is PlacedRider {
 }
 
 export function RidersMap(): ReactElement {
-  const online = useListing('listRiders', { query: { online: true } }, presencePolling);
+  const online = useListing(
+    'listRiders',
+    { query: { online: true } },
+    { ...presencePolling, structuralSharing: false },
+  );
   const riders = useMemo(() => online.data?.filter(isPlaced) ?? [], [online.data]);
   if (riders.length === 0) {
     return (
@@ -48,39 +55,54 @@ export function RidersMap(): ReactElement {
 }
 
 function LiveMap({ riders }: { riders: PlacedRider[] }): ReactElement {
+  const navigator = useNavigator();
   const [chosenId, choose] = useState<string>();
   const chosen = riders.find(({ id }) => id === chosenId);
   if (chosenId && !chosen) choose(undefined);
 
-  const { data: orders } = useListing(
-    'listOrders',
-    { query: { status: 'pending,accepted,assigned' } },
-    { enabled: showsPickups },
-  );
-  const pickups = useMemo(() => orders?.map(({ pickup }) => pickup), [orders]);
+  const pickups = useRead('listPickupPoints', {}, { ...presencePolling, enabled: showsPickups });
 
   // One string, so that the clock's tick redraws the map only when some rider's state changes.
-  const states = useClock((now) => riders.map((rider) => mapStateOf(rider, now)).join()).split(
-    ',',
-  ) as MapState[];
-  const markers = riders.map(({ id, lat, lng, name }, index) => {
-    const { label, tone } = mapStateLooks[states[index] ?? 'stale'];
-    return { id, lat, lng, tone, label: `${name}: ${label}` };
-  });
+  const stateList = useClock((now) => riders.map(mapStateAt(now)).join());
+  const states = useMemo(() => stateList.split(',') as MapState[], [stateList]);
+  const markers = useMemo(
+    () =>
+      riders.map(({ id, lat, lng, name }, index) => {
+        const { label, tone } = mapStateLooks[states[index] ?? 'stale'];
+        return { id, lat, lng, tone, label: `${name}: ${label}` };
+      }),
+    [riders, states],
+  );
 
   return (
     <>
-      <MarkerMap label="Online riders" markers={markers} landmarks={pickups} onPress={choose} />
+      <View className="flex-1 bg-muted">
+        <MarkerMap
+          label="Online riders"
+          markers={markers}
+          landmarks={pickups.data?.items}
+          onPress={choose}
+        />
+      </View>
       <PinnedBar>
-        <View className="flex-row flex-wrap justify-center gap-2">
-          {Object.entries(mapStateLooks).map(([state, look]) => (
-            <StatusChip
-              key={state}
-              {...look}
-              label={`${look.label} · ${states.filter((each) => each === state).length}`}
-            />
-          ))}
-          {showsPickups && <StatusChip icon="ellipse-outline" tone="amber" label="Pick-up" />}
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap gap-1.5">
+            {Object.entries(mapStateLooks).map(([state, look]) => (
+              <StatusChip
+                key={state}
+                {...look}
+                label={`${look.label} · ${states.filter((each) => each === state).length}`}
+              />
+            ))}
+            {showsPickups && <StatusChip icon="ellipse-outline" tone="amber" label="Pick-up" />}
+          </View>
+          <Button
+            compact
+            kind="soft"
+            icon="list"
+            label="List"
+            onPress={() => navigator.dispatch(StackActions.popTo('Riders', { status: 'online' }))}
+          />
         </View>
       </PinnedBar>
       {chosen && <RiderSheet rider={chosen} onClose={() => choose(undefined)} />}

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useListing } from '../../api/reads';
 import { IconButton } from '../../components/Button';
 import { FilterBar, PickerLine } from '../../components/FilterBar';
-import { FilterPills, Pill } from '../../components/FilterPills';
+import { FilterPills } from '../../components/FilterPills';
+import { Picker } from '../../components/Picker';
 import { SearchField } from '../../components/SearchField';
 import { RecordList } from '../../features/loading/RecordList';
 import { StoreRow } from '../../features/stores/StoreRow';
@@ -21,6 +22,11 @@ const views = Object.keys(emptyTitles) as (keyof typeof emptyTitles)[];
 const tabChoices = views
   .filter((view) => view !== 'rejected')
   .map((value: ReviewStatus) => ({ value, label: reviewStatusLabels[value] }));
+
+const reviewChoices = [
+  { value: undefined, label: 'Waiting for a decision' },
+  { value: 'rejected', label: reviewStatusLabels.rejected },
+] as const;
 
 export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactElement {
   const view = views.find((each) => each === route.params?.status) ?? 'pendingReview';
@@ -41,11 +47,12 @@ export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactEleme
         <FilterPills label="Review status" choices={tabChoices} value={tab} onChange={show} />
         {tab === 'pendingReview' && (
           <PickerLine>
-            <Pill
-              role="checkbox"
-              label="Rejected only"
-              chosen={view === 'rejected'}
-              onPress={() => show(view === 'rejected' ? tab : 'rejected')}
+            <Picker
+              label="Show"
+              icon="funnel-outline"
+              choices={reviewChoices}
+              value={view === 'rejected' ? view : undefined}
+              onChange={(status) => show(status ?? tab)}
             />
           </PickerLine>
         )}

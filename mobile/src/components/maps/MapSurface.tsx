@@ -1,0 +1,136 @@
+import type { Coordinates } from '@delivery-ops/domain';
+import Constants from 'expo-constants';
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { Platform, useColorScheme, useWindowDimensions, View } from 'react-native';
+import MapView, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { Notice } from '../Notice';
+import { GROUP_ZOOM_STEP, STREET_ZOOM, TILE_POINTS, type MarkerMapProps } from './markers';
+import { SpotFace } from './SpotFace';
+import { isSamePin, pictureOf, spotsIn, type PinProps, type Viewport } from './spots';
+
+const NARROWEST_DEGREES = 360 / 2 ** STREET_ZOOM;
+const MARGIN = 1.3;
+const WORLD: Region = { latitude: 0, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
+
+function span(values: number[]): [middle: number, width: number] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return [(low + high) / 2, Math.max(NARROWEST_DEGREES, (high - low) * MARGIN)];
+}
+
+function regionAround(places: readonly Coordinates[]): Region {
+  if (places.length === 0) return WORLD;
+  const [latitude, latitudeDelta] = span(places.map(({ lat }) => lat));
+  const [longitude, longitudeDelta] = span(places.map(({ lng }) => lng));
+  return { latitude, longitude, latitudeDelta, longitudeDelta };
+}
+
+function viewportOf(region: Region, width: number): Viewport {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const [wide, high] = [longitudeDelta / 2, latitudeDelta / 2];
+  return {
+    bounds: [longitude - wide, latitude - high, longitude + wide, latitude + high],
+    zoom: Math.log2((360 / longitudeDelta) * (width / TILE_POINTS)),
+  };
+}
+
+/** Google's map ends the app when it is drawn without a key. */
+function hasMapsKey(): boolean {
+  const keyed = Constants.expoConfig?.extra?.mapsKeyed as Record<string, boolean> | undefined;
+  return keyed?.[Platform.OS] ?? false;
+}
+
+const Pin = memo(function Pin({
+  spot,
+  map,
+  onPress,
+}: PinProps & { map: RefObject<MapView | null> }): ReactElement {
+  const center = { latitude: spot.lat, longitude: spot.lng };
+  async function zoomIn(): Promise<void> {
+    const { zoom = 0 } = (await map.current?.getCamera()) ?? {};
+    map.current?.animateCamera({ center, zoom: zoom + GROUP_ZOOM_STEP });
+  }
+  return (
+    <Marker
+      // Android keeps the first picture of a custom marker, so a new picture needs a new marker.
+      key={`${pictureOf(spot)} ${useColorScheme()}`}
+      aria-label={spot.label}
+      coordinate={center}
+      anchor={{ x: 0.5, y: 0.5 }}
+      tracksViewChanges={false}
+      onPress={() => (spot.group ? void zoomIn() : onPress?.(spot.id))}
+    >
+      <SpotFace spot={spot} />
+    </Marker>
+  );
+}, isSamePin);
+
+export function MapSurface(props: MarkerMapProps): ReactElement {
+  const { label, markers, landmarks = [], followed, onPress, onPressGround } = props;
+  const map = useRef<MapView>(null);
+  const { width } = useWindowDimensions();
+  const [initialRegion] = useState(() => regionAround(markers.length > 0 ? markers : landmarks));
+  const [region, setRegion] = useState(initialRegion);
+  const [hasTiles, setHasTiles] = useState(false);
+  const spots = useMemo(
+    () => spotsIn(viewportOf(region, width), markers),
+    [region, width, markers],
+  );
+
+  const follow = useEffectEvent(() => {
+    if (!followed) return;
+    const [west, south, east, north] = viewportOf(region, width).bounds;
+    const { lat, lng } = followed;
+    const isInView = lat > south && lat < north && lng > west && lng < east;
+    if (!isInView) map.current?.animateToRegion(regionAround([followed]));
+  });
+  useEffect(() => follow(), [followed?.lat, followed?.lng]);
+
+  if (!hasMapsKey()) {
+    return (
+      <View className="flex-1 justify-center p-4">
+        <Notice
+          icon="map-outline"
+          message="No map: this app was built without a Google Maps key."
+        />
+      </View>
+    );
+  }
+  return (
+    <View className="flex-1">
+      <MapView
+        ref={map}
+        aria-label={label}
+        provider={PROVIDER_GOOGLE}
+        initialRegion={initialRegion}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        onMapLoaded={() => setHasTiles(true)}
+        onRegionChangeComplete={setRegion}
+        onPress={({ nativeEvent: { coordinate } }) =>
+          onPressGround?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+        }
+        style={{ flex: 1 }}
+      >
+        {spots.map((spot) => (
+          <Pin key={spot.id} spot={spot} map={map} onPress={onPress} />
+        ))}
+      </MapView>
+      {!hasTiles && (
+        <View pointerEvents="none" className="absolute left-4 right-4 top-3">
+          <Notice icon="map-outline" message="Waiting for Google Maps to send the streets." />
+        </View>
+      )}
+    </View>
+  );
+}

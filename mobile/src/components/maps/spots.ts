@@ -1,0 +1,97 @@
+import Supercluster from 'supercluster';
+import type { Tone } from '../../theme/tokens';
+import { TILE_POINTS, type MapMarker } from './markers';
+
+export interface Viewport {
+  bounds: [west: number, south: number, east: number, north: number];
+  zoom: number;
+}
+
+/** What is drawn at one place: a marker, or a group of them. */
+export interface Spot extends MapMarker {
+  group?: {
+    count: string;
+    /** The group's tones, each repeated by its share. */
+    mix: Tone[];
+  };
+}
+
+/** Up to this many markers in view are drawn one by one. */
+const MOST_SINGLES = 100;
+const GROUP_RADIUS = 48;
+const MIX_PARTS = 4;
+
+interface Tally {
+  /** The first member names a group, which so keeps its marker while others come and go. */
+  first: MapMarker;
+  tones: Partial<Record<Tone, number>>;
+}
+
+/** Count and mix are rough, so that a group's picture seldom changes while riders move. */
+function describe({ tones }: Tally, size: number): Required<Spot>['group'] {
+  const step = 10 ** Math.floor(Math.log10(size));
+  return {
+    count: step === 1 ? String(size) : `${size - (size % step)}+`,
+    mix: (Object.entries(tones) as [Tone, number][])
+      .sort(([a], [b]) => a.localeCompare(b))
+      .flatMap(([tone, members]) =>
+        Array<Tone>(Math.ceil((members / size) * MIX_PARTS)).fill(tone),
+      ),
+  };
+}
+
+/** The markers in view and a little beyond, grouped when there are too many to draw or to tap. */
+export function spotsIn(
+  { bounds, zoom }: Viewport,
+  markers: readonly MapMarker[],
+): readonly Spot[] {
+  if (markers.length <= MOST_SINGLES) return markers;
+  const level = Math.max(0, Math.floor(zoom));
+  const index = new Supercluster<MapMarker, Tally>({
+    minZoom: level,
+    maxZoom: level,
+    radius: GROUP_RADIUS,
+    extent: TILE_POINTS,
+    map: (marker) => ({ first: marker, tones: { [marker.tone]: 1 } }),
+    reduce: (tally, { first: { tone } }) => {
+      tally.tones[tone] = (tally.tones[tone] ?? 0) + 1;
+    },
+  }).load(
+    markers.map((marker) => ({
+      type: 'Feature',
+      properties: marker,
+      geometry: { type: 'Point', coordinates: [marker.lng, marker.lat] },
+    })),
+  );
+
+  const [west, south, east, north] = bounds;
+  const [wide, high] = [(east - west) / 8, (north - south) / 8];
+  const near: Viewport['bounds'] = [west - wide, south - high, east + wide, north + high];
+  const singles = index.getClusters(near, level + 1);
+  const drawn = singles.length <= MOST_SINGLES ? singles : index.getClusters(near, level);
+  return drawn.map(({ properties, geometry }) => {
+    if (!('cluster' in properties)) return properties;
+    const [lng = 0, lat = 0] = geometry.coordinates;
+    const { id, tone } = properties.first;
+    const group = describe(properties, properties.point_count);
+    return { id, tone, lat, lng, group, label: `Zoom in on a group of ${group.count}` };
+  });
+}
+
+/** Changes exactly when a spot looks different. */
+export function pictureOf({ tone, group }: Spot): string {
+  return group ? `${group.count} ${group.mix.join()}` : tone;
+}
+
+export interface PinProps {
+  spot: Spot;
+  onPress?: (markerId: string) => void;
+}
+
+/** For `memo`: a live update draws only the spots that it changed. */
+export function isSamePin({ spot: a, onPress }: PinProps, { spot: b, ...next }: PinProps): boolean {
+  const isInPlace = a.lat === b.lat && a.lng === b.lng;
+  return (
+    isInPlace && a.label === b.label && pictureOf(a) === pictureOf(b) && onPress === next.onPress
+  );
+}

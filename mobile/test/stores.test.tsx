@@ -1,0 +1,54 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform, ScrollView, TextInput } from 'react-native';
+import { press, setUpApp } from './support/app';
+
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+
+const { standIn, openAs } = setUpApp();
+
+test("a store's document opens in the in-app browser, and a tap on the map moves its pin", async () => {
+  Constants.expoConfig.extra.mapsKeyed = { ios: true, android: true };
+  await standIn.platform('PUT /stores/pantry', {
+    name: 'Palm & Pantry',
+    verticals: ['store'],
+    address: { lat: 6.5, lng: 3.35, text: '4 Market Road' },
+    phone: '+2348000000003',
+    commissionPct: 15,
+    documents: [{ kind: 'Permit', url: 'https://example.test/permit' }],
+  });
+  await openAs('partnerManager', 'stores/pantry');
+  await press(/Permit/);
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://example.test/permit', {
+    windowFeatures: { noopener: true },
+  });
+
+  await press('Edit');
+  fireEvent.press(await screen.findByLabelText('Map to place the pin'), {
+    nativeEvent: { coordinate: { latitude: 6.50123456789, longitude: 3.351 } },
+  });
+  await press('Save');
+  await screen.findByText('Save Palm & Pantry?');
+  await press('Save');
+  await screen.findByText('Saved Palm & Pantry');
+  const { address } = await standIn.as('partnerManager', 'GET /stores/pantry');
+  expect(address).toEqual({ lat: 6.501235, lng: 3.351, text: '4 Market Road' });
+});
+
+test('on iOS, a page that the keyboard shortens scrolls to the focused field', () => {
+  const { Page } = require('../src/components/Page');
+  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
+  render(<Page />);
+  focused.mockReturnValueOnce({ measureLayout: (_, report) => report(0, 600, 358, 48) });
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  scroller.instance.scrollTo.mockClear();
+  scroller.props.onLayout?.({ nativeEvent: { layout: { height: 300 } } });
+  expect(scroller.instance.scrollTo.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[{ y: 388 }]] : [],
+  );
+  focused.mockRestore();
+});
