@@ -55,9 +55,11 @@ export interface Actor {
   requestKey?: RequestKey;
 }
 
+export type Deed = Pick<AuditEntry, 'action' | 'entityType' | 'entityId' | 'detail'>;
+
 export interface StaffWrite extends Write {
   staff: StaffMember;
-  audit(entry: Pick<AuditEntry, 'action' | 'entityType' | 'entityId' | 'detail'>): Promise<void>;
+  audit(entry: Deed): Promise<void>;
 }
 
 /** A staff action. Its result is the route's reply, and is kept for repeats of the request. */

@@ -6,6 +6,7 @@ import { seedStaff } from './seeds/staff';
 import { seedActiveStores, seedStoreReviews } from './seeds/stores';
 import { seedWithdrawals } from './seeds/withdrawals';
 import type { Actor } from './simulator/actor';
+import { storesApplying } from './simulator/applicants';
 import { billPayers } from './simulator/bill-payers';
 import { customers } from './simulator/customers';
 import { colleague } from './simulator/colleague';
@@ -30,4 +31,5 @@ export const actors: Actor[] = [
   colleague,
   billPayers,
   ridersCashingOut,
+  storesApplying,
 ];

@@ -11,11 +11,12 @@ const kinds = {
   tax: 'Tax certificate',
 };
 
+export function documentsAt(origin: string): Store['documents'] {
+  return Object.entries(kinds).map(([name, kind]) => ({ kind, url: origin + FOLDER + name }));
+}
+
 /** The host is filled in when the demo starts. */
-export const madeUpDocuments: Store['documents'] = Object.entries(kinds).map(([name, kind]) => ({
-  kind,
-  url: `http://localhost${FOLDER}${name}`,
-}));
+export const madeUpDocuments = documentsAt('http://localhost');
 
 function pageFor(kind: string): string {
   return `<!doctype html>

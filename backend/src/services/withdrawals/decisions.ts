@@ -11,7 +11,7 @@ import { lockWithdrawal, updateWithdrawal } from '../../repositories/withdrawals
 import { resolveAlert } from '../alerts';
 import type { Context } from '../context';
 import { startAttempt } from '../payments/attempts';
-import { staffWrite, type Actor, type StaffWrite } from '../write';
+import { staffWrite, type Actor, type Deed, type StaffWrite } from '../write';
 import { moveBalance } from './balances';
 import { publishWithdrawal, readWithdrawal } from './reading';
 
@@ -37,8 +37,7 @@ export function approveWithdrawal(
       request: { kind: 'payout', amount, currency, destination: { recipientRef } },
       staffId: staff.id,
     });
-    const deed = { action: 'withdrawal.approve', detail: `Approved ${inWords(request)}` };
-    return recordDecision(opened, { id, status: 'processing', reason: null }, deed);
+    return recordDecision(opened, request, { status: 'processing', reason: null });
   });
 }
 
@@ -52,23 +51,31 @@ export function rejectWithdrawal(
     await lockWithdrawal(opened.db, { id });
     const request = await readWithdrawal(opened.db, id);
     enforce(judgeWithdrawalRejection(request, opened.staff));
-    const deed = { action: 'withdrawal.reject', detail: `Rejected ${inWords(request)}: ${reason}` };
-    return recordDecision(opened, { id, status: 'rejected', reason }, deed);
+    return recordDecision(opened, request, { status: 'rejected', reason });
   });
 }
 
-function inWords({ amount, currency, ownerName }: Withdrawal): string {
-  return `a withdrawal of ${formatMoney(amount, currency)} for ${ownerName}`;
+/** Only a rejection has a reason. */
+export function decisionDeed(
+  { id, amount, currency, ownerName }: Pick<Withdrawal, 'id' | 'amount' | 'currency' | 'ownerName'>,
+  reason: string | null,
+): Deed {
+  const request = `a withdrawal of ${formatMoney(amount, currency)} for ${ownerName}`;
+  const about = { entityType: 'withdrawal', entityId: id } as const;
+  return reason === null
+    ? { ...about, action: 'withdrawal.approve', detail: `Approved ${request}` }
+    : { ...about, action: 'withdrawal.reject', detail: `Rejected ${request}: ${reason}` };
 }
 
 async function recordDecision(
   opened: StaffWrite,
-  decision: Pick<Withdrawal, 'id' | 'status' | 'reason'>,
-  deed: { action: string; detail: string },
+  request: Withdrawal,
+  decision: Pick<Withdrawal, 'status' | 'reason'>,
 ): Promise<WithdrawalDetail> {
   const { db, now, staff } = opened;
-  await updateWithdrawal(db, { ...decision, decidedBy: staff.id, decidedAt: now });
-  await opened.audit({ ...deed, entityType: 'withdrawal', entityId: decision.id });
-  await resolveAlert(opened, 'withdrawalRequested', decision.id);
-  return publishWithdrawal(opened, decision.id);
+  const { id } = request;
+  await updateWithdrawal(db, { id, ...decision, decidedBy: staff.id, decidedAt: now });
+  await opened.audit(decisionDeed(request, decision.reason));
+  await resolveAlert(opened, 'withdrawalRequested', id);
+  return publishWithdrawal(opened, id);
 }

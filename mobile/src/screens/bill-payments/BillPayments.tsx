@@ -23,16 +23,30 @@ import { ListFilters } from '../../features/loading/ListFilters';
 import { RecordList } from '../../features/loading/RecordList';
 import { counted, useMoneyFormat } from '../../features/payments/wording';
 import { useToday } from '../../features/time/hooks';
+import { useNavigator } from '../../services/navigation';
 import type { ScreenProps } from '../../types/screens';
 
 function AtStake(): ReactElement | null {
   const money = useMoneyFormat();
   const { data } = useRead('getBillAttention', {}, agePolling);
+  const navigator = useNavigator();
   if (!data) return null;
   return (
-    <Text variant="label" tone="red">
-      {`${money(data.amount)} at stake in ${counted(data.count, 'bill')}`}
-    </Text>
+    <View className="items-start gap-2">
+      <Text variant="label" tone="red">
+        {`${money(data.amount)} at stake in ${counted(data.count, 'bill')}`}
+      </Text>
+      {/* Cases of payouts and of unknown operations have no bill to list. */}
+      {data.openCases > 0 && (
+        <Button
+          compact
+          kind="soft"
+          icon="flag-outline"
+          label={`${counted(data.openCases, 'open case')} · ${money(data.amountInCases)}`}
+          onPress={() => navigator.navigate('PaymentCases')}
+        />
+      )}
+    </View>
   );
 }
 
@@ -109,7 +123,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
         renderRow={(bill) => <BillRow bill={bill} choice={choiceOf(bill)} />}
         empty={{
           icon: isAllAttention ? 'checkmark-done-outline' : 'flash-outline',
-          title: isAllAttention ? 'Nothing needs attention' : 'No bill payments to show',
+          title: isAllAttention ? 'No bill needs attention' : 'No bill payments to show',
           message: 'Bills appear here as soon as they match.',
           button:
             filterCount > 0

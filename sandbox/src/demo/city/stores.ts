@@ -12,6 +12,12 @@ export interface CityStore {
   phone: string;
 }
 
+export const openAllWeek = [0, 1, 2, 3, 4, 5, 6].map((day) => ({
+  day,
+  open: '07:00',
+  close: '23:00',
+}));
+
 const madeUpStores: [name: string, verticals: Vertical[], district: District][] = [
   ["Mama Sade's Pot", ['food', 'mealPrep'], districts.yaba],
   ['Ember & Yaji Grill', ['food'], districts.ikeja],

@@ -1,16 +1,30 @@
+import type { Db } from '@delivery-ops/backend/database/database';
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { orderEvents, orderNotes, orders } from '@delivery-ops/backend/database/tables/orders';
 import { riders } from '@delivery-ops/backend/database/tables/riders';
 import { activeOrderStatuses, type OrderStatus } from '@delivery-ops/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray, max } from 'drizzle-orm';
 import { openOrders } from './open-orders';
-import { rowsOf } from './order-story';
+import { rowsOf, type OrderStory } from './order-story';
 import { pastOrders } from './past-orders';
 import { insertAll, type Seed } from './seed';
 
 export const seedOrders: Seed = async ({ db, now, chance }) => {
   const past = pastOrders(now, chance);
-  const rows = [...past, ...openOrders(now, past.length + 1, chance)].map(rowsOf);
+  await insertStories(db, [...past, ...openOrders(now, past.length + 1, chance)]);
+};
+
+/** The orders of the hours or days for which the demo was closed. */
+export const seedMissedOrders: Seed = async ({ db, now, chance }) => {
+  const [known] = await db.select({ count: count(), latest: max(orders.createdAt) }).from(orders);
+  await insertStories(
+    db,
+    pastOrders(now, chance, { count: known?.count ?? 0, latest: known?.latest ?? '' }),
+  );
+};
+
+async function insertStories(db: Db, stories: OrderStory[]): Promise<void> {
+  const rows = stories.map(rowsOf);
   await insertAll(
     db,
     orders,
@@ -38,4 +52,4 @@ export const seedOrders: Seed = async ({ db, now, chance }) => {
     activeOrderCount: ordersOfRider(activeOrderStatuses),
     completedCount: ordersOfRider(['completed']),
   });
-};
+}

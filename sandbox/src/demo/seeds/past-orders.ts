@@ -26,8 +26,12 @@ const hoursOfOrders = [
   0, 2, 6, 7, 8, 9, 10, 11, 12, 12, 13, 13, 14, 15, 16, 17, 18, 18, 19, 19, 20, 21,
 ];
 
-/** Finished orders, oldest first, from a business that is growing. */
-export function pastOrders(now: Instant, chance: Chance): OrderStory[] {
+/** Finished orders, oldest first, from a business that is growing. They follow those that are `known`. */
+export function pastOrders(
+  now: Instant,
+  chance: Chance,
+  known = { count: 0, latest: '' },
+): OrderStory[] {
   const today = businessDayOf(now, CITY_TIME_ZONE);
   const arrivals = Array.from({ length: HISTORY_DAYS + 1 }, (_, index) => {
     const day = shiftDay(today, index - HISTORY_DAYS);
@@ -42,10 +46,10 @@ export function pastOrders(now: Instant, chance: Chance): OrderStory[] {
   const riderFor = rota();
   return arrivals
     .flat()
-    .filter((createdAt) => createdAt < shift(now, -LONGEST_ORDER_MS))
+    .filter((createdAt) => createdAt > known.latest && createdAt < shift(now, -LONGEST_ORDER_MS))
     .sort()
     .map((createdAt, index) => {
-      const order = madeUpOrder(index + 1, chance);
+      const order = madeUpOrder(known.count + index + 1, chance);
       return { order, createdAt, rider: riderFor(order), steps: stepsOf(order, createdAt, chance) };
     });
 }

@@ -1,13 +1,14 @@
 import { alerts } from '@delivery-ops/backend/database/tables/alerts';
+import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
-import { DAY, MINUTE, shift } from '@delivery-ops/domain';
+import { reviewDeed } from '@delivery-ops/backend/services/stores/review';
+import { DAY, HOUR, MINUTE, reviewDecisions, reviewSteps, shift } from '@delivery-ops/domain';
 import { addressIn, districts } from '../city/districts';
 import { madeUpPhone } from '../city/people';
-import { cityStores } from '../city/stores';
+import { cityStores, openAllWeek } from '../city/stores';
 import { madeUpDocuments } from '../store-documents';
 import { HISTORY_DAYS, insertAll, type Seed } from './seed';
-
-const openAllWeek = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '07:00', close: '23:00' }));
+import { staffIdOf } from './staff';
 
 export const seedActiveStores: Seed = ({ db, now, chance }) =>
   insertAll(
@@ -83,6 +84,16 @@ export const seedStoreReviews: Seed = async ({ db, now, chance }) => {
     ...applicant,
   }));
   await insertAll(db, stores, rows);
+  const reviews = rows.flatMap((store) =>
+    reviewDecisions
+      .filter((decision) => reviewSteps[decision].to === store.reviewStatus)
+      .map((decision) => ({
+        ...reviewDeed(store, { decision, note: store.reviewNote ?? undefined }),
+        staffId: staffIdOf('partnerManager'),
+        at: shift(store.createdAt, 5 * HOUR),
+      })),
+  );
+  await insertAll(db, auditEntries, reviews);
   await insertAll(
     db,
     alerts,

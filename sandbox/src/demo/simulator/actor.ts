@@ -11,6 +11,7 @@ export type Caller = <Name extends RouteName>(
 export interface Scene {
   now: Instant;
   chance: Chance;
+  origin: string;
   /** For looking only. Every change goes through the API. */
   db: Db;
   platform: Caller;

@@ -11,6 +11,7 @@ import { actors } from '../parts';
 import { dispatcher } from '../seeds/staff';
 import type { Actor } from './actor';
 import { callerOf } from './caller';
+import { finishRidesLeftOpen } from './reopening';
 
 const SIGN_IN_EVERY_MS = 10 * MINUTE;
 
@@ -22,8 +23,10 @@ export interface Simulator {
 /** Plays the platform and the people around it against the server at `origin`. */
 export async function startSimulator(context: Context, origin: string): Promise<Simulator> {
   const { database, clock } = context;
+  await finishRidesLeftOpen(context);
   const key = await replaceKey(context);
   const cast = {
+    origin,
     db: database.db,
     chance: chanceFrom(clock.now()),
     platform: callerOf(origin, () => Promise.resolve(key)),
