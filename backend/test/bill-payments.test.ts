@@ -124,9 +124,16 @@ describe('retry and refund', () => {
     expect((await bulk('refund')).body.code).toBe('key_reused');
   });
 
-  test('the ledger cannot be rewritten', async () => {
-    const erase = world.database.db.execute(sql`delete from ledger_entries`);
-    await expect(erase).rejects.toMatchObject({ cause: { message: /append-only/ } });
+  test.each(['ledger_entries', 'audit_entries'])('%s cannot be rewritten', async (table) => {
+    for (const rewrite of [
+      `update ${table} set at = at`,
+      `delete from ${table}`,
+      `truncate ${table}`,
+    ]) {
+      await expect(world.database.db.execute(rewrite)).rejects.toMatchObject({
+        cause: { message: `${table} is append-only` },
+      });
+    }
   });
 });
 

@@ -104,6 +104,7 @@ describe('Deciding', () => {
     expect(await listed('rejected,failed')).toMatchObject([
       { id: request.id, reason: 'Wrong name', availableBalance: '300.00' },
     ]);
+    expect(await listed('approved')).toEqual([]);
     expect(await pending()).toBe(before);
     expect(await alerted()).not.toContain(request.id);
     expect((await approve(request)).body.code).toBe('wrong_state');

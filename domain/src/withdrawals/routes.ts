@@ -3,9 +3,19 @@ import { byId, commaList, nothing, reasonText } from '../fields';
 import { money } from '../money';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
-import { earning, newWithdrawal, withdrawal, withdrawalDetail, withdrawalStatus } from './schemas';
+import {
+  earning,
+  newWithdrawal,
+  withdrawal,
+  withdrawalDetail,
+  withdrawalStatuses,
+} from './schemas';
 
-const withdrawalFilter = pageQuery.extend({ status: commaList(withdrawalStatus).optional() });
+const withdrawalFilter = pageQuery.extend({
+  status: commaList(z.enum([...withdrawalStatuses, 'approved']))
+    .optional()
+    .describe('`approved` matches nothing, since approval moves straight on to `processing`'),
+});
 export type WithdrawalFilter = z.output<typeof withdrawalFilter>;
 
 const onWithdrawal = {

@@ -9,7 +9,7 @@ export type OwnerType = z.infer<typeof ownerType>;
 
 /** Approval starts the payout in the same step, so no withdrawal rests at "approved". */
 export const withdrawalStatuses = ['pending', 'processing', 'paid', 'failed', 'rejected'] as const;
-export const withdrawalStatus = z.enum(withdrawalStatuses);
+const withdrawalStatus = z.enum(withdrawalStatuses);
 export type WithdrawalStatus = z.infer<typeof withdrawalStatus>;
 
 export const withdrawal = z.object({

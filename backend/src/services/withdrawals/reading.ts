@@ -17,7 +17,7 @@ export function listWithdrawals(
   { database }: Context,
   filter: WithdrawalFilter,
 ): Promise<Page<Withdrawal>> {
-  const statuses = filter.status;
+  const statuses = filter.status?.filter((status) => status !== 'approved');
   const chosen = statuses?.length === 1 ? { status: statuses[0] } : { statuses };
   return readPage(filter, 'createdAt', (window) =>
     searchWithdrawals(database.db, { ...window, ...chosen }),
