@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { totalsOf, verticals } from '@delivery-ops/domain';
+import { DAY, totalsOf, verticals } from '@delivery-ops/domain';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { contradictions } from '../../backend/test/support/contradictions';
 import { cli, root, startCli } from '../../cli/test/support/serve';
@@ -57,11 +57,20 @@ test('after a killed first start, the city has 90 days of consistent history', a
   expect(await count('(select distinct created_at::date from orders) d')).toBeGreaterThan(89);
 });
 
+test('seeded decisions on withdrawals and stores are in the audit log', async () => {
+  const unaudited = 'not exists (select from audit_entries where entity_id = decided.id)';
+  expect(await count(`withdrawals decided where status <> 'pending' and ${unaudited}`)).toBe(0);
+  expect(await count(`stores decided where review_note is not null and ${unaudited}`)).toBe(0);
+});
+
 test('analytics cover the whole history from the start', async () => {
   const analyst = await signInAt(demo.origin, 'analyst@example.test', 'deliveryops://signed-in');
   const { items } = await analyst('getMetrics', { query: { days: '90' } });
-  const inRange = `orders where created_at >= '${items[0].date} Africa/Lagos'`;
-  expect(totalsOf(items).orderCount).toBe(await count(inRange));
+  // Today's count may lag behind the simulator.
+  const today = items.at(-1).date;
+  const inRange = `orders where created_at >= '${items[0].date} Africa/Lagos'
+    and created_at < '${today} Africa/Lagos'`;
+  expect(totalsOf(items.filter(({ date }) => date < today)).orderCount).toBe(await count(inRange));
   expect(new Set(items.filter((row) => row.completed > 0).map((row) => row.date)).size).toBe(90);
 });
 
@@ -99,7 +108,24 @@ test('left alone for half an hour, orders complete and neither pile up nor run o
   expect(waiting).toBeGreaterThan(4);
   expect(waiting).toBeLessThan(15);
   expect(await count("orders where status = 'completed'")).toBeGreaterThan(completedBefore + 8);
+  expect(await count("stores where review_status = 'pendingReview'")).toBe(4);
   await expectConsistentCity();
+});
+
+test('a city reopened days later has lived on', async () => {
+  const orders = await count('orders');
+  await demo.close();
+  clock.advance(3 * DAY);
+  demo = await startDemo(options);
+  demo.simulator.stop();
+  await demo.context.background.settled();
+  expect(await count('orders')).toBeGreaterThan(orders + 120);
+  await expectConsistentCity();
+
+  const analyst = await signInAt(demo.origin, 'analyst@example.test');
+  const { items } = await analyst('getMetrics', { query: { days: '7' } });
+  expect(new Set(items.filter((row) => row.completed > 0).map((row) => row.date)).size).toBe(7);
+  expect(Math.max(...items.map((row) => row.avgDeliveryMin))).toBeLessThan(120);
 });
 
 test('a second demo is refused, and a kill in mid-write loses nothing acknowledged', async () => {
