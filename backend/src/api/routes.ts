@@ -5,8 +5,15 @@ import {
   routes,
   type RouteSpec,
 } from '@delivery-ops/domain';
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+  onSendHookHandler,
+} from 'fastify';
 import { z } from 'zod';
+import { sharedReads } from '../core/shared-reads';
 import type { Context } from '../services/context';
 import { requestKeyOf, withReplay } from '../services/idempotency';
 import { guardOf } from './access';
@@ -18,6 +25,11 @@ import { keepRawBodies } from './raw-body';
 /** `HandlersOf` has matched each handler to its route. Here they are all treated alike. */
 type AnyHandler = (context: Context, call: object) => Promise<unknown>;
 
+type Responder = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
+
+/** Every phone asks for these after the same live message, and they differ by role alone. */
+const crowdedRoutes: RouteSpec[] = [routes.listOrders, routes.listRiders, routes.getDashboard];
+
 const actionHeaders = z.looseObject({
   [IDEMPOTENCY_HEADER]: z.string().min(1).max(255).optional(),
 });
@@ -27,19 +39,34 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   keepRawBodies(app);
   for (const [name, route] of Object.entries<RouteSpec>(routes)) {
     const handler = handlers[name as keyof typeof handlers] as AnyHandler;
+    const respond: Responder = (request, reply) => answer(context, route, handler, request, reply);
     app.route({
       method: route.method,
       url: API_PREFIX + route.path,
       schema: schemaOf(name, route),
       ...guardOf(context, route),
+      onSend: forbidCaching,
       ...(route.repliesWith === 'socket'
         ? liveChannel(context)
-        : {
-            handler: (request: FastifyRequest, reply: FastifyReply) =>
-              answer(context, route, handler, request, reply),
-          }),
+        : { handler: crowdedRoutes.includes(route) ? sharedByRole(respond) : respond }),
     });
   }
+}
+
+const forbidCaching: onSendHookHandler = (_request, reply, _payload, done) => {
+  reply.header('cache-control', 'no-store');
+  done();
+};
+
+function sharedByRole(respond: Responder): Responder {
+  const share = sharedReads<Buffer>();
+  return async (request, reply) => {
+    const json = await share(`${request.actor?.staff.role} ${request.url}`, async () =>
+      Buffer.from(reply.serialize(await respond(request, reply)) as string),
+    );
+    reply.type('application/json; charset=utf-8');
+    return json;
+  };
 }
 
 async function answer(
@@ -61,7 +88,6 @@ async function answer(
     handler(context, { params, query, body, actor, request, reply }),
   );
 
-  reply.header('cache-control', 'no-store');
   if (route.repliesWith === 'redirect') return reply.redirect(result as string);
   if (route.repliesWith !== 'csv') return result;
   const { fileName, content } = result as CsvFile;
