@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, realpath, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signInAt } from '../../sandbox/test/sign-in';
@@ -70,6 +70,23 @@ test('following the guides takes an order from intake to completed, and restores
   await expect
     .poll(() => call([`platform GET '/changes?cursor=${nextCursor}'`]), { timeout: 15_000 })
     .toContain('after-restore');
+});
+
+test('each command has help, and none but the demo loads the sandbox', async () => {
+  for (const command of ['demo', 'serve', 'admin', 'key']) {
+    const help = await shell([`node_modules/.bin/delivery-ops ${command} --help`]);
+    expect(help).toContain(`Usage: delivery-ops ${command}`);
+  }
+
+  const loaded = new Set([await realpath(join(folder, 'node_modules/.bin/delivery-ops'))]);
+  for (const file of loaded) {
+    const code = await readFile(file, 'utf8');
+    expect(/^\/\/ sandbox\/|from "oidc-provider"/m.test(code), file).toBe(false);
+    for (const [, path] of code.matchAll(/^(?:import|} from) "(\.[^"]+)";$/gm)) {
+      loaded.add(join(dirname(file), path));
+    }
+  }
+  expect(loaded.size).toBeGreaterThan(1);
 });
 
 test('the installed demo serves the app, its files and the API reference, without Expo', async () => {

@@ -12,6 +12,8 @@ test('serve names every missing or wrong setting at once, and repeats no value',
     PUBLIC_URL: 'http://ops.example.test',
     OIDC_ISSUER: 'login.example.test',
     OIDC_CLIENT_ID: '  ',
+    PAYMENTS_URL: 'http://127.0.0.1.example.test',
+    STAFF_RATE_LIMIT: '0',
     TIME_ZONE: 'Lagos',
     PORT: 'eighty',
     TRUSTED_PROXIES: 'true',
@@ -21,6 +23,8 @@ test('serve names every missing or wrong setting at once, and repeats no value',
   expect(stderr).not.toContain('hunter2');
   expect(stderr).toContain('PUBLIC_URL: Use https');
   expect(stderr).toContain('MAP_TILES_URL: Use one host');
+  expect(stderr).toContain('PAYMENTS_URL: Use https');
+  expect(stderr).toContain('STAFF_RATE_LIMIT: Use a whole number');
   for (const name of ['OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET', 'CURRENCY']) {
     expect(stderr).toContain(`${name}: Not set`);
   }
