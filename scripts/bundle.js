@@ -17,7 +17,6 @@ await build({
   bundle: true,
   // The sandbox becomes a file of its own, which only `demo` loads.
   splitting: true,
-  keepNames: true,
   // The rest is bundled so that operators run the versions in the lock file.
   external: Object.keys(dependencies),
   banner: {

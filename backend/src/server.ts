@@ -9,7 +9,7 @@ import { registerRoutes } from './api/routes';
 import { useZodSchemas } from './api/schemas';
 import { registerWebApp } from './api/web-app';
 import { Background } from './core/background';
-import { loggerOptions } from './core/logging';
+import { loggerOptions, RequestLog } from './core/logging';
 import { openEraIfRestored } from './repositories/change-feed';
 import type { Context, Surroundings } from './services/context';
 import { LiveBus } from './services/live-bus';
@@ -28,6 +28,7 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
   const { database, clock, settings } = surroundings;
   const app = fastify({
     logger: loggerOptions(settings),
+    logController: new RequestLog(),
     ...slowCallerTimeouts,
     bodyLimit: limits.bodyBytes,
     trustProxy: settings.trustedProxies ?? false,

@@ -9,7 +9,8 @@ export function replyWithFailure(
   reply: FastifyReply,
 ): void {
   const failure = failureOf(error);
-  if (failure.code === 'internal') request.log.error({ err: error }, 'Request failed');
+  if (failure.code === 'internal')
+    request.log.error({ req: request, err: error }, 'Request failed');
   if (failure.code === 'unavailable') request.log.warn({ err: error }, failure.message);
   void reply.code(statusOfError[failure.code]).type('application/json').send(failure);
 }

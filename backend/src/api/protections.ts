@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@delivery-ops/domain';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../core/settings';
 import { registerRateLimits } from './rate-limits';
 
@@ -13,12 +13,16 @@ export const slowCallerTimeouts = {
 
 export async function registerProtections(app: FastifyInstance, settings: Settings): Promise<void> {
   const tileOrigins = settings.mapTiles ? [new URL(settings.mapTiles.url).origin] : [];
-  await app.register(helmet, {
+  // Built once: the Fastify plugin would build it anew for every request.
+  const setSecurityHeaders = helmet({
     // The sign-in popup visits the identity provider and must still find its opener afterwards.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', ...tileOrigins] },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await registerRateLimits(app, settings.rateLimits);
 }

@@ -1,6 +1,28 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import type { Settings } from './settings';
+
+/** One line a request, when it ends, where Fastify would write two. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {
+    // `requestCompleted` says it all.
+  }
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    req: FastifyRequest,
+    res: FastifyReply,
+  ): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ ...line, err }, 'Request broke off');
+    else res.log.info(line, 'Request answered');
+  }
+}
 
 /** Queries and SQL parameters hold sign-in codes and people's details, so neither is logged. */
 export function loggerOptions({ logLevel }: Settings): FastifyServerOptions['logger'] {
