@@ -321,9 +321,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_stores_id_fk" FOREIGN KEY (
 ALTER TABLE "orders" ADD CONSTRAINT "orders_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_newest" ON "alerts" USING btree ("raised_at","seq");--> statement-breakpoint
-CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_type" ON "audit_entries" USING btree ("entity_type","at","seq");--> statement-breakpoint
-CREATE INDEX "audit_entries_by_staff" ON "audit_entries" USING btree ("staff_id","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_staff" ON "audit_entries" USING btree ("staff_id","entity_type","at","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_entity" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE INDEX "bill_payments_newest" ON "bill_payments" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "bill_payments_by_status" ON "bill_payments" USING btree ("status","created_at","seq");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { Money } from '@delivery-ops/domain';
 import { count, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /** Like `inArray`, for a slot that holds an array. */
 export function isAnyOf(column: SQLWrapper, list: SQLWrapper): SQL {
@@ -23,6 +24,12 @@ export function containing(text: string): string {
 /** How many rows there are, and what their amounts add up to. */
 export function tally(amount: SQLWrapper): { count: SQL<number>; amount: SQL<Money> } {
   return { count: count(), amount: sql`coalesce(sum(${amount}), 0.00)` };
+}
+
+/** One value from another table. Unlike a join, it is fetched only for the rows that are returned. */
+export function lookUp(column: PgColumn, where: SQL | undefined): SQL<string | null> {
+  // Nested, as in `jsonList`.
+  return sql`(${sql`select ${column} from ${column.table} where ${where}`})`;
 }
 
 /** A time inside `jsonList`, in the form that `toISOString` gives. */

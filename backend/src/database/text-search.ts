@@ -64,10 +64,11 @@ export function searchedList(
 ): { where: SQL | undefined; orderBy: SQL[] } {
   const listed = and(filters, sort.after(slots)) ?? sql`true`;
   if (slots.skimFor) {
+    // The limit is a parameter, so that PostgreSQL plans for the filters given, not for any.
     const matches = sql`(
       select id from (
         select ${table.id}, ${table.searchKeys} from ${table} where ${listed}
-        order by ${sql.join(sort.orderBy, sql`, `)} limit ${sql.raw(String(SKIMMED_ROWS))}
+        order by ${sql.join(sort.orderBy, sql`, `)} limit ${SKIMMED_ROWS}
       ) skimmed where search_keys @@ ${slots.skimFor}::tsquery limit ${slots.rowCount})`;
     return { where: inArray(table.id, matches), orderBy: sort.orderBy };
   }

@@ -1,5 +1,5 @@
 import type { EntityType } from '@delivery-ops/domain';
-import { and, eq, exists, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, exists, sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { statement, type Slots } from '../database/statement';
@@ -16,28 +16,33 @@ interface AuditSearch extends PageWindow {
   staffId?: string;
 }
 
-const newest = newestFirst(auditEntries.at, auditEntries.seq);
-
-export const searchAuditEntries = statement((db, slots: Slots<AuditSearch>) =>
-  db
-    .select({
-      ...getTableColumns(auditEntries),
-      id: sql<string>`${auditEntries.seq}::text`,
-      staffName: staff.displayName,
-    })
+/** Merges a page of each type, so that a rare type is never sought among all the others. */
+export const searchAuditEntries = statement((db, slots: Slots<AuditSearch>) => {
+  const newest = newestFirst(auditEntries.at, auditEntries.seq);
+  const page = db
+    .select()
     .from(auditEntries)
-    .innerJoin(staff, eq(staff.id, auditEntries.staffId))
     .where(
       and(
-        isAnyOf(auditEntries.entityType, slots.entityTypes),
+        eq(auditEntries.entityType, sql`wanted`),
         slots.entityId && eq(auditEntries.entityId, slots.entityId),
         slots.staffId && eq(auditEntries.staffId, slots.staffId),
         newest.after(slots),
       ),
     )
     .orderBy(...newest.orderBy)
-    .limit(slots.rowCount),
-);
+    .limit(slots.rowCount)
+    .as('page');
+  const { seq, staffId, action, entityType, entityId, detail, at } = page;
+  const entry = { seq, staffId, action, entityType, entityId, detail, at };
+  return db
+    .select({ ...entry, id: sql<string>`${seq}::text`, staffName: staff.displayName })
+    .from(sql`(select distinct unnest(${slots.entityTypes}::text[]) as wanted) types`)
+    .crossJoinLateral(page)
+    .innerJoin(staff, eq(staff.id, staffId))
+    .orderBy(...newestFirst(at, seq).orderBy)
+    .limit(slots.rowCount);
+});
 
 export const findAuditedPeople = statement((db, slots: Slots<Pick<AuditSearch, 'entityTypes'>>) => {
   const theirs = and(

@@ -7,7 +7,7 @@ import {
   type Vertical,
 } from '@delivery-ops/domain';
 import { and, count, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
-import { isAnyOf, isOneOf, isoTime, jsonList } from '../database/expressions';
+import { isAnyOf, isOneOf, isoTime, jsonList, lookUp } from '../database/expressions';
 import { newestFirst, oldestFirst } from '../database/paging';
 import { rowStatement, statement, type Slot, type Slots } from '../database/statement';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
@@ -25,7 +25,6 @@ const {
   customerPhone,
   ...listed
 } = getTableColumns(orders);
-const orderColumns = { ...listed, riderName: riders.name };
 
 export function isStuckSince(threshold: Slot): SQL | undefined {
   return and(isOneOf(orders.status, waitingOrderStatuses), lt(orders.waitingSince, threshold));
@@ -52,9 +51,8 @@ export const searchOrders = statement((db, slots: Slots<OrderSearch>) => {
   );
   const { where, orderBy } = searchedList(orders, filters, sort, slots);
   return db
-    .select(orderColumns)
+    .select({ ...listed, riderName: lookUp(riders.name, eq(riders.id, orders.riderId)) })
     .from(orders)
-    .leftJoin(riders, eq(riders.id, orders.riderId))
     .where(where)
     .orderBy(...orderBy)
     .limit(slots.rowCount);
@@ -101,9 +99,10 @@ const notes = jsonList<OrderNote>(
 export const findOrderDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
   db
     .select({
-      ...orderColumns,
+      ...listed,
       customerId,
       customerPhone,
+      riderName: riders.name,
       riderPhone: riders.phone,
       storeName: stores.name,
       events: timeline,

@@ -6,12 +6,12 @@ import {
   isNull,
   notExists,
   or,
-  sql,
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
+import { lookUp } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { rowStatement, statement, type Slots } from '../database/statement';
 import { staff } from '../database/tables/staff';
@@ -19,8 +19,7 @@ import { staff } from '../database/tables/staff';
 export const staffColumns = getTableColumns(staff);
 
 export function staffNameOf(staffId: SQLWrapper): SQL<string | null> {
-  const name = sql`select ${staff.displayName} from ${staff} where ${staff.id} = ${staffId}`;
-  return sql`(${name})`;
+  return lookUp(staff.displayName, eq(staff.id, staffId));
 }
 
 /** Binds an open invitation to the account, unless the account has a record already. */

@@ -2,7 +2,7 @@ import type { Instant, Money, WithdrawalStatus } from '@delivery-ops/domain';
 import { and, count, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
-import { isAnyOf, isOneOf, isoTime } from '../database/expressions';
+import { isAnyOf, isOneOf, isoTime, lookUp } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { rowStatement, statement, type Slots } from '../database/statement';
 import { paymentAttempts, paymentCases } from '../database/tables/payments';
@@ -15,19 +15,6 @@ import { staffNameOf } from './staff';
 
 export type WithdrawalRow = typeof withdrawals.$inferSelect;
 
-const ofOwner = (column: 'name' | 'balance' | 'bankChangedAt') =>
-  sql`coalesce(${stores[column]}, ${riders[column]})`;
-
-const listedColumns = {
-  ...getTableColumns(withdrawals),
-  ownerName: sql<string>`${ofOwner('name')}`,
-  availableBalance: sql<Money>`${ofOwner('balance')}`,
-  providerRef: sql<string | null>`(
-    select ${paymentAttempts.providerRef} from ${paymentAttempts}
-    where ${paymentAttempts.entityType} = 'withdrawal'
-      and ${paymentAttempts.entityId} = ${withdrawals.id})`,
-};
-
 const ownedByStore = and(
   isOneOf(withdrawals.ownerType, ['store']),
   eq(stores.id, withdrawals.ownerId),
@@ -36,6 +23,21 @@ const ownedByRider = and(
   isOneOf(withdrawals.ownerType, ['rider']),
   eq(riders.id, withdrawals.ownerId),
 );
+const isItsPayout = and(
+  isOneOf(paymentAttempts.entityType, ['withdrawal']),
+  eq(paymentAttempts.entityId, withdrawals.id),
+);
+
+const ofOwner = (column: 'name' | 'balance' | 'bankChangedAt') =>
+  sql`coalesce(${lookUp(stores[column], ownedByStore)}, ${lookUp(riders[column], ownedByRider)})`;
+
+const listedColumns = {
+  ...getTableColumns(withdrawals),
+  ownerName: sql<string>`${ofOwner('name')}`,
+  availableBalance: sql<Money>`${ofOwner('balance')}`,
+  providerRef: lookUp(paymentAttempts.providerRef, isItsPayout),
+};
+
 const newest = newestFirst(withdrawals.createdAt, withdrawals.seq);
 
 interface WithdrawalSearch extends PageWindow {
@@ -48,8 +50,6 @@ export const searchWithdrawals = statement((db, slots: Slots<WithdrawalSearch>) 
   db
     .select(listedColumns)
     .from(withdrawals)
-    .leftJoin(stores, ownedByStore)
-    .leftJoin(riders, ownedByRider)
     .where(
       and(
         slots.status && eq(withdrawals.status, slots.status),
@@ -88,8 +88,6 @@ export const findWithdrawalDetail = rowStatement((db, slots: Slots<{ id: string 
       cases: casesOf('withdrawal', withdrawals.id),
     })
     .from(withdrawals)
-    .leftJoin(stores, ownedByStore)
-    .leftJoin(riders, ownedByRider)
     .where(eq(withdrawals.id, slots.id)),
 );
 

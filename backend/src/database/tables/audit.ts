@@ -15,9 +15,8 @@ export const auditEntries = pgTable(
     at: instant().notNull(),
   },
   (table) => [
-    index('audit_entries_newest').on(table.at, table.seq),
     index('audit_entries_by_type').on(table.entityType, table.at, table.seq),
-    index('audit_entries_by_staff').on(table.staffId, table.at, table.seq),
+    index('audit_entries_by_staff').on(table.staffId, table.entityType, table.at, table.seq),
     index('audit_entries_by_entity').on(table.entityId),
   ],
 );
