@@ -77,6 +77,7 @@ export const billPaymentRoutes = {
     path: '/bill-payments/attention',
     summary: 'How much needs attention, and the money at stake',
     output: billAttention,
+    refreshOn: ['billPayments', 'withdrawals'],
   },
   getBillTotals: {
     ...read,
