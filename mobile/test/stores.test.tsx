@@ -39,6 +39,34 @@ test("a store's document opens in the in-app browser, and a tap on the map moves
   expect(address).toEqual({ lat: 6.501235, lng: 3.351, text: '4 Market Road' });
 });
 
+test('creating a store again after its reply was lost makes one store', async () => {
+  await openAs('partnerManager', 'new-store');
+  const typed = {
+    Name: 'Zobo Yard',
+    Phone: '+2348000000004',
+    'Commission %': '10',
+    'Street address': '9 Kola Close',
+    Latitude: '6.5',
+    Longitude: '3.35',
+  };
+  for (const [label, text] of Object.entries(typed)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+  await press('Create store');
+  await screen.findByText('Create Zobo Yard?');
+  await standIn.control('POST /faults', { path: '/stores', dropReply: true, times: 99 });
+  await press('Create');
+  await screen.findByText(/cannot be reached/);
+  await standIn.control('POST /faults', { path: '/stores', times: 0 });
+  await press('Not now');
+
+  await press('Create store');
+  await press('Create');
+
+  await screen.findByText('Created Zobo Yard');
+  expect((await standIn.as('partnerManager', 'GET /stores?q=Zobo')).items).toHaveLength(1);
+});
+
 test('on iOS, a page that the keyboard shortens scrolls to the focused field', () => {
   const { Page } = require('../src/components/Page');
   const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput');

@@ -4,6 +4,7 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, type Path } from 'react-hook-form';
 import { failureOf } from '../../api/failure';
+import { createWriter } from '../../api/writes';
 import { Card } from '../../components/Card';
 import { Page, PinnedBar } from '../../components/Page';
 import { FormField } from '../../components/TextField';
@@ -26,6 +27,8 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
   const navigator = useNavigator();
   // A live update must not replace what is being typed.
   const [opened] = useState(store);
+  // Outlives the dialog, so that creating again after a lost reply makes no second store.
+  const [write] = useState(createWriter);
   const [savedId, setSavedId] = useState<string>();
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(storeForm),
@@ -51,7 +54,7 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
         ? profile.bank && 'New withdrawals will be paid to the new account.'
         : 'It starts in Pending review.',
       label: opened ? 'Save' : 'Create',
-      send: async (write) => {
+      send: async () => {
         const saved = await (
           opened
             ? write('editStore', { params: { id: opened.id }, body: editsIn(profile, opened) })
