@@ -46,6 +46,23 @@ describe('tokens', () => {
     expect(await screen.findByText('Orders today')).toBeOnTheScreen();
   });
 
+  test("a call that is refused late is not sent again in the next person's name", async () => {
+    const { call } = require('../src/api/client');
+    const { useSession } = require('../src/store/session');
+    const order = await placeOrder(standIn);
+    const [first, next] = await Promise.all(
+      ['opsLead', 'superAdmin'].map(async (who) => JSON.parse(await standIn.storedSession(who))),
+    );
+    await standIn.as('analyst', 'POST /auth/sign-out', first.state.tokens);
+    useSession.setState(first.state);
+
+    const noting = call('addOrderNote', { params: { id: order.id }, body: { text: 'Late' } });
+    useSession.setState(next.state);
+
+    await expect(noting).rejects.toMatchObject({ status: 401 });
+    expect((await standIn.as('opsLead', `GET /orders/${order.id}`)).notes).toEqual([]);
+  });
+
   test('a finance lead signs out and an analyst signs in: nothing is left', async () => {
     const { queryClient } = require('../src/api/cache');
     const bill = await billAfter(standIn, ['fail']);
@@ -137,6 +154,20 @@ describe('without the server', () => {
 
     expect(await screen.findByText(order.code)).toBeOnTheScreen();
     expect(await screen.findByText(OFFLINE)).toBeOnTheScreen();
+  });
+
+  test('a read too large to save leaves room for the others', async () => {
+    const { queryClient, savedReadsOf } = require('../src/api/cache');
+    const { dehydrate } = require('@tanstack/react-query');
+    const { state } = JSON.parse(await standIn.storedSession('opsLead'));
+    require('../src/store/session').useSession.setState(state);
+    queryClient.setQueryData(['listOrders', {}], 'some orders', { updatedAt: 1 });
+    queryClient.setQueryData(['listRiders', {}], 'rider'.repeat(400_000), { updatedAt: 2 });
+
+    await savedReadsOf('').persister.persistClient({ clientState: dehydrate(queryClient) });
+
+    await isSaved('some orders');
+    expect(await savedReads()).not.toContain('listRiders');
   });
 
   test('a server error shows Retry, never an empty list', async () => {

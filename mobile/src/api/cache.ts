@@ -40,12 +40,18 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
   // A save that was already waiting must not bring back what signing out removed.
   const reads = useSession.getState().staff ? clientState.queries : [];
   let room = SAVED_CHARACTERS;
+  function takesRoom(read: object): boolean {
+    const { length } = JSON.stringify(read);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  }
   const queries = [...reads]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, SAVED_READS)
     .map(firstPageOnly)
     .map((read) => ({ ...read, state: { ...read.state, status: 'success', error: null } }))
-    .filter((read) => (room -= JSON.stringify(read).length) > 0);
+    .filter(takesRoom);
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 

@@ -24,9 +24,12 @@ export async function asSignedIn<Reply>(
   const attempt = (token?: string) => send(token ? { authorization: `Bearer ${token}` } : {});
 
   const firstToken = currentToken();
+  const askedBy = useSession.getState().staff?.id;
+  // On a shared phone, a slow answer can arrive after the next person has signed in.
+  const isSamePerson = () => useSession.getState().staff?.id === askedBy;
   try {
     return await attempt(firstToken).catch(async (error: unknown) => {
-      if (failureOf(error).status !== 401 || !firstToken) throw error;
+      if (failureOf(error).status !== 401 || !firstToken || !isSamePerson()) throw error;
       // Another call may have refreshed while this one was on its way.
       if (currentToken() === firstToken) {
         await (refreshing ??= renewTokens().finally(() => (refreshing = undefined)));
@@ -34,7 +37,7 @@ export async function asSignedIn<Reply>(
       return attempt(currentToken());
     });
   } catch (error) {
-    if (failureOf(error).code === 'no_admin_access') endSession('noAccess');
+    if (failureOf(error).code === 'no_admin_access' && isSamePerson()) endSession('noAccess');
     throw error;
   }
 }
@@ -60,6 +63,7 @@ async function renewTokens(): Promise<void> {
 export async function loadStaff(): Promise<void> {
   const staff = await call('getMe', {});
   const { tokens, staff: known } = useSession.getState();
+  if (known && known.id !== staff.id) return;
   if (!staff.active) endSession('noAccess');
   else if (tokens && JSON.stringify(staff) !== JSON.stringify(known)) {
     if (known?.role !== staff.role) forgetCache();
