@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, setUpApp } from './support/app';
-import { billAfter, settledBill } from './support/bills';
+import { billAfter, scriptProvider, settledBill } from './support/bills';
 import { device } from './support/device';
+import { requestWithdrawal } from './support/partners';
 
 const { standIn, relay, openAs } = setUpApp();
 const EXPORT = '/api/v1/bill-payments/export.csv';
@@ -59,4 +60,39 @@ test('Back ends a selection first, and a run keeps its results when the list is 
   await screen.findByText('Refunded 1 of 1 bill. The results are in Bill payments.');
   await press(/Search, retry and refund/);
   expect(await screen.findByText('Refunded 1 of 1 bill')).toBeOnTheScreen();
+});
+
+test("a payout's case is counted in Finance as soon as it opens", async () => {
+  await requestWithdrawal(standIn, 'late-payout', '120.00', '300.00');
+  await scriptProvider(standIn, 'fail');
+  const { attemptLog } = await standIn.as('financeLead', 'POST /withdrawals/late-payout/approve');
+  await openAs('financeLead', 'finance');
+  await screen.findByText('None open');
+  await waitFor(() => expect(relay.count('GET /api/v1/live')).toBe(1));
+
+  const late = { state: 'delivered', notify: true };
+  await standIn.control(`POST /provider/operations/${attemptLog[0].ref}`, late);
+
+  expect(await screen.findByText('1 open · ₦120.00 at risk')).toBeOnTheScreen();
+});
+
+test('an unsent reason stays with its withdrawal, not with another of the same amount', async () => {
+  await requestWithdrawal(standIn, 'first', '77.00', '100.00');
+  await requestWithdrawal(standIn, 'second', '77.00', '200.00');
+  await openAs('financeLead', 'withdrawals');
+  async function reasonFor(balance: RegExp, typed?: string): Promise<string> {
+    await press(balance);
+    await press('Reject');
+    const field = await screen.findByLabelText('Reason');
+    const found = field.props.value;
+    if (typed) fireEvent.changeText(field, typed);
+    await press('Not now');
+    await press('Back');
+    return found;
+  }
+
+  await reasonFor(/100\.00 available/, 'Wrong account');
+
+  expect(await reasonFor(/200\.00 available/)).toBe('');
+  expect(await reasonFor(/100\.00 available/)).toBe('Wrong account');
 });

@@ -13,16 +13,17 @@ import { useSend } from './use-send';
 /** Mounted once, above the screens, so that a live update cannot pull a dialog away. */
 export function Confirmations(): ReactElement | null {
   const { asked } = useConfirmation();
-  // Kept by title, so that words survive a closed dialog or a refusal.
+  // Kept here, so that words survive a closed dialog or a refusal.
   const [drafts, setDrafts] = useState<Record<string, string>>({});
   useEffect(() => () => useConfirmation.setState({ asked: undefined }), []);
   if (!asked) return null;
+  const subject = [asked.about, asked.title].join();
   return (
     <ConfirmationDialog
-      key={asked.title}
+      key={subject}
       asked={asked}
-      draft={drafts[asked.title] ?? ''}
-      onDraft={(text) => setDrafts((others) => ({ ...others, [asked.title]: text }))}
+      draft={drafts[subject] ?? ''}
+      onDraft={(text) => setDrafts((others) => ({ ...others, [subject]: text }))}
     />
   );
 }

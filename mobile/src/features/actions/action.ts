@@ -7,6 +7,8 @@ import type { Glyph } from '../../components/Icon';
 
 export interface Confirmation {
   title: string;
+  /** The record's id, where the title does not name it, so that typed words stay with the record. */
+  about?: string;
   message?: string;
   /** Shown under the message: a list of what is affected, say. */
   body?: ReactNode;

@@ -26,6 +26,7 @@ export function SettleCard({ attempt }: { attempt: PaymentAttempt }): ReactEleme
   const ask = (state: keyof typeof consequences) =>
     askToConfirm({
       title: `Settle attempt ${attempt.number} as ${state}?`,
+      about: attempt.ref,
       message: consequences[state],
       label: 'Settle',
       text: { label: "The provider's evidence", whenEmpty: 'Say what the provider told you' },

@@ -25,6 +25,7 @@ export function withdrawalActions(withdrawal: WithdrawalDetail, staff: StaffMemb
   const askToReject = () =>
     askToConfirm({
       title: `Reject ${amount}?`,
+      about: id,
       message: `The balance of ${ownerName} stays as it is.`,
       text: { label: 'Reason', placeholder: 'Why is it rejected?', whenEmpty: 'Reason required' },
       label: 'Reject',

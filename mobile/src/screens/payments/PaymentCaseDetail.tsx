@@ -29,6 +29,7 @@ function closing(id: string, amount: string, outcome: CaseOutcome): Action {
     onPress: () =>
       askToConfirm({
         title: `Close ${amount} as ${words}?`,
+        about: id,
         message: 'This records the outcome. It moves no money.',
         label: 'Close case',
         text: { label: 'Note', whenEmpty: 'Say how the case ended' },
