@@ -29,5 +29,5 @@ const changed = Math.max(
 
 if (!built || built.mtimeMs < changed) {
   console.log('Building the web app. The first time, this takes a minute or two.');
-  npm(['run', '--silent', '--workspace=mobile', 'build:web']);
+  npm(['run', '--silent', '--workspace=mobile', 'build:web'], { quiet: true });
 }

@@ -6,11 +6,15 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 /**
  * Runs the npm that started this script, in the checkout, and exits if it fails.
  * @param {string[]} args
+ * @param {{ quiet?: boolean }} [options] `quiet` shows its output only if it fails.
  */
-export function npm(args) {
-  const { status } = spawnSync(process.execPath, [process.env.npm_execpath, ...args], {
+export function npm(args, { quiet } = {}) {
+  const { status, output } = spawnSync(process.execPath, [process.env.npm_execpath, ...args], {
     cwd: root,
-    stdio: 'inherit',
+    stdio: quiet ? 'pipe' : 'inherit',
+    maxBuffer: Infinity,
   });
-  if (status !== 0) process.exit(status ?? 1);
+  if (status === 0) return;
+  if (quiet) console.error(output?.join(''));
+  process.exit(status ?? 1);
 }
