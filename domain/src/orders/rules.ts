@@ -81,7 +81,7 @@ export const activeOrderStatuses = ['assigned', 'pickedUp'] as const;
 
 /** Whether an order in this status counts towards its rider's active orders. */
 export function occupiesRider(status: OrderStatus): boolean {
-  return status === 'assigned' || status === 'pickedUp';
+  return activeOrderStatuses.some((active) => active === status);
 }
 
 /** An order both paid and cancelled, in either order, owes a refund until one is reported. */

@@ -7,11 +7,14 @@ import { useInk, type Ink } from './Text';
 
 export type Glyph = keyof typeof Ionicons.glyphMap;
 
-/** How a status or a category is shown wherever it appears. */
-export interface Look {
-  label: string;
+export interface Mark {
   icon: Glyph;
   tone: Tone;
+}
+
+/** How a status or a category is shown wherever it appears. */
+export interface Look extends Mark {
+  label: string;
 }
 
 interface IconProps {

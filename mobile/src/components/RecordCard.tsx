@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Hairline } from './Card';
-import { Icon, IconSquare, type Glyph, type Look } from './Icon';
+import { Icon, IconSquare, type Glyph, type Look, type Mark } from './Icon';
 import { StatusChip } from './StatusChip';
 import { Text, type Ink } from './Text';
 
 interface Props {
   /** The icon square at the left. */
-  mark: Pick<Look, 'icon' | 'tone'>;
+  mark: Mark;
   title: string;
   subtitle: string;
   status?: Look;

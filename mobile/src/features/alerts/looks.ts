@@ -1,7 +1,7 @@
 import { alertKinds, type AlertCategory } from '@delivery-ops/domain';
-import type { Look } from '../../components/Icon';
+import type { Look, Mark } from '../../components/Icon';
 
-const marks: Record<AlertCategory, Omit<Look, 'label'>> = {
+const marks: Record<AlertCategory, Mark> = {
   orderUnassigned: { icon: 'hourglass-outline', tone: 'red' },
   riderOffline: { icon: 'bicycle-outline', tone: 'amber' },
   storeSubmitted: { icon: 'storefront-outline', tone: 'cyan' },

@@ -1,6 +1,7 @@
 import {
   judgeBillAction,
   limits,
+  refuse,
   sumMoney,
   type BillAction,
   type BillPayment,
@@ -18,6 +19,8 @@ import { ActionTrigger } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
 import { counted, useMoneyFormat } from '../payments/wording';
 import type { BillQuery } from './filters';
+
+const NONE_CHOSEN = 'Tap the failed bills to act on';
 
 const wording: Record<BillAction, { label: string; effect: string }> = {
   retry: { label: 'Retry', effect: 'Each goes to its biller again and uses one attempt.' },
@@ -92,12 +95,12 @@ export function BulkBar({ query, chosen, onChoose, onStart }: Props): ReactEleme
         label,
         send: async () => void onStart(action, bills),
       });
-    const message = refusals[0] ?? 'Tap the failed bills to act on';
+    const message = refusals[0] ?? NONE_CHOSEN;
     return (
       <ActionTrigger
         kind={action === 'retry' ? 'primary' : 'outline'}
         label={`${label} ${bills.length}`}
-        verdict={bills.length > 0 ? undefined : { allowed: false, code: 'blocked', message }}
+        verdict={bills.length > 0 ? undefined : refuse('blocked', message)}
         className="flex-1"
         onPress={ask}
       />
@@ -108,9 +111,7 @@ export function BulkBar({ query, chosen, onChoose, onStart }: Props): ReactEleme
     <PinnedBar>
       <View className="flex-row items-center gap-2">
         <Text variant="label" aria-live="polite" className="flex-1">
-          {chosen.length > 0
-            ? `${chosen.length} selected · ${total(chosen)}`
-            : 'Tap the failed bills to act on'}
+          {chosen.length > 0 ? `${chosen.length} selected · ${total(chosen)}` : NONE_CHOSEN}
         </Text>
         <Button compact kind="soft" label="Cancel" onPress={() => onChoose(undefined)} />
       </View>

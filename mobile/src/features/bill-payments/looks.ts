@@ -4,9 +4,7 @@ import {
   type BillCategory,
   type BillStatus,
 } from '@delivery-ops/domain';
-import type { Look } from '../../components/Icon';
-
-type Mark = Omit<Look, 'label'>;
+import type { Look, Mark } from '../../components/Icon';
 
 const categoryMarks: Record<BillCategory, Mark> = {
   airtime: { icon: 'call-outline', tone: 'green' },

@@ -5,9 +5,7 @@ import {
   type PaymentState,
   type Vertical,
 } from '@delivery-ops/domain';
-import type { Look } from '../../components/Icon';
-
-type Mark = Omit<Look, 'label'>;
+import type { Look, Mark } from '../../components/Icon';
 
 const verticalMarks: Record<Vertical, Mark> = {
   food: { icon: 'restaurant-outline', tone: 'amber' },

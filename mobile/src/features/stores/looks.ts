@@ -4,9 +4,9 @@ import {
   type ReviewStatus,
   type Store,
 } from '@delivery-ops/domain';
-import type { Look } from '../../components/Icon';
+import type { Look, Mark } from '../../components/Icon';
 
-const statusMarks: Record<ReviewStatus, Omit<Look, 'label'>> = {
+const statusMarks: Record<ReviewStatus, Mark> = {
   pendingReview: { icon: 'time-outline', tone: 'amber' },
   changesRequested: { icon: 'create-outline', tone: 'violet' },
   active: { icon: 'checkmark-circle-outline', tone: 'green' },

@@ -3,9 +3,9 @@ import {
   type OwnerType,
   type WithdrawalStatus,
 } from '@delivery-ops/domain';
-import type { Look } from '../../components/Icon';
+import type { Look, Mark } from '../../components/Icon';
 
-const statusMarks: Record<WithdrawalStatus, Omit<Look, 'label'>> = {
+const statusMarks: Record<WithdrawalStatus, Mark> = {
   pending: { icon: 'time-outline', tone: 'amber' },
   processing: { icon: 'sync-outline', tone: 'blue' },
   paid: { icon: 'checkmark-circle-outline', tone: 'green' },
