@@ -1,7 +1,5 @@
 import {
-  areaOfEntity,
   areasOf,
-  entityTypes,
   entityTypesIn,
   type AuditEntry,
   type AuditFilter,
@@ -18,11 +16,11 @@ export function listAuditEntries(
   role: Role,
   filter: AuditFilter,
 ): Promise<Page<AuditEntry>> {
-  const asked = filter.entityType ?? entityTypes;
+  const readable = entityTypesIn(areasOf[role]);
   return readPage(filter, 'at', (window) =>
     searchAuditEntries(database.db, {
       ...window,
-      entityTypes: asked.filter((type) => areasOf[role].includes(areaOfEntity[type])),
+      entityTypes: filter.entityType?.filter((type) => readable.includes(type)) ?? readable,
       entityId: filter.entityId,
       staffId: filter.staffId,
     }),

@@ -89,15 +89,15 @@ export function setRiderStatus(
   id: string,
   status: Rider['status'],
 ): Promise<RiderDetail> {
-  return staffWrite(context, actor, async ({ db, now, publish, audit }) => {
+  return staffWrite(context, actor, async (opened) => {
+    const { db, now, audit } = opened;
     const [locked] = await lockRiders(db, { ids: [id], silentBefore: silenceThreshold(now) });
     enforce(judgeRiderStatus(found(locked, 'rider'), status));
     await saveRiderStatus(db, id, status);
 
-    const rider = await readRider(db, id, now);
+    const rider = await publishRider(opened, id);
     const { action, verb } = statusDeeds[status];
     await audit({ action, entityType: 'rider', entityId: id, detail: `${verb} ${rider.name}` });
-    await publish('rider.changed', id, rider);
     return rider;
   });
 }

@@ -60,19 +60,19 @@ function addStaffMember(
 ): Promise<Invited> {
   const { mailer, settings } = context;
   const { email, role, displayName = email.replace(/@.*/, '') } = invitation;
-  return staffWrite(context, actor, async (write) => {
+  return staffWrite(context, actor, async ({ db, now, audit }) => {
     const id = randomUUID();
-    const member = await insertStaffMember(write.db, {
+    const member = await insertStaffMember(db, {
       ...invitation,
       id,
       displayName,
-      createdAt: write.now,
+      createdAt: now,
     });
     if (!member) throw invalidInput({ field: 'email', message: 'Already on the staff list' });
 
     const limit = formatMoney(member.withdrawalLimit, settings.currency);
     const detail = `Invited ${email} as ${roleLabels[role].toLowerCase()}${invitation.withdrawalLimit ? `, withdrawal limit ${limit}` : ''}`;
-    await write.audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
+    await audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
     return { ...member, mail: mailer ? 'failed' : 'none' };
   });
 }

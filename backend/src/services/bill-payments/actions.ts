@@ -1,10 +1,4 @@
-import {
-  formatMoney,
-  judgeBillAction,
-  MAX_BILL_ATTEMPTS,
-  type BillAction,
-  type BillPaymentDetail,
-} from '@delivery-ops/domain';
+import { judgeBillAction, type BillAction, type BillPaymentDetail } from '@delivery-ops/domain';
 import { enforce, found, Refusal } from '../../core/errors';
 import { ProviderSilence } from '../../providers/payments';
 import { findBillDetail, lockBill, type BillRow } from '../../repositories/bill-payments';
@@ -13,6 +7,7 @@ import { findAttemptsOf } from '../../repositories/payment-attempts';
 import type { Context } from '../context';
 import { checkEach } from '../payments/attempts';
 import { staffWrite, type Actor, type StaffWrite } from '../write';
+import { billDeed, refundDeed, retryDeed } from './deeds';
 import { attemptBill } from './intake';
 import { readBill } from './reading';
 import { restateBill } from './standing';
@@ -29,11 +24,6 @@ const stale = (): Refusal =>
 async function askAboutBill(context: Context, entityId: string): Promise<boolean[]> {
   const owner = { entityType: 'billPayment', entityId } as const;
   return checkEach(context, await findAttemptsOf(context.database.db, owner));
-}
-
-function auditBill(opened: StaffWrite, id: string, action: string, detail: string): Promise<void> {
-  const entry = { action: `billPayment.${action}`, entityId: id, detail };
-  return opened.audit({ ...entry, entityType: 'billPayment' });
 }
 
 export async function actOnBill(
@@ -60,16 +50,16 @@ async function retry(
   opened: StaffWrite,
   bill: BillRow,
 ): Promise<BillPaymentDetail> {
-  const attempt = `attempt ${bill.attempts + 1} of ${MAX_BILL_ATTEMPTS}`;
-  await auditBill(opened, bill.id, 'retry', `Retried ${bill.customerName}'s bill: ${attempt}`);
+  await opened.audit(retryDeed(bill, bill.attempts + 1));
   return attemptBill(context, opened, bill, opened.staff.id);
 }
 
 async function refund(
   { settings: { currency } }: Context,
   opened: StaffWrite,
-  { id, customerId, customerName, amount }: BillRow,
+  bill: BillRow,
 ): Promise<BillPaymentDetail> {
+  const { id, customerId, amount } = bill;
   await insertLedgerEntry(opened.db, {
     kind: 'refund',
     entityId: id,
@@ -80,8 +70,7 @@ async function refund(
     at: opened.now,
   });
   await opened.publish('wallet.credited', id, { billPaymentId: id, customerId, amount, currency });
-  const detail = `Refunded ${formatMoney(amount, currency)} to ${customerName}'s wallet`;
-  await auditBill(opened, id, 'refund', detail);
+  await opened.audit(refundDeed(bill, currency));
   return restateBill(opened, id);
 }
 
@@ -94,7 +83,9 @@ export async function checkBill(
   if (bill.version !== (version ?? bill.version)) throw stale();
   if ((await askAboutBill(context, id)).includes(false)) throw new ProviderSilence(null);
   return staffWrite(context, actor, async (opened) => {
-    await auditBill(opened, id, 'check', `Asked the provider about ${bill.customerName}'s bill`);
+    await opened.audit(
+      billDeed(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),
+    );
     return readBill(opened.db, id);
   });
 }
@@ -107,7 +98,7 @@ export function revealToken(
   return staffWrite(context, actor, async (opened) => {
     const { token, customerName } = found(await findBillDetail(opened.db, { id }), 'bill payment');
     if (token === null) throw new Refusal('wrong_state', 'This bill has no prepaid token');
-    await auditBill(opened, id, 'revealToken', `Looked at ${customerName}'s prepaid token`);
+    await opened.audit(billDeed(id, 'revealToken', `Looked at ${customerName}'s prepaid token`));
     return { token };
   });
 }

@@ -12,7 +12,8 @@ import { enforce, found, Refusal } from '../../core/errors';
 import { insertOrderNote, lockOrder, type OrderRow } from '../../repositories/orders';
 import { lockRiders } from '../../repositories/riders';
 import type { Context } from '../context';
-import { staffWrite, type Actor, type StaffWrite } from '../write';
+import { staffWrite, type Actor } from '../write';
+import { describeHandover, orderDeed, stepDeed } from './deeds';
 import { readOrder } from './reading';
 import { legalActionTowards, takeStep } from './steps';
 
@@ -27,11 +28,7 @@ export function transitionOrder(
     requireVersion(order, version);
     const action = legalActionTowards(to, order, opened.staff.role);
 
-    const done =
-      action === 'unassign'
-        ? `Unassigned order ${order.code}`
-        : `Marked order ${order.code} ${orderStatusLabel(to, order.vertical).toLowerCase()}`;
-    await auditOrder(opened, id, action, reason ? `${done}: ${reason}` : done);
+    await opened.audit(stepDeed(order, action, reason));
     return takeStep(opened, order, { action, staffId: opened.staff.id, note: reason || null });
   });
 }
@@ -61,15 +58,9 @@ export function assignOrder(
     );
     enforce(judgeAssignee(chosen, order));
 
-    const verb = replacesRiderId ? 'Reassigned' : 'Assigned';
-    const handover = replacesRiderId ? `from ${riderName} to ${chosen.name}` : `to ${chosen.name}`;
-    await auditOrder(opened, id, action, `${verb} order ${order.code} ${handover}`);
-    return takeStep(opened, order, {
-      action,
-      riderId,
-      staffId: staff.id,
-      note: `${verb} ${handover}`,
-    });
+    const { deed, note } = describeHandover(order, chosen.name, riderName);
+    await opened.audit(deed);
+    return takeStep(opened, order, { action, riderId, staffId: staff.id, note });
   });
 }
 
@@ -83,7 +74,7 @@ export function addOrderNote(
     const { db, now, staff } = opened;
     const order = found(await lockOrder(db, { id }), 'order');
     await insertOrderNote(db, { orderId: id, staffId: staff.id, text, at: now });
-    await auditOrder(opened, id, 'note', `Added a note to order ${order.code}`);
+    await opened.audit(orderDeed(order, 'note', `Added a note to order ${order.code}`));
     return readOrder(db, id);
   });
 }
@@ -92,8 +83,4 @@ function requireVersion(order: OrderRow, seen: number | undefined): void {
   if (seen === undefined || seen === order.version) return;
   const status = orderStatusLabel(order.status, order.vertical).toLowerCase();
   throw new Refusal('stale_version', `This order has just changed, and is now ${status}`);
-}
-
-function auditOrder(opened: StaffWrite, id: string, action: string, detail: string): Promise<void> {
-  return opened.audit({ action: `order.${action}`, entityType: 'order', entityId: id, detail });
 }

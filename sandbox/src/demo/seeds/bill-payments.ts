@@ -1,11 +1,10 @@
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { billPayments } from '@delivery-ops/backend/database/tables/bill-payments';
 import { ledgerEntries, paymentAttempts } from '@delivery-ops/backend/database/tables/payments';
+import { refundDeed, retryDeed } from '@delivery-ops/backend/services/bill-payments/deeds';
 import { payableBill } from '@delivery-ops/backend/services/bill-payments/standing';
 import {
   DAY,
-  formatMoney,
-  MAX_BILL_ATTEMPTS,
   MINUTE,
   shift,
   type AttemptState,
@@ -101,32 +100,25 @@ export const seedBillPayments: Seed = async ({ db, now, chance }) => {
 
   for (const [index, story] of stories.entries()) {
     const bill = madeUpBill(index + 1, story.biller, chance);
-    const { id: entityId, amount, customerName } = bill;
+    const { id: entityId, amount } = bill;
     const createdAt = shift(now, -story.minutesAgo * MINUTE);
     await db.insert(billPayments).values({ ...bill, createdAt, statusSince: createdAt });
     const attempts = await db
       .insert(paymentAttempts)
       .values(attemptsAt(bill, story, createdAt, chance))
       .returning();
-    const deeds = attempts.slice(1).map(({ number, createdAt: at }) => ({
-      at,
-      action: 'billPayment.retry',
-      detail: `Retried ${customerName}'s bill: attempt ${number} of ${MAX_BILL_ATTEMPTS}`,
-    }));
+    const deeds = attempts
+      .slice(1)
+      .map(({ number, createdAt: at }) => ({ ...retryDeed(bill, number), at }));
 
     const byLead = { entityId, staffId: FINANCE_LEAD };
     if (story.isRefunded) {
       const at = shift(createdAt, attempts.length * MINUTE);
       const owner = { ownerType: 'customer', ownerId: bill.customerId } as const;
       await db.insert(ledgerEntries).values({ ...byLead, ...owner, kind: 'refund', amount, at });
-      const detail = `Refunded ${formatMoney(amount, CITY_CURRENCY)} to ${customerName}'s wallet`;
-      deeds.push({ at, action: 'billPayment.refund', detail });
+      deeds.push({ ...refundDeed(bill, CITY_CURRENCY), at });
     }
-    const entries = deeds.map((deed) => ({
-      ...deed,
-      ...byLead,
-      entityType: 'billPayment' as const,
-    }));
+    const entries = deeds.map((deed) => ({ ...deed, ...byLead }));
     await insertAll(db, auditEntries, entries);
 
     const unheard = { publish: () => Promise.resolve(), announce() {}, afterCommit() {} };

@@ -1,9 +1,9 @@
 import { digestOf } from '@delivery-ops/backend/core/secrets';
 import type { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import type { orderEvents, orderNotes, orders } from '@delivery-ops/backend/database/tables/orders';
+import { describeHandover, stepDeed } from '@delivery-ops/backend/services/orders/deeds';
 import { searchKeysOfCode } from '@delivery-ops/backend/services/orders/reading';
 import {
-  orderStatusLabel,
   orderSteps,
   waitStart,
   type Instant,
@@ -44,6 +44,7 @@ export function rowsOf({
   const statusAfter = (step?: Step) => (step ? orderSteps[step.action].to : 'pending');
   const last = steps.at(-1);
   const status = statusAfter(last);
+  const handover = describeHandover(order, rider.name);
   const wasPaid = order.paymentState === 'paid' || status === 'completed';
   return {
     order: {
@@ -64,25 +65,14 @@ export function rowsOf({
       fromStatus: statusAfter(steps[index - 1]),
       toStatus: statusAfter(step),
       staffId: step.staffId,
-      note: step.action === 'assign' ? `Assigned to ${rider.name}` : step.reason,
+      note: step.action === 'assign' ? handover.note : step.reason,
       at: step.at,
     })),
     notes: note ? [{ orderId: order.id, text: note, at: createdAt }] : [],
     audit: steps.flatMap(({ action, staffId, reason, at }) => {
       if (!staffId) return [];
-      const label = orderStatusLabel(orderSteps[action].to, order.vertical).toLowerCase();
-      const detail =
-        action === 'assign'
-          ? `Assigned order ${order.code} to ${rider.name}`
-          : `Marked order ${order.code} ${label}${reason ? `: ${reason}` : ''}`;
-      return {
-        staffId,
-        action: `order.${action}`,
-        entityType: 'order',
-        entityId: order.id,
-        detail,
-        at,
-      };
+      const deed = action === 'assign' ? handover.deed : stepDeed(order, action, reason);
+      return { ...deed, staffId, at };
     }),
   };
 }

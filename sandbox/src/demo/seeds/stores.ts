@@ -3,7 +3,7 @@ import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
 import { reviewDeed } from '@delivery-ops/backend/services/stores/review';
 import { DAY, HOUR, MINUTE, reviewDecisions, reviewSteps, shift } from '@delivery-ops/domain';
-import { addressIn, districts } from '../city/districts';
+import { addressIn, allDistricts } from '../city/districts';
 import { madeUpPhone } from '../city/people';
 import { cityStores, openAllWeek } from '../city/stores';
 import { madeUpDocuments } from '../store-documents';
@@ -72,7 +72,7 @@ const applicants: (Pick<NewStore, 'name' | 'verticals' | 'reviewStatus'> & Parti
 export const seedStoreReviews: Seed = async ({ db, now, chance }) => {
   const rows = applicants.map((applicant, index) => ({
     id: `applicant-${index + 1}`,
-    address: addressIn(chance.pick(Object.values(districts)), chance),
+    address: addressIn(chance.pick(allDistricts), chance),
     phone: madeUpPhone(chance),
     hours: openAllWeek,
     documents: madeUpDocuments,

@@ -1,7 +1,7 @@
 import { stores } from '@delivery-ops/backend/database/tables/stores';
 import { MINUTE, type Vertical } from '@delivery-ops/domain';
 import { eq, inArray } from 'drizzle-orm';
-import { addressIn, districts } from '../city/districts';
+import { addressIn, allDistricts } from '../city/districts';
 import { madeUpPhone } from '../city/people';
 import { openAllWeek } from '../city/stores';
 import { documentsAt } from '../store-documents';
@@ -42,7 +42,7 @@ export const storesApplying: Actor = {
       params: { id },
       body: {
         ...hopeful,
-        address: addressIn(chance.pick(Object.values(districts)), chance),
+        address: addressIn(chance.pick(allDistricts), chance),
         phone: madeUpPhone(chance),
         commissionPct: 15,
         hours: openAllWeek,
