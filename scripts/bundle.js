@@ -1,6 +1,7 @@
 // Makes dist/, which is all that the installed package holds.
-import { cp, readFile, rm } from 'node:fs/promises';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { root } from './npm.js';
 
@@ -35,4 +36,11 @@ const copies = {
 };
 for (const [to, from] of Object.entries(copies)) {
   await cp(join(root, from), join(dist, to), { recursive: true });
+}
+
+// The server sends these copies to every browser that takes gzip.
+const web = join(dist, 'mobile/dist');
+for (const file of await readdir(web, { recursive: true })) {
+  if (!/\.(js|css|ttf)$/.test(file)) continue;
+  await writeFile(join(web, `${file}.gz`), gzipSync(await readFile(join(web, file))));
 }
