@@ -1,17 +1,8 @@
 import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-import { chromium, type Browser, type Locator, type Page } from 'playwright-core';
+import { join } from 'node:path';
+import type { Browser, Locator, Page } from 'playwright-core';
 import { ROOT, StandIn } from '../../../mobile/test/support/stand-in';
-
-function findChromium(): string {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
-    .find(existsSync);
-  const found = process.env.CHROMIUM_PATH ?? onPath;
-  if (!found) throw new Error('Install Chromium, or set CHROMIUM_PATH');
-  return found;
-}
+import { launchChromium } from './chromium';
 
 export interface Phone {
   colorScheme?: 'light' | 'dark';
@@ -29,7 +20,7 @@ export class WebApp {
     const webDir = join(ROOT, 'mobile/dist');
     if (!existsSync(webDir)) throw new Error('Build the app first: npm run -w mobile build:web');
     [this.browser] = await Promise.all([
-      chromium.launch({ executablePath: findChromium() }),
+      launchChromium(),
       this.standIn.start({ STAND_IN_WEB_DIR: webDir, ...settings }),
     ]);
   }
