@@ -1,6 +1,5 @@
 import { reloadAppAsync } from 'expo';
 import { Component, Suspense, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Page } from './Page';
 import { Placard } from './Placard';
 import { Skeleton } from './Skeleton';
@@ -16,7 +15,7 @@ export class Boundary extends Component<{ children: ReactNode }, { failed: boole
   override render(): ReactNode {
     if (this.state.failed) {
       return (
-        <View className="flex-1 justify-center p-4">
+        <Page>
           <Placard
             icon="alert-circle-outline"
             tone="red"
@@ -24,7 +23,7 @@ export class Boundary extends Component<{ children: ReactNode }, { failed: boole
             message="Check your connection, then reload the app."
             button={{ label: 'Reload', onPress: () => void reloadAppAsync() }}
           />
-        </View>
+        </Page>
       );
     }
     const waiting = (

@@ -1,11 +1,22 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** Two equal columns, for tiles or fields. An odd last child takes the whole row. */
+/** A word or an amount that half a card would break in two. */
+const TOO_WIDE = /\S{16}/;
+
+function needsRow(child: ReactNode): boolean {
+  return isValidElement<{ value?: string }>(child) && TOO_WIDE.test(child.props.value ?? '');
+}
+
+/** Two equal columns. An odd last child takes the whole row, as does one with a wide `value`. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-3">
-      {Children.map(children, (child) => child && <View className="grow basis-2/5">{child}</View>)}
+      {Children.map(
+        children,
+        (child) =>
+          child && <View className={needsRow(child) ? 'w-full' : 'grow basis-2/5'}>{child}</View>,
+      )}
     </View>
   );
 }

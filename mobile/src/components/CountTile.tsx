@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from './Card';
+import { Figure } from './Figure';
 import { Icon, IconSquare, type Look } from './Icon';
 import { Text } from './Text';
 
@@ -12,13 +13,13 @@ interface Props extends Look {
 
 export function CountTile({ label, icon, tone, figure, onPress }: Props): ReactElement {
   return (
-    <Card onPress={onPress} className="grow gap-3 p-4">
+    <Card onPress={onPress} className="grow gap-2 py-3 pl-4 pr-2.5">
       <View className="flex-row items-center justify-between self-stretch">
         <IconSquare icon={icon} tone={tone} />
         {onPress && <Icon name="chevron-forward" size={16} />}
       </View>
       <View>
-        <Text variant="figure">{figure.toLocaleString('en')}</Text>
+        <Figure value={figure.toLocaleString('en')} />
         <Text variant="smallLabel" tone="secondary">
           {label}
         </Text>

@@ -28,8 +28,8 @@ export function History({ entries }: { entries: readonly HistoryEntry[] }): Reac
               {!isLast && <View className="mt-1.5 w-0.5 flex-1 rounded-full bg-line" />}
             </View>
             <View className={`flex-1 ${isLast ? '' : 'pb-3.5'}`}>
-              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="label" className="shrink">
+              <View className="flex-row flex-wrap items-baseline gap-x-3">
+                <Text variant="label" className="grow basis-32">
                   {title}
                 </Text>
                 <Text variant="small" tone="secondary">

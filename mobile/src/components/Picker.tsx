@@ -24,7 +24,7 @@ export function Picker<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  const { colors, tones, shadow } = usePalette();
+  const { colors, tones, lift } = usePalette();
   const items = choices.map((choice) => ({ ...choice, key: String(choice.value) }));
   const chosen = items.find((item) => item.value === value);
   const isSet = value !== undefined;
@@ -50,7 +50,6 @@ export function Picker<Value>({
         backgroundColor: isSet ? tones.brand.wash : colors.card,
       }}
       containerStyle={{
-        minWidth: 172,
         // The library adds Android's status bar, which an edge-to-edge window has counted already.
         marginTop: 4 - (StatusBar.currentHeight ?? 0),
         overflow: 'hidden',
@@ -58,7 +57,13 @@ export function Picker<Value>({
         borderWidth: 1,
         borderColor: colors.line,
         backgroundColor: colors.card,
-        boxShadow: shadow,
+        boxShadow: lift,
+        // The library's own shadow would take the place of ours.
+        shadowColor: undefined,
+        shadowOffset: undefined,
+        shadowOpacity: undefined,
+        shadowRadius: undefined,
+        elevation: 0,
       }}
       placeholderStyle={{ fontSize: 13, color: colors.secondary }}
       selectedTextStyle={{ fontSize: 13, color: isSet ? tones.brand.ink : colors.ink }}

@@ -23,7 +23,7 @@ export function Placard({ icon, tone, title, message, button }: PlacardProps): R
         <Text variant="heading" role="heading" className="text-center">
           {title}
         </Text>
-        <Text variant="small" tone="secondary" className="text-center">
+        <Text variant="small" tone="secondary" className="text-center web:text-balance">
           {message}
         </Text>
       </View>

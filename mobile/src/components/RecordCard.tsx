@@ -28,13 +28,15 @@ export function RecordCard({
   onPress,
   children,
 }: Props): ReactElement {
+  // A name wraps beside its chip. An amount cannot, so the chip moves beneath it.
+  const titleWidth = title.includes(' ') ? 'grow basis-24' : 'shrink grow';
   return (
     <Card checked={checked} onPress={onPress} className="gap-2.5 px-4 py-3">
       <View className="flex-row items-center gap-3">
         <IconSquare icon={mark.icon} tone={mark.tone} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text variant="heading" numberOfLines={2} className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+            <Text variant="heading" numberOfLines={2} className={titleWidth}>
               {title}
             </Text>
             {status && <StatusChip {...status} />}
@@ -66,7 +68,7 @@ export function Remark({ icon, text, tone = 'secondary' }: RemarkProps): ReactEl
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <Icon name={icon} size={15} tone={tone} />
-      <Text variant="smallLabel" tone={tone} numberOfLines={1} className="shrink">
+      <Text variant="smallLabel" tone={tone} numberOfLines={2} className="shrink">
         {text}
       </Text>
     </View>

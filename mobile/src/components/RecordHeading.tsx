@@ -15,8 +15,8 @@ interface Props {
 /** Opens a detail screen: what the record is, and where it stands. */
 export function RecordHeading({ caption, title, status, children }: Props): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1 gap-0.5">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+      <View className="shrink grow gap-0.5">
         <Text variant="caption">{caption}</Text>
         <View className="flex-row items-center">
           <Text variant="title" role="heading" className="shrink">

@@ -60,17 +60,19 @@ export function Row({
   const contents = (
     <>
       <IconSquare icon={icon} tone={destructive ? 'red' : tone} size={36} />
-      <View className="flex-1">
-        <Text variant="label" tone={destructive ? 'red' : 'ink'}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="secondary">
-            {detail}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="grow basis-24">
+          <Text variant="label" tone={destructive ? 'red' : 'ink'}>
+            {label}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text variant="small" tone="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
       {onPress && !control && !destructive && <Icon name="chevron-forward" size={16} />}
     </>
   );

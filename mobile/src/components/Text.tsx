@@ -36,7 +36,7 @@ interface Props extends TextProps {
 export function Text({
   variant = 'body',
   tone = variant === 'caption' ? 'secondary' : 'ink',
-  tabular = variant === 'figure',
+  tabular = false,
   className = '',
   style,
   ...props
@@ -45,7 +45,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={`${variants[variant]} ${className}`}
+      // Unbounded, a browser lets one long word push its neighbours off the screen.
+      className={`web:min-w-0 web:max-w-full ${variants[variant]} ${className}`}
       style={[{ color }, tabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />

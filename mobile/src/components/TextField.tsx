@@ -37,7 +37,7 @@ type Props = Labelling & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextField({ label, hint, error, onBlur, ...input }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
-  const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-line';
+  const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-outline';
   return (
     <Labelled label={label} hint={hint} error={error}>
       <TextInput
@@ -49,7 +49,7 @@ export function TextField({ label, hint, error, onBlur, ...input }: Props): Reac
           setFocused(false);
           onBlur?.(event);
         }}
-        className={`rounded-md border-[1.5px] bg-card px-3.5 py-3 font-regular text-[15px] text-ink web:outline-none ${border} ${input.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-12'}`}
+        className={`rounded-md border bg-card px-3.5 py-3 font-regular text-[15px] text-ink web:outline-none ${border} ${input.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-12'}`}
         {...input}
       />
     </Labelled>

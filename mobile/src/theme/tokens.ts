@@ -11,6 +11,7 @@ const light = {
     card: '#FFFFFF',
     muted: '#F5F3FF',
     line: '#E8EAF5',
+    outline: '#8E93AB',
     ink: '#111827',
     secondary: '#636C7B',
     brand: '#635BFF',
@@ -18,18 +19,20 @@ const light = {
     inverse: '#FFFFFF',
     scrim: '#00000073',
   },
-  /** `ink` reaches 4.5:1 on its own `wash` and on a card. */
+  /** `ink` reaches 4.5:1 on its own `wash` and on a card. `fill` is brighter, for charts. */
   tones: {
-    brand: { ink: '#5B52FF', wash: '#F3EEFF' },
-    amber: { ink: '#9D6407', wash: '#FEF7EB' },
-    cyan: { ink: '#047C91', wash: '#EAF9FB' },
-    violet: { ink: '#7E4AF5', wash: '#F5F2FE' },
-    blue: { ink: '#1066F4', wash: '#EFF5FE' },
-    green: { ink: '#0B815A', wash: '#EBF9F5' },
-    red: { ink: '#DB1313', wash: '#FEF0F0' },
-    grey: { ink: '#686F7D', wash: '#F3F3F5' },
+    brand: { ink: '#5B52FF', wash: '#F3EEFF', fill: '#635BFF' },
+    amber: { ink: '#9D6407', wash: '#FEF7EB', fill: '#F59E0B' },
+    cyan: { ink: '#047C91', wash: '#EAF9FB', fill: '#06B6D4' },
+    violet: { ink: '#7E4AF5', wash: '#F5F2FE', fill: '#A78BFA' },
+    blue: { ink: '#1066F4', wash: '#EFF5FE', fill: '#3B82F6' },
+    green: { ink: '#0B815A', wash: '#EBF9F5', fill: '#10B981' },
+    red: { ink: '#DB1313', wash: '#FEF0F0', fill: '#F26464' },
+    grey: { ink: '#686F7D', wash: '#F3F3F5', fill: '#8A91A0' },
   },
   shadow: '0 4px 14px #635BFF12',
+  /** The shadow of what floats over a screen. */
+  lift: '0 8px 28px #2B256633',
 };
 
 export type Palette = typeof light;
@@ -41,6 +44,7 @@ const dark: Palette = {
     card: '#141625',
     muted: '#1B1E31',
     line: '#262B40',
+    outline: '#606784',
     ink: '#F2F3F8',
     secondary: '#A7ADC6',
     brand: '#6C5DFF',
@@ -49,16 +53,17 @@ const dark: Palette = {
     scrim: '#000000A6',
   },
   tones: {
-    brand: { ink: '#8A7EFF', wash: '#26204A' },
-    amber: { ink: '#F59E0B', wash: '#262123' },
-    cyan: { ink: '#06B6D4', wash: '#132333' },
-    violet: { ink: '#9A71F7', wash: '#1E1D36' },
-    blue: { ink: '#4288F6', wash: '#171F36' },
-    green: { ink: '#10B981', wash: '#14232C' },
-    red: { ink: '#F04F4F', wash: '#261A28' },
-    grey: { ink: '#8A91A0', wash: '#1D1F2E' },
+    brand: { ink: '#8A7EFF', wash: '#26204A', fill: '#8A7EFF' },
+    amber: { ink: '#F59E0B', wash: '#262123', fill: '#F59E0B' },
+    cyan: { ink: '#06B6D4', wash: '#132333', fill: '#06B6D4' },
+    violet: { ink: '#9A71F7', wash: '#1E1D36', fill: '#9A71F7' },
+    blue: { ink: '#4288F6', wash: '#171F36', fill: '#4288F6' },
+    green: { ink: '#10B981', wash: '#14232C', fill: '#10B981' },
+    red: { ink: '#F04F4F', wash: '#261A28', fill: '#F04F4F' },
+    grey: { ink: '#8A91A0', wash: '#1D1F2E', fill: '#8A91A0' },
   },
   shadow: '0 4px 14px #00000040',
+  lift: '0 8px 28px #000000B3',
 };
 
 export const palettes = { light, dark };

@@ -22,6 +22,7 @@ import { useStaff } from '../../store/session';
 import { usePalette } from '../../theme/use-palette';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
+import './controls.css';
 import { LeafletPin } from './LeafletPin';
 import { GROUP_ZOOM_STEP, MARKER_POINTS, STREET_ZOOM, type MarkerMapProps } from './markers';
 import { spotsIn, type Spot, type Viewport } from './spots';
@@ -66,7 +67,7 @@ function Streets({ map }: { map: Map }): ReactElement {
   return (
     <>
       {failed && (
-        <View pointerEvents="none" className="absolute left-16 right-4 top-3">
+        <View pointerEvents="none" className="absolute left-4 right-16 top-3">
           <Notice icon="map-outline" message="The map's tile server did not send the streets." />
         </View>
       )}
@@ -94,11 +95,13 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
       const made = new Map(ground, {
         preferCanvas: true,
         attributionControl: false,
+        zoomControl: false,
         zoomAnimation: false,
         scrollWheelZoom: !inPage,
         zoomSnap: 0.25,
         maxZoom: 18,
       });
+      control.zoom({ position: 'topright' }).addTo(made);
       control.scale({ imperial: false }).addTo(made);
       made.on('moveend', () => setView({ map: made, viewport: viewportOf(made) }));
       frame(made, opening ?? []);

@@ -64,7 +64,7 @@ export function DayChart({ title, shape, days, unit = '' }: Props): ReactElement
         spacing={band * (1 - BAR_SHARE)}
         initialSpacing={(band * (1 - BAR_SHARE)) / 2}
         stackData={days.map(({ parts }) => ({
-          stacks: parts.map(({ value, tone }) => ({ value, color: tones[tone].ink })),
+          stacks: parts.map(({ value, tone }) => ({ value, color: tones[tone].fill })),
         }))}
       />
     ) : (

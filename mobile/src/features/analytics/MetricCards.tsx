@@ -9,7 +9,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
-import { IconSquare } from '../../components/Icon';
+import { Figure } from '../../components/Figure';
+import { IconSquare, type Look } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useStaff } from '../../store/session';
 import type { Tone } from '../../theme/tokens';
@@ -74,13 +75,27 @@ function MetricCard({ title, headline, meaning, children }: CardProps): ReactEle
   return (
     <Card caption={title}>
       <View className="-mt-2">
-        <Text variant="figure">{headline}</Text>
+        <Figure value={headline} />
         <Text variant="small" tone="secondary">
           {meaning}
         </Text>
       </View>
       {children}
     </Card>
+  );
+}
+
+function Share({ icon, tone, label, value }: Look & { value: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconSquare icon={icon} tone={tone} size={28} />
+      <View className="flex-1">
+        <Text variant="chip" tone={tone}>
+          {label}
+        </Text>
+        <Text variant="small">{value}</Text>
+      </View>
+    </View>
   );
 }
 
@@ -109,18 +124,9 @@ export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactEleme
         />
         <Columns>
           {verticals.map((kind) => {
-            const { icon, tone, label } = verticalLook(kind);
             const { grossValue } = totalsOf(metrics.filter((row) => row.vertical === kind));
             return (
-              <View key={kind} className="flex-row items-center gap-2">
-                <IconSquare icon={icon} tone={tone} size={28} />
-                <View className="flex-1">
-                  <Text variant="chip" tone={tone}>
-                    {label}
-                  </Text>
-                  <Text variant="small">{formatMoney(grossValue, currency)}</Text>
-                </View>
-              </View>
+              <Share key={kind} {...verticalLook(kind)} value={formatMoney(grossValue, currency)} />
             );
           })}
         </Columns>

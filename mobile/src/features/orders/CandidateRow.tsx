@@ -36,7 +36,7 @@ export function CandidateRow({ rider, km, order, onPress }: Props): ReactElement
     >
       <Avatar name={rider.name} tone={enabled ? 'brand' : 'grey'} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label" tone={ink}>
+        <Text variant="label" tone={ink} numberOfLines={2}>
           {rider.name}
         </Text>
         <Text variant="small" tone="secondary">

@@ -4,7 +4,6 @@ import { Columns } from '../../components/Columns';
 import { Fact } from '../../components/Fact';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { StatusChip } from '../../components/StatusChip';
-import { Text } from '../../components/Text';
 import { useClock } from '../../store/clock';
 import { orderStatusLook, verticalLook } from '../orders/looks';
 import { formatAge } from '../time/format';
@@ -25,9 +24,9 @@ interface Props {
 }
 
 export function ActiveOrders({ orders, onOpen }: Props): ReactElement {
-  if (orders.length === 0) return <Text tone="secondary">No active orders</Text>;
   return (
     <RowGroup caption="Active orders">
+      {orders.length === 0 && <Row icon="receipt-outline" tone="grey" label="No active orders" />}
       {orders.map((order) => (
         <Row
           key={order.id}

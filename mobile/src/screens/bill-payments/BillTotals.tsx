@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
 import { FilterBar, PickerLine } from '../../components/FilterBar';
 import { Notice } from '../../components/Notice';
 import { Row, RowGroup } from '../../components/RowGroup';
@@ -35,7 +36,7 @@ function Balance({ totals }: { totals: Totals }): ReactElement {
   const accounted = sumMoney(parts.map(({ part }) => totals[part]));
   return (
     <Card caption="Collected" className="gap-2 p-4">
-      <Text variant="display">{money(totals.collected)}</Text>
+      <Figure value={money(totals.collected)} />
       {accounted === totals.collected ? (
         <Notice tone="green" icon="checkmark-circle-outline" message="The four parts add up" />
       ) : (

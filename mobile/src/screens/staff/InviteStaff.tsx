@@ -2,6 +2,7 @@ import { roleLabels, staffInvitation, type StaffInvitation } from '@delivery-ops
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { FormField } from '../../components/TextField';
 import { askToConfirm } from '../../features/actions/action';
@@ -43,21 +44,23 @@ export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactEl
         />
       }
     >
-      <FormField control={control} name="displayName" label="Name" autoCapitalize="words" />
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail"
-        hint="The address of their account with your organisation"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Controller
-        control={control}
-        name="role"
-        render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />}
-      />
+      <Card className="gap-4 p-4">
+        <FormField control={control} name="displayName" label="Name" autoCapitalize="words" />
+        <FormField
+          control={control}
+          name="email"
+          label="E-mail"
+          hint="The address of their account with your organisation"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Controller
+          control={control}
+          name="role"
+          render={({ field }) => <RoleChoice value={field.value} onChange={field.onChange} />}
+        />
+      </Card>
       <LeaveGuard active={formState.isDirty && !invited} />
     </Page>
   );
