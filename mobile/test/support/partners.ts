@@ -1,9 +1,9 @@
 import type { StandIn } from './stand-in';
 
 /** A store that waits for review, with no bank details. */
-export function submitStore(standIn: StandIn, id: string) {
+export function submitStore(standIn: StandIn, id: string, name = 'Palm & Pantry') {
   return standIn.platform(`PUT /stores/${id}`, {
-    name: 'Palm & Pantry',
+    name,
     verticals: ['store'],
     address: { lat: 6.5, lng: 3.35, text: '4 Market Road' },
     phone: '+2348000000003',

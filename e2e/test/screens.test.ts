@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Page } from 'playwright-core';
+import { beforeAll, expect, test } from 'vitest';
+import { fillEveryScreen, type Visits } from '../../mobile/test/support/every-screen';
+import { ROOT } from '../../mobile/test/support/stand-in';
+import { button, signIn } from './support/browser';
+import { accessFaults, overflows, watchForFaults } from './support/faults';
+import { setUpWebApp } from './support/suite';
+
+// The table imports React Native, which Node cannot load, so its addresses are read as text.
+const table = readFileSync(join(ROOT, 'mobile/src/navigation/screens.ts'), 'utf8');
+const screens = [...table.matchAll(/(\w+): \{\s+title: '(.+?)',\s+path: '(.*?)'/g)];
+
+const app = setUpWebApp();
+let visits: Visits;
+beforeAll(async () => void (visits = await fillEveryScreen(app.standIn)));
+
+/** Goes to an address as the browser's Forward button does, without loading the app again. */
+function goTo(page: Page, address: string): Promise<void> {
+  return page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+}
+
+test.each(['light', 'dark'] as const)(
+  'every screen passes axe, fits 360 points, logs nothing and calls no other host: %s',
+  async (colorScheme) => {
+    expect(screens.map(([, name]) => name).sort()).toEqual(Object.keys(visits).sort());
+    const page = await app.open('about:blank', {
+      colorScheme,
+      viewport: { width: 360, height: 640 },
+    });
+    const heard = watchForFaults(page, new URL(app.standIn.url).host);
+    async function inspect(name: string): Promise<void> {
+      const faults = [
+        ...(await accessFaults(page)),
+        ...(await overflows(page)),
+        ...heard.splice(0),
+      ];
+      expect.soft(faults, name).toEqual([]);
+    }
+
+    await page.goto('/');
+    await button(page, 'Sign in with your organisation').waitFor();
+    await inspect('SignIn');
+    await signIn(page, 'admin@example.test');
+    await page.getByRole('tablist').waitFor();
+
+    for (const [, name, title, path] of screens) {
+      const [words, id] = visits[name];
+      await goTo(page, `/${path.replace(':id', id)}`);
+      await page.getByRole('heading', { name: title, exact: true }).first().waitFor();
+      await page
+        .getByText(words)
+        .or(page.getByLabel(words))
+        .filter({ visible: true })
+        .first()
+        .waitFor();
+      await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+      await inspect(name);
+    }
+  },
+  180_000,
+);

@@ -1,0 +1,43 @@
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+
+/** What axe rates serious or critical on the screen in sight, one line for each element. */
+export async function accessFaults(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    "axe.run({ resultTypes: ['violations'] })",
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+    );
+}
+
+/** Text that reaches past the side of its card or the window. Pills and maps scroll, so they may. */
+export function overflows(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto]:visible').evaluateAll((texts) =>
+    texts
+      .filter((text) => {
+        if (text.closest('[role=radiogroup], .leaflet-container')) return false;
+        const { left, right } = text.getBoundingClientRect();
+        const room = (text.closest('.rounded-lg') ?? document.body).getBoundingClientRect();
+        return left < room.left - 1 || right > room.right + 1;
+      })
+      .map((text) => `overflows: ${text.outerHTML}`),
+  );
+}
+
+/** Gathers, from now on, the console's complaints and every call to a host other than `ownHost`. */
+export function watchForFaults(page: Page, ownHost: string): string[] {
+  const faults: string[] = [];
+  function noteCall(call: { url(): string }): void {
+    const { host } = new URL(call.url());
+    if (host && host !== ownHost) faults.push(`contacted: ${call.url()}`);
+  }
+  page.on('request', noteCall).on('websocket', noteCall);
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) faults.push(`console: ${message.text()}`);
+  });
+  return faults;
+}
