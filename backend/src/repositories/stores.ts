@@ -1,9 +1,10 @@
 import { statusesUnderReview, type ReviewStatus } from '@delivery-ops/domain';
-import { and, count, eq, ilike } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 import { isAnyOf, isOneOf } from '../database/expressions';
-import { newestFirst, type PageWindow } from '../database/paging';
+import { newestFirst } from '../database/paging';
 import { rowStatement, statement, type Slots } from '../database/statement';
 import { stores } from '../database/tables/stores';
+import { searchedList, type TextSearch } from '../database/text-search';
 
 export type StoreRow = typeof stores.$inferSelect;
 
@@ -14,24 +15,19 @@ export const findStoreStanding = rowStatement((db, slots: Slots<{ id: string }>)
     .where(eq(stores.id, slots.id)),
 );
 
-interface StoreSearch extends PageWindow {
+interface StoreSearch extends TextSearch {
   statuses?: ReviewStatus[];
-  namePattern?: string;
 }
 
 export const searchStores = statement((db, slots: Slots<StoreSearch>) => {
   const sort = newestFirst(stores.createdAt, stores.seq);
+  const filter = slots.statuses && isAnyOf(stores.reviewStatus, slots.statuses);
+  const { where, orderBy } = searchedList(stores, filter, sort, slots);
   return db
     .select()
     .from(stores)
-    .where(
-      and(
-        slots.statuses && isAnyOf(stores.reviewStatus, slots.statuses),
-        slots.namePattern && ilike(stores.name, slots.namePattern),
-        sort.after(slots),
-      ),
-    )
-    .orderBy(...sort.orderBy)
+    .where(where)
+    .orderBy(...orderBy)
     .limit(slots.rowCount);
 });
 

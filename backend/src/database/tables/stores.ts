@@ -2,6 +2,7 @@ import { reviewStatuses, verticals, type Place, type Store } from '@delivery-ops
 import { sql } from 'drizzle-orm';
 import { check, index, jsonb, numeric, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, payeeColumns, sequence } from '../columns';
+import { searchKeys } from '../text-search';
 
 export const stores = pgTable(
   'stores',
@@ -9,6 +10,7 @@ export const stores = pgTable(
     id: text().primaryKey(),
     seq: sequence(),
     name: text().notNull(),
+    searchKeys: searchKeys().notNull(),
     verticals: text({ enum: verticals }).array().notNull(),
     address: jsonb().$type<Place>().notNull(),
     phone: text().notNull(),
@@ -23,7 +25,7 @@ export const stores = pgTable(
   (table) => [
     index('stores_by_status').on(table.reviewStatus, table.createdAt, table.seq),
     index('stores_newest').on(table.createdAt, table.seq),
-    index('stores_by_name').using('gin', table.name.op('gin_trgm_ops')),
+    index('stores_by_name').using('gin', table.searchKeys).with({ fastupdate: false }),
     check('stores_balance', sql`${table.balance} >= 0`),
   ],
 );

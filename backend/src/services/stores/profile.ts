@@ -7,7 +7,7 @@ import { raiseAlert } from '../alerts';
 import { registerBankAccount, type PayoutAccount } from '../bank-accounts';
 import type { Context } from '../context';
 import { staffWrite, write, type Actor, type Write } from '../write';
-import { publishStore } from './reading';
+import { publishStore, searchKeysOfName } from './reading';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
 
@@ -100,6 +100,7 @@ async function addForReview(
   const row = await insertStoreIfNew(opened.db, {
     ...fields,
     id,
+    searchKeys: searchKeysOfName(fields.name),
     reviewStatus: 'pendingReview',
     createdAt: opened.now,
   });
@@ -126,6 +127,7 @@ async function saveChanges(
   enforce(judgeEditedStore({ ...store, ...fields }));
   const hasNewAccount = changedColumns(store, fields).includes('payoutRecipientRef');
   const bankChangedAt = hasNewAccount ? opened.now : undefined;
-  const row = await updateStore(opened.db, { ...fields, id: store.id, bankChangedAt });
+  const searchKeys = searchKeysOfName(fields.name ?? store.name);
+  const row = await updateStore(opened.db, { ...fields, id: store.id, searchKeys, bankChangedAt });
   return publishStore(opened, row);
 }

@@ -5,20 +5,23 @@ import {
   type StoreFilter,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
-import { containing } from '../../database/expressions';
 import { readPage } from '../../database/paging';
+import { endingsOf, keysOf, keyStartingWith, searchPage } from '../../database/text-search';
 import { findStore, searchStores, type StoreRow } from '../../repositories/stores';
 import type { Context } from '../context';
 import type { Write } from '../write';
 
 export function listStores({ database }: Context, filter: StoreFilter): Promise<Page<Store>> {
+  const wanted = filter.q ? keyStartingWith(filter.q.toLowerCase()) : undefined;
   return readPage(filter, 'createdAt', (window) =>
-    searchStores(database.db, {
-      ...window,
-      statuses: filter.reviewStatus,
-      namePattern: filter.q ? containing(filter.q) : undefined,
-    }),
+    searchPage(wanted, window, (search) =>
+      searchStores(database.db, { ...search, statuses: filter.reviewStatus }),
+    ),
   );
+}
+
+export function searchKeysOfName(name: string): string {
+  return keysOf(endingsOf(name.toLowerCase()));
 }
 
 export async function getStore({ database }: Context, id: string): Promise<Store> {

@@ -1,3 +1,4 @@
+import { searchKeysOfName } from '@delivery-ops/backend/services/stores/reading';
 import { alerts } from '@delivery-ops/backend/database/tables/alerts';
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
@@ -22,6 +23,7 @@ export const seedActiveStores: Seed = ({ db, now, chance }) =>
       phone,
       hours: openAllWeek,
       documents: madeUpDocuments,
+      searchKeys: searchKeysOfName(name),
       commissionPct: chance.pick([10, 12.5, 15, 18]),
       reviewStatus: 'active' as const,
       bankCode: chance.pick(['011', '044', '057', '058']),
@@ -81,6 +83,7 @@ export const seedStoreReviews: Seed = async ({ db, now, chance }) => {
     accountLast4: chance.digits(4),
     payoutRecipientRef: `recipient-applicant-${index + 1}`,
     createdAt: shift(now, -25 * MINUTE - index * DAY),
+    searchKeys: searchKeysOfName(applicant.name),
     ...applicant,
   }));
   await insertAll(db, stores, rows);

@@ -281,6 +281,7 @@ CREATE TABLE "stores" (
 	"id" text PRIMARY KEY NOT NULL,
 	"seq" bigserial,
 	"name" text NOT NULL,
+	"search_keys" "tsvector" NOT NULL,
 	"verticals" text[] NOT NULL,
 	"address" jsonb NOT NULL,
 	"phone" text NOT NULL,
@@ -348,6 +349,6 @@ CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_
 CREATE INDEX "stored_replies_created" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "stores_by_status" ON "stores" USING btree ("review_status","created_at","seq");--> statement-breakpoint
 CREATE INDEX "stores_newest" ON "stores" USING btree ("created_at","seq");--> statement-breakpoint
-CREATE INDEX "stores_by_name" ON "stores" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "stores_by_name" ON "stores" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "withdrawals_newest" ON "withdrawals" USING btree ("created_at","seq");--> statement-breakpoint
 CREATE INDEX "withdrawals_by_status" ON "withdrawals" USING btree ("status","created_at","seq");
