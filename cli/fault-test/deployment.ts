@@ -1,7 +1,7 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openPostgres } from '@delivery-ops/backend/database/postgres';
 import { createPlatformKey, grantSuperAdmin } from '@delivery-ops/backend/services/operator';
-import { choosePort } from '@delivery-ops/sandbox/identity/local-sign-in';
+import { choosePort } from '@delivery-ops/sandbox/ports';
 import { SandboxProvider } from '@delivery-ops/sandbox/payments/provider';
 import { startPostgresCluster } from '@delivery-ops/sandbox/postgres-cluster';
 import { onTestFinished } from 'vitest';

@@ -2,7 +2,6 @@ import type { Money } from '@delivery-ops/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { rowStatement, type Slot, type Slots } from '../database/statement';
-import { ledgerEntries } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
 
@@ -34,12 +33,3 @@ const balanceStatements = (owners: Owners) => ({
 });
 
 export const balancesOf = { store: balanceStatements(stores), rider: balanceStatements(riders) };
-
-export const insertLedgerEntryIfNew = rowStatement(
-  (db, slots: Slots<typeof ledgerEntries.$inferInsert>) =>
-    db
-      .insert(ledgerEntries)
-      .values(slots)
-      .onConflictDoNothing()
-      .returning({ seq: ledgerEntries.seq }),
-);

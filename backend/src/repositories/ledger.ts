@@ -1,7 +1,6 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { rowStatement, statement, type Slots } from '../database/statement';
 import { ledgerEntries } from '../database/tables/payments';
-import { staffNameOf } from './staff';
 
 type NewEntry = typeof ledgerEntries.$inferInsert;
 
@@ -10,10 +9,18 @@ export const insertLedgerEntry = statement((db, slots: Slots<NewEntry>) =>
   db.insert(ledgerEntries).values(slots),
 );
 
+export const insertLedgerEntryIfNew = rowStatement((db, slots: Slots<NewEntry>) =>
+  db
+    .insert(ledgerEntries)
+    .values(slots)
+    .onConflictDoNothing()
+    .returning({ seq: ledgerEntries.seq }),
+);
+
 export const findLedgerEntry = rowStatement(
   (db, slots: Slots<Pick<NewEntry, 'kind' | 'entityId'>>) =>
     db
-      .select({ ...getTableColumns(ledgerEntries), staffName: staffNameOf(ledgerEntries.staffId) })
+      .select()
       .from(ledgerEntries)
       .where(and(eq(ledgerEntries.kind, slots.kind), eq(ledgerEntries.entityId, slots.entityId))),
 );

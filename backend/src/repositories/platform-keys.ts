@@ -1,6 +1,10 @@
+import type { Instant } from '@delivery-ops/domain';
 import { and, eq, isNull } from 'drizzle-orm';
+import type { Db } from '../database/database';
 import { rowStatement, type Slots } from '../database/statement';
 import { platformKeys } from '../database/tables/platform-keys';
+
+type PlatformKey = typeof platformKeys.$inferSelect;
 
 export const findLiveKey = rowStatement((db, slots: Slots<{ digest: string }>) =>
   db
@@ -8,3 +12,21 @@ export const findLiveKey = rowStatement((db, slots: Slots<{ digest: string }>) =
     .from(platformKeys)
     .where(and(eq(platformKeys.digest, slots.digest), isNull(platformKeys.revokedAt))),
 );
+
+export async function insertKey(db: Db, key: typeof platformKeys.$inferInsert): Promise<void> {
+  await db.insert(platformKeys).values(key);
+}
+
+export async function listKeys(db: Db): Promise<PlatformKey[]> {
+  return db.select().from(platformKeys).orderBy(platformKeys.createdAt);
+}
+
+/** False when no live key has this id. */
+export async function revokeKey(db: Db, id: string, revokedAt: Instant): Promise<boolean> {
+  const revoked = await db
+    .update(platformKeys)
+    .set({ revokedAt })
+    .where(and(eq(platformKeys.id, id), isNull(platformKeys.revokedAt)))
+    .returning();
+  return revoked.length > 0;
+}

@@ -74,3 +74,16 @@ export async function lockWithSuperAdmins(db: Db, id: string): Promise<StaffMemb
 export async function saveStaffAccess(db: Db, id: string, change: StaffChange): Promise<void> {
   await db.update(staff).set(change).where(eq(staff.id, id));
 }
+
+export async function upsertSuperAdmin(
+  db: Db,
+  invited: Pick<typeof staff.$inferInsert, 'id' | 'email' | 'displayName' | 'createdAt'>,
+  alsoChange: Partial<Pick<typeof staff.$inferInsert, 'displayName' | 'authSubject'>>,
+): Promise<{ id: string }[]> {
+  const access = { role: 'superAdmin', active: true } as const;
+  return db
+    .insert(staff)
+    .values({ ...invited, ...access })
+    .onConflictDoUpdate({ target: staff.email, set: { ...access, ...alsoChange } })
+    .returning({ id: staff.id });
+}

@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { digestOf, newSecret } from '../core/secrets';
 import { insertAuditEntry } from '../repositories/audit';
-import { insertKey, upsertSuperAdmin } from '../repositories/operator';
+import { insertKey } from '../repositories/platform-keys';
+import { upsertSuperAdmin } from '../repositories/staff';
 import type { Surroundings } from './context';
 
 /** What someone with the database's address has, with no server running. */

@@ -1,4 +1,4 @@
-import { listKeys, revokeKey } from '@delivery-ops/backend/repositories/operator';
+import { listKeys, revokeKey } from '@delivery-ops/backend/repositories/platform-keys';
 import { createPlatformKey } from '@delivery-ops/backend/services/operator';
 import { nameText } from '@delivery-ops/domain';
 import { Command } from 'commander';

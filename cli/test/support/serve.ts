@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
-import { choosePort } from '@delivery-ops/sandbox/identity/local-sign-in';
+import { choosePort } from '@delivery-ops/sandbox/ports';
 import { standInIdentity } from '@delivery-ops/sandbox/identity/provider';
 import { onTestFinished } from 'vitest';
 import { openTestDatabase } from '../../../backend/test/support/database';

@@ -12,9 +12,8 @@ import {
 } from './schemas';
 
 const withdrawalFilter = pageQuery.extend({
-  status: commaList(z.enum([...withdrawalStatuses, 'approved']))
-    .optional()
-    .describe('`approved` matches nothing, since approval moves straight on to `processing`'),
+  // The spec's `approved` matches nothing, since approval moves straight on to `processing`.
+  status: commaList(z.enum([...withdrawalStatuses, 'approved'])).optional(),
 });
 export type WithdrawalFilter = z.output<typeof withdrawalFilter>;
 

@@ -1,20 +1,9 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { openIdProvider, type IdentityProvider } from '@delivery-ops/backend/providers/identity';
 import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
 import type { FastifyInstance } from 'fastify';
 import { standInIdentity } from './provider';
 
 const MOUNT_PATH = '/identity';
-
-/** Sign-in needs the server's address before it listens. Rejects if the port is taken. */
-export async function choosePort(host: string, wanted: number): Promise<number> {
-  const probe = createServer().listen(wanted, host);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 interface LocalSignIn {
   identity: IdentityProvider;

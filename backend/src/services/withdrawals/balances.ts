@@ -1,8 +1,8 @@
 import { type Earning, type Money, type OwnerType } from '@delivery-ops/domain';
 import { found, invalidInput, Refusal } from '../../core/errors';
 import type { Db } from '../../database/database';
-import { balancesOf, insertLedgerEntryIfNew } from '../../repositories/balances';
-import { findLedgerEntry } from '../../repositories/ledger';
+import { balancesOf } from '../../repositories/balances';
+import { findLedgerEntry, insertLedgerEntryIfNew } from '../../repositories/ledger';
 import { findStore } from '../../repositories/stores';
 import type { Context } from '../context';
 import { publishRider } from '../riders';
