@@ -29,10 +29,16 @@ const SAVED_READS = 40;
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
+export function firstPages(
+  { pages, pageParams }: InfiniteData<unknown>,
+  count: number,
+): InfiniteData<unknown> {
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
+}
+
 function firstPageOnly(read: SavedRead): SavedRead {
   if (read.queryKey[2] !== 'pages') return read;
-  const { pages, pageParams } = read.state.data as InfiniteData<unknown>;
-  const data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+  const data = firstPages(read.state.data as InfiniteData<unknown>, 1);
   return { ...read, state: { ...read.state, data } };
 }
 

@@ -1,6 +1,13 @@
 import type { Page, RouteInput, RouteName, RouteReply, Routes } from '@delivery-ops/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { hashKey, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  hashKey,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { firstPages, queryClient } from './cache';
 import { call } from './client';
 
 type ReadName = {
@@ -22,6 +29,8 @@ export interface Listing<Item> extends Reading<readonly Item[]> {
   identity?: string;
   /** Present while there is a further page. */
   loadMore?: () => void;
+  /** For a list that is back at its top: every loaded page is fetched again on each change. */
+  forgetFurther?: () => void;
 }
 
 interface ReadOptions {
@@ -32,6 +41,9 @@ interface ReadOptions {
   structuralSharing?: boolean;
 }
 
+/** False within a screen that is covered, or in another tab. */
+export const InSight = createContext(true);
+
 /** Reads a route, and keeps it current for as long as its screen is in sight. */
 export function useRead<Name extends ReadName>(
   name: Name,
@@ -41,7 +53,7 @@ export function useRead<Name extends ReadName>(
   const { data, error, refetch } = useQuery<RouteReply<Name>>({
     queryKey: [name, input],
     queryFn: () => call(name, input),
-    subscribed: useIsFocused(),
+    subscribed: use(InSight),
     ...options,
   });
   return { data, error, refetch };
@@ -49,6 +61,17 @@ export function useRead<Name extends ReadName>(
 
 function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
+}
+
+const KEPT_PAGES = 2;
+
+async function keepFirstPages(queryKey: QueryKey): Promise<void> {
+  const loaded = queryClient.getQueryData<InfiniteData<unknown>>(queryKey);
+  if (!loaded || loaded.pages.length <= KEPT_PAGES) return;
+  // A refresh that is under way would bring them all back.
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData(queryKey, firstPages(loaded, KEPT_PAGES));
+  await queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
 /** As `useRead`, for a route that answers in pages. */
@@ -65,7 +88,7 @@ export function useListing<Name extends ListName>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems<ItemOf<Name>>,
-    subscribed: useIsFocused(),
+    subscribed: use(InSight),
     ...options,
   });
 
@@ -83,5 +106,6 @@ export function useListing<Name extends ListName>(
     refetch,
     identity: hashKey(queryKey),
     loadMore: hasNextPage ? () => void loadMore() : undefined,
+    forgetFurther: () => void keepFirstPages(queryKey),
   };
 }

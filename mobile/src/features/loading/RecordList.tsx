@@ -45,10 +45,10 @@ function Rows<Item extends { id: string }>({
   onRefresh,
 }: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
   const online = useOnline();
-  const { waiting, reveal, keepPlace, listProps } = useListPlace(items);
+  const { waiting, reveal, listProps } = useListPlace(items);
   const hasMore = online && listing.loadMore && !listing.error;
   return (
-    <View className="flex-1" onLayout={keepPlace}>
+    <View className="flex-1">
       <View className={listing.error && online ? 'px-4 pt-3' : ''}>
         <Outdated reading={listing} />
       </View>
@@ -59,6 +59,7 @@ function Rows<Item extends { id: string }>({
         renderItem={({ item }) => <View className="px-4 pb-3">{renderRow(item)}</View>}
         ListHeaderComponent={<View className={header ? 'p-4 pb-3' : 'h-3'}>{header}</View>}
         ListFooterComponent={<View className="px-4 pb-1">{hasMore && <Skeleton cards={1} />}</View>}
+        onStartReached={online ? listing.forgetFurther : undefined}
         onEndReached={listing.loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: ranked }}

@@ -1,7 +1,6 @@
 import { SECOND } from '@delivery-ops/domain';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
 
 const AT_TOP_PX = 8;
 const HANDS_OFF_MS = 3 * SECOND;
@@ -12,8 +11,6 @@ interface ListPlace<Item> {
   /** New rows lie above the visible ones. */
   waiting: boolean;
   reveal: () => void;
-  /** For the list's container. A browser collapses a covered screen, which loses its place. */
-  keepPlace: (event: LayoutChangeEvent) => void;
   listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onTouchStart' | 'onPointerMove'> & {
     ref: RefObject<FlashListRef<Item> | null>;
   };
@@ -25,7 +22,7 @@ interface ListPlace<Item> {
  */
 export function useListPlace<Item extends { id: string }>(items: readonly Item[]): ListPlace<Item> {
   const ref = useRef<FlashListRef<Item>>(null);
-  const view = useRef({ offset: 0, hidden: false, touchedAt: 0 });
+  const view = useRef({ offset: 0, touchedAt: 0 });
   const [waiting, setWaiting] = useState(false);
   const [seen, setSeen] = useState({ topId: items[0]?.id, arrivals: 0 });
 
@@ -48,17 +45,11 @@ export function useListPlace<Item extends { id: string }>(items: readonly Item[]
   return {
     waiting,
     reveal: () => ref.current?.scrollToOffset({ offset: 0, animated: true }),
-    keepPlace: ({ nativeEvent: { layout } }) => {
-      const { hidden, offset } = view.current;
-      view.current.hidden = layout.height === 0;
-      if (hidden && layout.height > 0) ref.current?.scrollToOffset({ offset, animated: false });
-    },
     listProps: {
       ref,
       onTouchStart: noteTouch,
       onPointerMove: noteTouch,
       onScroll: ({ nativeEvent }) => {
-        if (view.current.hidden || nativeEvent.layoutMeasurement.height === 0) return;
         view.current.offset = nativeEvent.contentOffset.y;
         if (view.current.offset < AT_TOP_PX) setWaiting(false);
       },
