@@ -46,6 +46,23 @@ test('a service order speaks of a service pro and of being in progress', async (
   expect(await screen.findByText(`${order.code} is in progress`)).toBeOnTheScreen();
 });
 
+test('an order says when its rider goes offline, until it is reassigned', async () => {
+  const rider = await onlineRider(standIn, { name: 'Eniola Edet' });
+  await onlineRider(standIn, { name: 'Emeka Garba', km: 0.1 });
+  const order = await assignedOrder(standIn, rider.id);
+  await openAs('opsLead', `orders/${order.id}`);
+  await screen.findByText('Eniola Edet');
+
+  const positions = [{ riderId: rider.id, online: false, lat: 6.45, lng: 3.4 }];
+  await standIn.platform('POST /rider-positions', { positions });
+  await screen.findByText('Eniola Edet is offline. Call them, or reassign.');
+  await press('Reassign');
+  await press(/Emeka Garba/);
+  await press('Reassign');
+  await screen.findByText(`${order.code} assigned to Emeka Garba`);
+  expect(screen.queryByText(/is offline/)).toBeNull();
+});
+
 test('a second tap sends nothing more, and a lost reply is sent again harmlessly', async () => {
   const order = await placeOrder(standIn);
   const path = `/api/v1/orders/${order.id}/transition`;

@@ -5,19 +5,29 @@ import {
   type OrderEvent,
 } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
+import { useRead } from '../../api/reads';
 import { Card } from '../../components/Card';
 import { History } from '../../components/History';
 import { Notice } from '../../components/Notice';
 import { StepDots } from '../../components/StepDots';
+import { useCan } from '../../store/session';
+import { presencePolling } from '../riders/presence';
 import { useMomentFormat } from '../time/hooks';
 import { orderStatusLook } from './looks';
 import { useStuckFor } from './OrderRow';
 
 const pipeline = [...openOrderStatuses, 'completed'] as const;
 
-/** Where the order stands: its step in the pipeline, a long wait, or why it was cancelled. */
+function AbsentRider({ id, advice }: { id: string; advice: string }): ReactElement | null {
+  const { data: rider } = useRead('getRider', { params: { id } }, presencePolling);
+  if (!rider || rider.online) return null;
+  return <Notice icon="moon-outline" message={`${rider.name} is offline. ${advice}`} />;
+}
+
+/** Where the order stands: its step in the pipeline, what holds it up, or why it was cancelled. */
 export function OrderProgress({ order }: { order: OrderDetail }): ReactElement {
   const stuckFor = useStuckFor(order);
+  const readsRiders = useCan('riders.manage');
   if (order.status === 'cancelled') {
     const message = order.cancelReason
       ? `Cancelled: ${order.cancelReason}`
@@ -31,6 +41,12 @@ export function OrderProgress({ order }: { order: OrderDetail }): ReactElement {
         reached={pipeline.indexOf(order.status)}
       />
       {stuckFor ? <Notice tone="red" message={`Stuck: waiting ${stuckFor}`} /> : null}
+      {readsRiders && order.riderId && order.status !== 'completed' ? (
+        <AbsentRider
+          id={order.riderId}
+          advice={order.status === 'assigned' ? 'Call them, or reassign.' : 'Call them.'}
+        />
+      ) : null}
     </>
   );
 }
