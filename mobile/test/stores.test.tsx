@@ -56,7 +56,7 @@ test('creating a store again after its reply was lost makes one store', async ()
   await screen.findByText('Create Zobo Yard?');
   await standIn.control('POST /faults', { path: '/stores', dropReply: true, times: 99 });
   await press('Create');
-  await screen.findByText(/cannot be reached/);
+  await screen.findByText(/may have gone through/);
   await standIn.control('POST /faults', { path: '/stores', times: 0 });
   await press('Not now');
 

@@ -16,6 +16,11 @@ export class CallFailure extends Error {
   get isRefusal(): boolean {
     return this.status === 403 || this.status === 404 || this.status === 409;
   }
+
+  /** The server may have acted before its reply was lost. */
+  get isUnanswered(): boolean {
+    return this.code === 'unreachable' || this.code === 'timeout';
+  }
 }
 
 export function unreachable(): CallFailure {

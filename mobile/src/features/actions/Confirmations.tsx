@@ -10,6 +10,9 @@ import { useOnline } from '../../store/connectivity';
 import { useConfirmation, type Confirmation } from './action';
 import { useSend } from './use-send';
 
+const UNANSWERED =
+  'No answer came, so this may have gone through. Sending it again will not do it twice.';
+
 /** Mounted once, above the screens, so that a live update cannot pull a dialog away. */
 export function Confirmations(): ReactElement | null {
   const { asked } = useConfirmation();
@@ -100,8 +103,10 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
           error={tried ? complaint : undefined}
         />
       )}
-      {failure && <Notice tone="red" message={failure.message} />}
-      {!online && !failure && <Notice icon="cloud-offline-outline" message="You are offline" />}
+      {failure && (
+        <Notice tone="red" message={failure.isUnanswered ? UNANSWERED : failure.message} />
+      )}
+      {!online && <Notice icon="cloud-offline-outline" message="You are offline" />}
     </Dialog>
   );
 }
