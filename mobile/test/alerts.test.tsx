@@ -77,7 +77,11 @@ test('fifty alerts within a minute leave one summary, which opens the list', asy
 
   expect(systemTray.shown.size).toBe(1);
   expect(systemTray.sounds).toBe(2);
-  systemTray.tap(systemTray.find('(50)'));
+  const summary = systemTray.find('(50)');
+  await press(/^Alerts, /);
+  await waitFor(() => expect(systemTray.shown.size).toBe(0));
+  await press('Back');
+  systemTray.tap(summary);
   expect(await screen.findByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
 });
 

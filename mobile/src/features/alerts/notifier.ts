@@ -5,6 +5,7 @@ import { isCategoryOn } from '../../store/push-settings';
 
 const BURST_WINDOW_MS = MINUTE;
 const MOST_SHOWN_SINGLY = 3;
+const SUMMARY_ID = 'summary';
 
 function single({ id, title, message, entityType, entityId }: StaffAlert): TrayItem {
   return { id, title, body: message, target: { entityType, entityId } };
@@ -14,7 +15,12 @@ function summary(alerts: StaffAlert[]): TrayItem {
   const counts = new Map<string, number>();
   for (const { title } of alerts) counts.set(title, (counts.get(title) ?? 0) + 1);
   const body = [...counts].map(([title, count]) => `${title} (${count})`).join(', ');
-  return { id: 'summary', title: `${alerts.length} new alerts`, body, target: {} };
+  return { id: SUMMARY_ID, title: `${alerts.length} new alerts`, body, target: {} };
+}
+
+/** The summary only points to the list of alerts, so it goes when that list opens. */
+export function dismissSummary(): void {
+  void tray.dismiss(SUMMARY_ID);
 }
 
 /** Shows the alerts that are switched on. More than a few in a minute become one summary. */

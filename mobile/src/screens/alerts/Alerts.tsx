@@ -1,11 +1,12 @@
 import type { StaffAlert } from '@delivery-ops/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useListing } from '../../api/reads';
 import { Card } from '../../components/Card';
 import { Icon, IconSquare } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { alertLook } from '../../features/alerts/looks';
+import { dismissSummary } from '../../features/alerts/notifier';
 import { RecordList } from '../../features/loading/RecordList';
 import { useAge } from '../../features/time/hooks';
 import { openRecord } from '../../services/navigation';
@@ -33,6 +34,7 @@ function AlertRow({ alert }: { alert: StaffAlert }): ReactElement {
 }
 
 export function Alerts(): ReactElement {
+  useEffect(dismissSummary, []);
   return (
     <RecordList
       listing={useListing('listAlerts', { query: {} })}
