@@ -58,6 +58,11 @@ export function BulkProgress({ run, onDone }: { run: BulkRun; onDone: () => void
         <Text variant="title" role="heading" aria-live="polite">
           {describeRun(run)}
         </Text>
+        {action === 'retry' && (
+          <Text variant="small" tone="secondary">
+            Each row shows how its retry ended. A bill that fails again goes back under Failed.
+          </Text>
+        )}
         <View
           role="progressbar"
           aria-label={deeds[action].doing}
