@@ -19,6 +19,7 @@ test('a super admin invites a colleague, sets their role and limit, and disables
 
   await press('Finance lead', 'radio');
   await press('Change role');
+  await screen.findByText(/can approve no withdrawal/);
   await press('Set limit');
   fireEvent.changeText(await screen.findByLabelText('Limit'), '2.500');
   await press('Set limit');
@@ -29,6 +30,7 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   await press('Disable');
   await press('Disable');
   await screen.findByText('Disabled');
+  expect(screen.queryByText(/Copy the invitation/)).toBeNull();
 
   const { items } = await standIn.as('superAdmin', 'GET /staff');
   expect(items.find(({ email }) => email === 'ada@example.test')).toMatchObject({

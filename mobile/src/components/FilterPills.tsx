@@ -10,6 +10,7 @@ export interface Choice<Value> {
 interface PillProps {
   label: string;
   chosen: boolean;
+  disabled?: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   onLayout?: (event: LayoutChangeEvent) => void;
@@ -20,7 +21,7 @@ export function Pill({ label, chosen, role = 'radio', ...props }: PillProps): Re
     <Pressable
       role={role}
       aria-checked={chosen}
-      className="min-h-11 justify-center active:opacity-70"
+      className={`min-h-11 justify-center active:opacity-70 ${props.disabled ? 'opacity-50' : ''}`}
       {...props}
     >
       <View

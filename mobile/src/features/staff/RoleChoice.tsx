@@ -6,10 +6,11 @@ import { Labelled } from '../../components/TextField';
 
 interface Props {
   value: Role;
+  disabled?: boolean;
   onChange: (role: Role) => void;
 }
 
-export function RoleChoice({ value, onChange }: Props): ReactElement {
+export function RoleChoice({ value, disabled, onChange }: Props): ReactElement {
   return (
     <Labelled label="Role">
       <View role="radiogroup" aria-label="Role" className="flex-row flex-wrap gap-x-2">
@@ -18,6 +19,7 @@ export function RoleChoice({ value, onChange }: Props): ReactElement {
             key={role}
             label={roleLabels[role]}
             chosen={role === value}
+            disabled={disabled}
             onPress={() => onChange(role)}
           />
         ))}

@@ -48,10 +48,14 @@ export function askForLimit(member: StaffMember, currency: string): void {
   );
 }
 
-export function accessAction(member: StaffMember): Action {
+export function accessAction(member: StaffMember, ownId: string): Action {
   const { active, displayName } = member;
   const label = active ? 'Disable' : 'Enable';
-  const message = active ? 'They are signed out at once.' : 'They can sign in again.';
+  const signingOut =
+    member.id === ownId
+      ? 'This is your own account. You are signed out at once, and cannot undo it yourself.'
+      : 'They are signed out at once.';
+  const message = active ? signingOut : 'They can sign in again.';
   const wording = { title: `${label} ${displayName}?`, message, label, destructive: active };
   return {
     label,

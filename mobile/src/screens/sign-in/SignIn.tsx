@@ -62,7 +62,7 @@ export function SignIn(): ReactElement {
         </Pressable>
         <Text variant="small" tone="secondary" className="text-center">
           {isRefused
-            ? 'Ask a super admin to invite this account, or use another.'
+            ? 'Ask a super admin to invite or enable this account, or use another.'
             : 'For platform staff with an administrator account.'}
         </Text>
       </View>

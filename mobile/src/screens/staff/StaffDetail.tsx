@@ -1,4 +1,4 @@
-import { formatMoney, invitationText } from '@delivery-ops/domain';
+import { formatMoney, invitationText, type StaffMember } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
@@ -19,15 +19,17 @@ import type { ScreenProps } from '../../types/screens';
 
 const whyNoMail = { none: 'no mail server is set up', failed: 'the mail server did not take it' };
 
+const isAwaited = ({ active, authSubject }: StaffMember): boolean => active && authSubject === null;
+
 export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement {
   const { id, mail } = route.params;
-  const { currency } = useStaff();
+  const { currency, id: ownId } = useStaff();
   const online = useOnline();
   const reading = useRead('getStaffMember', { params: { id } });
   return (
     <LoadedPage
       reading={reading}
-      footer={(member) => <ActionBar actions={[accessAction(member)]} />}
+      footer={(member) => <ActionBar actions={[accessAction(member, ownId)]} />}
     >
       {(member) => (
         <>
@@ -36,14 +38,18 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
             title={member.displayName}
             status={staffLook(member)}
           />
-          {(mail === 'none' || mail === 'failed') && (
+          {isAwaited(member) && (mail === 'none' || mail === 'failed') && (
             <Notice
               message={`No mail was sent, as ${whyNoMail[mail]}. Copy the invitation and send it yourself.`}
             />
           )}
           <Card className="gap-4 p-4">
             <Fact label="E-mail" value={member.email} />
-            <RoleChoice value={member.role} onChange={(role) => askForRole(member, role)} />
+            <RoleChoice
+              disabled={!online}
+              value={member.role}
+              onChange={(role) => askForRole(member, role)}
+            />
             {member.role === 'financeLead' && (
               <Fact label="Withdrawal limit" value={formatMoney(member.withdrawalLimit, currency)}>
                 <Button
@@ -55,10 +61,11 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
                 />
               </Fact>
             )}
+            {member.role === 'financeLead' && member.withdrawalLimit === '0.00' && (
+              <Notice message="They can approve no withdrawal until you set a limit." />
+            )}
           </Card>
-          {member.active && member.authSubject === null && (
-            <Invitation text={invitationText(member, SERVER_ORIGIN)} />
-          )}
+          {isAwaited(member) && <Invitation text={invitationText(member, SERVER_ORIGIN)} />}
         </>
       )}
     </LoadedPage>
