@@ -10,6 +10,8 @@ interface Props {
   label?: string;
   /** Makes a card that can be pressed a checkbox. */
   checked?: boolean;
+  /** Lies over other content, as a toast does, so its edge and shadow are stronger. */
+  floating?: boolean;
   /** Replaces the default padding and gap. */
   className?: string;
   children: ReactNode;
@@ -20,11 +22,14 @@ export function Card({
   onPress,
   label,
   checked,
+  floating = false,
   className = 'gap-3 p-4',
   children,
 }: Props): ReactElement {
-  const style = { boxShadow: usePalette().shadow };
-  const surface = `rounded-lg border bg-card ${checked ? 'border-brand' : 'border-line'} ${className}`;
+  const { shadow, lift } = usePalette();
+  const style = { boxShadow: floating ? lift : shadow };
+  const edge = checked ? 'border-brand' : floating ? 'border-outline' : 'border-line';
+  const surface = `rounded-lg border bg-card ${edge} ${className}`;
   const contents = (
     <>
       {caption ? (

@@ -13,12 +13,12 @@ interface Props extends Look {
 
 export function CountTile({ label, icon, tone, figure, onPress }: Props): ReactElement {
   return (
-    <Card onPress={onPress} className="grow gap-2 py-3 pl-4 pr-2.5">
+    <Card onPress={onPress} className="grow gap-2 px-4 py-3">
       <View className="flex-row items-center justify-between self-stretch">
         <IconSquare icon={icon} tone={tone} />
         {onPress && <Icon name="chevron-forward" size={16} />}
       </View>
-      <View>
+      <View className="-mr-2.5">
         <Figure value={figure.toLocaleString('en')} />
         <Text variant="smallLabel" tone="secondary">
           {label}

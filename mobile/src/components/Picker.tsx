@@ -55,7 +55,7 @@ export function Picker<Value>({
         overflow: 'hidden',
         borderRadius: 12,
         borderWidth: 1,
-        borderColor: colors.line,
+        borderColor: colors.outline,
         backgroundColor: colors.card,
         boxShadow: lift,
         // The library's own shadow would take the place of ours.
@@ -84,7 +84,12 @@ export function Picker<Value>({
       )}
       renderItem={(item: Choice<Value>, selected) => (
         <View accessible role="menuitem" className="min-h-11 flex-row items-center gap-2 px-3 py-2">
-          <Text variant="smallLabel" tone={selected ? 'brand' : 'ink'} className="flex-1">
+          <Text
+            variant="smallLabel"
+            tone={selected ? 'brand' : 'ink'}
+            numberOfLines={2}
+            className="flex-1"
+          >
             {item.label}
           </Text>
           {selected && <Icon name="checkmark" size={16} tone="brand" />}

@@ -56,7 +56,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
                 style={{ backgroundColor: colors.line }}
               />
               <View className="-mr-2 flex-row items-center">
-                <Text variant="title" role="heading" className="flex-1">
+                <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />

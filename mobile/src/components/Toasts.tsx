@@ -25,7 +25,7 @@ function ToastCard(props: { icon: Glyph; tone: Tone; message?: string }): ReactE
   return (
     // Narrow enough to leave the top bar's buttons uncovered.
     <View role="status" className="max-w-[72%]">
-      <Card className="flex-row items-center gap-2.5 py-2 pl-2 pr-4">
+      <Card floating className="flex-row items-center gap-2.5 py-2 pl-2 pr-4">
         <IconSquare icon={props.icon} tone={props.tone} size={32} />
         <Text variant="smallLabel" className="shrink">
           {props.message}

@@ -29,7 +29,7 @@ import { spotsIn, type Spot, type Viewport } from './spots';
 
 function frame(map: Map, places: readonly Coordinates[]): void {
   if (places.length === 0) map.fitWorld();
-  else map.fitBounds(latLngBounds([...places]), { padding: [24, 24], maxZoom: STREET_ZOOM });
+  else map.fitBounds(latLngBounds([...places]), { padding: [72, 32], maxZoom: STREET_ZOOM });
 }
 
 function viewportOf(map: Map): Viewport {

@@ -24,7 +24,7 @@ export function AlertBanner(): ReactElement | null {
 
   return (
     <View role="status" aria-label="New alert" className="absolute left-2 right-2 top-[60px]">
-      <Card className="flex-row items-center">
+      <Card floating className="flex-row items-center">
         <Pressable
           role="link"
           onPress={() => {

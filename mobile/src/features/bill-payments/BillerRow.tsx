@@ -25,7 +25,7 @@ export function BillerRow({ biller }: { biller: BillerHealth }): ReactElement {
     <RecordCard
       mark={billCategoryLook(biller.category)}
       title={billerName}
-      subtitle={`Last hour: ${failed} failed · ${delivered} delivered · ${open} open`}
+      subtitle={`Last hour: ${failed} failed · ${delivered}\u00A0delivered · ${open}\u00A0open`}
       status={healthLook(biller.successRate)}
       onPress={() => navigator.navigate('BillPayments', { billerName, status })}
     >

@@ -58,7 +58,7 @@ function Reconciled({ result }: { result: Reconciliation | null }): ReactElement
           : 'No differences at the last run'}
       </Text>
       <Text variant="small" tone="secondary">
-        {`${formatMoment(ranAt)} · ${counted(operations, 'operation')} over ${RECONCILED_DAYS} days · ${corrected} corrected`}
+        {`${formatMoment(ranAt)} · ${counted(operations, 'operation')} over ${RECONCILED_DAYS} days · ${corrected}\u00A0corrected`}
       </Text>
     </Card>
   );
