@@ -16,6 +16,9 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   await press('Invite');
   await screen.findByText(/No mail was sent/);
   await screen.findByText(/sign in with ada@example.test/);
+  await standIn.storedSession('ada@example.test');
+  await screen.findByText('Active');
+  expect(screen.queryByText(/Copy the invitation/)).toBeNull();
 
   await press('Finance lead', 'radio');
   await press('Change role');
@@ -30,7 +33,6 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   await press('Disable');
   await press('Disable');
   await screen.findByText('Disabled');
-  expect(screen.queryByText(/Copy the invitation/)).toBeNull();
 
   const { items } = await standIn.as('superAdmin', 'GET /staff');
   expect(items.find(({ email }) => email === 'ada@example.test')).toMatchObject({

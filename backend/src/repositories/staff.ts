@@ -23,9 +23,9 @@ export function staffNameOf(staffId: SQLWrapper): SQL<string | null> {
 }
 
 /** Binds an open invitation to the account, unless the account has a record already. */
-export async function bindInvitation(db: Db, email: string, subject: string): Promise<void> {
+export function bindInvitation(db: Db, email: string, subject: string): Promise<{ id: string }[]> {
   const bound = alias(staff, 'bound');
-  await db
+  return db
     .update(staff)
     .set({ authSubject: subject })
     .where(
@@ -34,7 +34,8 @@ export async function bindInvitation(db: Db, email: string, subject: string): Pr
         isNull(staff.authSubject),
         notExists(db.select().from(bound).where(eq(bound.authSubject, subject))),
       ),
-    );
+    )
+    .returning({ id: staff.id });
 }
 
 const newest = newestFirst(staff.createdAt, staff.seq);

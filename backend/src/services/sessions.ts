@@ -32,7 +32,8 @@ export async function startSession(
   { subject, verifiedEmail }: SignedInAccount,
 ): Promise<SessionTokens & { sessionId: string }> {
   const { db, now } = opened;
-  if (verifiedEmail) await bindInvitation(db, verifiedEmail, subject);
+  const invited = verifiedEmail ? await bindInvitation(db, verifiedEmail, subject) : [];
+  for (const { id } of invited) opened.announce('staff', { id });
   const sessionId = randomUUID();
   await insertSession(db, { id: sessionId, subject, expiresAt: shift(now, SESSION_LIFE_MS) });
   return { sessionId, ...(await issueTokens(opened, sessionId, null)) };
