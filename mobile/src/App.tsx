@@ -26,7 +26,7 @@ export function App(): ReactElement {
       <View className="flex-1 items-center bg-canvas">
         <View className="w-full max-w-column flex-1 border-line sm:border-x">
           <Boundary>{ready && (owner ? <Shell key={owner} owner={owner} /> : <SignIn />)}</Boundary>
-          <Toasts />
+          <Toasts key={owner} />
         </View>
       </View>
     </SafeAreaProvider>

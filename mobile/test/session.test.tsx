@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { press, setUpApp } from './support/app';
 import { billAfter } from './support/bills';
 import { device } from './support/device';
@@ -68,6 +68,8 @@ describe('tokens', () => {
     const bill = await billAfter(standIn, ['fail']);
     await openAs('financeLead', 'bill-payments');
     await isSaved(bill.id);
+    act(() => require('../src/components/Toasts').toast.success(`Refunded ${bill.id}`));
+    await screen.findByText(`Refunded ${bill.id}`);
 
     await press('More', 'tab');
     await press('Sign out');
@@ -81,6 +83,7 @@ describe('tokens', () => {
     await isSaved(state.staff.id);
 
     expect(screen.queryByRole('tab', { name: 'Finance' })).toBeNull();
+    expect(screen.queryByText(`Refunded ${bill.id}`, { includeHiddenElements: true })).toBeNull();
     expect(await savedReads()).not.toContain(bill.id);
     expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain(bill.id);
   });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -40,7 +40,9 @@ const config: ToastConfig = {
   error: ({ text1 }) => <ToastCard icon="alert" tone="red" message={text1} />,
 };
 
+/** A hidden toast keeps its text, so each signed-in person gets their own. */
 export function Toasts(): ReactElement {
+  useEffect(() => () => useIsToasting.setState(false), []);
   return (
     <Toast
       config={config}
