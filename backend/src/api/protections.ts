@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@delivery-ops/domain';
+import { API_PREFIX, MINUTE, SECOND } from '@delivery-ops/domain';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { Settings } from '../core/settings';
@@ -11,18 +11,28 @@ export const slowCallerTimeouts = {
   connectionTimeout: 5 * MINUTE,
 };
 
+/** The API sends no pages, so it leaves out the dozen headers that protect only those. */
+const dataHeaders = {
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
 export async function registerProtections(app: FastifyInstance, settings: Settings): Promise<void> {
   const tileOrigins = settings.mapTiles ? [new URL(settings.mapTiles.url).origin] : [];
   // Built once: the Fastify plugin would build it anew for every request.
-  const setSecurityHeaders = helmet({
+  const setPageHeaders = helmet({
     // The sign-in popup visits the identity provider and must still find its opener afterwards.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', ...tileOrigins] },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (request, reply, done) => {
+    if (!request.routeOptions.url?.startsWith(API_PREFIX))
+      return setPageHeaders(request.raw, reply.raw, () => done());
+    reply.headers(dataHeaders);
+    done();
+  });
   await registerRateLimits(app, settings.rateLimits);
 }

@@ -5,13 +5,7 @@ import {
   routes,
   type RouteSpec,
 } from '@delivery-ops/domain';
-import type {
-  FastifyInstance,
-  FastifyReply,
-  FastifyRequest,
-  FastifySchema,
-  onSendHookHandler,
-} from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { sharedReads } from '../core/shared-reads';
 import type { Context } from '../services/context';
@@ -45,18 +39,12 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
       url: API_PREFIX + route.path,
       schema: schemaOf(name, route),
       ...guardOf(context, route),
-      onSend: forbidCaching,
       ...(route.repliesWith === 'socket'
         ? liveChannel(context)
         : { handler: crowdedRoutes.includes(route) ? sharedByRole(respond) : respond }),
     });
   }
 }
-
-const forbidCaching: onSendHookHandler = (_request, reply, _payload, done) => {
-  reply.header('cache-control', 'no-store');
-  done();
-};
 
 function sharedByRole(respond: Responder): Responder {
   const share = sharedReads<Buffer>();

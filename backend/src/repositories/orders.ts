@@ -16,8 +16,6 @@ import { stores } from '../database/tables/stores';
 import { searchedList, type TextSearch } from '../database/text-search';
 import { staffNameOf } from './staff';
 
-export type OrderRow = typeof orders.$inferSelect;
-
 const {
   searchKeys: _keys,
   intakeDigest: _digest,
@@ -114,9 +112,24 @@ export const findOrderDetail = rowStatement((db, slots: Slots<{ id: string }>) =
     .where(eq(orders.id, slots.id)),
 );
 
+const standing = {
+  id: orders.id,
+  code: orders.code,
+  vertical: orders.vertical,
+  status: orders.status,
+  version: orders.version,
+  paymentState: orders.paymentState,
+  riderId: orders.riderId,
+  scheduledFor: orders.scheduledFor,
+  intakeDigest: orders.intakeDigest,
+};
+
+type OrderRow = typeof orders.$inferSelect;
+export type LockedOrder = Pick<OrderRow, keyof typeof standing>;
+
 /** Joins nothing: after waiting for a lock, PostgreSQL rereads only the locked row. */
 export const lockOrder = rowStatement((db, slots: Slots<{ id: string }>) =>
-  db.select().from(orders).where(eq(orders.id, slots.id)).for('no key update'),
+  db.select(standing).from(orders).where(eq(orders.id, slots.id)).for('no key update'),
 );
 
 export const insertOrderIfNew = rowStatement((db, slots: Slots<typeof orders.$inferInsert>) =>

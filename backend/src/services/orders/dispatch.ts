@@ -9,7 +9,7 @@ import {
   type OrderTransition,
 } from '@delivery-ops/domain';
 import { enforce, found, Refusal } from '../../core/errors';
-import { insertOrderNote, lockOrder, type OrderRow } from '../../repositories/orders';
+import { insertOrderNote, lockOrder, type LockedOrder } from '../../repositories/orders';
 import { lockRiders } from '../../repositories/riders';
 import type { Context } from '../context';
 import { staffWrite, type Actor } from '../write';
@@ -79,7 +79,7 @@ export function addOrderNote(
   });
 }
 
-function requireVersion(order: OrderRow, seen: number | undefined): void {
+function requireVersion(order: LockedOrder, seen: number | undefined): void {
   if (seen === undefined || seen === order.version) return;
   const status = orderStatusLabel(order.status, order.vertical).toLowerCase();
   throw new Refusal('stale_version', `This order has just changed, and is now ${status}`);

@@ -11,7 +11,7 @@ import {
   type OrderStatus,
 } from '@delivery-ops/domain';
 import { enforce, Refusal } from '../../core/errors';
-import { insertOrderEvent, updateOrder, type OrderRow } from '../../repositories/orders';
+import { insertOrderEvent, updateOrder, type LockedOrder } from '../../repositories/orders';
 import { addToRiderCounts } from '../../repositories/riders';
 import { resolveAlert } from '../alerts';
 import type { Write } from '../write';
@@ -20,7 +20,7 @@ import { publishOrder } from './reading';
 /** The action that takes a locked order to the status asked for, if the rules allow it. */
 export function legalActionTowards(
   to: OrderStatus,
-  order: OrderRow,
+  order: LockedOrder,
   mover: OrderMover,
 ): OrderAction {
   const action = actionTowards(to, order, mover);
@@ -41,7 +41,11 @@ interface Step {
 }
 
 /** The only place where an order's status or rider changes, so riders' counts cannot drift. */
-export async function takeStep(opened: Write, order: OrderRow, step: Step): Promise<OrderDetail> {
+export async function takeStep(
+  opened: Write,
+  order: LockedOrder,
+  step: Step,
+): Promise<OrderDetail> {
   const { db, now } = opened;
   const { action, staffId, note } = step;
   const status = orderSteps[action].to;
@@ -54,7 +58,7 @@ export async function takeStep(opened: Write, order: OrderRow, step: Step): Prom
     version: order.version + 1,
     paymentState: paymentStateOf(status, order.paymentState),
     cancelReason: action === 'cancel' ? note : null,
-    waitingSince: action === 'unassign' ? waitStart(now, order.scheduledFor) : order.waitingSince,
+    waitingSince: action === 'unassign' ? waitStart(now, order.scheduledFor) : undefined,
     updatedAt: now,
   });
   await insertOrderEvent(db, {
