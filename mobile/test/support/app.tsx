@@ -8,6 +8,14 @@ import { StandIn } from './stand-in';
 // Loaded late, because the app reads the backend's address as it loads.
 const source = (path: string) => require(`../../src/${path}`);
 
+// With a cold cache, compiling one of these takes longer than a test waits for its screen.
+const lazyModules = [
+  'navigation/Shell',
+  'screens/analytics/Analytics',
+  'screens/riders/RidersMap',
+  'components/maps/MapSurface',
+];
+
 /** Gives a test file its own stand-in, and a clean phone for each test. */
 export function setUpApp() {
   const standIn = new StandIn();
@@ -51,8 +59,8 @@ export function setUpApp() {
   beforeAll(async () => {
     await standIn.start();
     process.env.EXPO_PUBLIC_API_URL = await relay.open(standIn.url);
-    source('navigation/Shell');
-  });
+    lazyModules.forEach(source);
+  }, 600_000);
 
   afterEach(async () => {
     await quit();
