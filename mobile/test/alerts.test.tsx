@@ -57,7 +57,7 @@ test('a tap while the app is closed opens the record after sign-in, and only onc
   await openAs('opsLead');
   await screen.findByRole('button', { name: 'Alerts, 1 open' });
   await screen.findByText('Waiting longest');
-  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   expect(systemTray.sounds).toBe(1);
 });
 
@@ -129,7 +129,7 @@ test('More says when notifications are denied, and leads to the system settings'
 
   systemTray.granted = true;
   device.setAppState('active');
-  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
   systemTray.channelImportance = notificationsModule.AndroidImportance.NONE;
   device.setAppState('active');
   expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();

@@ -60,7 +60,7 @@ test('an order says when its rider goes offline, until it is reassigned', async 
   await press(/Emeka Garba/);
   await press('Reassign');
   await screen.findByText(`${order.code} assigned to Emeka Garba`);
-  await waitFor(() => expect(screen.queryByText(/is offline/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/is offline/)).not.toBeOnTheScreen());
 });
 
 test('a second tap sends nothing more, and a lost reply is sent again harmlessly', async () => {

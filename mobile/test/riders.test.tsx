@@ -37,7 +37,7 @@ test('a build with no maps key says so, and its list finds a rider', async () =>
   await press('List');
   await screen.findByText('Tunde Bello');
   fireEvent.changeText(screen.getByPlaceholderText('Search by name or phone'), ' COK');
-  await waitFor(() => expect(screen.queryByText('Tunde Bello')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Tunde Bello')).not.toBeOnTheScreen());
   await screen.findByText('Bisi Coker');
 });
 

@@ -82,8 +82,10 @@ describe('tokens', () => {
     await screen.findByText('Orders today');
     await isSaved(state.staff.id);
 
-    expect(screen.queryByRole('tab', { name: 'Finance' })).toBeNull();
-    expect(screen.queryByText(`Refunded ${bill.id}`, { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Finance' })).not.toBeOnTheScreen();
+    expect(
+      screen.queryByText(`Refunded ${bill.id}`, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
     expect(await savedReads()).not.toContain(bill.id);
     expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain(bill.id);
   });
@@ -141,7 +143,7 @@ describe('without the server', () => {
     relay.mend();
 
     await screen.findByText('Ring twice');
-    expect(screen.queryByText(OFFLINE)).toBeNull();
+    expect(screen.queryByText(OFFLINE)).not.toBeOnTheScreen();
     expect(relay.count('POST /api/v1/orders')).toBe(0);
   });
 
@@ -181,7 +183,7 @@ describe('without the server', () => {
     await press('Orders', 'tab');
 
     await screen.findByText('This did not load');
-    expect(screen.queryByText('No orders match these filters')).toBeNull();
+    expect(screen.queryByText('No orders match these filters')).not.toBeOnTheScreen();
     await standIn.control('POST /faults', { path: '/api/v1/orders', times: 0 });
     await press('Retry');
     expect(await screen.findByText(order.code)).toBeOnTheScreen();

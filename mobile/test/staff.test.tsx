@@ -18,7 +18,7 @@ test('a super admin invites a colleague, sets their role and limit, and disables
   await screen.findByText(/sign in with ada@example.test/);
   await standIn.storedSession('ada@example.test');
   await screen.findByText('Active');
-  expect(screen.queryByText(/Copy the invitation/)).toBeNull();
+  expect(screen.queryByText(/Copy the invitation/)).not.toBeOnTheScreen();
 
   await press('Finance lead', 'radio');
   await press('Change role');
