@@ -20,16 +20,19 @@ interface Preparable<Result> {
 /**
  * A query that Drizzle builds, and PostgreSQL parses, once for each set of values present:
  * building costs more than running. `slots.status && eq(…, slots.status)` is an optional filter.
+ * PostgreSQL may come to keep one plan for all values, except while `replanWith` is among them.
  */
 export function statement<Values extends object, Result>(
   build: (db: Db, slots: Slots<Values>) => Preparable<Result>,
+  { replanWith }: { replanWith?: keyof Values } = {},
 ): (db: Db, values: Values) => Promise<Result> {
   const preparedOn = new WeakMap<Db, Map<string, Prepared<Result>>>();
 
   function prepare(db: Db, keys: string[]): Prepared<Result> {
     const slots = Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)]));
     const query = build(db, slots as Slots<Values>);
-    return query.prepare(digestOf(query.toSQL().sql));
+    const isUnnamed = replanWith !== undefined && replanWith in slots;
+    return query.prepare(isUnnamed ? '' : digestOf(query.toSQL().sql));
   }
 
   return (db, values) => {

@@ -1,7 +1,8 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { customType, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './database';
 import type { PageWindow, SortOrder } from './paging';
-import type { Slots } from './statement';
+import { statement, type Slots } from './statement';
 
 // Any part of a word is the start of one of its endings, so an index of endings finds exactly the
 // rows that match. Trigrams find far more than that in codes and numbers, and slow down with them.
@@ -41,6 +42,13 @@ export interface TextSearch extends PageWindow {
   lookUp?: string;
 }
 
+/** A kept plan would take every filter to be common, and skim the whole history for a rare one. */
+export function searchStatement<Values extends TextSearch, Row>(
+  build: Parameters<typeof statement<Values, Row[]>>[0],
+): (db: Db, values: Values) => Promise<Row[]> {
+  return statement(build, { replanWith: 'skimFor' });
+}
+
 /**
  * A common text fills a page from the list's first rows, while the index would fetch all its
  * matches. A rare one is the reverse. PostgreSQL cannot tell which it has, so both are tried.
@@ -64,7 +72,6 @@ export function searchedList(
 ): { where: SQL | undefined; orderBy: SQL[] } {
   const listed = and(filters, sort.after(slots)) ?? sql`true`;
   if (slots.skimFor) {
-    // The limit is a parameter, so that PostgreSQL plans for the filters given, not for any.
     const matches = sql`(
       select id from (
         select ${table.id}, ${table.searchKeys} from ${table} where ${listed}

@@ -12,7 +12,7 @@ import { newestFirst, oldestFirst } from '../database/paging';
 import { rowStatement, statement, type Slots } from '../database/statement';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
-import { searchedList, type TextSearch } from '../database/text-search';
+import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
 import { attemptLogOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
@@ -34,7 +34,7 @@ interface BillSearch extends TextSearch, Partial<DaySpan> {
   attentionBy?: Instant;
 }
 
-export const searchBills = statement((db, slots: Slots<BillSearch>) => {
+export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
   const sort = slots.attentionBy
     ? oldestFirst(bills.waitingSince, bills.seq)
     : newestFirst(bills.createdAt, bills.seq);

@@ -13,7 +13,7 @@ import { rowStatement, statement, type Slot, type Slots } from '../database/stat
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
-import { searchedList, type TextSearch } from '../database/text-search';
+import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
 import { staffNameOf } from './staff';
 
 const {
@@ -36,7 +36,7 @@ interface OrderSearch extends TextSearch {
   stuckThreshold?: Instant;
 }
 
-export const searchOrders = statement((db, slots: Slots<OrderSearch>) => {
+export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
   const sort = slots.stuckThreshold
     ? oldestFirst(orders.waitingSince, orders.seq)
     : newestFirst(orders.createdAt, orders.seq);

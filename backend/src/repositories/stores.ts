@@ -2,9 +2,9 @@ import { statusesUnderReview, type ReviewStatus } from '@delivery-ops/domain';
 import { count, eq } from 'drizzle-orm';
 import { isAnyOf, isOneOf } from '../database/expressions';
 import { newestFirst } from '../database/paging';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { rowStatement, type Slots } from '../database/statement';
 import { stores } from '../database/tables/stores';
-import { searchedList, type TextSearch } from '../database/text-search';
+import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
 
 export type StoreRow = typeof stores.$inferSelect;
 
@@ -19,7 +19,7 @@ interface StoreSearch extends TextSearch {
   statuses?: ReviewStatus[];
 }
 
-export const searchStores = statement((db, slots: Slots<StoreSearch>) => {
+export const searchStores = searchStatement((db, slots: Slots<StoreSearch>) => {
   const sort = newestFirst(stores.createdAt, stores.seq);
   const filter = slots.statuses && isAnyOf(stores.reviewStatus, slots.statuses);
   const { where, orderBy } = searchedList(stores, filter, sort, slots);
