@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
@@ -23,9 +23,13 @@ interface IconProps {
   tone?: Ink;
 }
 
-export function Icon({ name, size = 20, tone = 'secondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'secondary',
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={useInk(tone)} />;
-}
+});
 
 interface SquareProps {
   icon: Glyph;
@@ -33,7 +37,11 @@ interface SquareProps {
   size?: number;
 }
 
-export function IconSquare({ icon, tone = 'brand', size = 40 }: SquareProps): ReactElement {
+export const IconSquare = memo(function IconSquare({
+  icon,
+  tone = 'brand',
+  size = 40,
+}: SquareProps): ReactElement {
   const { wash } = usePalette().tones[tone];
   return (
     <View
@@ -43,4 +51,4 @@ export function IconSquare({ icon, tone = 'brand', size = 40 }: SquareProps): Re
       <Icon name={icon} size={size / 2} tone={tone} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Hairline } from './Card';
 import { Icon, IconSquare, type Glyph, type Look, type Mark } from './Icon';
@@ -64,7 +64,11 @@ interface RemarkProps {
   tone?: Ink;
 }
 
-export function Remark({ icon, text, tone = 'secondary' }: RemarkProps): ReactElement {
+export const Remark = memo(function Remark({
+  icon,
+  text,
+  tone = 'secondary',
+}: RemarkProps): ReactElement {
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <Icon name={icon} size={15} tone={tone} />
@@ -73,4 +77,4 @@ export function Remark({ icon, text, tone = 'secondary' }: RemarkProps): ReactEl
       </Text>
     </View>
   );
-}
+});

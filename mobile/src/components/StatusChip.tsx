@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A tinted pill: a status with its icon, or without one a count or a role. */
-export function StatusChip({ label, tone, icon }: Props): ReactElement {
+export const StatusChip = memo(function StatusChip({ label, tone, icon }: Props): ReactElement {
   const { wash } = usePalette().tones[tone];
   return (
     <View
@@ -25,4 +25,4 @@ export function StatusChip({ label, tone, icon }: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});

@@ -33,3 +33,7 @@
   font: 11px/14px Inter-SemiBold;
   text-shadow: none;
 }
+
+.leaflet-marker-icon button:active {
+  scale: 1.3;
+}

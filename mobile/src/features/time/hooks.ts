@@ -8,9 +8,19 @@ export function useAge(since: Instant): string {
   return useClock((now) => formatAge(since, now));
 }
 
+// Every row on screen asks on each tick and each draw, and `Intl` is slow.
+let latest = { now: '', timeZone: '', day: '' };
+
+function dayAt(now: Instant, timeZone: string): BusinessDay {
+  if (latest.now !== now || latest.timeZone !== timeZone) {
+    latest = { now, timeZone, day: wallClock(now, timeZone).day };
+  }
+  return latest.day;
+}
+
 export function useToday(): BusinessDay {
   const { timeZone } = useStaff();
-  return useClock((now) => wallClock(now, timeZone).day);
+  return useClock((now) => dayAt(now, timeZone));
 }
 
 /** Writes moments in the business's time zone: "Today, 14:05" or "Sat 9 Jan, 10:00". */

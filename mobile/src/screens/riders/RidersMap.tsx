@@ -1,6 +1,6 @@
 import { mapStateAt, type MapState, type Rider } from '@delivery-ops/domain';
 import { StackActions } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useListing, useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
@@ -31,6 +31,10 @@ export function RidersMap(): ReactElement {
     { ...presencePolling, structuralSharing: false },
   );
   const riders = useMemo(() => online.data?.filter(isPlaced) ?? [], [online.data]);
+  const [chosenId, choose] = useState<string>();
+  const chosen = riders.find(({ id }) => id === chosenId);
+  if (chosenId && !chosen) choose(undefined);
+
   if (riders.length === 0) {
     return (
       <Page>
@@ -49,17 +53,19 @@ export function RidersMap(): ReactElement {
   return (
     <>
       <Outdated reading={online} />
-      <LiveMap riders={riders} />
+      <LiveMap riders={riders} onChoose={choose} />
+      {chosen && <RiderSheet rider={chosen} onClose={() => choose(undefined)} />}
     </>
   );
 }
 
-function LiveMap({ riders }: { riders: PlacedRider[] }): ReactElement {
-  const navigator = useNavigator();
-  const [chosenId, choose] = useState<string>();
-  const chosen = riders.find(({ id }) => id === chosenId);
-  if (chosenId && !chosen) choose(undefined);
+interface LiveMapProps {
+  riders: PlacedRider[];
+  onChoose: (id: string) => void;
+}
 
+const LiveMap = memo(function LiveMap({ riders, onChoose }: LiveMapProps): ReactElement {
+  const navigator = useNavigator();
   const pickups = useRead('listPickupPoints', {}, { ...presencePolling, enabled: showsPickups });
 
   // One string, so that the clock's tick redraws the map only when some rider's state changes.
@@ -81,7 +87,7 @@ function LiveMap({ riders }: { riders: PlacedRider[] }): ReactElement {
           label="Online riders"
           markers={markers}
           landmarks={pickups.data?.items}
-          onPress={choose}
+          onPress={onChoose}
         />
       </View>
       <PinnedBar>
@@ -105,7 +111,6 @@ function LiveMap({ riders }: { riders: PlacedRider[] }): ReactElement {
           />
         </View>
       </PinnedBar>
-      {chosen && <RiderSheet rider={chosen} onClose={() => choose(undefined)} />}
     </>
   );
-}
+});
