@@ -1,7 +1,7 @@
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { liveMessage } from '@delivery-ops/domain';
 import { eq } from 'drizzle-orm';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { staff } from '../src/database/tables/staff';
 import { LiveBus } from '../src/services/live-bus';
@@ -11,6 +11,14 @@ import { openLiveSocket } from './support/live';
 import { ok, useWorld } from './support/world';
 
 const world = useWorld();
+
+// A first sign-in changes the person's record, and word of that would close a test's connection.
+beforeAll(async () => {
+  world.context.live.announce({ area: 'stores', topic: 'stores' });
+  for await (const [notices] of on(world.context.live, 'notices')) {
+    if (notices.some(({ topic }) => topic === 'stores')) break;
+  }
+});
 
 async function listenAs({ token }) {
   const socket = openLiveSocket(world.url, token);
