@@ -118,6 +118,18 @@ test('the test alert opens an order, and signing out empties the tray', async ()
   await waitFor(() => expect(systemTray.shown.size).toBe(0));
 });
 
+test('the test alert shows during a burst, and is not counted in it', async () => {
+  await Promise.all(Array.from({ length: 5 }, () => placeOrder(standIn)));
+  await waitElevenMinutes();
+  await openAs('opsLead', 'more/notifications');
+  await notificationSaying('Order unassigned (5)');
+
+  await press('Send a test alert');
+  await notificationSaying('Alerts reach this device');
+  expect(systemTray.sounds).toBe(2);
+  expect(systemTray.find('Test alert (1)')).toBeUndefined();
+});
+
 test('More says when notifications are denied, and leads to the system settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   systemTray.granted = false;

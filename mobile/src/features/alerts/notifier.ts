@@ -2,6 +2,7 @@ import { MINUTE, type StaffAlert } from '@delivery-ops/domain';
 import { tray } from '../../services/push/tray';
 import type { TrayItem } from '../../services/push/types';
 import { isCategoryOn } from '../../store/push-settings';
+import { TEST_ALERT_ID } from './test-alert';
 
 const BURST_WINDOW_MS = MINUTE;
 const MOST_SHOWN_SINGLY = 3;
@@ -29,6 +30,8 @@ export function createNotifier(): (alerts: StaffAlert[]) => void {
   let showing: Promise<unknown> = Promise.resolve();
 
   return (received) => {
+    // A test comes alone, and whoever asked for it is waiting to see it, burst or not.
+    if (received[0]?.id === TEST_ALERT_ID) return void tray.show(single(received[0]));
     const wanted = received.filter(({ category }) => isCategoryOn(category));
     if (wanted.length === 0) return;
     const at = Date.now();

@@ -1,8 +1,9 @@
 import { alertKinds, type AlertCategory } from '@delivery-ops/domain';
-import { randomUUID } from 'expo-crypto';
 import { call } from '../../api/client';
 import { raiseLocally } from '../../services/push/local-channel';
 import { serverNow } from '../../store/clock';
+
+export const TEST_ALERT_ID = 'test';
 
 /** Raises an alert on this device alone. An order alert opens the newest order, if one can be had. */
 export async function raiseTestAlert(category: AlertCategory): Promise<void> {
@@ -13,7 +14,7 @@ export async function raiseTestAlert(category: AlertCategory): Promise<void> {
   const order = newest?.items[0];
   raiseLocally([
     {
-      id: randomUUID(),
+      id: TEST_ALERT_ID,
       category,
       entityType: alertKinds[category].entityType,
       entityId: order?.id ?? null,
