@@ -103,7 +103,7 @@ export async function prepareTraffic({ provider, query }, { platform, staff }) {
   return { acknowledged, earnings, stories };
 }
 
-/** Repeats each job side by side. `stop` lets them finish, and `failures` fills as any throws. */
+/** Repeats each job side by side. `stop` lets them finish, and `failures` collects their errors. */
 export function keepDoing(jobs) {
   const failures = [];
   let isStopped = false;
