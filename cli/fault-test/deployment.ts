@@ -64,7 +64,7 @@ export async function startDeployment(decide) {
     PAYMENTS_CALLBACK_SECRET: callbackSecret,
     STAFF_RATE_LIMIT: '1000000',
   };
-  const ports = [env.PORT, String(await choosePort('127.0.0.1', 0))];
+  const ports = [env.PORT, String(await choosePort('127.0.0.1'))];
   const nodes = await Promise.all(ports.map((port) => startNode(env, port)));
 
   const context = { database, clock, settings: { timeZone, currency: env.CURRENCY } };

@@ -31,7 +31,7 @@ export async function startPostgresCluster(
 ): Promise<PostgresCluster> {
   const programs = await programFolder();
   const folder = await mkdtemp(join(tmpdir(), 'delivery-ops-postgres-'));
-  const port = await choosePort('127.0.0.1', 0);
+  const port = await choosePort('127.0.0.1');
   const options = Object.entries({
     listen_addresses: '127.0.0.1',
     port,

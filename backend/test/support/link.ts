@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { choosePort } from '@delivery-ops/sandbox/ports';
 
 /** How long one end goes on believing in a connection whose closing was swallowed. */
 const UNNOTICED_MS = 120_000;
@@ -26,9 +27,9 @@ export async function openLinkTo(url) {
     carry('requests', near, far);
     carry('replies', far, near);
   });
-  const listen = (at) => once(server.listen(at, '127.0.0.1'), 'listening');
-  await listen(0);
-  const ownPort = server.address().port;
+  const ownPort = await choosePort('127.0.0.1');
+  const listen = () => once(server.listen(ownPort, '127.0.0.1'), 'listening');
+  await listen();
 
   return {
     url: Object.assign(new URL(url), { host: `127.0.0.1:${ownPort}` }).href,
@@ -43,7 +44,7 @@ export async function openLinkTo(url) {
     },
     async mend() {
       swallowed = [];
-      if (!server.listening) await listen(ownPort);
+      if (!server.listening) await listen();
     },
   };
 }

@@ -72,7 +72,7 @@ export async function settingsFor(databaseUrl) {
   await once(provider, 'listening');
   onTestFinished(() => void provider.close());
   const DATABASE_URL = databaseUrl ?? (await emptyDatabaseUrl());
-  const PORT = String(await choosePort('127.0.0.1', 0));
+  const PORT = String(await choosePort('127.0.0.1'));
   const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
   const issuer = `http://127.0.0.1:${provider.address().port}`;
   const { settings, listener } = standInIdentity(issuer, callbackUrlOf(PUBLIC_URL));

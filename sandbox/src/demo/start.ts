@@ -39,12 +39,11 @@ interface Demo extends Server {
 export async function startDemo(options: DemoOptions): Promise<Demo> {
   const { folder, lanAddress, webDir, clock = systemClock } = options;
   const host = lanAddress ?? '127.0.0.1';
-  // Tried now as well as when listening, so that a taken port is reported before any slow work.
-  await choosePort(host, options.port);
+  // First, so that a taken port is reported before any slow work.
+  const port = await choosePort(host, options.port);
   const unlock = await lockFolder(folder);
   const database = await openCity(folder, { ...options, clock });
 
-  const port = await choosePort(host, options.port);
   const origin = `http://${host}:${port}`;
   const { identity, signInRedirects, mountOn } = localSignIn(origin, options.appScheme);
   if (lanAddress) signInRedirects.push(`exp://${lanAddress}:${EXPO_PORT}/--/${APP_REDIRECT_PATH}`);

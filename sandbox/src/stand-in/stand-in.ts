@@ -40,7 +40,7 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
   await database.migrate();
   await addAccounts(database, clock.now());
 
-  const port = await choosePort(HOST, options.port ?? 0);
+  const port = await choosePort(HOST, options.port);
   const origin = `http://${HOST}:${port}`;
   const { identity, signInRedirects, mountOn } = localSignIn(origin);
   const provider = new SandboxProvider({ db: database.db, clock, timeZone: TIME_ZONE, origin });
