@@ -23,6 +23,7 @@ test('filters and search find bills as people type them', async () => {
   expect(await idsOf('category=airtime')).toEqual(['topped']);
   expect(await idsOf('status=failed,refunded')).toEqual(['refunded', 'failed']);
   expect(await idsOf('q=0803 123-4567')).toEqual(['topped']);
+  expect(await idsOf('q=ld')).toEqual(['held']);
   expect(await idsOf('q=BOLA')).toEqual(['failed']);
   expect(await idsOf(`q=${(await get('/paid')).providerRef}`)).toEqual(['paid']);
   expect(await idsOf('q=%25')).toEqual([]);

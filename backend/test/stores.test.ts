@@ -107,6 +107,7 @@ describe('profile', () => {
     expect(store).toMatchObject({ reviewStatus: 'pendingReview', commissionPct: 12.5 });
     expect(await create()).toEqual(store);
     expect(await itemsOf('/stores?q=%25%20juice&reviewStatus=pendingReview')).toEqual([store]);
+    expect(await itemsOf('/stores?q=ce&reviewStatus=pendingReview')).toContainEqual(store);
     expect(await itemsOf('/stores?q=juice&reviewStatus=active,suspended')).toEqual([]);
   });
 

@@ -11,17 +11,16 @@ export const searchKeys = customType<{ data: string; driverData: string }>({
   dataType: () => 'tsvector',
 });
 
-const SHORTEST_ENDING = 3;
 /** Endings grow with the square of a word, and a provider's reference can be any length. */
 const LONGEST_WORD = 200;
 const SKIMMED_ROWS = 1000;
 
 const quoted = (key: string): string => `'${key.replace(/['\\]/g, '$&$&')}'`;
 
-/** The word, and each of its endings from three characters up. */
-export function endingsOf(word: string): string[] {
+/** The word, and each of its endings down to `shortest` characters. */
+export function endingsOf(word: string, shortest = 1): string[] {
   const characters = [...word].slice(0, LONGEST_WORD);
-  const count = Math.max(1, characters.length - SHORTEST_ENDING + 1);
+  const count = Math.max(1, characters.length - shortest + 1);
   return Array.from({ length: count }, (_, start) => characters.slice(start).join(''));
 }
 

@@ -24,7 +24,7 @@ function searchable(text: string): string {
 export function searchKeysOf({ id, customerName, customerRef, attemptLog }: Bill): string {
   const spoken = [id, customerName, customerRef, ...attemptLog.map((one) => one.providerRef ?? '')];
   const pasted = attemptLog.map(({ ref }) => searchable(ref));
-  return keysOf([...spoken.map(searchable).flatMap(endingsOf), ...pasted]);
+  return keysOf([...spoken.flatMap((word) => endingsOf(searchable(word))), ...pasted]);
 }
 
 export function listBills(

@@ -43,7 +43,7 @@ export function listOrders(
 }
 
 export function searchKeysOfCode(code: string): string {
-  return keysOf(endingsOf(searchableCode(code)));
+  return keysOf(endingsOf(searchableCode(code), MIN_CODE_SEARCH));
 }
 
 function wantedKeyOf(typed: string): string | undefined {
