@@ -4,7 +4,7 @@ import { billAfter, scriptProvider, settledBill } from './support/bills';
 import { device } from './support/device';
 import { requestWithdrawal } from './support/partners';
 
-const { standIn, relay, openAs } = setUpApp();
+const { standIn, relay, openAs, quit } = setUpApp();
 const EXPORT = '/api/v1/bill-payments/export.csv';
 const BULK = '/api/v1/bill-payments/bulk';
 
@@ -95,4 +95,23 @@ test('an unsent reason stays with its withdrawal, not with another of the same a
 
   expect(await reasonFor(/200\.00 available/)).toBe('');
   expect(await reasonFor(/100\.00 available/)).toBe('Wrong account');
+});
+
+test('after a day, a super admin settles a silent attempt with evidence, and can refund', async () => {
+  const { id } = await billAfter(standIn, ['hold']);
+  await openAs('superAdmin', `bill-payments/${id}`);
+  expect(await screen.findByRole('button', { name: 'Mark failed' })).toBeDisabled();
+  await quit();
+
+  await standIn.control('POST /clock', { advanceSeconds: 25 * 3600 });
+  await openAs('superAdmin', `bill-payments/${id}`);
+  await press('Mark failed');
+  await press('Settle');
+  await screen.findByText('Say what the provider told you');
+  fireEvent.changeText(screen.getByLabelText("The provider's evidence"), 'Never reached them');
+  await press('Settle');
+
+  await screen.findByText('Attempt 1 failed');
+  expect(screen.getByRole('button', { name: 'Refund to wallet' })).toBeEnabled();
+  expect((await settledBill(standIn, id)).status).toBe('failed');
 });
