@@ -3,9 +3,10 @@ import {
   caseCauses,
   caseOutcomes,
   caseSubjects,
+  MAX_BILL_ATTEMPTS,
   payableTypes,
 } from '@delivery-ops/domain';
-import { isNull, sql } from 'drizzle-orm';
+import { between, isNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, json, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import type { OperationRequest } from '../../providers/payments';
 import { instant, money, sequence } from '../columns';
@@ -37,7 +38,7 @@ export const paymentAttempts = pgTable(
     index('payment_attempts_due')
       .on(table.nextCheckAt)
       .where(sql`${table.state} = 'open'`),
-    check('payment_attempts_limit', sql`${table.number} between 1 and 3`),
+    check('payment_attempts_limit', between(table.number, 1, MAX_BILL_ATTEMPTS).inlineParams()),
   ],
 );
 
