@@ -105,3 +105,17 @@ test("a tap on the operator's own tiles places the pin, and a lost tile server i
   await button(map, 'Zoom in').click();
   await text(page, /tile server did not send the streets/).waitFor();
 });
+
+test('a map that fails to load leaves the form, and what was typed in it', async () => {
+  const page = await app.openAs('partnerManager', '/stores');
+  const held = [];
+  await page.route('**/MapSurface-*.js', (download) => held.push(download));
+  await button(page, 'New store').click();
+  await fill(page, { Name: 'Harbour Grill' });
+  await expect.poll(() => held.length).toBe(1);
+
+  await held[0].abort();
+
+  await text(page, /The map did not load/).waitFor();
+  expect(await field(page, 'Name').inputValue()).toBe('Harbour Grill');
+});
