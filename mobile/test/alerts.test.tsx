@@ -35,6 +35,18 @@ test('12. Unassigned alert: the ops lead is notified, and a tap opens the order'
   expect(relay.requests.join()).toContain('/devices');
 });
 
+test('offline, the bell opens the alerts that it counts', async () => {
+  const order = await acceptedOrder(standIn);
+  await waitElevenMinutes();
+  await openAs('opsLead');
+  await screen.findByRole('button', { name: 'Alerts, 1 open' });
+  device.setAirplaneMode(true);
+
+  await press('Alerts, 1 open');
+
+  expect(await screen.findByText(new RegExp(`${order.code} has waited`))).toBeOnTheScreen();
+});
+
 test('a tap while the app is closed opens the record after sign-in, and only once', async () => {
   const order = await acceptedOrder(standIn);
   await waitElevenMinutes();

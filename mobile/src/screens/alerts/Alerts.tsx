@@ -7,6 +7,7 @@ import { Icon, IconSquare } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { alertLook } from '../../features/alerts/looks';
 import { dismissSummary } from '../../features/alerts/notifier';
+import { useOpenAlerts } from '../../features/alerts/open-alerts';
 import { RecordList } from '../../features/loading/RecordList';
 import { useAge } from '../../features/time/hooks';
 import { openRecord } from '../../services/navigation';
@@ -34,10 +35,12 @@ function AlertRow({ alert }: { alert: StaffAlert }): ReactElement {
 }
 
 export function Alerts(): ReactElement {
+  const listing = useListing('listAlerts', { query: {} });
+  const countedByBell = useOpenAlerts()?.items;
   useEffect(dismissSummary, []);
   return (
     <RecordList
-      listing={useListing('listAlerts', { query: {} })}
+      listing={{ ...listing, data: listing.data ?? countedByBell }}
       renderRow={(alert) => <AlertRow alert={alert} />}
       empty={{
         icon: 'notifications-outline',
