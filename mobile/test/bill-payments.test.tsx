@@ -25,6 +25,18 @@ test('a bill that failed three times is found from Finance, and refunded', async
   expect((await settledBill(standIn, bill.id)).refund).toMatchObject({ amount: '5000.00' });
 });
 
+test("Finance leads on to its lists when its figures don't load", async () => {
+  const failing = (times: number) =>
+    standIn.control('POST /faults', { path: '/bill-payments/attention', status: 500, times });
+  await failing(100);
+  await openAs('financeLead', 'finance');
+  await screen.findByText('This did not load');
+
+  await press(/Stores and riders/).finally(() => failing(0));
+
+  expect(await screen.findByText('No pending withdrawals')).toBeOnTheScreen();
+});
+
 test('an export outlives its token, reaches the share sheet as a file, and goes at sign-out', async () => {
   await billAfter(standIn, ['deliver'], { customerName: 'Adébáyọ̀ Ojo' });
   await openAs('financeLead', 'bill-payments');

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { CountTile } from '../../components/CountTile';
+import { Page } from '../../components/Page';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { BillerRow } from '../../features/bill-payments/BillerRow';
 import { agePolling } from '../../features/bill-payments/filters';
-import { Outdated, LoadedPage } from '../../features/loading/Loaded';
+import { Missing, Outdated } from '../../features/loading/Loaded';
 import { counted, useMoneyFormat } from '../../features/payments/wording';
-import type { ScreenProps } from '../../types/screens';
 import { WithdrawalsRow } from '../../features/withdrawals/WithdrawalsRow';
+import { useOnline } from '../../store/connectivity';
+import type { Tone } from '../../theme/tokens';
+import type { ScreenProps } from '../../types/screens';
 
 const BILLERS_SHOWN = 2;
 
@@ -54,38 +57,45 @@ function BillersOwing(): ReactElement {
   );
 }
 
+function attentionTone(count: number | undefined): Tone {
+  if (count === undefined) return 'grey';
+  return count > 0 ? 'red' : 'green';
+}
+
 export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
   const money = useMoneyFormat();
-  const attention = useRead('getBillAttention', {}, agePolling);
+  const online = useOnline();
+  const reading = useRead('getBillAttention', {}, agePolling);
+  const { data: figures } = reading;
+  const casesDetail = figures?.openCases
+    ? `${figures.openCases} open · ${money(figures.amountInCases)} at risk`
+    : figures && 'None open';
+
+  // The links show without the figures too, since this screen is the way to all the others.
   return (
-    <LoadedPage reading={attention}>
-      {({ count, amount, openCases, amountInCases }) => (
-        <>
-          <CountTile
-            label={`Needs attention · ${counted(count, 'bill')}`}
-            icon={count > 0 ? 'alert-circle-outline' : 'checkmark-done-outline'}
-            tone={count > 0 ? 'red' : 'green'}
-            figure={money(amount)}
-            onPress={() => navigation.navigate('BillPayments', { status: 'attention' })}
-          />
-          <RowGroup>
-            <WithdrawalsRow />
-            {billLinks.map(({ screen, ...row }) => (
-              <Row key={screen} {...row} onPress={() => navigation.navigate(screen)} />
-            ))}
-            <Row
-              icon="flag-outline"
-              tone={openCases > 0 ? 'red' : 'grey'}
-              label="Cases"
-              detail={
-                openCases > 0 ? `${openCases} open · ${money(amountInCases)} at risk` : 'None open'
-              }
-              onPress={() => navigation.navigate('PaymentCases')}
-            />
-          </RowGroup>
-          <BillersOwing />
-        </>
-      )}
-    </LoadedPage>
+    <Page onRefresh={async () => online && reading.refetch()}>
+      {figures && <Outdated reading={reading} />}
+      <CountTile
+        label={figures ? `Needs attention · ${counted(figures.count, 'bill')}` : 'Needs attention'}
+        icon={figures?.count === 0 ? 'checkmark-done-outline' : 'alert-circle-outline'}
+        tone={attentionTone(figures?.count)}
+        figure={figures ? money(figures.amount) : '–'}
+        onPress={() => navigation.navigate('BillPayments', { status: 'attention' })}
+      />
+      <RowGroup>
+        <WithdrawalsRow />
+        {billLinks.map(({ screen, ...row }) => (
+          <Row key={screen} {...row} onPress={() => navigation.navigate(screen)} />
+        ))}
+        <Row
+          icon="flag-outline"
+          tone={figures?.openCases ? 'red' : 'grey'}
+          label="Cases"
+          detail={casesDetail}
+          onPress={() => navigation.navigate('PaymentCases')}
+        />
+      </RowGroup>
+      {figures ? <BillersOwing /> : <Missing reading={reading} />}
+    </Page>
   );
 }
