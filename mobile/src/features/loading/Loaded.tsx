@@ -8,6 +8,12 @@ import { Placard } from '../../components/Placard';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
 
+/** Offline, a refetch waits for the connection, and a pull would spin until then. */
+export function useRefresh(reading: Reading<unknown>): () => Promise<unknown> {
+  const online = useOnline();
+  return async () => online && reading.refetch();
+}
+
 /** Stands in for data that has not come, and says why. */
 export function Missing({ reading }: { reading: Reading<unknown> }): ReactElement {
   const online = useOnline();
@@ -67,10 +73,9 @@ export function LoadedPage<Data>({
   footer,
   children,
 }: Props<Data> & { footer?: (data: Data) => ReactNode }): ReactElement {
-  const online = useOnline();
   return (
     <Page
-      onRefresh={async () => online && reading.refetch()}
+      onRefresh={useRefresh(reading)}
       footer={reading.data !== undefined && footer?.(reading.data)}
     >
       <Loaded reading={reading}>{children}</Loaded>

@@ -7,7 +7,7 @@ import { Page, usePullToRefresh } from '../../components/Page';
 import { Placard, type PlacardProps } from '../../components/Placard';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
-import { Loaded, Outdated } from './Loaded';
+import { Loaded, Outdated, useRefresh } from './Loaded';
 import { useListPlace } from './use-list-place';
 
 interface Props<Item> {
@@ -23,8 +23,7 @@ interface Props<Item> {
 /** Any list of records, with all its states: skeleton, error, empty, offline and further pages. */
 export function RecordList<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const { listing, empty, header } = props;
-  const online = useOnline();
-  const refresh = async () => online && listing.refetch();
+  const refresh = useRefresh(listing);
   if (listing.data?.length) {
     return <Rows key={listing.identity} {...props} items={listing.data} onRefresh={refresh} />;
   }

@@ -6,10 +6,9 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { BillerRow } from '../../features/bill-payments/BillerRow';
 import { agePolling } from '../../features/bill-payments/filters';
-import { Missing, Outdated } from '../../features/loading/Loaded';
+import { Missing, Outdated, useRefresh } from '../../features/loading/Loaded';
 import { counted, useMoneyFormat } from '../../features/payments/wording';
 import { WithdrawalsRow } from '../../features/withdrawals/WithdrawalsRow';
-import { useOnline } from '../../store/connectivity';
 import type { Tone } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/screens';
 
@@ -64,7 +63,6 @@ function attentionTone(count: number | undefined): Tone {
 
 export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
   const money = useMoneyFormat();
-  const online = useOnline();
   const reading = useRead('getBillAttention', {}, agePolling);
   const { data: figures } = reading;
   const casesDetail = figures?.openCases
@@ -73,7 +71,7 @@ export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
 
   // The links show without the figures too, since this screen is the way to all the others.
   return (
-    <Page onRefresh={async () => online && reading.refetch()}>
+    <Page onRefresh={useRefresh(reading)}>
       {figures && <Outdated reading={reading} />}
       <CountTile
         label={figures ? `Needs attention · ${counted(figures.count, 'bill')}` : 'Needs attention'}
