@@ -4,32 +4,8 @@ import { Page } from './Page';
 import { Placard } from './Placard';
 import { Skeleton } from './Skeleton';
 
-const waitingScreen = (
-  <Page>
-    <Skeleton />
-  </Page>
-);
-
-const failedScreen = (
-  <Page>
-    <Placard
-      icon="alert-circle-outline"
-      tone="red"
-      title="This screen did not open"
-      message="Check your connection, then reload the app."
-      button={{ label: 'Reload', onPress: () => void reloadAppAsync() }}
-    />
-  </Page>
-);
-
-interface Props {
-  whileLoading?: ReactNode;
-  ifFailed?: ReactNode;
-  children: ReactNode;
-}
-
-/** Stands in for a screen, or a part of one, while its code loads and if it cannot load or draw. */
-export class Boundary extends Component<Props, { failed: boolean }> {
+/** Shows a skeleton while a screen's code loads, and a way out if it cannot load or draw. */
+export class Boundary extends Component<{ children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError(): { failed: boolean } {
@@ -37,7 +13,24 @@ export class Boundary extends Component<Props, { failed: boolean }> {
   }
 
   override render(): ReactNode {
-    const { whileLoading = waitingScreen, ifFailed = failedScreen, children } = this.props;
-    return this.state.failed ? ifFailed : <Suspense fallback={whileLoading}>{children}</Suspense>;
+    if (this.state.failed) {
+      return (
+        <Page>
+          <Placard
+            icon="alert-circle-outline"
+            tone="red"
+            title="This screen did not open"
+            message="Check your connection, then reload the app."
+            button={{ label: 'Reload', onPress: () => void reloadAppAsync() }}
+          />
+        </Page>
+      );
+    }
+    const waiting = (
+      <Page>
+        <Skeleton />
+      </Page>
+    );
+    return <Suspense fallback={waiting}>{this.props.children}</Suspense>;
   }
 }
