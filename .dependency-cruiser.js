@@ -15,6 +15,7 @@ export default {
       'api',
       'workers',
       'services',
+      'kernel',
       'repositories',
       'database',
       'providers',

@@ -10,9 +10,9 @@ import { useZodSchemas } from './api/schemas';
 import { registerWebApp } from './api/web-app';
 import { Background } from './core/background';
 import { loggerOptions, RequestLog } from './core/logging';
+import type { Context, Dependencies } from './kernel/context';
+import { LiveBus } from './kernel/live-bus';
 import { openEraIfRestored } from './repositories/change-feed';
-import type { Context, Surroundings } from './services/context';
-import { LiveBus } from './services/live-bus';
 import { workers } from './workers';
 import { Scheduler } from './workers/scheduler';
 
@@ -24,8 +24,8 @@ export interface Server {
 }
 
 /** Wires an API node over a migrated database. Its workers run while it listens. */
-export async function createServer(surroundings: Surroundings): Promise<Server> {
-  const { database, clock, settings } = surroundings;
+export async function createServer(dependencies: Dependencies): Promise<Server> {
+  const { database, clock, settings } = dependencies;
   const app = fastify({
     logger: loggerOptions(settings),
     logController: new RequestLog(),
@@ -38,7 +38,7 @@ export async function createServer(surroundings: Surroundings): Promise<Server> 
   });
   const background = new Background(app.log);
   const live = new LiveBus(database, background);
-  const context: Context = { ...surroundings, log: app.log, background, live };
+  const context: Context = { ...dependencies, log: app.log, background, live };
   const scheduler = new Scheduler(context, workers);
 
   useZodSchemas(app);

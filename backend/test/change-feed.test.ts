@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { write } from '../src/services/write';
+import { transact } from '../src/kernel/write';
 import { assignedOrder, createOrder, onlineRider, reportPositions } from './support/dispatch';
 import { ok, useWorld } from './support/world';
 
@@ -73,8 +73,8 @@ test('a reader that pages during 40 writes gets each exactly once', async () => 
 test.runIf(process.env.TEST_DATABASE_URL)('a change that commits late is not missed', async () => {
   const reader = feedReader();
   let order;
-  await write(world.context, async ({ publish }) => {
-    await publish('rider.changed', 'slow', {});
+  await transact(world.context, async ({ addToFeed }) => {
+    await addToFeed('rider.changed', 'slow', {});
     order = await createOrder(world);
     await reader.catchUp();
   });

@@ -4,8 +4,8 @@ import { eq } from 'drizzle-orm';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { staff } from '../src/database/tables/staff';
-import { LiveBus } from '../src/services/live-bus';
-import { write } from '../src/services/write';
+import { LiveBus } from '../src/kernel/live-bus';
+import { transact } from '../src/kernel/write';
 import { assignedOrder, createOrder, onlineRider } from './support/dispatch';
 import { openLiveSocket } from './support/live';
 import { ok, useWorld } from './support/world';
@@ -14,7 +14,7 @@ const world = useWorld();
 
 // A first sign-in changes the person's record, and word of that would close a test's connection.
 beforeAll(async () => {
-  world.context.live.announce({ area: 'stores', topic: 'stores' });
+  world.context.live.notifyStaff({ area: 'stores', topic: 'stores' });
   for await (const [notices] of on(world.context.live, 'notices')) {
     if (notices.some(({ topic }) => topic === 'stores')) break;
   }
@@ -113,10 +113,10 @@ test.each([
 
 test('a write that rolls back announces nothing', async () => {
   const phone = await listenAs(world.partners);
-  const announce = (id, then = () => {}) =>
-    write(world.context, async (opened) => then(opened.announce('stores', { id })));
-  await expect(announce('undone', () => Promise.reject(new Error('No')))).rejects.toThrow('No');
-  await announce('done');
+  const notifyStaff = (id, then = () => {}) =>
+    transact(world.context, async (write) => then(write.notifyStaff('stores', { id })));
+  await expect(notifyStaff('undone', () => Promise.reject(new Error('No')))).rejects.toThrow('No');
+  await notifyStaff('done');
 
   await expect.poll(() => phone.heardOf('stores', 'done')).toBe(true);
   expect(phone.heardOf('stores', 'undone')).toBe(false);
@@ -126,7 +126,7 @@ test('a burst of 500 changes on another node arrives as one message', async () =
   const phone = await listenAs(world.finance);
   const otherNode = new LiveBus(world.database, world.context.background);
   for (let count = 0; count < 500; count++) {
-    otherNode.announce({ area: 'withdrawals', topic: 'withdrawals', id: `withdrawal-${count}` });
+    otherNode.notifyStaff({ area: 'withdrawals', topic: 'withdrawals', id: `withdrawal-${count}` });
   }
   await expect.poll(() => phone.heardOf('withdrawals', 'withdrawal-499')).toBe(true);
   expect(phone.topics().filter((topic) => topic === 'withdrawals')).toHaveLength(1);
@@ -146,7 +146,7 @@ test('a node that starts, and one that falls silent, count as gaps on the others
   const [stopStaying] = await startOf(staying);
   const [stopLeaving] = await startOf(leaving);
   await stopLeaving();
-  staying.announce({ area: 'stores', topic: 'stores' });
+  staying.notifyStaff({ area: 'stores', topic: 'stores' });
   await once(staying, 'notices');
 
   const gap = vi.fn();
@@ -161,7 +161,7 @@ test('a node that starts, and one that falls silent, count as gaps on the others
 
 test("a change to a person's record closes their connection, and no other", async () => {
   const [changed, other] = [await listenAs(world.ops), await listenAs(world.admin)];
-  world.context.live.announce({ area: 'staff', topic: 'staff', id: 'opsLead' });
+  world.context.live.notifyStaff({ area: 'staff', topic: 'staff', id: 'opsLead' });
 
   expect(await changed.closed).toBe(4001);
   await expect.poll(other.topics).toContain('staff');

@@ -1,8 +1,9 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openPostgres } from '@delivery-ops/backend/database/postgres';
-import { createPlatformKey, grantSuperAdmin } from '@delivery-ops/backend/services/operator';
-import { choosePort } from '@delivery-ops/sandbox/ports';
+import { createPlatformKey } from '@delivery-ops/backend/services/platform-keys/keys';
+import { grantSuperAdmin } from '@delivery-ops/backend/services/staff/first-admin';
 import { SandboxProvider } from '@delivery-ops/sandbox/payments/provider';
+import { choosePort } from '@delivery-ops/sandbox/ports';
 import { startPostgresCluster } from '@delivery-ops/sandbox/postgres-cluster';
 import { onTestFinished } from 'vitest';
 import { openLinkTo } from '../../backend/test/support/link';

@@ -1,7 +1,7 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import type { Database } from '@delivery-ops/backend/database/database';
 import { openPostgres } from '@delivery-ops/backend/database/postgres';
-import type { OperatorTools } from '@delivery-ops/backend/services/operator';
+import type { OperatorTools } from '@delivery-ops/backend/kernel/context';
 import { databaseEnvironment, readEnvironment } from './settings';
 
 export async function openMigrated(url: string, poolSize?: number): Promise<Database> {

@@ -9,10 +9,10 @@ import {
 } from '@delivery-ops/domain';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { enforce, Refusal } from '../core/errors';
-import type { Context } from '../services/context';
-import { authenticatePlatform } from '../services/platform-keys';
-import { actorOf, findSession } from '../services/sessions';
-import type { Actor } from '../services/write';
+import type { Context } from '../kernel/context';
+import type { Actor } from '../kernel/write';
+import { authenticatePlatform } from '../services/platform-keys/keys';
+import { actorOf, findSession } from '../services/sign-in/sessions';
 import { countRequest } from './rate-limits';
 
 declare module 'fastify' {

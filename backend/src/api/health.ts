@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
+import type { Context } from '../kernel/context';
 import { pingDatabase } from '../repositories/upkeep';
-import type { Context } from '../services/context';
 
 const probe = { schema: { hide: true }, logLevel: 'warn', config: { rateLimit: false } } as const;
 

@@ -2,8 +2,8 @@ import { changesHeardBy, type LiveMessage, type StaffMember } from '@delivery-op
 import type { WebSocket } from '@fastify/websocket';
 import type { RouteOptions } from 'fastify';
 import { invalidInput, Refusal } from '../core/errors';
-import type { Context } from '../services/context';
-import { actorOf, findSession } from '../services/sessions';
+import type { Context } from '../kernel/context';
+import { actorOf, findSession } from '../services/sign-in/sessions';
 import { bearerOf } from './access';
 
 const MAX_UNSENT_BYTES = 256 * 1024;

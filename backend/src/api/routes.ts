@@ -8,8 +8,8 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { sharedReads } from '../core/shared-reads';
-import type { Context } from '../services/context';
-import { requestKeyOf, withReplay } from '../services/idempotency';
+import type { Context } from '../kernel/context';
+import { requestKeyOf, withReplay } from '../kernel/idempotency';
 import { guardOf } from './access';
 import { handlers } from './handlers';
 import type { CsvFile } from './handlers/types';

@@ -2,7 +2,7 @@ import { instantInput, type Instant, type Page, type PageQuery } from '@delivery
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidInput } from '../core/errors';
-import type { Slots } from './statement';
+import type { Slots } from './prepared-query';
 
 export function encodeCursor(parts: readonly (string | number)[]): string {
   return Buffer.from(parts.join('|')).toString('base64url');

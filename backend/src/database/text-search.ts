@@ -2,7 +2,7 @@ import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { customType, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 import type { PageWindow, SortOrder } from './paging';
-import { statement, type Slots } from './statement';
+import { preparedQuery, type Slots } from './prepared-query';
 
 // Any part of a word is the start of one of its endings, so an index of endings finds exactly the
 // rows that match. Trigrams find far more than that in codes and numbers, and slow down with them.
@@ -43,9 +43,9 @@ export interface TextSearch extends PageWindow {
 
 /** A kept plan would take every filter to be common, and skim the whole history for a rare one. */
 export function searchStatement<Values extends TextSearch, Row>(
-  build: Parameters<typeof statement<Values, Row[]>>[0],
+  build: Parameters<typeof preparedQuery<Values, Row[]>>[0],
 ): (db: Db, values: Values) => Promise<Row[]> {
-  return statement(build, { replanWith: 'skimFor' });
+  return preparedQuery(build, { replanWith: 'skimFor' });
 }
 
 /**

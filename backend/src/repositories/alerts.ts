@@ -2,16 +2,16 @@ import type { AlertCategory } from '@delivery-ops/domain';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { alerts } from '../database/tables/alerts';
 
 export type AlertRow = typeof alerts.$inferSelect;
 
-export const insertAlertIfNew = rowStatement((db, slots: Slots<typeof alerts.$inferInsert>) =>
+export const insertAlertIfNew = preparedRowQuery((db, slots: Slots<typeof alerts.$inferInsert>) =>
   db.insert(alerts).values(slots).onConflictDoNothing().returning(),
 );
 
-export const deleteAlert = rowStatement(
+export const deleteAlert = preparedRowQuery(
   (db, slots: Slots<Pick<AlertRow, 'category' | 'causeId'>>) =>
     db
       .delete(alerts)
@@ -21,7 +21,7 @@ export const deleteAlert = rowStatement(
 
 const newest = newestFirst(alerts.raisedAt, alerts.seq);
 
-export const searchAlerts = statement(
+export const searchAlerts = preparedQuery(
   (db, slots: Slots<PageWindow & { categories: AlertCategory[] }>) =>
     db
       .select()

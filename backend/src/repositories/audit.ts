@@ -2,12 +2,12 @@ import type { EntityType } from '@delivery-ops/domain';
 import { and, eq, exists, sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { statement, type Slots } from '../database/statement';
+import { preparedQuery, type Slots } from '../database/prepared-query';
 import { auditEntries } from '../database/tables/audit';
 import { staff } from '../database/tables/staff';
 
-export const insertAuditEntry = statement((db, slots: Slots<typeof auditEntries.$inferInsert>) =>
-  db.insert(auditEntries).values(slots),
+export const insertAuditEntry = preparedQuery(
+  (db, slots: Slots<typeof auditEntries.$inferInsert>) => db.insert(auditEntries).values(slots),
 );
 
 interface AuditSearch extends PageWindow {
@@ -17,7 +17,7 @@ interface AuditSearch extends PageWindow {
 }
 
 /** Merges a page of each type, so that a rare type is never sought among all the others. */
-export const searchAuditEntries = statement((db, slots: Slots<AuditSearch>) => {
+export const searchAuditEntries = preparedQuery((db, slots: Slots<AuditSearch>) => {
   const newest = newestFirst(auditEntries.at, auditEntries.seq);
   const page = db
     .select()
@@ -44,14 +44,16 @@ export const searchAuditEntries = statement((db, slots: Slots<AuditSearch>) => {
     .limit(slots.rowCount);
 });
 
-export const findAuditedPeople = statement((db, slots: Slots<Pick<AuditSearch, 'entityTypes'>>) => {
-  const theirs = and(
-    eq(auditEntries.staffId, staff.id),
-    isAnyOf(auditEntries.entityType, slots.entityTypes),
-  );
-  return db
-    .select({ id: staff.id, name: staff.displayName })
-    .from(staff)
-    .where(exists(db.select().from(auditEntries).where(theirs)))
-    .orderBy(staff.displayName);
-});
+export const findAuditedPeople = preparedQuery(
+  (db, slots: Slots<Pick<AuditSearch, 'entityTypes'>>) => {
+    const theirs = and(
+      eq(auditEntries.staffId, staff.id),
+      isAnyOf(auditEntries.entityType, slots.entityTypes),
+    );
+    return db
+      .select({ id: staff.id, name: staff.displayName })
+      .from(staff)
+      .where(exists(db.select().from(auditEntries).where(theirs)))
+      .orderBy(staff.displayName);
+  },
+);

@@ -1,7 +1,7 @@
 import type { Money } from '@delivery-ops/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { rowStatement, type Slot, type Slots } from '../database/statement';
+import { preparedRowQuery, type Slot, type Slots } from '../database/prepared-query';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
 
@@ -19,11 +19,11 @@ const selectPayee = (db: Db, owners: Owners, id: Slot) =>
     .where(eq(owners.id, id));
 
 const balanceStatements = (owners: Owners) => ({
-  find: rowStatement((db, slots: Slots<{ id: string }>) => selectPayee(db, owners, slots.id)),
-  lock: rowStatement((db, slots: Slots<{ id: string }>) =>
+  find: preparedRowQuery((db, slots: Slots<{ id: string }>) => selectPayee(db, owners, slots.id)),
+  lock: preparedRowQuery((db, slots: Slots<{ id: string }>) =>
     selectPayee(db, owners, slots.id).for('no key update'),
   ),
-  add: rowStatement((db, slots: Slots<{ id: string; amount: Money }>) =>
+  add: preparedRowQuery((db, slots: Slots<{ id: string; amount: Money }>) =>
     db
       .update(owners)
       .set({ balance: sql`${owners.balance} + ${slots.amount}` })

@@ -9,7 +9,7 @@ import type {
 import { and, eq, getTableColumns, gte, lt, lte, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
 import { newestFirst, oldestFirst } from '../database/paging';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
 import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
@@ -73,7 +73,7 @@ const token = sql`
   where ${isAttemptOfBill} and ${attempts.state} = 'delivered' and ${attempts.token} <> ''
   order by ${attempts.number} limit 1`;
 
-export const findBillDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const findBillDetail = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...getTableColumns(bills),
@@ -86,11 +86,11 @@ export const findBillDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
     .where(eq(bills.id, slots.id)),
 );
 
-export const lockBill = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const lockBill = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select().from(bills).where(eq(bills.id, slots.id)).for('no key update'),
 );
 
-export const lockNewlyLongPending = statement((db, slots: Slots<{ since: Instant }>) =>
+export const lockNewlyLongPending = preparedQuery((db, slots: Slots<{ since: Instant }>) =>
   db
     .select()
     .from(bills)
@@ -105,24 +105,24 @@ export const lockNewlyLongPending = statement((db, slots: Slots<{ since: Instant
     .for('no key update', { skipLocked: true }),
 );
 
-export const insertBillIfNew = rowStatement((db, slots: Slots<typeof bills.$inferInsert>) =>
+export const insertBillIfNew = preparedRowQuery((db, slots: Slots<typeof bills.$inferInsert>) =>
   db.insert(bills).values(slots).onConflictDoNothing().returning({ id: bills.id }),
 );
 
-export const updateBill = statement(
+export const updateBill = preparedQuery(
   (db, { id, ...changed }: Slots<Pick<BillRow, 'id'> & Partial<BillRow>>) =>
     db.update(bills).set(changed).where(eq(bills.id, id)),
 );
 
-export const countFailedBills = rowStatement((db) =>
+export const countFailedBills = preparedRowQuery((db) =>
   db.select(tally(bills.amount)).from(bills).where(isFailed),
 );
 
-export const tallyBillsNeedingAttention = rowStatement((db, slots: Slots<{ now: Instant }>) =>
+export const tallyBillsNeedingAttention = preparedRowQuery((db, slots: Slots<{ now: Instant }>) =>
   db.select(tally(bills.amount)).from(bills).where(lte(bills.attentionSince, slots.now)),
 );
 
-export const tallyBillsByStatus = statement((db, slots: Slots<DaySpan>) =>
+export const tallyBillsByStatus = preparedQuery((db, slots: Slots<DaySpan>) =>
   db
     .select({ status: bills.status, ...tally(bills.amount) })
     .from(bills)
@@ -132,7 +132,7 @@ export const tallyBillsByStatus = statement((db, slots: Slots<DaySpan>) =>
 
 const biller = { billerName: bills.billerName, category: bills.category };
 
-export const tallyFailedByBiller = statement((db) =>
+export const tallyFailedByBiller = preparedQuery((db) =>
   db
     .select({ ...biller, ...tally(bills.amount) })
     .from(bills)
@@ -144,7 +144,7 @@ function countIn(...states: AttemptState[]): SQL<number> {
   return sql`count(*) filter (where ${isOneOf(attempts.state, states)})`.mapWith(Number);
 }
 
-export const countAttemptsByBiller = statement((db, slots: Slots<{ since: Instant }>) =>
+export const countAttemptsByBiller = preparedQuery((db, slots: Slots<{ since: Instant }>) =>
   db
     .select({
       ...biller,

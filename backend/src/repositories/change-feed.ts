@@ -1,7 +1,7 @@
 import type { ChangeType, Instant } from '@delivery-ops/domain';
 import { and, lt, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { statement, type Slots } from '../database/statement';
+import { preparedQuery, type Slots } from '../database/prepared-query';
 import { changeFeedEras, changes } from '../database/tables/change-feed';
 
 // Serial ids commit out of order, so a reader paging by them would skip rows. A change is placed by
@@ -21,11 +21,11 @@ interface NewChange {
   at: Instant;
 }
 
-export const insertChange = statement((db, slots: Slots<NewChange>) =>
+export const insertChange = preparedQuery((db, slots: Slots<NewChange>) =>
   db.insert(changes).values({ ...slots, position: nextPosition }),
 );
 
-export const readSettledChanges = statement(
+export const readSettledChanges = preparedQuery(
   (db, slots: Slots<{ position: number; seq: number; limit: number }>) =>
     db
       .select()

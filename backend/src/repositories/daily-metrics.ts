@@ -1,7 +1,7 @@
 import { verticals, type BusinessDay, type DaySpan, type Instant } from '@delivery-ops/domain';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { statement, type Slots } from '../database/statement';
+import { preparedQuery, type Slots } from '../database/prepared-query';
 import { dailyMetrics } from '../database/tables/daily-metrics';
 
 interface Period {
@@ -14,11 +14,11 @@ const { timeZone, settled, ...figures } = getTableColumns(dailyMetrics);
 const isWithin = (slots: Slots<Period>) =>
   and(eq(timeZone, slots.timeZone), gte(figures.date, slots.since));
 
-export const listDailyMetrics = statement((db, slots: Slots<Period>) =>
+export const listDailyMetrics = preparedQuery((db, slots: Slots<Period>) =>
   db.select(figures).from(dailyMetrics).where(isWithin(slots)),
 );
 
-export const listSettledDays = statement((db, slots: Slots<Period>) =>
+export const listSettledDays = preparedQuery((db, slots: Slots<Period>) =>
   db
     .select({ date: figures.date })
     .from(dailyMetrics)

@@ -1,7 +1,7 @@
 import type { AlertCategory, Instant } from '@delivery-ops/domain';
 import { and, eq, gt, lt, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { statement, type Slots } from '../database/statement';
+import { preparedQuery, type Slots } from '../database/prepared-query';
 import { alerts } from '../database/tables/alerts';
 import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
@@ -17,7 +17,7 @@ function lacksAlert(db: Db, category: AlertCategory, id: SQLWrapper): SQL {
   return notExists(db.select({ seq: alerts.seq }).from(alerts).where(isItsAlert));
 }
 
-export const lockUnalertedStuckOrders = statement((db, slots: Sweep) =>
+export const lockUnalertedStuckOrders = preparedQuery((db, slots: Sweep) =>
   db
     .select({ id: orders.id, code: orders.code, vertical: orders.vertical })
     .from(orders)
@@ -27,7 +27,7 @@ export const lockUnalertedStuckOrders = statement((db, slots: Sweep) =>
     .for('no key update', { skipLocked: true }),
 );
 
-export const lockUnalertedOfflineRiders = statement((db, slots: Sweep) =>
+export const lockUnalertedOfflineRiders = preparedQuery((db, slots: Sweep) =>
   db
     .select({ id: riders.id, name: riders.name })
     .from(riders)

@@ -1,15 +1,15 @@
 import { and, eq } from 'drizzle-orm';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { ledgerEntries } from '../database/tables/payments';
 
 type NewEntry = typeof ledgerEntries.$inferInsert;
 
 /** Rejects a second entry of one kind for one record. */
-export const insertLedgerEntry = statement((db, slots: Slots<NewEntry>) =>
+export const insertLedgerEntry = preparedQuery((db, slots: Slots<NewEntry>) =>
   db.insert(ledgerEntries).values(slots),
 );
 
-export const insertLedgerEntryIfNew = rowStatement((db, slots: Slots<NewEntry>) =>
+export const insertLedgerEntryIfNew = preparedRowQuery((db, slots: Slots<NewEntry>) =>
   db
     .insert(ledgerEntries)
     .values(slots)
@@ -17,7 +17,7 @@ export const insertLedgerEntryIfNew = rowStatement((db, slots: Slots<NewEntry>) 
     .returning({ seq: ledgerEntries.seq }),
 );
 
-export const findLedgerEntry = rowStatement(
+export const findLedgerEntry = preparedRowQuery(
   (db, slots: Slots<Pick<NewEntry, 'kind' | 'entityId'>>) =>
     db
       .select()

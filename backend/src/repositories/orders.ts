@@ -9,7 +9,7 @@ import {
 import { and, count, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, lookUp } from '../database/expressions';
 import { newestFirst, oldestFirst } from '../database/paging';
-import { rowStatement, statement, type Slot, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
@@ -56,11 +56,11 @@ export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
     .limit(slots.rowCount);
 });
 
-export const countStuckOrders = rowStatement((db, slots: Slots<{ threshold: Instant }>) =>
+export const countStuckOrders = preparedRowQuery((db, slots: Slots<{ threshold: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isStuckSince(slots.threshold)),
 );
 
-export const countOrdersByVertical = statement(
+export const countOrdersByVertical = preparedQuery(
   (db, slots: Slots<{ from: Instant; until: Instant }>) =>
     db
       .select({ vertical: orders.vertical, count: count() })
@@ -94,7 +94,7 @@ const notes = jsonList<OrderNote>(
   { from: orderNotes, where: eq(orderNotes.orderId, orders.id), orderBy: orderNotes.seq },
 );
 
-export const findOrderDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const findOrderDetail = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...listed,
@@ -128,24 +128,24 @@ type OrderRow = typeof orders.$inferSelect;
 export type LockedOrder = Pick<OrderRow, keyof typeof standing>;
 
 /** Joins nothing: after waiting for a lock, PostgreSQL rereads only the locked row. */
-export const lockOrder = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const lockOrder = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select(standing).from(orders).where(eq(orders.id, slots.id)).for('no key update'),
 );
 
-export const insertOrderIfNew = rowStatement((db, slots: Slots<typeof orders.$inferInsert>) =>
+export const insertOrderIfNew = preparedRowQuery((db, slots: Slots<typeof orders.$inferInsert>) =>
   db.insert(orders).values(slots).onConflictDoNothing().returning({ id: orders.id }),
 );
 
 type OrderUpdate = Pick<OrderRow, 'id' | 'updatedAt'> & Partial<OrderRow>;
 
-export const updateOrder = statement((db, { id, ...changed }: Slots<OrderUpdate>) =>
+export const updateOrder = preparedQuery((db, { id, ...changed }: Slots<OrderUpdate>) =>
   db.update(orders).set(changed).where(eq(orders.id, id)),
 );
 
-export const insertOrderEvent = statement((db, slots: Slots<typeof orderEvents.$inferInsert>) =>
+export const insertOrderEvent = preparedQuery((db, slots: Slots<typeof orderEvents.$inferInsert>) =>
   db.insert(orderEvents).values(slots),
 );
 
-export const insertOrderNote = statement((db, slots: Slots<typeof orderNotes.$inferInsert>) =>
+export const insertOrderNote = preparedQuery((db, slots: Slots<typeof orderNotes.$inferInsert>) =>
   db.insert(orderNotes).values(slots),
 );

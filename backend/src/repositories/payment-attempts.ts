@@ -1,29 +1,29 @@
 import type { DaySpan, Instant, PayableType, PaymentAttempt } from '@delivery-ops/domain';
 import { and, eq, getTableColumns, gte, lt, lte, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList } from '../database/expressions';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentAttempts as attempts } from '../database/tables/payments';
 import { staffNameOf } from './staff';
 
 export type AttemptRow = typeof attempts.$inferSelect;
 export type AttemptOwner = Pick<AttemptRow, 'entityType' | 'entityId'>;
 
-export const insertAttempt = statement((db, slots: Slots<typeof attempts.$inferInsert>) =>
+export const insertAttempt = preparedQuery((db, slots: Slots<typeof attempts.$inferInsert>) =>
   db.insert(attempts).values(slots).returning(),
 );
 
-export const findAttempt = rowStatement((db, slots: Slots<{ ref: string }>) =>
+export const findAttempt = preparedRowQuery((db, slots: Slots<{ ref: string }>) =>
   db
     .select({ ...getTableColumns(attempts), staffName: staffNameOf(attempts.staffId) })
     .from(attempts)
     .where(eq(attempts.ref, slots.ref)),
 );
 
-export const findAttemptsByRef = statement((db, slots: Slots<{ refs: string[] }>) =>
+export const findAttemptsByRef = preparedQuery((db, slots: Slots<{ refs: string[] }>) =>
   db.select().from(attempts).where(isAnyOf(attempts.ref, slots.refs)),
 );
 
-export const findAttemptsOf = statement((db, slots: Slots<AttemptOwner>) =>
+export const findAttemptsOf = preparedQuery((db, slots: Slots<AttemptOwner>) =>
   db
     .select()
     .from(attempts)
@@ -31,7 +31,7 @@ export const findAttemptsOf = statement((db, slots: Slots<AttemptOwner>) =>
     .orderBy(attempts.number),
 );
 
-export const findAcknowledgedRefs = statement((db, slots: Slots<DaySpan>) =>
+export const findAcknowledgedRefs = preparedQuery((db, slots: Slots<DaySpan>) =>
   db
     .select({ ref: attempts.ref })
     .from(attempts)
@@ -44,17 +44,18 @@ export const findAcknowledgedRefs = statement((db, slots: Slots<DaySpan>) =>
     ),
 );
 
-export const lockDueAttempts = statement((db, slots: Slots<{ dueBy: Instant; limit: number }>) =>
-  db
-    .select()
-    .from(attempts)
-    .where(and(isOneOf(attempts.state, ['open']), lte(attempts.nextCheckAt, slots.dueBy)))
-    .orderBy(attempts.nextCheckAt)
-    .limit(slots.limit)
-    .for('no key update', { skipLocked: true }),
+export const lockDueAttempts = preparedQuery(
+  (db, slots: Slots<{ dueBy: Instant; limit: number }>) =>
+    db
+      .select()
+      .from(attempts)
+      .where(and(isOneOf(attempts.state, ['open']), lte(attempts.nextCheckAt, slots.dueBy)))
+      .orderBy(attempts.nextCheckAt)
+      .limit(slots.limit)
+      .for('no key update', { skipLocked: true }),
 );
 
-export const updateAttempt = statement(
+export const updateAttempt = preparedQuery(
   (db, { ref, ...changed }: Slots<Pick<AttemptRow, 'ref'> & Partial<AttemptRow>>) =>
     db.update(attempts).set(changed).where(eq(attempts.ref, ref)),
 );

@@ -2,7 +2,7 @@ import type { PayableType, PaymentCase } from '@delivery-ops/domain';
 import { and, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isOneOf, isoTime, jsonList, tally } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentCases as cases } from '../database/tables/payments';
 import { staffNameOf } from './staff';
 
@@ -12,15 +12,15 @@ const caseColumns = { ...getTableColumns(cases), closedByName: staffNameOf(cases
 const isOpen = isNull(cases.closedAt);
 const newest = newestFirst(cases.openedAt, cases.seq);
 
-export const insertCaseIfNew = rowStatement((db, slots: Slots<typeof cases.$inferInsert>) =>
+export const insertCaseIfNew = preparedRowQuery((db, slots: Slots<typeof cases.$inferInsert>) =>
   db.insert(cases).values(slots).onConflictDoNothing().returning({ id: cases.id }),
 );
 
-export const findCase = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const findCase = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select(caseColumns).from(cases).where(eq(cases.id, slots.id)),
 );
 
-export const searchOpenCases = statement((db, slots: Slots<PageWindow>) =>
+export const searchOpenCases = preparedQuery((db, slots: Slots<PageWindow>) =>
   db
     .select(caseColumns)
     .from(cases)
@@ -29,13 +29,13 @@ export const searchOpenCases = statement((db, slots: Slots<PageWindow>) =>
     .limit(slots.rowCount),
 );
 
-export const tallyOpenCases = rowStatement((db) =>
+export const tallyOpenCases = preparedRowQuery((db) =>
   db.select(tally(cases.amount)).from(cases).where(isOpen),
 );
 
 type Closing = Pick<CaseRow, 'id' | 'closedAt' | 'closedBy' | 'outcome' | 'note'>;
 
-export const closeCaseIfOpen = rowStatement((db, { id, ...closing }: Slots<Closing>) =>
+export const closeCaseIfOpen = preparedRowQuery((db, { id, ...closing }: Slots<Closing>) =>
   db
     .update(cases)
     .set(closing)

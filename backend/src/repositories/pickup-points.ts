@@ -1,13 +1,13 @@
 import { limits, openOrderStatuses, type Place } from '@delivery-ops/domain';
 import { sql } from 'drizzle-orm';
 import { isOneOf } from '../database/expressions';
-import { statement } from '../database/statement';
+import { preparedQuery } from '../database/prepared-query';
 import { orders } from '../database/tables/orders';
 
 const ofPickup = (axis: keyof Place) =>
   sql<number>`(${orders.pickup} ->> ${sql.raw(`'${axis}'`)})::float8`;
 
-export const findPickupPoints = statement((db) =>
+export const findPickupPoints = preparedQuery((db) =>
   db
     .selectDistinct({ lat: ofPickup('lat'), lng: ofPickup('lng') })
     .from(orders)

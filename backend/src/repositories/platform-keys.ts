@@ -1,12 +1,12 @@
 import type { Instant } from '@delivery-ops/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { rowStatement, type Slots } from '../database/statement';
+import { preparedRowQuery, type Slots } from '../database/prepared-query';
 import { platformKeys } from '../database/tables/platform-keys';
 
 type PlatformKey = typeof platformKeys.$inferSelect;
 
-export const findLiveKey = rowStatement((db, slots: Slots<{ digest: string }>) =>
+export const findLiveKey = preparedRowQuery((db, slots: Slots<{ digest: string }>) =>
   db
     .select({ id: platformKeys.id })
     .from(platformKeys)

@@ -1,13 +1,13 @@
 import type { DaySpan, Reconciliation } from '@delivery-ops/domain';
 import { and, desc, gte, lt } from 'drizzle-orm';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { reconciliations } from '../database/tables/payments';
 
-export const insertReconciliation = statement((db, slots: Slots<Reconciliation>) =>
+export const insertReconciliation = preparedQuery((db, slots: Slots<Reconciliation>) =>
   db.insert(reconciliations).values(slots),
 );
 
-export const findLatestReconciliation = rowStatement((db, slots: Slots<DaySpan>) =>
+export const findLatestReconciliation = preparedRowQuery((db, slots: Slots<DaySpan>) =>
   db
     .select()
     .from(reconciliations)

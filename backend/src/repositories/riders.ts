@@ -9,7 +9,7 @@ import { and, count, eq, ilike, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { isAnyOf, isOneOf, jsonList } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { rowStatement, statement, type Slot, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 
@@ -46,7 +46,7 @@ interface RiderSearch extends PageWindow, Presence {
 
 const newest = newestFirst(riders.createdAt, riders.seq);
 
-export const searchRiders = statement((db, slots: Slots<RiderSearch>) =>
+export const searchRiders = preparedQuery((db, slots: Slots<RiderSearch>) =>
   db
     .select({
       ...riderColumns,
@@ -70,7 +70,7 @@ export const searchRiders = statement((db, slots: Slots<RiderSearch>) =>
     .limit(slots.rowCount),
 );
 
-export const countOnlineRiders = rowStatement((db, slots: Slots<Presence>) =>
+export const countOnlineRiders = preparedRowQuery((db, slots: Slots<Presence>) =>
   db.select({ count: count() }).from(riders).where(isOnline(slots.silentBefore)),
 );
 
@@ -83,7 +83,7 @@ const activeOrders = jsonList<RiderDetail['activeOrders'][number]>(
   },
 );
 
-export const findRiderDetail = rowStatement((db, slots: Slots<{ id: string } & Presence>) =>
+export const findRiderDetail = preparedRowQuery((db, slots: Slots<{ id: string } & Presence>) =>
   db
     .select({
       ...riderColumns,
@@ -96,7 +96,7 @@ export const findRiderDetail = rowStatement((db, slots: Slots<{ id: string } & P
 );
 
 /** Always in the order of their ids, so that two transactions never wait for each other. */
-export const lockRiders = statement((db, slots: Slots<{ ids: string[] } & Presence>) =>
+export const lockRiders = preparedQuery((db, slots: Slots<{ ids: string[] } & Presence>) =>
   db
     .select({ ...riderColumns, online: isOnline(slots.silentBefore) })
     .from(riders)
@@ -105,7 +105,7 @@ export const lockRiders = statement((db, slots: Slots<{ ids: string[] } & Presen
     .for('no key update'),
 );
 
-export const addToRiderCounts = rowStatement(
+export const addToRiderCounts = preparedRowQuery(
   (db, slots: Slots<{ id: string; active: number; completed: number }>) =>
     db
       .update(riders)
@@ -132,9 +132,9 @@ export async function upsertRider(
     .onConflictDoUpdate({ target: riders.id, set: { ...profile, bankChangedAt } });
 }
 
-export type Sighting = Pick<Rider, 'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt'>;
+export type LastPosition = Pick<Rider, 'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt'>;
 
-const applySightings = statement((db, slots: Slots<{ json: string } & Presence>) =>
+const applyPositions = preparedQuery((db, slots: Slots<{ json: string } & Presence>) =>
   db
     .update(riders)
     .set({
@@ -154,12 +154,12 @@ const applySightings = statement((db, slots: Slots<{ json: string } & Presence>)
     .where(eq(riders.id, sql`seen.id`)),
 );
 
-export async function saveSightings(
+export async function savePositions(
   db: Db,
-  sightings: Sighting[],
+  sightings: LastPosition[],
   silentBefore: Instant,
 ): Promise<void> {
-  await applySightings(db, { json: JSON.stringify(sightings), silentBefore });
+  await applyPositions(db, { json: JSON.stringify(sightings), silentBefore });
 }
 
 export async function saveRiderStatus(db: Db, id: string, status: Rider['status']): Promise<void> {

@@ -1,12 +1,12 @@
 import type { Instant } from '@delivery-ops/domain';
 import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { rowStatement, type Slots } from '../database/statement';
+import { preparedRowQuery, type Slots } from '../database/prepared-query';
 import { sessions, sessionTokens } from '../database/tables/sessions';
 import { staff } from '../database/tables/staff';
 import { staffColumns } from './staff';
 
-export const findByAccessToken = rowStatement(
+export const findByAccessToken = preparedRowQuery(
   (db, slots: Slots<{ digest: string; now: Instant }>) =>
     db
       .select({
@@ -20,7 +20,7 @@ export const findByAccessToken = rowStatement(
       .where(and(eq(sessionTokens.accessDigest, slots.digest), gt(sessions.expiresAt, slots.now))),
 );
 
-export const lockByRefreshToken = rowStatement(
+export const lockByRefreshToken = preparedRowQuery(
   (db, slots: Slots<{ digest: string; now: Instant }>) =>
     db
       .select({

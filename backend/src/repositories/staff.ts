@@ -13,7 +13,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import { lookUp } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { staff } from '../database/tables/staff';
 
 export const staffColumns = getTableColumns(staff);
@@ -40,7 +40,7 @@ export function bindInvitation(db: Db, email: string, subject: string): Promise<
 
 const newest = newestFirst(staff.createdAt, staff.seq);
 
-export const pageOfStaff = statement((db, slots: Slots<PageWindow>) =>
+export const pageOfStaff = preparedQuery((db, slots: Slots<PageWindow>) =>
   db
     .select()
     .from(staff)
@@ -49,7 +49,7 @@ export const pageOfStaff = statement((db, slots: Slots<PageWindow>) =>
     .limit(slots.rowCount),
 );
 
-export const findStaffMember = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const findStaffMember = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select().from(staff).where(eq(staff.id, slots.id)),
 );
 

@@ -1,16 +1,16 @@
 import { eq } from 'drizzle-orm';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { storedReplies } from '../database/tables/stored-replies';
 
-export const insertStoredReply = statement((db, slots: Slots<typeof storedReplies.$inferInsert>) =>
-  db.insert(storedReplies).values(slots),
+export const insertStoredReply = preparedQuery(
+  (db, slots: Slots<typeof storedReplies.$inferInsert>) => db.insert(storedReplies).values(slots),
 );
 
-export const replaceStoredReply = statement(
+export const replaceStoredReply = preparedQuery(
   (db, { keyDigest, reply }: Slots<{ keyDigest: string; reply: object }>) =>
     db.update(storedReplies).set({ reply }).where(eq(storedReplies.keyDigest, keyDigest)),
 );
 
-export const findStoredReply = rowStatement((db, slots: Slots<{ keyDigest: string }>) =>
+export const findStoredReply = preparedRowQuery((db, slots: Slots<{ keyDigest: string }>) =>
   db.select().from(storedReplies).where(eq(storedReplies.keyDigest, slots.keyDigest)),
 );

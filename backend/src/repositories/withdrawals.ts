@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import { isAnyOf, isOneOf, isoTime, lookUp } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { rowStatement, statement, type Slots } from '../database/statement';
+import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentAttempts, paymentCases } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
@@ -46,7 +46,7 @@ interface WithdrawalSearch extends PageWindow {
   statuses?: WithdrawalStatus[];
 }
 
-export const searchWithdrawals = statement((db, slots: Slots<WithdrawalSearch>) =>
+export const searchWithdrawals = preparedQuery((db, slots: Slots<WithdrawalSearch>) =>
   db
     .select(listedColumns)
     .from(withdrawals)
@@ -77,7 +77,7 @@ function openCasesOfOwner(db: Db) {
     );
 }
 
-export const findWithdrawalDetail = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const findWithdrawalDetail = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...listedColumns,
@@ -91,23 +91,23 @@ export const findWithdrawalDetail = rowStatement((db, slots: Slots<{ id: string 
     .where(eq(withdrawals.id, slots.id)),
 );
 
-export const countPendingWithdrawals = rowStatement((db) =>
+export const countPendingWithdrawals = preparedRowQuery((db) =>
   db
     .select({ count: count() })
     .from(withdrawals)
     .where(isOneOf(withdrawals.status, ['pending'])),
 );
 
-export const lockWithdrawal = rowStatement((db, slots: Slots<{ id: string }>) =>
+export const lockWithdrawal = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select().from(withdrawals).where(eq(withdrawals.id, slots.id)).for('no key update'),
 );
 
-export const insertWithdrawalIfNew = rowStatement(
+export const insertWithdrawalIfNew = preparedRowQuery(
   (db, slots: Slots<typeof withdrawals.$inferInsert>) =>
     db.insert(withdrawals).values(slots).onConflictDoNothing().returning({ id: withdrawals.id }),
 );
 
-export const updateWithdrawal = statement(
+export const updateWithdrawal = preparedQuery(
   (db, { id, ...changed }: Slots<Pick<WithdrawalRow, 'id'> & Partial<WithdrawalRow>>) =>
     db.update(withdrawals).set(changed).where(eq(withdrawals.id, id)),
 );

@@ -1,5 +1,5 @@
 import { ROLL_UP_EVERY_MS } from '@delivery-ops/domain';
-import { rollUpMetrics } from '../services/analytics';
+import { rollUpMetrics } from '../services/analytics/daily-metrics';
 import type { Worker } from './scheduler';
 
 export const metricsRollUp: Worker = {

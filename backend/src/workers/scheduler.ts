@@ -1,4 +1,4 @@
-import type { Context } from '../services/context';
+import type { Context } from '../kernel/context';
 
 /** A timed sweep. It finds what is due by the injected clock, and is safe to run on several nodes. */
 export interface Worker {

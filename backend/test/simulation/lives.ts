@@ -1,14 +1,14 @@
 import { Refusal } from '../../src/core/errors';
 import { actOnBill, checkBill } from '../../src/services/bill-payments/actions';
 import { receiveBill } from '../../src/services/bill-payments/intake';
-import { readBill } from '../../src/services/bill-payments/reading';
+import { readBill } from '../../src/services/bill-payments/queries';
 import { closeCase } from '../../src/services/payments/cases';
-import { saveRider } from '../../src/services/riders';
+import { saveRider } from '../../src/services/riders/intake';
 import { submitStore } from '../../src/services/stores/profile';
 import { receiveEarning } from '../../src/services/withdrawals/balances';
 import { approveWithdrawal, rejectWithdrawal } from '../../src/services/withdrawals/decisions';
 import { receiveWithdrawal } from '../../src/services/withdrawals/intake';
-import { readWithdrawal } from '../../src/services/withdrawals/reading';
+import { readWithdrawal } from '../../src/services/withdrawals/queries';
 import { newBill } from '../support/payments';
 
 export const finance = {

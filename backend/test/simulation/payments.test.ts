@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { findAttempt } from '../../src/repositories/payment-attempts';
 import { updateWithdrawal } from '../../src/repositories/withdrawals';
-import { readBill } from '../../src/services/bill-payments/reading';
+import { readBill } from '../../src/services/bill-payments/queries';
 import { payableWithdrawal } from '../../src/services/withdrawals/payout';
 import { simulate } from './drive';
 
@@ -57,9 +57,9 @@ test('a missing recheck at commit is caught', { timeout }, async () => {
 test('a returned payout that is then counted as paid is caught', { timeout }, async () => {
   const { follow } = payableWithdrawal;
   onTestFinished(() => void (payableWithdrawal.follow = follow));
-  payableWithdrawal.follow = async (opened, id, moved) => {
-    if (moved?.state === 'delivered') await updateWithdrawal(opened.db, { id, status: 'paid' });
-    return follow(opened, id, moved);
+  payableWithdrawal.follow = async (write, id, moved) => {
+    if (moved?.state === 'delivered') await updateWithdrawal(write.db, { id, status: 'paid' });
+    return follow(write, id, moved);
   };
   const { violations } = await simulate({ rounds: 1, bills: 0, owners: 24, seed });
   expect(violations.join()).toContain('the status only moves on');

@@ -1,5 +1,5 @@
 import { listKeys, revokeKey } from '@delivery-ops/backend/repositories/platform-keys';
-import { createPlatformKey } from '@delivery-ops/backend/services/operator';
+import { createPlatformKey } from '@delivery-ops/backend/services/platform-keys/keys';
 import { nameText } from '@delivery-ops/domain';
 import { Command } from 'commander';
 import { checkedBy } from '../arguments';

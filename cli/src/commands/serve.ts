@@ -1,9 +1,9 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openIdProvider } from '@delivery-ops/backend/providers/identity';
-import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { smtpMailer } from '@delivery-ops/backend/providers/mail';
+import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer } from '@delivery-ops/backend/server';
-import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
+import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in/authorization';
 import { Command } from 'commander';
 import { openMigrated } from '../database';
 import { closeOnSignal } from '../lifetime';

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
-import { choosePort } from '@delivery-ops/sandbox/ports';
+import { callbackUrlOf } from '@delivery-ops/backend/services/sign-in/authorization';
 import { standInIdentity } from '@delivery-ops/sandbox/identity/provider';
+import { choosePort } from '@delivery-ops/sandbox/ports';
 import { onTestFinished } from 'vitest';
 import { openTestDatabase } from '../../../backend/test/support/database';
 

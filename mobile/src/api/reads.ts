@@ -18,13 +18,13 @@ type ListName = {
 }[ReadName];
 type ItemOf<Name extends ListName> = RouteReply<Name> extends Page<infer Item> ? Item : never;
 
-export interface Reading<Data> {
+export interface ReadState<Data> {
   data: Data | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
 
-export interface Listing<Item> extends Reading<readonly Item[]> {
+export interface ListState<Item> extends ReadState<readonly Item[]> {
   /** Changes with the filters. */
   identity?: string;
   /** Present while there is a further page. */
@@ -42,18 +42,18 @@ interface ReadOptions {
 }
 
 /** False within a screen that is covered, or in another tab. */
-export const InSight = createContext(true);
+export const ScreenIsFocused = createContext(true);
 
 /** Reads a route, and keeps it current for as long as its screen is in sight. */
 export function useRead<Name extends ReadName>(
   name: Name,
   input: RouteInput<Name>,
   options?: ReadOptions,
-): Reading<RouteReply<Name>> {
+): ReadState<RouteReply<Name>> {
   const { data, error, refetch } = useQuery<RouteReply<Name>>({
     queryKey: [name, input],
     queryFn: () => call(name, input),
-    subscribed: use(InSight),
+    subscribed: use(ScreenIsFocused),
     ...options,
   });
   return { data, error, refetch };
@@ -75,11 +75,11 @@ async function keepFirstPages(queryKey: QueryKey): Promise<void> {
 }
 
 /** As `useRead`, for a route that answers in pages. */
-export function useListing<Name extends ListName>(
+export function useList<Name extends ListName>(
   name: Name,
   input: RouteInput<Name> & { query: object },
   options?: ReadOptions,
-): Listing<ItemOf<Name>> {
+): ListState<ItemOf<Name>> {
   const queryKey = [name, input, 'pages'];
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
@@ -88,7 +88,7 @@ export function useListing<Name extends ListName>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems<ItemOf<Name>>,
-    subscribed: use(InSight),
+    subscribed: use(ScreenIsFocused),
     ...options,
   });
 

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { Component, Suspense, type ReactNode } from 'react';
+import { MessageCard } from './MessageCard';
 import { Page } from './Page';
-import { Placard } from './Placard';
 import { Skeleton } from './Skeleton';
 
 /** Shows a skeleton while a screen's code loads, and a way out if it cannot load or draw. */
@@ -16,7 +16,7 @@ export class Boundary extends Component<{ children: ReactNode }, { failed: boole
     if (this.state.failed) {
       return (
         <Page>
-          <Placard
+          <MessageCard
             icon="alert-circle-outline"
             tone="red"
             title="This screen did not open"

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useState } from 'react';
+import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { usePalette } from '../theme/use-palette';
-import { useFieldInSight } from './use-field-in-sight';
+import { useScrollToField } from './use-scroll-to-field';
 
 /** Spins for a pull only: a live refresh must not push the content down. */
 export function usePullToRefresh(
@@ -43,7 +43,7 @@ export function Page({ footer, onRefresh, children }: Props): ReactElement {
   return (
     <View className="flex-1">
       <ScrollView
-        {...useFieldInSight()}
+        {...useScrollToField()}
         tabIndex={0}
         className="flex-1"
         contentContainerClassName="gap-3 p-4"

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { InSight } from '../api/reads';
+import { ScreenIsFocused } from '../api/reads';
 import { Boundary } from '../components/Boundary';
 import { OfflineBanner } from '../features/loading/OfflineBanner';
 
@@ -20,12 +20,12 @@ export function ScreenFrame({ topBar, children }: Props): ReactElement {
   // A browser only covers the other screens, so the Tab key would still reach their buttons.
   const hiding = isFocused ? '' : 'web:[content-visibility:hidden]';
   return (
-    <InSight value={useDeferredValue(isFocused)}>
+    <ScreenIsFocused value={useDeferredValue(isFocused)}>
       <KeyboardAvoidingView role="main" behavior="padding" className={`flex-1 ${hiding}`}>
         {topBar}
         <OfflineBanner />
         {hasOpened && <Boundary>{children}</Boundary>}
       </KeyboardAvoidingView>
-    </InSight>
+    </ScreenIsFocused>
   );
 }

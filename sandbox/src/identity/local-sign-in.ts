@@ -1,5 +1,5 @@
 import { openIdProvider, type IdentityProvider } from '@delivery-ops/backend/providers/identity';
-import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in';
+import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in/authorization';
 import type { FastifyInstance } from 'fastify';
 import { standInIdentity } from './provider';
 

@@ -1,6 +1,6 @@
 import type { alertRoutes } from '@delivery-ops/domain';
-import { listAlerts } from '../../services/alerts';
-import { registerDevice } from '../../services/devices';
+import { registerDevice } from '../../services/alerts/devices';
+import { listAlerts } from '../../services/alerts/episodes';
 import type { HandlersOf } from './types';
 
 export const alertHandlers: HandlersOf<typeof alertRoutes> = {

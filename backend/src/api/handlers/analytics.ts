@@ -1,5 +1,5 @@
 import type { analyticsRoutes } from '@delivery-ops/domain';
-import { readMetrics } from '../../services/analytics';
+import { readMetrics } from '../../services/analytics/daily-metrics';
 import type { HandlersOf } from './types';
 
 export const analyticsHandlers: HandlersOf<typeof analyticsRoutes> = {

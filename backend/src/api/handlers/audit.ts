@@ -1,5 +1,5 @@
 import type { auditRoutes } from '@delivery-ops/domain';
-import { listAuditedPeople, listAuditEntries } from '../../services/audit';
+import { listAuditedPeople, listAuditEntries } from '../../services/audit/queries';
 import type { HandlersOf } from './types';
 
 export const auditHandlers: HandlersOf<typeof auditRoutes> = {

@@ -3,7 +3,7 @@ import { actOnBill, checkBill, revealToken } from '../../services/bill-payments/
 import { actOnBills } from '../../services/bill-payments/bulk';
 import { exportBills } from '../../services/bill-payments/export';
 import { receiveBill } from '../../services/bill-payments/intake';
-import { listBills, readBill } from '../../services/bill-payments/reading';
+import { listBills, readBill } from '../../services/bill-payments/queries';
 import {
   listBillerHealth,
   readAttention,

@@ -1,5 +1,5 @@
 import type { changeFeedRoutes } from '@delivery-ops/domain';
-import { listChanges } from '../../services/change-feed';
+import { listChanges } from '../../services/change-feed/queries';
 import type { HandlersOf } from './types';
 
 export const changeFeedHandlers: HandlersOf<typeof changeFeedRoutes> = {

@@ -1,5 +1,5 @@
 import type { dashboardRoutes } from '@delivery-ops/domain';
-import { readDashboard } from '../../services/dashboard';
+import { readDashboard } from '../../services/dashboard/queries';
 import type { HandlersOf } from './types';
 
 export const dashboardHandlers: HandlersOf<typeof dashboardRoutes> = {

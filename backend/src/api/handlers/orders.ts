@@ -1,7 +1,7 @@
 import type { orderRoutes } from '@delivery-ops/domain';
-import { addOrderNote, assignOrder, transitionOrder } from '../../services/orders/dispatch';
+import { addOrderNote, assignOrder, transitionOrder } from '../../services/orders/actions';
 import { receiveOrder, reportOrderPayment, reportOrderStatus } from '../../services/orders/intake';
-import { getOrder, listOrders } from '../../services/orders/reading';
+import { getOrder, listOrders } from '../../services/orders/queries';
 import type { HandlersOf } from './types';
 
 export const orderHandlers: HandlersOf<typeof orderRoutes> = {

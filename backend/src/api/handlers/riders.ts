@@ -1,12 +1,8 @@
 import type { riderRoutes } from '@delivery-ops/domain';
-import { recordPositions } from '../../services/rider-positions';
-import {
-  getRider,
-  listPickupPoints,
-  listRiders,
-  saveRider,
-  setRiderStatus,
-} from '../../services/riders';
+import { setRiderStatus } from '../../services/riders/actions';
+import { saveRider } from '../../services/riders/intake';
+import { recordPositions } from '../../services/riders/positions';
+import { getRider, listPickupPoints, listRiders } from '../../services/riders/queries';
 import type { HandlersOf } from './types';
 
 export const riderHandlers: HandlersOf<typeof riderRoutes> = {

@@ -1,5 +1,5 @@
 import type { sessionRoutes } from '@delivery-ops/domain';
-import { endSession, refreshSession } from '../../services/sessions';
+import { endSession, refreshSession } from '../../services/sign-in/sessions';
 import { bearerOf } from '../access';
 import { countRequest } from '../rate-limits';
 import type { HandlersOf } from './types';

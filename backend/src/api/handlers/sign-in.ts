@@ -1,5 +1,5 @@
 import type { signInRoutes } from '@delivery-ops/domain';
-import { beginSignIn, exchangeCode, finishSignIn } from '../../services/sign-in';
+import { beginSignIn, exchangeCode, finishSignIn } from '../../services/sign-in/authorization';
 import type { HandlersOf } from './types';
 
 export const signInHandlers: HandlersOf<typeof signInRoutes> = {

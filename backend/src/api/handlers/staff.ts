@@ -4,7 +4,7 @@ import {
   getStaffMember,
   inviteStaffMember,
   listStaff,
-} from '../../services/staff';
+} from '../../services/staff/members';
 import type { HandlersOf } from './types';
 
 export const staffHandlers: HandlersOf<typeof staffRoutes> = {

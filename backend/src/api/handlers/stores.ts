@@ -1,6 +1,6 @@
 import type { storeRoutes } from '@delivery-ops/domain';
 import { createStore, editStore, submitStore } from '../../services/stores/profile';
-import { getStore, listStores } from '../../services/stores/reading';
+import { getStore, listStores } from '../../services/stores/queries';
 import { reviewStore } from '../../services/stores/review';
 import type { HandlersOf } from './types';
 

@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
 import type { ParsedBy, Permission, ReplyOf, RouteSpec, RouteTable } from '@delivery-ops/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Context } from '../../services/context';
-import type { Actor } from '../../services/write';
+import type { Context } from '../../kernel/context';
+import type { Actor } from '../../kernel/write';
 
 type Call<Route extends RouteSpec> = ParsedBy<Route> &
   (Route['access'] extends Permission ? { actor: Actor } : unknown) & {

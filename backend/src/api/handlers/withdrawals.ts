@@ -2,7 +2,7 @@ import type { withdrawalRoutes } from '@delivery-ops/domain';
 import { receiveEarning } from '../../services/withdrawals/balances';
 import { approveWithdrawal, rejectWithdrawal } from '../../services/withdrawals/decisions';
 import { receiveWithdrawal } from '../../services/withdrawals/intake';
-import { listWithdrawals, readWithdrawal } from '../../services/withdrawals/reading';
+import { listWithdrawals, readWithdrawal } from '../../services/withdrawals/queries';
 import type { HandlersOf } from './types';
 
 export const withdrawalHandlers: HandlersOf<typeof withdrawalRoutes> = {

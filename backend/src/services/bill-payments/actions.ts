@@ -1,15 +1,15 @@
 import { judgeBillAction, type BillAction, type BillPaymentDetail } from '@delivery-ops/domain';
 import { enforce, found, Refusal } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write';
 import { ProviderSilence } from '../../providers/payments';
 import { findBillDetail, lockBill, type BillRow } from '../../repositories/bill-payments';
 import { insertLedgerEntry } from '../../repositories/ledger';
 import { findAttemptsOf } from '../../repositories/payment-attempts';
-import type { Context } from '../context';
 import { checkEach } from '../payments/attempts';
-import { staffWrite, type Actor, type StaffWrite } from '../write';
-import { billDeed, refundDeed, retryDeed } from './deeds';
+import { billAudit, refundAudit, retryAudit } from './audit';
 import { attemptBill } from './intake';
-import { readBill } from './reading';
+import { readBill } from './queries';
 import { restateBill } from './standing';
 
 interface SeenBill {
@@ -33,45 +33,45 @@ export async function actOnBill(
   { id, version }: SeenBill,
 ): Promise<BillPaymentDetail> {
   const answers = await askAboutBill(context, id);
-  return staffWrite(context, actor, async (opened) => {
-    const bill = found(await lockBill(opened.db, { id }), 'bill payment');
+  return transactAsStaff(context, actor, async (write) => {
+    const bill = found(await lockBill(write.db, { id }), 'bill payment');
     enforce(judgeBillAction(action, bill, actor.staff.role));
     // An attempt made since the question is one that the provider was not asked about.
     if (bill.attempts !== answers.length || bill.version !== (version ?? bill.version)) {
       throw stale();
     }
     if (answers.includes(false)) throw new ProviderSilence(null);
-    return (action === 'retry' ? retry : refund)(context, opened, bill);
+    return (action === 'retry' ? retry : refund)(context, write, bill);
   });
 }
 
 async function retry(
   context: Context,
-  opened: StaffWrite,
+  write: StaffWrite,
   bill: BillRow,
 ): Promise<BillPaymentDetail> {
-  await opened.audit(retryDeed(bill, bill.attempts + 1));
-  return attemptBill(context, opened, bill, opened.staff.id);
+  await write.audit(retryAudit(bill, bill.attempts + 1));
+  return attemptBill(context, write, bill, write.staff.id);
 }
 
 async function refund(
   { settings: { currency } }: Context,
-  opened: StaffWrite,
+  write: StaffWrite,
   bill: BillRow,
 ): Promise<BillPaymentDetail> {
   const { id, customerId, amount } = bill;
-  await insertLedgerEntry(opened.db, {
+  await insertLedgerEntry(write.db, {
     kind: 'refund',
     entityId: id,
     ownerType: 'customer',
     ownerId: customerId,
     amount,
-    staffId: opened.staff.id,
-    at: opened.now,
+    staffId: write.staff.id,
+    at: write.now,
   });
-  await opened.publish('wallet.credited', id, { billPaymentId: id, customerId, amount, currency });
-  await opened.audit(refundDeed(bill, currency));
-  return restateBill(opened, id);
+  await write.addToFeed('wallet.credited', id, { billPaymentId: id, customerId, amount, currency });
+  await write.audit(refundAudit(bill, currency));
+  return restateBill(write, id);
 }
 
 export async function checkBill(
@@ -82,11 +82,11 @@ export async function checkBill(
   const bill = await readBill(context.database.db, id);
   if (bill.version !== (version ?? bill.version)) throw stale();
   if ((await askAboutBill(context, id)).includes(false)) throw new ProviderSilence(null);
-  return staffWrite(context, actor, async (opened) => {
-    await opened.audit(
-      billDeed(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),
+  return transactAsStaff(context, actor, async (write) => {
+    await write.audit(
+      billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),
     );
-    return readBill(opened.db, id);
+    return readBill(write.db, id);
   });
 }
 
@@ -95,10 +95,10 @@ export function revealToken(
   actor: Actor,
   id: string,
 ): Promise<{ token: string }> {
-  return staffWrite(context, actor, async (opened) => {
-    const { token, customerName } = found(await findBillDetail(opened.db, { id }), 'bill payment');
+  return transactAsStaff(context, actor, async (write) => {
+    const { token, customerName } = found(await findBillDetail(write.db, { id }), 'bill payment');
     if (token === null) throw new Refusal('wrong_state', 'This bill has no prepaid token');
-    await opened.audit(billDeed(id, 'revealToken', `Looked at ${customerName}'s prepaid token`));
+    await write.audit(billAudit(id, 'revealToken', `Looked at ${customerName}'s prepaid token`));
     return { token };
   });
 }

@@ -1,8 +1,8 @@
 import type { BulkBillAction, BulkResult } from '@delivery-ops/domain';
 import { Refusal } from '../../core/errors';
-import type { Context } from '../context';
-import { refuseIfKeyUsed, requestKeyOf, withReplay } from '../idempotency';
-import { staffWrite, type Actor } from '../write';
+import type { Context } from '../../kernel/context';
+import { refuseIfKeyUsed, requestKeyOf, withReplay } from '../../kernel/idempotency';
+import { transactAsStaff, type Actor } from '../../kernel/write';
 import { actOnBill } from './actions';
 
 /** Each bill commits on its own, under its own key, so a call cut short can be sent again. */
@@ -28,5 +28,5 @@ export async function actOnBills(
       }
     }),
   );
-  return staffWrite(context, actor, () => Promise.resolve({ results }));
+  return transactAsStaff(context, actor, () => Promise.resolve({ results }));
 }

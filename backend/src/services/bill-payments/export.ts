@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { limits, type BillPayment, type BillSelection } from '@delivery-ops/domain';
 import { stringify } from 'csv-stringify/sync';
-import type { Context } from '../context';
-import { listBills } from './reading';
+import type { Context } from '../../kernel/context';
+import { listBills } from './queries';
 
 /** A spreadsheet would drop a phone number's leading zero, and round a long meter number. */
 function keptAsText(reference: string | null): string | null {

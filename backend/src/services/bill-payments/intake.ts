@@ -1,17 +1,17 @@
 import type { BillPaymentDetail, NewBillPayment } from '@delivery-ops/domain';
 import { Refusal } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transact, type Write } from '../../kernel/write';
 import { insertBillIfNew } from '../../repositories/bill-payments';
-import type { Context } from '../context';
 import { startAttempt } from '../payments/attempts';
-import { write, type Write } from '../write';
-import { readBill } from './reading';
+import { readBill } from './queries';
 import { restateBill } from './standing';
 
 export function receiveBill(context: Context, bill: NewBillPayment): Promise<BillPaymentDetail> {
-  return write(context, async (opened) => {
-    const { db, now } = opened;
+  return transact(context, async (write) => {
+    const { db, now } = write;
     if (await insertBillIfNew(db, { ...bill, createdAt: now, statusSince: now })) {
-      return attemptBill(context, opened, { ...bill, attempts: 0 }, null);
+      return attemptBill(context, write, { ...bill, attempts: 0 }, null);
     }
     const held = await readBill(db, bill.id);
     const fields = Object.keys(bill) as (keyof NewBillPayment)[];
@@ -22,18 +22,18 @@ export function receiveBill(context: Context, bill: NewBillPayment): Promise<Bil
 
 export async function attemptBill(
   context: Context,
-  opened: Write,
+  write: Write,
   bill: NewBillPayment & { attempts: number },
   staffId: string | null,
 ): Promise<BillPaymentDetail> {
   const { id, amount, category, billerName, customerRef } = bill;
   const destination = { category, billerName, customerRef };
-  await startAttempt(context, opened, {
+  await startAttempt(context, write, {
     entityType: 'billPayment',
     entityId: id,
     number: bill.attempts + 1,
     request: { kind: 'bill', amount, currency: context.settings.currency, destination },
     staffId,
   });
-  return restateBill(opened, id);
+  return restateBill(write, id);
 }

@@ -1,24 +1,24 @@
 import { LONG_PENDING_MS, shift } from '@delivery-ops/domain';
+import type { Context } from '../../kernel/context';
+import { transact, type Write } from '../../kernel/write';
 import { lockNewlyLongPending, updateBill } from '../../repositories/bill-payments';
-import { raiseAlert } from '../alerts';
-import type { Context } from '../context';
-import { write, type Write } from '../write';
+import { raiseAlert } from '../alerts/episodes';
 
 export async function alertOnLongPendingBills(context: Context): Promise<void> {
-  while ((await write(context, alertOnSome)) > 0);
+  while ((await transact(context, alertOnSome)) > 0);
 }
 
-async function alertOnSome(opened: Write): Promise<number> {
-  const since = shift(opened.now, -LONG_PENDING_MS);
-  const bills = await lockNewlyLongPending(opened.db, { since });
+async function alertOnSome(write: Write): Promise<number> {
+  const since = shift(write.now, -LONG_PENDING_MS);
+  const bills = await lockNewlyLongPending(write.db, { since });
   for (const { id, customerName, billerName } of bills) {
-    await updateBill(opened.db, { id, alertedAsPending: true });
-    await raiseAlert(opened, {
+    await updateBill(write.db, { id, alertedAsPending: true });
+    await raiseAlert(write, {
       category: 'billPaymentPending',
       entityId: id,
       message: `${customerName}'s payment to ${billerName} has been pending for over 15 minutes.`,
     });
-    opened.announce('billPayments', { id });
+    write.notifyStaff('billPayments', { id });
   }
   return bills.length;
 }

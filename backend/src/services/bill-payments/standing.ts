@@ -8,30 +8,30 @@ import {
   type Instant,
   type NewBillPayment,
 } from '@delivery-ops/domain';
+import type { Write } from '../../kernel/write';
 import { lockBill, updateBill, type BillRow } from '../../repositories/bill-payments';
 import type { AttemptRow } from '../../repositories/payment-attempts';
-import { raiseAlert, resolveAlert } from '../alerts';
+import { raiseAlert, resolveAlert } from '../alerts/episodes';
 import { openCase } from '../payments/case-opening';
 import type { Payable } from '../payments/payable';
-import type { Write } from '../write';
-import { readBill, searchKeysOf, type Bill } from './reading';
+import { readBill, searchKeysOf, type Bill } from './queries';
 
 export const payableBill: Payable = {
   lock: ({ db }, id) => lockBill(db, { id }),
-  async follow(opened, id, moved) {
-    if (moved?.state === 'delivered') await openCaseIfPaidTwice(opened, moved);
-    await restateBill(opened, id);
+  async follow(write, id, moved) {
+    if (moved?.state === 'delivered') await openCaseIfPaidTwice(write, moved);
+    await restateBill(write, id);
   },
 };
 
-async function openCaseIfPaidTwice(opened: Write, delivered: AttemptRow): Promise<void> {
+async function openCaseIfPaidTwice(write: Write, delivered: AttemptRow): Promise<void> {
   const { id, customerName, amount, refund, attemptLog } = await readBill(
-    opened.db,
+    write.db,
     delivered.entityId,
   );
   if (!refund && attemptLog.filter(({ state }) => state === 'delivered').length === 1) return;
   const bill = `${customerName}'s bill ${id} of ${formatMoney(amount, delivered.request.currency)}`;
-  await openCase(opened, delivered, {
+  await openCase(write, delivered, {
     cause: refund ? 'deliveredAfterRefund' : 'deliveredTwice',
     summary: `${bill} was delivered ${refund ? 'after it was refunded' : 'more than once'}.`,
     amount,
@@ -39,14 +39,14 @@ async function openCaseIfPaidTwice(opened: Write, delivered: AttemptRow): Promis
 }
 
 /** Stores what a locked bill's attempts, refund and cases now make of it, and tells everyone. */
-export async function restateBill(opened: Write, id: string): Promise<BillPaymentDetail> {
-  const before = await readBill(opened.db, id);
-  const standing = standingOf(before, opened.now);
-  await updateBill(opened.db, { id, ...standing });
+export async function restateBill(write: Write, id: string): Promise<BillPaymentDetail> {
+  const before = await readBill(write.db, id);
+  const standing = standingOf(before, write.now);
+  await updateBill(write.db, { id, ...standing });
   const bill = { ...before, ...standing };
-  if (bill.status !== before.status) await moveAlerts(opened, before, bill);
-  await opened.publish('billPayment.changed', id, billPayment.parse(bill));
-  opened.announce('billPayments', { id });
+  if (bill.status !== before.status) await moveAlerts(write, before, bill);
+  await write.addToFeed('billPayment.changed', id, billPayment.parse(bill));
+  write.notifyStaff('billPayments', { id });
   return bill;
 }
 
@@ -83,11 +83,11 @@ function earliest(...times: (Instant | false | undefined)[]): Instant | null {
   return times.filter((time) => typeof time === 'string').sort()[0] ?? null;
 }
 
-async function moveAlerts(opened: Write, before: Bill, bill: Bill): Promise<void> {
-  if (before.alertedAsPending) await resolveAlert(opened, 'billPaymentPending', bill.id);
-  if (before.status === 'failed') await resolveAlert(opened, 'billPaymentFailed', bill.id);
+async function moveAlerts(write: Write, before: Bill, bill: Bill): Promise<void> {
+  if (before.alertedAsPending) await resolveAlert(write, 'billPaymentPending', bill.id);
+  if (before.status === 'failed') await resolveAlert(write, 'billPaymentFailed', bill.id);
   if (bill.status !== 'failed') return;
-  await raiseAlert(opened, {
+  await raiseAlert(write, {
     category: 'billPaymentFailed',
     entityId: bill.id,
     message: `${bill.customerName}'s payment to ${bill.billerName} failed.`,

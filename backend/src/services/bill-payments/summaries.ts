@@ -13,6 +13,7 @@ import {
   type BusinessDay,
   type Money,
 } from '@delivery-ops/domain';
+import type { Context } from '../../kernel/context';
 import {
   countAttemptsByBiller,
   tallyBillsByStatus,
@@ -21,7 +22,6 @@ import {
 } from '../../repositories/bill-payments';
 import { tallyOpenCases } from '../../repositories/payment-cases';
 import { findLatestReconciliation } from '../../repositories/reconciliations';
-import type { Context } from '../context';
 
 const NOTHING = { count: 0, amount: '0.00' };
 

@@ -8,6 +8,9 @@ import {
 } from '@delivery-ops/domain';
 import { found, invalidInput, Refusal } from '../../core/errors';
 import { digestOf } from '../../core/secrets';
+import type { Context } from '../../kernel/context';
+import { requireOwnCurrency } from '../../kernel/currency';
+import { transact } from '../../kernel/write';
 import {
   insertOrderIfNew,
   insertOrderNote,
@@ -15,10 +18,7 @@ import {
   updateOrder,
 } from '../../repositories/orders';
 import { findStoreStanding } from '../../repositories/stores';
-import type { Context } from '../context';
-import { requireOwnCurrency } from '../currency';
-import { write } from '../write';
-import { publishOrder, readOrder, searchKeysOfCode } from './reading';
+import { emitOrderChanged, readOrder, searchKeysOfCode } from './queries';
 import { legalActionTowards, takeStep } from './steps';
 
 export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
@@ -27,8 +27,8 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
   requireOwnCurrency(context, order.currency);
   const intakeDigest = digestOf(JSON.stringify(order));
 
-  return write(context, async (opened) => {
-    const { db, now } = opened;
+  return transact(context, async (write) => {
+    const { db, now } = write;
     const store = storeId ? await findStoreStanding(db, { id: storeId }) : null;
     if (store === undefined) throw invalidInput({ field: 'storeId', message: 'No such store' });
 
@@ -50,7 +50,7 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
       throw new Refusal('blocked', `${store.name} is not active, so it takes no new orders`);
     }
     if (note) await insertOrderNote(db, { orderId: id, text: note, at: now });
-    return publishOrder(opened, id);
+    return emitOrderChanged(write, id);
   });
 }
 
@@ -59,12 +59,12 @@ export function reportOrderStatus(
   id: string,
   { to, reason }: OrderTransition,
 ): Promise<OrderDetail> {
-  return write(context, async (opened) => {
-    const order = found(await lockOrder(opened.db, { id }), 'order');
-    const current = await readOrder(opened.db, id);
+  return transact(context, async (write) => {
+    const order = found(await lockOrder(write.db, { id }), 'order');
+    const current = await readOrder(write.db, id);
     if (isRepeat(current, to)) return current;
     const action = legalActionTowards(to, order, 'platform');
-    return takeStep(opened, order, { action, staffId: null, note: reason || null });
+    return takeStep(write, order, { action, staffId: null, note: reason || null });
   });
 }
 
@@ -79,11 +79,11 @@ export function reportOrderPayment(
   id: string,
   reported: 'paid' | 'refunded',
 ): Promise<OrderDetail> {
-  return write(context, async (opened) => {
-    const order = found(await lockOrder(opened.db, { id }), 'order');
+  return transact(context, async (write) => {
+    const order = found(await lockOrder(write.db, { id }), 'order');
     const paymentState = paymentStateOf(order.status, order.paymentState, reported);
-    if (paymentState === order.paymentState) return readOrder(opened.db, id);
-    await updateOrder(opened.db, { id, paymentState, updatedAt: opened.now });
-    return publishOrder(opened, id);
+    if (paymentState === order.paymentState) return readOrder(write.db, id);
+    await updateOrder(write.db, { id, paymentState, updatedAt: write.now });
+    return emitOrderChanged(write, id);
   });
 }

@@ -11,11 +11,11 @@ import {
   type OrderStatus,
 } from '@delivery-ops/domain';
 import { enforce, Refusal } from '../../core/errors';
+import type { Write } from '../../kernel/write';
 import { insertOrderEvent, updateOrder, type LockedOrder } from '../../repositories/orders';
 import { addToRiderCounts } from '../../repositories/riders';
-import { resolveAlert } from '../alerts';
-import type { Write } from '../write';
-import { publishOrder } from './reading';
+import { resolveAlert } from '../alerts/episodes';
+import { emitOrderChanged } from './queries';
 
 /** The action that takes a locked order to the status asked for, if the rules allow it. */
 export function legalActionTowards(
@@ -41,12 +41,8 @@ interface Step {
 }
 
 /** The only place where an order's status or rider changes, so riders' counts cannot drift. */
-export async function takeStep(
-  opened: Write,
-  order: LockedOrder,
-  step: Step,
-): Promise<OrderDetail> {
-  const { db, now } = opened;
+export async function takeStep(write: Write, order: LockedOrder, step: Step): Promise<OrderDetail> {
+  const { db, now } = write;
   const { action, staffId, note } = step;
   const status = orderSteps[action].to;
   const riderId = action === 'unassign' ? null : (step.riderId ?? order.riderId);
@@ -75,14 +71,14 @@ export async function takeStep(
   if (freed && freed !== occupied) {
     const completed = action === 'complete' ? 1 : 0;
     const left = await addToRiderCounts(db, { id: freed, active: -1, completed });
-    if (left?.activeOrderCount === 0) await resolveAlert(opened, 'riderOffline', freed);
+    if (left?.activeOrderCount === 0) await resolveAlert(write, 'riderOffline', freed);
   }
   if (occupied && occupied !== freed) {
     await addToRiderCounts(db, { id: occupied, active: 1, completed: 0 });
   }
-  for (const id of [freed, occupied]) if (id) opened.announce('riders', { id });
+  for (const id of [freed, occupied]) if (id) write.notifyStaff('riders', { id });
   if (action === 'assign' || action === 'cancel')
-    await resolveAlert(opened, 'orderUnassigned', order.id);
+    await resolveAlert(write, 'orderUnassigned', order.id);
 
-  return publishOrder(opened, order.id);
+  return emitOrderChanged(write, order.id);
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { checkDelayMs, shift } from '@delivery-ops/domain';
+import type { Context } from '../../kernel/context';
+import type { Write } from '../../kernel/write';
 import { ProviderSilence } from '../../providers/payments';
 import {
   findAttemptsOf,
@@ -9,8 +11,6 @@ import {
   type AttemptOwner,
   type AttemptRow,
 } from '../../repositories/payment-attempts';
-import type { Context } from '../context';
-import type { Write } from '../write';
 import { learn } from './learning';
 
 /** Below the provider client's limit, so that a backlog leaves room for what staff ask. */
@@ -21,16 +21,16 @@ type NewAttempt = AttemptOwner & Pick<AttemptRow, 'number' | 'request' | 'staffI
 /** The ref is committed before it is sent, so the provider never holds one that we could forget. */
 export async function startAttempt(
   context: Context,
-  opened: Write,
+  write: Write,
   attempt: NewAttempt,
 ): Promise<void> {
-  const [started] = await insertAttempt(opened.db, {
+  const [started] = await insertAttempt(write.db, {
     ...attempt,
     ref: randomUUID(),
-    nextCheckAt: shift(opened.now, checkDelayMs(0)),
-    createdAt: opened.now,
+    nextCheckAt: shift(write.now, checkDelayMs(0)),
+    createdAt: write.now,
   });
-  if (started) opened.afterCommit('Sending a payment', () => send(context, started));
+  if (started) write.afterCommit('Sending a payment', () => send(context, started));
 }
 
 function send(context: Context, attempt: AttemptRow): Promise<boolean> {

@@ -1,6 +1,6 @@
 import { Refusal } from '../../core/errors';
+import type { Context } from '../../kernel/context';
 import { findAttempt } from '../../repositories/payment-attempts';
-import type { Context } from '../context';
 import { checkAttempt } from './attempts';
 
 /** A callback is only a reason to ask, so its repeats and its order cannot matter. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { areaOfEntity, type AlertCategory, type PaymentCase } from '@delivery-ops/domain';
-import { insertCaseIfNew } from '../../repositories/payment-cases';
+import type { Write } from '../../kernel/write';
 import type { AttemptOwner } from '../../repositories/payment-attempts';
-import { raiseAlert } from '../alerts';
-import type { Write } from '../write';
+import { insertCaseIfNew } from '../../repositories/payment-cases';
+import { raiseAlert } from '../alerts/episodes';
 
 export function caseAlertOf(entityType: PaymentCase['entityType']): AlertCategory {
   return entityType === 'withdrawal' ? 'withdrawalCase' : 'billPaymentCase';
@@ -11,7 +11,7 @@ export function caseAlertOf(entityType: PaymentCase['entityType']): AlertCategor
 
 /** Opens a case once for each operation and cause, and says whether this call did. */
 export async function openCase(
-  opened: Write,
+  write: Write,
   operation: { ref: string } & Partial<AttemptOwner>,
   { cause, summary, amount }: Pick<PaymentCase, 'cause' | 'summary' | 'amount'>,
 ): Promise<boolean> {
@@ -25,15 +25,15 @@ export async function openCase(
     cause,
     summary,
     amount,
-    openedAt: opened.now,
+    openedAt: write.now,
   } as const;
-  if (!(await insertCaseIfNew(opened.db, row))) return false;
-  await raiseAlert(opened, {
+  if (!(await insertCaseIfNew(write.db, row))) return false;
+  await raiseAlert(write, {
     category: caseAlertOf(entityType),
     entityId: operation.entityId ?? null,
     caseId: id,
     message: summary,
   });
-  opened.announce(areaOfEntity[entityType], { id: entityId });
+  write.notifyStaff(areaOfEntity[entityType], { id: entityId });
   return true;
 }

@@ -9,10 +9,10 @@ import {
 import { found, Refusal } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
+import type { Context } from '../../kernel/context';
+import { transactAsStaff, type Actor } from '../../kernel/write';
 import { closeCaseIfOpen, findCase, searchOpenCases } from '../../repositories/payment-cases';
-import { resolveAlert } from '../alerts';
-import type { Context } from '../context';
-import { staffWrite, type Actor } from '../write';
+import { resolveAlert } from '../alerts/episodes';
 import { caseAlertOf } from './case-opening';
 import { payableOf } from './payables';
 
@@ -30,20 +30,20 @@ export function closeCase(
   id: string,
   { outcome, note }: CaseClosing,
 ): Promise<PaymentCase> {
-  return staffWrite(context, actor, async (opened) => {
-    const { db, now, staff } = opened;
+  return transactAsStaff(context, actor, async (write) => {
+    const { db, now, staff } = write;
     const { entityType, entityId, amount } = await readCase(db, id);
     const payable = entityType === 'paymentCase' ? null : payableOf(entityType);
-    await payable?.lock(opened, entityId);
+    await payable?.lock(write, entityId);
     if (!(await closeCaseIfOpen(db, { id, outcome, note, closedAt: now, closedBy: staff.id }))) {
       throw new Refusal('wrong_state', 'This case is already closed');
     }
-    await resolveAlert(opened, caseAlertOf(entityType), id);
-    await payable?.follow(opened, entityId);
+    await resolveAlert(write, caseAlertOf(entityType), id);
+    await payable?.follow(write, entityId);
     const atRisk = formatMoney(amount, context.settings.currency);
     const detail = `Closed a case of ${atRisk} as ${caseOutcomeLabels[outcome].toLowerCase()}: ${note}`;
-    await opened.audit({ action: 'paymentCase.close', entityType, entityId, detail });
-    opened.announce('billPayments', { id });
+    await write.audit({ action: 'paymentCase.close', entityType, entityId, detail });
+    write.notifyStaff('billPayments', { id });
     return readCase(db, id);
   });
 }

@@ -6,10 +6,10 @@ import {
   type PaymentCase,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transact, type Write } from '../../kernel/write';
 import type { Operation } from '../../providers/payments';
 import { findAttempt, updateAttempt, type AttemptRow } from '../../repositories/payment-attempts';
-import type { Context } from '../context';
-import { write, type Write } from '../write';
 import { openCase } from './case-opening';
 import { payableOf } from './payables';
 
@@ -31,22 +31,22 @@ export async function learn(
   const payable = payableOf(asked.entityType);
   const surprise = surpriseIn(asked, record);
 
-  return write(context, async (opened) => {
-    const attempt = await lockAttempt(opened, asked);
+  return transact(context, async (write) => {
+    const attempt = await lockAttempt(write, asked);
     if (record) {
       const providerRef = record.providerRef ?? attempt.providerRef;
       const token = record.token ?? attempt.token;
-      await updateAttempt(opened.db, { ref, acknowledged: true, providerRef, token });
+      await updateAttempt(write.db, { ref, acknowledged: true, providerRef, token });
     }
     if (surprise) {
-      if (await openCase(opened, attempt, surprise)) await payable.follow(opened, entityId);
+      if (await openCase(write, attempt, surprise)) await payable.follow(write, entityId);
       return 'surprise';
     }
     if (record && outranks(record.state, attempt.state)) {
-      await moveAttempt(opened, attempt, record.state, record.reason ?? null);
+      await moveAttempt(write, attempt, record.state, record.reason ?? null);
       return 'moved';
     }
-    await payable.follow(opened, entityId);
+    await payable.follow(write, entityId);
     return 'nothing';
   });
 }
@@ -63,20 +63,20 @@ export function agrees(attempt: AttemptRow, record: Operation): boolean {
 }
 
 /** Locks the attempt's record, and reads the attempt again under that lock. */
-export async function lockAttempt(opened: Write, attempt: AttemptRow): Promise<AttemptRow> {
-  await payableOf(attempt.entityType).lock(opened, attempt.entityId);
-  return found(await findAttempt(opened.db, { ref: attempt.ref }), 'attempt');
+export async function lockAttempt(write: Write, attempt: AttemptRow): Promise<AttemptRow> {
+  await payableOf(attempt.entityType).lock(write, attempt.entityId);
+  return found(await findAttempt(write.db, { ref: attempt.ref }), 'attempt');
 }
 
 export async function moveAttempt(
-  opened: Write,
+  write: Write,
   attempt: AttemptRow,
   state: AttemptState,
   reason: string | null,
 ): Promise<void> {
-  const change = { state, reason, settledAt: opened.now };
-  await updateAttempt(opened.db, { ref: attempt.ref, ...change });
-  await payableOf(attempt.entityType).follow(opened, attempt.entityId, { ...attempt, ...change });
+  const change = { state, reason, settledAt: write.now };
+  await updateAttempt(write.db, { ref: attempt.ref, ...change });
+  await payableOf(attempt.entityType).follow(write, attempt.entityId, { ...attempt, ...change });
 }
 
 function surpriseIn(attempt: AttemptRow, record: Operation | null): Surprise | null {

@@ -7,6 +7,8 @@ import {
   type BusinessDay,
   type Reconciliation,
 } from '@delivery-ops/domain';
+import type { Context } from '../../kernel/context';
+import { transactAsStaff, transact, type Actor, type Write } from '../../kernel/write';
 import type { Operation } from '../../providers/payments';
 import {
   findAcknowledgedRefs,
@@ -15,8 +17,6 @@ import {
   type AttemptRow,
 } from '../../repositories/payment-attempts';
 import { findLatestReconciliation, insertReconciliation } from '../../repositories/reconciliations';
-import type { Context } from '../context';
-import { staffWrite, write, type Actor, type Write } from '../write';
 import { wasAnswered } from './attempts';
 import { openCase } from './case-opening';
 import { agrees, learn, type Lesson } from './learning';
@@ -26,14 +26,14 @@ type Findings = Omit<Reconciliation, 'ranAt'>;
 export async function reconcileOnDemand(context: Context, actor: Actor): Promise<Reconciliation> {
   const findings = await compareWithStatements(context);
   const { operations, corrected, mismatches } = findings;
-  return staffWrite(context, actor, async (opened) => {
-    await opened.audit({
+  return transactAsStaff(context, actor, async (write) => {
+    await write.audit({
       action: 'reconciliation.run',
       entityType: 'reconciliation',
-      entityId: businessDayOf(opened.now, context.settings.timeZone),
+      entityId: businessDayOf(write.now, context.settings.timeZone),
       detail: `Reconciled with the provider: ${operations} compared, ${corrected} corrected, ${mismatches} mismatched`,
     });
-    return keep(opened, findings);
+    return keep(write, findings);
   });
 }
 
@@ -44,14 +44,14 @@ export async function reconcileNightly(context: Context): Promise<void> {
   if (await findLatestReconciliation(context.database.db, today)) return;
   await wasAnswered(context, async () => {
     const findings = await compareWithStatements(context);
-    await write(context, (opened) => keep(opened, findings));
+    await transact(context, (write) => keep(write, findings));
   });
 }
 
-async function keep(opened: Write, findings: Findings): Promise<Reconciliation> {
-  const run = { ...findings, ranAt: opened.now };
-  await insertReconciliation(opened.db, run);
-  opened.announce('billPayments', { topic: 'billPayments' });
+async function keep(write: Write, findings: Findings): Promise<Reconciliation> {
+  const run = { ...findings, ranAt: write.now };
+  await insertReconciliation(write.db, run);
+  write.notifyStaff('billPayments', { topic: 'billPayments' });
   return run;
 }
 
@@ -102,8 +102,8 @@ async function askAgain(context: Context, attempt: AttemptRow): Promise<Lesson> 
 async function reportUnknown(context: Context, { ref, amount }: Operation): Promise<Lesson> {
   const shown = formatMoney(amount, context.settings.currency);
   const summary = `The provider's statement has operation ${ref} of ${shown}, which we never sent.`;
-  await write(context, (opened) =>
-    openCase(opened, { ref }, { cause: 'unknownOperation', summary, amount }),
+  await transact(context, (write) =>
+    openCase(write, { ref }, { cause: 'unknownOperation', summary, amount }),
   );
   return 'surprise';
 }

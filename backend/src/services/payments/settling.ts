@@ -1,8 +1,8 @@
 import { judgeSettling, type PaymentAttempt, type Settlement } from '@delivery-ops/domain';
 import { enforce, found } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transactAsStaff, type Actor } from '../../kernel/write';
 import { findAttempt } from '../../repositories/payment-attempts';
-import type { Context } from '../context';
-import { staffWrite, type Actor } from '../write';
 import { lockAttempt, moveAttempt } from './learning';
 
 export function settleAttempt(
@@ -11,12 +11,12 @@ export function settleAttempt(
   ref: string,
   { state, note }: Settlement,
 ): Promise<PaymentAttempt> {
-  return staffWrite(context, actor, async (opened) => {
-    const read = async () => found(await findAttempt(opened.db, { ref }), 'attempt');
-    const attempt = await lockAttempt(opened, await read());
-    enforce(judgeSettling(attempt, actor.staff.role, opened.now));
-    await moveAttempt(opened, attempt, state, `Settled by ${actor.staff.displayName}: ${note}`);
-    await opened.audit({
+  return transactAsStaff(context, actor, async (write) => {
+    const read = async () => found(await findAttempt(write.db, { ref }), 'attempt');
+    const attempt = await lockAttempt(write, await read());
+    enforce(judgeSettling(attempt, actor.staff.role, write.now));
+    await moveAttempt(write, attempt, state, `Settled by ${actor.staff.displayName}: ${note}`);
+    await write.audit({
       action: 'paymentAttempt.settle',
       entityType: attempt.entityType,
       entityId: attempt.entityId,

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { judgeEditedStore, type Store, type StoreProfile } from '@delivery-ops/domain';
 import { enforce, found, invalidInput, Refusal } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transactAsStaff, transact, type Actor, type Write } from '../../kernel/write';
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
-import { raiseAlert } from '../alerts';
-import { registerBankAccount, type PayoutAccount } from '../bank-accounts';
-import type { Context } from '../context';
-import { staffWrite, write, type Actor, type Write } from '../write';
-import { publishStore, searchKeysOfName } from './reading';
+import { raiseAlert } from '../alerts/episodes';
+import { registerBankAccount, type PayoutAccount } from '../payments/bank-accounts';
+import { emitStoreChanged, searchKeysOfName } from './queries';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
 
@@ -30,12 +30,12 @@ export async function createStore(
   profile: StoreProfile,
 ): Promise<Store> {
   const fields = await storableOf(context, profile);
-  return staffWrite(context, actor, async (opened) => {
+  return transactAsStaff(context, actor, async (write) => {
     const id = randomUUID();
-    const row = await addForReview(opened, id, fields);
+    const row = await addForReview(write, id, fields);
     const detail = `Created ${fields.name}`;
-    await opened.audit({ action: 'store.create', entityType: 'store', entityId: id, detail });
-    return publishStore(opened, row);
+    await write.audit({ action: 'store.create', entityType: 'store', entityId: id, detail });
+    return emitStoreChanged(write, row);
   });
 }
 
@@ -46,14 +46,14 @@ export async function editStore(
   edits: Partial<StoreProfile>,
 ): Promise<Store> {
   const fields = await storableOf(context, edits);
-  return staffWrite(context, actor, async (opened) => {
-    const store = found(await lockStore(opened.db, { id }), 'store');
+  return transactAsStaff(context, actor, async (write) => {
+    const store = found(await lockStore(write.db, { id }), 'store');
     const changed = changedColumns(store, fields);
     if (changed.length === 0) return store;
 
     const detail = `Edited ${store.name}: ${changed.map((column) => editable[column]).join(', ')}`;
-    await opened.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
-    return saveChanges(opened, store, fields);
+    await write.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
+    return saveChanges(write, store, fields);
   });
 }
 
@@ -63,19 +63,19 @@ export async function submitStore(
   profile: StoreProfile,
 ): Promise<Store> {
   const fields = await storableOf(context, profile);
-  return write(context, async (opened) => {
-    const added = await addForReview(opened, id, fields);
-    if (added) return publishStore(opened, added);
+  return transact(context, async (write) => {
+    const added = await addForReview(write, id, fields);
+    if (added) return emitStoreChanged(write, added);
 
-    const store = found(await lockStore(opened.db, { id }), 'store');
+    const store = found(await lockStore(write.db, { id }), 'store');
     if (store.reviewStatus === 'rejected') {
       throw new Refusal('wrong_state', `${store.name} was rejected and cannot be submitted again`);
     }
     if (store.reviewStatus === 'changesRequested') {
-      await alertReviewers(opened, id, fields.name);
-      return saveChanges(opened, store, { ...fields, reviewStatus: 'pendingReview' });
+      await alertReviewers(write, id, fields.name);
+      return saveChanges(write, store, { ...fields, reviewStatus: 'pendingReview' });
     }
-    return changedColumns(store, fields).length === 0 ? store : saveChanges(opened, store, fields);
+    return changedColumns(store, fields).length === 0 ? store : saveChanges(write, store, fields);
   });
 }
 
@@ -93,24 +93,24 @@ async function storableOf<Profile extends Partial<StoreProfile>>(
 
 /** Gives nothing if the id is in use. */
 async function addForReview(
-  opened: Write,
+  write: Write,
   id: string,
   fields: Storable<StoreProfile>,
 ): Promise<StoreRow | undefined> {
-  const row = await insertStoreIfNew(opened.db, {
+  const row = await insertStoreIfNew(write.db, {
     ...fields,
     id,
     searchKeys: searchKeysOfName(fields.name),
     reviewStatus: 'pendingReview',
-    createdAt: opened.now,
+    createdAt: write.now,
   });
-  if (row) await alertReviewers(opened, id, row.name);
+  if (row) await alertReviewers(write, id, row.name);
   return row;
 }
 
-async function alertReviewers(opened: Write, entityId: string, name: string): Promise<void> {
+async function alertReviewers(write: Write, entityId: string, name: string): Promise<void> {
   const message = `${name} is waiting for review.`;
-  await raiseAlert(opened, { category: 'storeSubmitted', entityId, message });
+  await raiseAlert(write, { category: 'storeSubmitted', entityId, message });
 }
 
 function changedColumns(store: StoreRow, fields: Partial<StoreRow>): Editable[] {
@@ -120,14 +120,14 @@ function changedColumns(store: StoreRow, fields: Partial<StoreRow>): Editable[] 
 }
 
 async function saveChanges(
-  opened: Write,
+  write: Write,
   store: StoreRow,
   fields: Partial<StoreRow>,
 ): Promise<Store> {
   enforce(judgeEditedStore({ ...store, ...fields }));
   const hasNewAccount = changedColumns(store, fields).includes('payoutRecipientRef');
-  const bankChangedAt = hasNewAccount ? opened.now : undefined;
+  const bankChangedAt = hasNewAccount ? write.now : undefined;
   const searchKeys = searchKeysOfName(fields.name ?? store.name);
-  const row = await updateStore(opened.db, { ...fields, id: store.id, searchKeys, bankChangedAt });
-  return publishStore(opened, row);
+  const row = await updateStore(write.db, { ...fields, id: store.id, searchKeys, bankChangedAt });
+  return emitStoreChanged(write, row);
 }

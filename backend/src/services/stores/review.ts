@@ -1,10 +1,10 @@
 import { judgeReview, reviewSteps, type Store, type StoreReview } from '@delivery-ops/domain';
 import { enforce, found } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transactAsStaff, type Actor, type AuditedAction } from '../../kernel/write';
 import { lockStore, updateStore } from '../../repositories/stores';
-import { resolveAlert } from '../alerts';
-import type { Context } from '../context';
-import { staffWrite, type Actor, type Deed } from '../write';
-import { publishStore } from './reading';
+import { resolveAlert } from '../alerts/episodes';
+import { emitStoreChanged } from './queries';
 
 export function reviewStore(
   context: Context,
@@ -12,22 +12,22 @@ export function reviewStore(
   id: string,
   { decision, note }: StoreReview,
 ): Promise<Store> {
-  return staffWrite(context, actor, async (opened) => {
-    const store = found(await lockStore(opened.db, { id }), 'store');
+  return transactAsStaff(context, actor, async (write) => {
+    const store = found(await lockStore(write.db, { id }), 'store');
     enforce(judgeReview(decision, store));
 
     const { to } = reviewSteps[decision];
-    const row = await updateStore(opened.db, { id, reviewStatus: to, reviewNote: note || null });
-    await resolveAlert(opened, 'storeSubmitted', id);
-    await opened.audit(reviewDeed(store, { decision, note }));
-    return publishStore(opened, row);
+    const row = await updateStore(write.db, { id, reviewStatus: to, reviewNote: note || null });
+    await resolveAlert(write, 'storeSubmitted', id);
+    await write.audit(reviewAudit(store, { decision, note }));
+    return emitStoreChanged(write, row);
   });
 }
 
-export function reviewDeed(
+export function reviewAudit(
   { id, name }: Pick<Store, 'id' | 'name'>,
   { decision, note }: StoreReview,
-): Deed {
+): AuditedAction {
   const done = `${reviewSteps[decision].done} ${name}`;
   const detail = note ? `${done}: ${note}` : done;
   return { action: `store.${decision}`, entityType: 'store', entityId: id, detail };

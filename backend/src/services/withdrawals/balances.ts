@@ -1,13 +1,13 @@
 import { type Earning, type Money, type OwnerType } from '@delivery-ops/domain';
 import { found, invalidInput, Refusal } from '../../core/errors';
 import type { Db } from '../../database/database';
+import type { Context } from '../../kernel/context';
+import { transact, type Write } from '../../kernel/write';
 import { balancesOf } from '../../repositories/balances';
 import { findLedgerEntry, insertLedgerEntryIfNew } from '../../repositories/ledger';
 import { findStore } from '../../repositories/stores';
-import type { Context } from '../context';
-import { publishRider } from '../riders';
-import { publishStore } from '../stores/reading';
-import { write, type Write } from '../write';
+import { emitRiderChanged } from '../riders/queries';
+import { emitStoreChanged } from '../stores/queries';
 
 interface Payee {
   name: string;
@@ -31,19 +31,19 @@ export async function findOwner(
 
 /** The only way that a balance changes. A record makes each kind of move once: a repeat gives false. */
 export async function moveBalance(
-  opened: Write,
+  write: Write,
   kind: 'earning' | 'reserve' | 'release',
   { id, ownerType, ownerId, amount: size }: Earning,
   staffId?: string,
 ): Promise<boolean> {
   const amount = kind === 'reserve' ? `-${size}` : size;
-  const entry = { kind, entityId: id, ownerType, ownerId, amount, staffId, at: opened.now };
-  if (!(await insertLedgerEntryIfNew(opened.db, entry))) return false;
-  if (!(await balancesOf[ownerType].add(opened.db, { id: ownerId, amount })))
+  const entry = { kind, entityId: id, ownerType, ownerId, amount, staffId, at: write.now };
+  if (!(await insertLedgerEntryIfNew(write.db, entry))) return false;
+  if (!(await balancesOf[ownerType].add(write.db, { id: ownerId, amount })))
     throw noSuch(ownerType);
-  if (ownerType === 'rider') await publishRider(opened, ownerId);
-  else await publishStore(opened, await findStore(opened.db, { id: ownerId }));
-  opened.announce('withdrawals', { topic: 'withdrawals' });
+  if (ownerType === 'rider') await emitRiderChanged(write, ownerId);
+  else await emitStoreChanged(write, await findStore(write.db, { id: ownerId }));
+  write.notifyStaff('withdrawals', { topic: 'withdrawals' });
   return true;
 }
 
@@ -59,14 +59,14 @@ export function isSameClaim(
 }
 
 export function receiveEarning(context: Context, earning: Earning): Promise<{ balance: Money }> {
-  return write(context, async (opened) => {
-    if (!(await moveBalance(opened, 'earning', earning))) {
-      const kept = await findLedgerEntry(opened.db, { kind: 'earning', entityId: earning.id });
+  return transact(context, async (write) => {
+    if (!(await moveBalance(write, 'earning', earning))) {
+      const kept = await findLedgerEntry(write.db, { kind: 'earning', entityId: earning.id });
       if (!isSameClaim(found(kept, 'earning'), earning)) {
         throw new Refusal('id_taken', `Another earning already has the id ${earning.id}`);
       }
     }
-    const { balance } = await findOwner(opened.db, earning);
+    const { balance } = await findOwner(write.db, earning);
     return { balance };
   });
 }

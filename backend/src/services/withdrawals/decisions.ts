@@ -6,22 +6,27 @@ import {
   type WithdrawalDetail,
 } from '@delivery-ops/domain';
 import { enforce, found } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import {
+  transactAsStaff,
+  type Actor,
+  type AuditedAction,
+  type StaffWrite,
+} from '../../kernel/write';
 import { balancesOf } from '../../repositories/balances';
 import { lockWithdrawal, updateWithdrawal } from '../../repositories/withdrawals';
-import { resolveAlert } from '../alerts';
-import type { Context } from '../context';
+import { resolveAlert } from '../alerts/episodes';
 import { startAttempt } from '../payments/attempts';
-import { staffWrite, type Actor, type Deed, type StaffWrite } from '../write';
 import { moveBalance } from './balances';
-import { publishWithdrawal, readWithdrawal } from './reading';
+import { emitWithdrawalChanged, readWithdrawal } from './queries';
 
 export function approveWithdrawal(
   context: Context,
   actor: Actor,
   id: string,
 ): Promise<WithdrawalDetail> {
-  return staffWrite(context, actor, async (opened) => {
-    const { db, staff } = opened;
+  return transactAsStaff(context, actor, async (write) => {
+    const { db, staff } = write;
     const row = found(await lockWithdrawal(db, { id }), 'withdrawal');
     const { amount, currency, recipientRef } = row;
     // Always the withdrawal's lock first, then its owner's.
@@ -29,15 +34,15 @@ export function approveWithdrawal(
     const request = await readWithdrawal(db, id);
     enforce(judgeWithdrawalApproval(request, staff));
 
-    await moveBalance(opened, 'reserve', request, staff.id);
-    await startAttempt(context, opened, {
+    await moveBalance(write, 'reserve', request, staff.id);
+    await startAttempt(context, write, {
       entityType: 'withdrawal',
       entityId: id,
       number: 1,
       request: { kind: 'payout', amount, currency, destination: { recipientRef } },
       staffId: staff.id,
     });
-    return recordDecision(opened, request, { status: 'processing', reason: null });
+    return recordDecision(write, request, { status: 'processing', reason: null });
   });
 }
 
@@ -47,19 +52,19 @@ export function rejectWithdrawal(
   id: string,
   reason: string,
 ): Promise<WithdrawalDetail> {
-  return staffWrite(context, actor, async (opened) => {
-    await lockWithdrawal(opened.db, { id });
-    const request = await readWithdrawal(opened.db, id);
-    enforce(judgeWithdrawalRejection(request, opened.staff));
-    return recordDecision(opened, request, { status: 'rejected', reason });
+  return transactAsStaff(context, actor, async (write) => {
+    await lockWithdrawal(write.db, { id });
+    const request = await readWithdrawal(write.db, id);
+    enforce(judgeWithdrawalRejection(request, write.staff));
+    return recordDecision(write, request, { status: 'rejected', reason });
   });
 }
 
 /** Only a rejection has a reason. */
-export function decisionDeed(
+export function decisionAudit(
   { id, amount, currency, ownerName }: Pick<Withdrawal, 'id' | 'amount' | 'currency' | 'ownerName'>,
   reason: string | null,
-): Deed {
+): AuditedAction {
   const request = `a withdrawal of ${formatMoney(amount, currency)} for ${ownerName}`;
   const about = { entityType: 'withdrawal', entityId: id } as const;
   return reason === null
@@ -68,14 +73,14 @@ export function decisionDeed(
 }
 
 async function recordDecision(
-  opened: StaffWrite,
+  write: StaffWrite,
   request: Withdrawal,
   decision: Pick<Withdrawal, 'status' | 'reason'>,
 ): Promise<WithdrawalDetail> {
-  const { db, now, staff } = opened;
+  const { db, now, staff } = write;
   const { id } = request;
   await updateWithdrawal(db, { id, ...decision, decidedBy: staff.id, decidedAt: now });
-  await opened.audit(decisionDeed(request, decision.reason));
-  await resolveAlert(opened, 'withdrawalRequested', id);
-  return publishWithdrawal(opened, id);
+  await write.audit(decisionAudit(request, decision.reason));
+  await resolveAlert(write, 'withdrawalRequested', id);
+  return emitWithdrawalChanged(write, id);
 }

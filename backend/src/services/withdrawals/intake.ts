@@ -1,19 +1,19 @@
 import { formatMoney, type Money, type NewWithdrawal, type Withdrawal } from '@delivery-ops/domain';
 import { Refusal } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { requireOwnCurrency } from '../../kernel/currency';
+import { transact } from '../../kernel/write';
 import { insertWithdrawalIfNew } from '../../repositories/withdrawals';
-import { raiseAlert } from '../alerts';
-import type { Context } from '../context';
-import { requireOwnCurrency } from '../currency';
-import { write } from '../write';
+import { raiseAlert } from '../alerts/episodes';
 import { findOwner, isSameClaim } from './balances';
-import { publishWithdrawal, readWithdrawal } from './reading';
+import { emitWithdrawalChanged, readWithdrawal } from './queries';
 
 export function receiveWithdrawal(context: Context, request: NewWithdrawal): Promise<Withdrawal> {
   const { id, currency } = request;
   requireOwnCurrency(context, currency);
 
-  return write(context, async (opened) => {
-    const { db, now } = opened;
+  return transact(context, async (write) => {
+    const { db, now } = write;
     const { name, recipientRef, accountLast4 } = await findOwner(db, request);
     if (!recipientRef || !accountLast4) {
       throw new Refusal('blocked', `${name} has no bank details to pay to`);
@@ -24,8 +24,8 @@ export function receiveWithdrawal(context: Context, request: NewWithdrawal): Pro
       if (isSameClaim(kept, request)) return kept;
       throw new Refusal('id_taken', `Another withdrawal already has the id ${id}`);
     }
-    await raiseAlert(opened, requestAlertOf(request, name));
-    return publishWithdrawal(opened, id);
+    await raiseAlert(write, requestAlertOf(request, name));
+    return emitWithdrawalChanged(write, id);
   });
 }
 

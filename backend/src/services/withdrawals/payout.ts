@@ -1,32 +1,32 @@
 import { formatMoney } from '@delivery-ops/domain';
+import type { Write } from '../../kernel/write';
 import type { AttemptRow } from '../../repositories/payment-attempts';
 import { lockWithdrawal, updateWithdrawal } from '../../repositories/withdrawals';
 import { openCase } from '../payments/case-opening';
 import type { Payable } from '../payments/payable';
-import type { Write } from '../write';
 import { moveBalance } from './balances';
-import { publishWithdrawal, readWithdrawal } from './reading';
+import { emitWithdrawalChanged, readWithdrawal } from './queries';
 
 export const payableWithdrawal: Payable = {
   lock: ({ db }, id) => lockWithdrawal(db, { id }),
-  async follow(opened, id, moved) {
-    if (moved) await followPayout(opened, moved);
-    return publishWithdrawal(opened, id);
+  async follow(write, id, moved) {
+    if (moved) await followPayout(write, moved);
+    return emitWithdrawalChanged(write, id);
   },
 };
 
-async function followPayout(opened: Write, payout: AttemptRow): Promise<void> {
-  const withdrawal = await readWithdrawal(opened.db, payout.entityId);
+async function followPayout(write: Write, payout: AttemptRow): Promise<void> {
+  const withdrawal = await readWithdrawal(write.db, payout.entityId);
   const { id, status, amount, currency, ownerName } = withdrawal;
 
   if (payout.state !== 'delivered') {
-    await moveBalance(opened, 'release', withdrawal);
-    await updateWithdrawal(opened.db, { id, status: 'failed', reason: payout.reason });
+    await moveBalance(write, 'release', withdrawal);
+    await updateWithdrawal(write.db, { id, status: 'failed', reason: payout.reason });
   } else if (status === 'failed') {
     const paid = formatMoney(amount, currency);
     const summary = `The provider paid ${paid} to ${ownerName} after it was returned to their balance.`;
-    await openCase(opened, payout, { cause: 'deliveredAfterRelease', summary, amount });
+    await openCase(write, payout, { cause: 'deliveredAfterRelease', summary, amount });
   } else {
-    await updateWithdrawal(opened.db, { id, status: 'paid' });
+    await updateWithdrawal(write.db, { id, status: 'paid' });
   }
 }

@@ -46,7 +46,7 @@ function StuckOrder({ order }: { order: Order }): ReactElement {
 export function StuckOrders(): ReactElement {
   const stuck = useRead('listOrders', { query: { stuck: true, limit: 5 } }, stuckPolling);
   return (
-    <Loaded reading={stuck}>
+    <Loaded read={stuck}>
       {({ items }) => (
         <RowGroup caption="Waiting longest">
           {items.map((order) => (

@@ -1,25 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { failureOf } from '../../api/failure';
-import type { Reading } from '../../api/reads';
+import type { ReadState } from '../../api/reads';
 import { Button } from '../../components/Button';
+import { MessageCard } from '../../components/MessageCard';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Placard } from '../../components/Placard';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
 
 /** Offline, a refetch waits for the connection, and a pull would spin until then. */
-export function useRefresh(reading: Reading<unknown>): () => Promise<unknown> {
+export function useRefresh(read: ReadState<unknown>): () => Promise<unknown> {
   const online = useOnline();
-  return async () => online && reading.refetch();
+  return async () => online && read.refetch();
 }
 
 /** Stands in for data that has not come, and says why. */
-export function Missing({ reading }: { reading: Reading<unknown> }): ReactElement {
+export function Missing({ read }: { read: ReadState<unknown> }): ReactElement {
   const online = useOnline();
   if (!online) {
     return (
-      <Placard
+      <MessageCard
         icon="cloud-offline-outline"
         tone="amber"
         title="Not saved on this device"
@@ -27,58 +27,55 @@ export function Missing({ reading }: { reading: Reading<unknown> }): ReactElemen
       />
     );
   }
-  if (!reading.error) return <Skeleton />;
-  const { code, message } = failureOf(reading.error);
+  if (!read.error) return <Skeleton />;
+  const { code, message } = failureOf(read.error);
   return (
-    <Placard
+    <MessageCard
       icon={code === 'not_found' ? 'help-outline' : 'alert-circle-outline'}
       tone="red"
       title={code === 'not_found' ? 'Not found' : 'This did not load'}
       message={message}
-      button={{ label: 'Retry', onPress: () => void reading.refetch() }}
+      button={{ label: 'Retry', onPress: () => void read.refetch() }}
     />
   );
 }
 
 /** Warns that data on screen could not be refreshed. Offline, the banner says so already. */
-export function Outdated({ reading }: { reading: Reading<unknown> }): ReactElement | null {
+export function Outdated({ read }: { read: ReadState<unknown> }): ReactElement | null {
   const online = useOnline();
-  if (!online || !reading.error) return null;
+  if (!online || !read.error) return null;
   return (
-    <Notice tone="red" message={`Showing earlier data. ${reading.error.message}`}>
-      <Button compact kind="outline" label="Retry" onPress={() => void reading.refetch()} />
+    <Notice tone="red" message={`Showing earlier data. ${read.error.message}`}>
+      <Button compact kind="outline" label="Retry" onPress={() => void read.refetch()} />
     </Notice>
   );
 }
 
 interface Props<Data> {
-  reading: Reading<Data>;
+  read: ReadState<Data>;
   children: (data: Data) => ReactNode;
 }
 
 /** A part of a screen that waits for one read. */
-export function Loaded<Data>({ reading, children }: Props<Data>): ReactElement {
-  if (reading.data === undefined) return <Missing reading={reading} />;
+export function Loaded<Data>({ read, children }: Props<Data>): ReactElement {
+  if (read.data === undefined) return <Missing read={read} />;
   return (
     <>
-      <Outdated reading={reading} />
-      {children(reading.data)}
+      <Outdated read={read} />
+      {children(read.data)}
     </>
   );
 }
 
 /** A whole detail screen: its states, pull to refresh, and a pinned footer for its actions. */
 export function LoadedPage<Data>({
-  reading,
+  read,
   footer,
   children,
 }: Props<Data> & { footer?: (data: Data) => ReactNode }): ReactElement {
   return (
-    <Page
-      onRefresh={useRefresh(reading)}
-      footer={reading.data !== undefined && footer?.(reading.data)}
-    >
-      <Loaded reading={reading}>{children}</Loaded>
+    <Page onRefresh={useRefresh(read)} footer={read.data !== undefined && footer?.(read.data)}>
+      <Loaded read={read}>{children}</Loaded>
     </Page>
   );
 }

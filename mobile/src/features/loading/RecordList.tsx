@@ -1,19 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Listing } from '../../api/reads';
+import type { ListState } from '../../api/reads';
 import { Button } from '../../components/Button';
+import { MessageCard, type MessageCardProps } from '../../components/MessageCard';
 import { Page, usePullToRefresh } from '../../components/Page';
-import { Placard, type PlacardProps } from '../../components/Placard';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
 import { Loaded, Outdated, useRefresh } from './Loaded';
 import { useListPlace } from './use-list-place';
 
 interface Props<Item> {
-  listing: Listing<Item>;
+  list: ListState<Item>;
   renderRow: (item: Item) => ReactElement;
-  empty: PlacardProps;
+  empty: MessageCardProps;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactElement;
   /** For a ranking, whose rows change places: the view stays put instead of following a row. */
@@ -22,21 +22,21 @@ interface Props<Item> {
 
 /** Any list of records, with all its states: skeleton, error, empty, offline and further pages. */
 export function RecordList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { listing, empty, header } = props;
-  const refresh = useRefresh(listing);
-  if (listing.data?.length) {
-    return <Rows key={listing.identity} {...props} items={listing.data} onRefresh={refresh} />;
+  const { list, empty, header } = props;
+  const refresh = useRefresh(list);
+  if (list.data?.length) {
+    return <Rows key={list.identity} {...props} items={list.data} onRefresh={refresh} />;
   }
   return (
     <Page onRefresh={refresh}>
       {header}
-      <Loaded reading={listing}>{() => <Placard {...empty} />}</Loaded>
+      <Loaded read={list}>{() => <MessageCard {...empty} />}</Loaded>
     </Page>
   );
 }
 
 function Rows<Item extends { id: string }>({
-  listing,
+  list,
   items,
   renderRow,
   header,
@@ -45,11 +45,11 @@ function Rows<Item extends { id: string }>({
 }: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
   const online = useOnline();
   const { waiting, reveal, listProps } = useListPlace(items);
-  const hasMore = online && listing.loadMore && !listing.error;
+  const hasMore = online && list.loadMore && !list.error;
   return (
     <View className="flex-1">
-      <View className={listing.error && online ? 'px-4 pt-3' : ''}>
-        <Outdated reading={listing} />
+      <View className={list.error && online ? 'px-4 pt-3' : ''}>
+        <Outdated read={list} />
       </View>
       <FlashList
         {...listProps}
@@ -58,8 +58,8 @@ function Rows<Item extends { id: string }>({
         renderItem={({ item }) => <View className="px-4 pb-3">{renderRow(item)}</View>}
         ListHeaderComponent={<View className={header ? 'p-4 pb-3' : 'h-3'}>{header}</View>}
         ListFooterComponent={<View className="px-4 pb-1">{hasMore && <Skeleton cards={1} />}</View>}
-        onStartReached={online ? listing.forgetFurther : undefined}
-        onEndReached={listing.loadMore}
+        onStartReached={online ? list.forgetFurther : undefined}
+        onEndReached={list.loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: ranked }}
         refreshControl={usePullToRefresh(onRefresh)}

@@ -15,7 +15,7 @@ export function RiderSheet({
   onClose: () => void;
 }): ReactElement {
   const navigator = useNavigator();
-  const reading = useRead('getRider', { params: { id: rider.id } });
+  const read = useRead('getRider', { params: { id: rider.id } });
 
   function open(screen: 'OrderDetail' | 'RiderDetail', id: string): void {
     onClose();
@@ -25,7 +25,7 @@ export function RiderSheet({
   return (
     <Sheet title={rider.name} onClose={onClose}>
       <Whereabouts rider={rider} />
-      <Loaded reading={reading}>
+      <Loaded read={read}>
         {({ activeOrders }) => (
           <ActiveOrders orders={activeOrders} onOpen={(id) => open('OrderDetail', id)} />
         )}

@@ -2,7 +2,7 @@ import type { Coordinates } from '@delivery-ops/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { FormField, Labelled } from '../../components/TextField';
@@ -21,7 +21,7 @@ interface Props {
 
 export function AddressFields({ control, setValue }: Props): ReactElement {
   const [lat, lng] = useWatch({ control, name: ['address.lat', 'address.lng'] });
-  const { data: stores } = useListing('listStores', { query: { reviewStatus: 'active' } });
+  const { data: stores } = useList('listStores', { query: { reviewStatus: 'active' } });
   const neighbours = useMemo(() => stores?.map(({ address }) => address), [stores]);
 
   function placePin(place: Coordinates): void {

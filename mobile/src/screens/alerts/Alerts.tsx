@@ -1,7 +1,7 @@
 import type { StaffAlert } from '@delivery-ops/domain';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { Card } from '../../components/Card';
 import { Icon, IconSquare } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -35,12 +35,12 @@ function AlertRow({ alert }: { alert: StaffAlert }): ReactElement {
 }
 
 export function Alerts(): ReactElement {
-  const listing = useListing('listAlerts', { query: {} });
+  const list = useList('listAlerts', { query: {} });
   const countedByBell = useOpenAlerts()?.items;
   useEffect(dismissSummary, []);
   return (
     <RecordList
-      listing={{ ...listing, data: listing.data ?? countedByBell }}
+      list={{ ...list, data: list.data ?? countedByBell }}
       renderRow={(alert) => <AlertRow alert={alert} />}
       empty={{
         icon: 'notifications-outline',

@@ -11,7 +11,7 @@ const rangeChoices = metricRanges.map((value) => ({ value, label: `${value} days
 
 export function Analytics({ navigation, route }: ScreenProps<'Analytics'>): ReactElement {
   const days = metricRanges.find((range) => range === route.params?.days) ?? metricRanges[0];
-  const reading = useRead('getMetrics', { query: { days } }, { refetchInterval: ROLL_UP_EVERY_MS });
+  const read = useRead('getMetrics', { query: { days } }, { refetchInterval: ROLL_UP_EVERY_MS });
   return (
     <>
       <FilterBar>
@@ -22,7 +22,7 @@ export function Analytics({ navigation, route }: ScreenProps<'Analytics'>): Reac
           onChange={(chosen) => navigation.setParams({ days: chosen })}
         />
       </FilterBar>
-      <LoadedPage reading={reading}>
+      <LoadedPage read={read}>
         {({ items }) => <MetricCards key={days} metrics={items} />}
       </LoadedPage>
     </>

@@ -1,6 +1,6 @@
 import { areasOf, entityTypesIn } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
-import { useListing, useRead } from '../../api/reads';
+import { useList, useRead } from '../../api/reads';
 import { FilterBar, PickerLine } from '../../components/FilterBar';
 import { Picker } from '../../components/Picker';
 import { areaLooks, AuditRow } from '../../features/audit/AuditRow';
@@ -13,7 +13,7 @@ export function AuditEntries({ route, navigation }: ScreenProps<'AuditEntries'>)
   const area = ownAreas.find((own) => own === route.params?.area);
   const staffId = route.params?.staffId;
   const people = useRead('listAuditedPeople', {}).data?.items ?? [];
-  const entries = useListing('listAuditEntries', {
+  const entries = useList('listAuditEntries', {
     query: { staffId, entityType: area && entityTypesIn([area]).join(',') },
   });
 
@@ -44,7 +44,7 @@ export function AuditEntries({ route, navigation }: ScreenProps<'AuditEntries'>)
         </PickerLine>
       </FilterBar>
       <RecordList
-        listing={entries}
+        list={entries}
         renderRow={(entry) => <AuditRow entry={entry} />}
         empty={{
           icon: 'document-text-outline',

@@ -13,9 +13,9 @@ import type { ScreenProps } from '../../types/screens';
 
 export function BillPaymentDetail({ route }: ScreenProps<'BillPaymentDetail'>): ReactElement {
   const money = useMoneyFormat();
-  const reading = useRead('getBillPayment', { params: { id: route.params.id } });
+  const read = useRead('getBillPayment', { params: { id: route.params.id } });
   return (
-    <LoadedPage reading={reading} footer={(bill) => <BillActions bill={bill} />}>
+    <LoadedPage read={read} footer={(bill) => <BillActions bill={bill} />}>
       {(bill) => (
         <>
           <RecordHeading

@@ -2,7 +2,7 @@ import type { BillPayment } from '@delivery-ops/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useListing, useRead } from '../../api/reads';
+import { useList, useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { ActionTrigger } from '../../features/actions/ActionBar';
@@ -54,7 +54,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
   const today = useToday();
   const filters = knownBillFilters(route.params ?? {});
   const query = billQuery(filters);
-  const bills = useListing('listBillPayments', { query }, query.attention ? agePolling : {});
+  const bills = useList('listBillPayments', { query }, query.attention ? agePolling : {});
   const { run } = useBulkRun();
   const exporting = useToastedSend();
 
@@ -87,7 +87,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
         onChange={navigation.setParams}
       />
       <RecordList
-        listing={bills}
+        list={bills}
         ranked={Boolean(query.attention)}
         header={
           <View className="-mt-2 flex-row items-center gap-2">

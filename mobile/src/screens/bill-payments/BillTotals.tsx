@@ -68,7 +68,7 @@ export function BillTotals({ route, navigation }: ScreenProps<'BillTotals'>): Re
   const today = useToday();
   const date = businessDay.safeParse(route.params?.date).data ?? today;
   const money = useMoneyFormat();
-  const reading = useRead('getBillTotals', { query: { date } });
+  const read = useRead('getBillTotals', { query: { date } });
   const exporting = useToastedSend();
   const reconciling = useToastedSend();
   const actions = [
@@ -95,7 +95,7 @@ export function BillTotals({ route, navigation }: ScreenProps<'BillTotals'>): Re
           <DayPicker value={date} onChange={(day) => navigation.setParams({ date: day })} />
         </PickerLine>
       </FilterBar>
-      <LoadedPage reading={reading} footer={() => <ActionBar actions={actions} />}>
+      <LoadedPage read={read} footer={() => <ActionBar actions={actions} />}>
         {(totals) => (
           <>
             <Balance totals={totals} />

@@ -5,15 +5,15 @@ import { agePolling } from '../../features/bill-payments/filters';
 import { RecordList } from '../../features/loading/RecordList';
 
 export function Billers(): ReactElement {
-  const reading = useRead('listBillerHealth', {}, agePolling);
-  const billers = reading.data?.items.map((biller) => ({
+  const read = useRead('listBillerHealth', {}, agePolling);
+  const billers = read.data?.items.map((biller) => ({
     ...biller,
     id: `${biller.category} ${biller.billerName}`,
   }));
   return (
     <RecordList
       ranked
-      listing={{ ...reading, data: billers }}
+      list={{ ...read, data: billers }}
       renderRow={(biller) => <BillerRow biller={biller} />}
       empty={{
         icon: 'pulse-outline',

@@ -10,11 +10,11 @@ import { stuckPolling } from '../../features/orders/filters';
 import { useCan } from '../../store/session';
 
 export function Dashboard(): ReactElement {
-  const reading = useRead('getDashboard', {}, stuckPolling);
+  const read = useRead('getDashboard', {}, stuckPolling);
   const readsOrders = useCan('orders.read');
 
   return (
-    <LoadedPage reading={reading}>
+    <LoadedPage read={read}>
       {({ ordersToday, ...counts }) => {
         const total = Object.values(ordersToday).reduce((sum, count) => sum + count, 0);
         return (

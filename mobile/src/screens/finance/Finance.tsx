@@ -39,8 +39,8 @@ const billLinks = [
 ] as const;
 
 function BillersOwing(): ReactElement {
-  const reading = useRead('listBillerHealth', {}, agePolling);
-  const owing = reading.data?.items.filter(({ owedCount }) => owedCount > 0) ?? [];
+  const read = useRead('listBillerHealth', {}, agePolling);
+  const owing = read.data?.items.filter(({ owedCount }) => owedCount > 0) ?? [];
   return (
     <>
       {owing.length > 0 && (
@@ -48,7 +48,7 @@ function BillersOwing(): ReactElement {
           Worst billers now
         </Text>
       )}
-      <Outdated reading={reading} />
+      <Outdated read={read} />
       {owing.slice(0, BILLERS_SHOWN).map((biller) => (
         <BillerRow key={`${biller.category} ${biller.billerName}`} biller={biller} />
       ))}
@@ -63,16 +63,16 @@ function attentionTone(count: number | undefined): Tone {
 
 export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
   const money = useMoneyFormat();
-  const reading = useRead('getBillAttention', {}, agePolling);
-  const { data: figures } = reading;
+  const read = useRead('getBillAttention', {}, agePolling);
+  const { data: figures } = read;
   const casesDetail = figures?.openCases
     ? `${figures.openCases} open · ${money(figures.amountInCases)} at risk`
     : figures && 'None open';
 
   // The links show without the figures too, since this screen is the way to all the others.
   return (
-    <Page onRefresh={useRefresh(reading)}>
-      {figures && <Outdated reading={reading} />}
+    <Page onRefresh={useRefresh(read)}>
+      {figures && <Outdated read={read} />}
       <CountTile
         label={figures ? `Needs attention · ${counted(figures.count, 'bill')}` : 'Needs attention'}
         icon={figures?.count === 0 ? 'checkmark-done-outline' : 'alert-circle-outline'}
@@ -93,7 +93,7 @@ export function Finance({ navigation }: ScreenProps<'Finance'>): ReactElement {
           onPress={() => navigation.navigate('PaymentCases')}
         />
       </RowGroup>
-      {figures ? <BillersOwing /> : <Missing reading={reading} />}
+      {figures ? <BillersOwing /> : <Missing read={read} />}
     </Page>
   );
 }

@@ -8,8 +8,8 @@ import {
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRead } from '../../api/reads';
+import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
-import { Placard } from '../../components/Placard';
 import { RecordHeading } from '../../components/RecordHeading';
 import { Text } from '../../components/Text';
 import { Missing } from '../../features/loading/Loaded';
@@ -34,9 +34,9 @@ function Heading({ order }: { order: Order }): ReactElement {
 export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): ReactElement {
   const { id, replaces } = route.params;
   const { role } = useStaff();
-  const reading = useRead('getOrder', { params: { id } });
+  const read = useRead('getOrder', { params: { id } });
   const riders = useRead('listRiders', { query: { online: true } });
-  const order = reading.data;
+  const order = read.data;
   const assignee = order ? assigneeNoun(order.vertical) : 'rider';
 
   const candidates = useMemo(
@@ -54,7 +54,7 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   if (!order) {
     return (
       <Page>
-        <Missing reading={reading} />
+        <Missing read={read} />
       </Page>
     );
   }
@@ -67,7 +67,7 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   if (obstacle) {
     return (
       <Page>
-        <Placard
+        <MessageCard
           icon="swap-horizontal-outline"
           title={order.code}
           message={obstacle.message}
@@ -80,7 +80,7 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   return (
     <RecordList
       ranked
-      listing={{ ...riders, data: candidates }}
+      list={{ ...riders, data: candidates }}
       header={<Heading order={order} />}
       renderRow={({ rider, km }) => (
         <CandidateRow

@@ -16,10 +16,10 @@ import type { ScreenProps } from '../../types/screens';
 export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactElement {
   const { role } = useStaff();
   const navigator = useNavigator();
-  const reading = useRead('getOrder', { params: { id: route.params.id } });
+  const read = useRead('getOrder', { params: { id: route.params.id } });
   return (
     <LoadedPage
-      reading={reading}
+      read={read}
       footer={(order) => <ActionBar actions={orderActions(order, role, navigator)} />}
     >
       {(order) => (

@@ -1,6 +1,6 @@
 import { MIN_CODE_SEARCH } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { ListFilters } from '../../features/loading/ListFilters';
 import { RecordList } from '../../features/loading/RecordList';
 import {
@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../types/screens';
 export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactElement {
   const filters = knownFilters(route.params ?? {}, useToday());
   const query = orderQuery(filters);
-  const orders = useListing('listOrders', { query }, query.stuck ? stuckPolling : {});
+  const orders = useList('listOrders', { query }, query.stuck ? stuckPolling : {});
 
   const isFiltered = Object.values(filters).some(Boolean);
   const isShortSearch = query.q !== undefined && query.q.length < MIN_CODE_SEARCH;
@@ -33,7 +33,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactEleme
         onChange={navigation.setParams}
       />
       <RecordList
-        listing={orders}
+        list={orders}
         renderRow={(order) => <OrderRow order={order} />}
         empty={{
           icon: 'receipt-outline',

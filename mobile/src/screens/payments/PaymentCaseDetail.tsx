@@ -44,10 +44,10 @@ function closing(id: string, amount: string, outcome: CaseOutcome): Action {
 export function PaymentCaseDetail({ route }: ScreenProps<'PaymentCaseDetail'>): ReactElement {
   const money = useMoneyFormat();
   const formatMoment = useMomentFormat();
-  const reading = useRead('getPaymentCase', { params: { id: route.params.id } });
+  const read = useRead('getPaymentCase', { params: { id: route.params.id } });
   return (
     <LoadedPage
-      reading={reading}
+      read={read}
       footer={({ id, amount, closedAt }) =>
         !closedAt && (
           <ActionBar actions={caseOutcomes.map((outcome) => closing(id, money(amount), outcome))} />

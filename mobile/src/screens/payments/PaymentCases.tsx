@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { RecordList } from '../../features/loading/RecordList';
 import { CaseRow } from '../../features/payments/CaseRow';
 
 export function PaymentCases(): ReactElement {
   return (
     <RecordList
-      listing={useListing('listPaymentCases', { query: {} })}
+      list={useList('listPaymentCases', { query: {} })}
       renderRow={(paymentCase) => <CaseRow paymentCase={paymentCase} />}
       empty={{
         icon: 'flag-outline',

@@ -17,9 +17,9 @@ import type { ScreenProps } from '../../types/screens';
 
 export function RiderDetail({ route, navigation }: ScreenProps<'RiderDetail'>): ReactElement {
   const { currency } = useStaff();
-  const reading = useRead('getRider', { params: { id: route.params.id } }, presencePolling);
+  const read = useRead('getRider', { params: { id: route.params.id } }, presencePolling);
   return (
-    <LoadedPage reading={reading} footer={(rider) => <ActionBar actions={riderActions(rider)} />}>
+    <LoadedPage read={read} footer={(rider) => <ActionBar actions={riderActions(rider)} />}>
       {(rider) => (
         <>
           <RecordHeading caption="Rider" title={rider.name} status={riderLook(rider)} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { FilterBar } from '../../components/FilterBar';
 import { FilterPills } from '../../components/FilterPills';
 import { Row, RowGroup } from '../../components/RowGroup';
@@ -19,7 +19,7 @@ const views = [
 export function Riders({ route, navigation }: ScreenProps<'Riders'>): ReactElement {
   const { q, status } = route.params ?? {};
   const view = views.find(({ value }) => value === status);
-  const riders = useListing('listRiders', { query: { ...view?.query, q } }, presencePolling);
+  const riders = useList('listRiders', { query: { ...view?.query, q } }, presencePolling);
   const isFiltered = Boolean(q ?? view?.value);
 
   return (
@@ -38,7 +38,7 @@ export function Riders({ route, navigation }: ScreenProps<'Riders'>): ReactEleme
         />
       </FilterBar>
       <RecordList
-        listing={riders}
+        list={riders}
         header={
           <RowGroup>
             <Row

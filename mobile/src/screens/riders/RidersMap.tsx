@@ -2,11 +2,11 @@ import { mapStateAt, type MapState, type Rider } from '@delivery-ops/domain';
 import { StackActions } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useListing, useRead } from '../../api/reads';
+import { useList, useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
 import { MarkerMap } from '../../components/maps/MarkerMap';
+import { MessageCard } from '../../components/MessageCard';
 import { Page, PinnedBar } from '../../components/Page';
-import { Placard } from '../../components/Placard';
 import { StatusChip } from '../../components/StatusChip';
 import { Loaded, Outdated } from '../../features/loading/Loaded';
 import { mapStateLooks } from '../../features/riders/looks';
@@ -25,7 +25,7 @@ function isPlaced(rider: Rider): rider is PlacedRider {
 }
 
 export function RidersMap(): ReactElement {
-  const online = useListing(
+  const online = useList(
     'listRiders',
     { query: { online: true } },
     { ...presencePolling, structuralSharing: false },
@@ -38,9 +38,9 @@ export function RidersMap(): ReactElement {
   if (riders.length === 0) {
     return (
       <Page>
-        <Loaded reading={online}>
+        <Loaded read={online}>
           {() => (
-            <Placard
+            <MessageCard
               icon="map-outline"
               title="No riders to show"
               message="Online riders appear here once they report a position."
@@ -52,7 +52,7 @@ export function RidersMap(): ReactElement {
   }
   return (
     <>
-      <Outdated reading={online} />
+      <Outdated read={online} />
       <LiveMap riders={riders} onChoose={choose} />
       {chosen && <RiderSheet rider={chosen} onClose={() => choose(undefined)} />}
     </>

@@ -1,6 +1,6 @@
 import { roleLabels } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { RecordCard } from '../../components/RecordCard';
 import { ActionBar } from '../../features/actions/ActionBar';
 import { RecordList } from '../../features/loading/RecordList';
@@ -8,11 +8,11 @@ import { staffLook } from '../../features/staff/looks';
 import type { ScreenProps } from '../../types/screens';
 
 export function Staff({ navigation }: ScreenProps<'Staff'>): ReactElement {
-  const staff = useListing('listStaff', { query: {} });
+  const staff = useList('listStaff', { query: {} });
   return (
     <>
       <RecordList
-        listing={staff}
+        list={staff}
         renderRow={(member) => (
           <RecordCard
             mark={{ icon: 'person-outline', tone: 'brand' }}

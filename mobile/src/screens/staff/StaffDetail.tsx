@@ -25,10 +25,10 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
   const { id, mail } = route.params;
   const { currency, id: ownId } = useStaff();
   const online = useOnline();
-  const reading = useRead('getStaffMember', { params: { id } });
+  const read = useRead('getStaffMember', { params: { id } });
   return (
     <LoadedPage
-      reading={reading}
+      read={read}
       footer={(member) => <ActionBar actions={[accessAction(member, ownId)]} />}
     >
       {(member) => (

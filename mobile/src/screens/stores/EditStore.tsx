@@ -6,15 +6,15 @@ import { StoreForm } from '../../features/stores/StoreForm';
 import type { ScreenProps } from '../../types/screens';
 
 export function EditStore({ route }: ScreenProps<'EditStore'>): ReactElement {
-  const reading = useRead('getStore', { params: { id: route.params.id } });
-  if (!reading.data) {
+  const read = useRead('getStore', { params: { id: route.params.id } });
+  if (!read.data) {
     return (
       <Page>
-        <Missing reading={reading} />
+        <Missing read={read} />
       </Page>
     );
   }
-  return <StoreForm key={reading.data.id} store={reading.data} />;
+  return <StoreForm key={read.data.id} store={read.data} />;
 }
 
 export function NewStore(): ReactElement {

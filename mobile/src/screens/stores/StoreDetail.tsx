@@ -17,13 +17,10 @@ import type { ScreenProps } from '../../types/screens';
 
 export function StoreDetail({ route, navigation }: ScreenProps<'StoreDetail'>): ReactElement {
   const { id } = route.params;
-  const reading = useRead('getStore', { params: { id } });
+  const read = useRead('getStore', { params: { id } });
   const edit = (): void => navigation.navigate('EditStore', { id });
   return (
-    <LoadedPage
-      reading={reading}
-      footer={(store) => <ActionBar actions={storeActions(store, edit)} />}
-    >
+    <LoadedPage read={read} footer={(store) => <ActionBar actions={storeActions(store, edit)} />}>
       {(store) => {
         const status = reviewStatusLook(store.reviewStatus);
         return (

@@ -1,6 +1,6 @@
 import { reviewStatusLabels, statusesUnderReview, type ReviewStatus } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { IconButton } from '../../components/Button';
 import { FilterBar, PickerLine } from '../../components/FilterBar';
 import { FilterPills } from '../../components/FilterPills';
@@ -33,7 +33,7 @@ export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactEleme
   const tab = view === 'rejected' ? 'pendingReview' : view;
   const q = route.params?.q || undefined;
   const reviewStatus = view === 'pendingReview' ? statusesUnderReview.join() : view;
-  const stores = useListing('listStores', { query: { reviewStatus, q } });
+  const stores = useList('listStores', { query: { reviewStatus, q } });
   const show = (status: ReviewStatus): void => navigation.setParams({ status });
 
   return (
@@ -58,7 +58,7 @@ export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactEleme
         )}
       </FilterBar>
       <RecordList
-        listing={stores}
+        list={stores}
         renderRow={(store) => <StoreRow store={store} />}
         empty={{
           icon: 'storefront-outline',

@@ -18,10 +18,10 @@ import type { ScreenProps } from '../../types/screens';
 
 export function WithdrawalDetail({ route }: ScreenProps<'WithdrawalDetail'>): ReactElement {
   const staff = useStaff();
-  const reading = useRead('getWithdrawal', { params: { id: route.params.id } });
+  const read = useRead('getWithdrawal', { params: { id: route.params.id } });
   return (
     <LoadedPage
-      reading={reading}
+      read={read}
       footer={(withdrawal) => <ActionBar actions={withdrawalActions(withdrawal, staff)} />}
     >
       {(withdrawal) => (

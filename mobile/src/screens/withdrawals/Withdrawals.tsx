@@ -1,6 +1,6 @@
 import { withdrawalStatuses, withdrawalStatusLabels } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
-import { useListing } from '../../api/reads';
+import { useList } from '../../api/reads';
 import { FilterBar } from '../../components/FilterBar';
 import { FilterPills } from '../../components/FilterPills';
 import { RecordList } from '../../features/loading/RecordList';
@@ -14,7 +14,7 @@ const choices = withdrawalStatuses.map((value) => ({
 
 export function Withdrawals({ route, navigation }: ScreenProps<'Withdrawals'>): ReactElement {
   const status = withdrawalStatuses.find((known) => known === route.params?.status) ?? 'pending';
-  const withdrawals = useListing('listWithdrawals', { query: { status } });
+  const withdrawals = useList('listWithdrawals', { query: { status } });
   return (
     <>
       <FilterBar>
@@ -26,7 +26,7 @@ export function Withdrawals({ route, navigation }: ScreenProps<'Withdrawals'>): 
         />
       </FilterBar>
       <RecordList
-        listing={withdrawals}
+        list={withdrawals}
         renderRow={(withdrawal) => <WithdrawalCard withdrawal={withdrawal} />}
         empty={{
           icon: 'cash-outline',

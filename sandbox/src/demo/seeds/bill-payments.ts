@@ -1,7 +1,7 @@
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { billPayments } from '@delivery-ops/backend/database/tables/bill-payments';
 import { ledgerEntries, paymentAttempts } from '@delivery-ops/backend/database/tables/payments';
-import { refundDeed, retryDeed } from '@delivery-ops/backend/services/bill-payments/deeds';
+import { refundAudit, retryAudit } from '@delivery-ops/backend/services/bill-payments/audit';
 import { payableBill } from '@delivery-ops/backend/services/bill-payments/standing';
 import {
   DAY,
@@ -107,22 +107,22 @@ export const seedBillPayments: Seed = async ({ db, now, chance }) => {
       .insert(paymentAttempts)
       .values(attemptsAt(bill, story, createdAt, chance))
       .returning();
-    const deeds = attempts
+    const actions = attempts
       .slice(1)
-      .map(({ number, createdAt: at }) => ({ ...retryDeed(bill, number), at }));
+      .map(({ number, createdAt: at }) => ({ ...retryAudit(bill, number), at }));
 
     const byLead = { entityId, staffId: FINANCE_LEAD };
     if (story.isRefunded) {
       const at = shift(createdAt, attempts.length * MINUTE);
       const owner = { ownerType: 'customer', ownerId: bill.customerId } as const;
       await db.insert(ledgerEntries).values({ ...byLead, ...owner, kind: 'refund', amount, at });
-      deeds.push({ ...refundDeed(bill, CITY_CURRENCY), at });
+      actions.push({ ...refundAudit(bill, CITY_CURRENCY), at });
     }
-    const entries = deeds.map((deed) => ({ ...deed, ...byLead }));
+    const entries = actions.map((audited) => ({ ...audited, ...byLead }));
     await insertAll(db, auditEntries, entries);
 
-    const unheard = { publish: () => Promise.resolve(), announce() {}, afterCommit() {} };
-    const endedAt = deeds.at(-1)?.at ?? createdAt;
+    const unheard = { addToFeed: () => Promise.resolve(), notifyStaff() {}, afterCommit() {} };
+    const endedAt = actions.at(-1)?.at ?? createdAt;
     await payableBill.follow({ ...unheard, db, now: endedAt }, entityId, attempts.at(-1));
   }
 };

@@ -1,8 +1,8 @@
 import { digestOf } from '@delivery-ops/backend/core/secrets';
 import type { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import type { orderEvents, orderNotes, orders } from '@delivery-ops/backend/database/tables/orders';
-import { describeHandover, stepDeed } from '@delivery-ops/backend/services/orders/deeds';
-import { searchKeysOfCode } from '@delivery-ops/backend/services/orders/reading';
+import { describeAssignment, stepAudit } from '@delivery-ops/backend/services/orders/audit';
+import { searchKeysOfCode } from '@delivery-ops/backend/services/orders/queries';
 import {
   orderSteps,
   waitStart,
@@ -44,7 +44,7 @@ export function rowsOf({
   const statusAfter = (step?: Step) => (step ? orderSteps[step.action].to : 'pending');
   const last = steps.at(-1);
   const status = statusAfter(last);
-  const handover = describeHandover(order, rider.name);
+  const handover = describeAssignment(order, rider.name);
   const wasPaid = order.paymentState === 'paid' || status === 'completed';
   return {
     order: {
@@ -71,8 +71,8 @@ export function rowsOf({
     notes: note ? [{ orderId: order.id, text: note, at: createdAt }] : [],
     audit: steps.flatMap(({ action, staffId, reason, at }) => {
       if (!staffId) return [];
-      const deed = action === 'assign' ? handover.deed : stepDeed(order, action, reason);
-      return { ...deed, staffId, at };
+      const audited = action === 'assign' ? handover.audited : stepAudit(order, action, reason);
+      return { ...audited, staffId, at };
     }),
   };
 }

@@ -1,8 +1,8 @@
-import { searchKeysOfName } from '@delivery-ops/backend/services/stores/reading';
 import { alerts } from '@delivery-ops/backend/database/tables/alerts';
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
-import { reviewDeed } from '@delivery-ops/backend/services/stores/review';
+import { searchKeysOfName } from '@delivery-ops/backend/services/stores/queries';
+import { reviewAudit } from '@delivery-ops/backend/services/stores/review';
 import { DAY, HOUR, MINUTE, reviewDecisions, reviewSteps, shift } from '@delivery-ops/domain';
 import { addressIn, allDistricts } from '../city/districts';
 import { madeUpPhone } from '../city/people';
@@ -91,7 +91,7 @@ export const seedStoreReviews: Seed = async ({ db, now, chance }) => {
     reviewDecisions
       .filter((decision) => reviewSteps[decision].to === store.reviewStatus)
       .map((decision) => ({
-        ...reviewDeed(store, { decision, note: store.reviewNote ?? undefined }),
+        ...reviewAudit(store, { decision, note: store.reviewNote ?? undefined }),
         staffId: staffIdOf('partnerManager'),
         at: shift(store.createdAt, 5 * HOUR),
       })),

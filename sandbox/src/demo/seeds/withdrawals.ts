@@ -4,7 +4,7 @@ import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { ledgerEntries, paymentAttempts } from '@delivery-ops/backend/database/tables/payments';
 import { withdrawals } from '@delivery-ops/backend/database/tables/withdrawals';
 import { balancesOf } from '@delivery-ops/backend/repositories/balances';
-import { decisionDeed } from '@delivery-ops/backend/services/withdrawals/decisions';
+import { decisionAudit } from '@delivery-ops/backend/services/withdrawals/decisions';
 import { requestAlertOf } from '@delivery-ops/backend/services/withdrawals/intake';
 import {
   DAY,
@@ -79,11 +79,11 @@ async function seedWithdrawal(
     const alert = requestAlertOf(request, owner.name);
     return insertAll(db, alerts, [{ ...alert, causeId: id, raisedAt: createdAt }]);
   }
-  const deed = decisionDeed(
+  const audited = decisionAudit(
     { ...request, ownerName: owner.name },
     (status === 'rejected' && reason) || null,
   );
-  await insertAll(db, auditEntries, [{ ...deed, staffId, at: decidedAt }]);
+  await insertAll(db, auditEntries, [{ ...audited, staffId, at: decidedAt }]);
   if (status === 'rejected') return;
 
   await move('reserve', `-${amount}`);

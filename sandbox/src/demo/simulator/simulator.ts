@@ -1,8 +1,8 @@
 import { digestOf, newSecret } from '@delivery-ops/backend/core/secrets';
 import { platformKeys } from '@delivery-ops/backend/database/tables/platform-keys';
-import type { Context } from '@delivery-ops/backend/services/context';
-import { startSession } from '@delivery-ops/backend/services/sessions';
-import { write } from '@delivery-ops/backend/services/write';
+import type { Context } from '@delivery-ops/backend/kernel/context';
+import { transact } from '@delivery-ops/backend/kernel/write';
+import { startSession } from '@delivery-ops/backend/services/sign-in/sessions';
 import { Scheduler } from '@delivery-ops/backend/workers/scheduler';
 import { MINUTE, shift } from '@delivery-ops/domain';
 import { subjectOf } from '../../identity/accounts';
@@ -56,8 +56,8 @@ function dispatcherToken(context: Context): () => Promise<string> {
   return async () => {
     const now = context.clock.now();
     if (held.renewAt <= now) {
-      const { accessToken } = await write(context, (opened) =>
-        startSession(opened, { subject: subjectOf(dispatcher.email) }),
+      const { accessToken } = await transact(context, (write) =>
+        startSession(write, { subject: subjectOf(dispatcher.email) }),
       );
       held = { token: accessToken, renewAt: shift(now, SIGN_IN_EVERY_MS) };
     }

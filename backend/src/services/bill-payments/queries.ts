@@ -1,0 +1,56 @@
+import {
+  spanOfDay,
+  type BillFilter,
+  type BillPayment,
+  type BillPaymentDetail,
+  type Instant,
+  type Page,
+} from '@delivery-ops/domain';
+import { found } from '../../core/errors';
+import type { Db } from '../../database/database';
+import { readPage } from '../../database/paging';
+import { endingsOf, keysOf, keyStartingWith, searchPage } from '../../database/text-search';
+import type { Context } from '../../kernel/context';
+import { findBillDetail, searchBills, type BillRow } from '../../repositories/bill-payments';
+
+export type Bill = BillRow & BillPaymentDetail;
+
+/** Texts as they are stored for search and searched for: case, spacing and dashes do not count. */
+function searchable(text: string): string {
+  return text.toLowerCase().replace(/[\s#().+-]/g, '');
+}
+
+/** What people read out is found by any part. Our own long refs are only ever pasted whole. */
+export function searchKeysOf({ id, customerName, customerRef, attemptLog }: Bill): string {
+  const spoken = [id, customerName, customerRef, ...attemptLog.map((one) => one.providerRef ?? '')];
+  const pasted = attemptLog.map(({ ref }) => searchable(ref));
+  return keysOf([...spoken.flatMap((word) => endingsOf(searchable(word))), ...pasted]);
+}
+
+export function listBills(
+  { database, clock, settings }: Context,
+  filter: BillFilter,
+): Promise<Page<BillPayment>> {
+  const typed = searchable(filter.q ?? '');
+  const wanted = typed ? keyStartingWith(typed) : undefined;
+  return readPage(filter, 'sortedBy', async (window) => {
+    const rows = await searchPage(wanted, window, (search) =>
+      searchBills(database.db, {
+        ...search,
+        ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+        category: filter.category,
+        statuses: filter.status,
+        billerName: filter.billerName,
+        attentionBy: filter.attention ? clock.now() : undefined,
+      }),
+    );
+    const sortTime = (row: (typeof rows)[number]): Instant =>
+      (filter.attention && row.waitingSince) || row.createdAt;
+    return rows.map((row) => Object.assign(row, { sortedBy: sortTime(row) }));
+  });
+}
+
+export async function readBill(db: Db, id: string): Promise<Bill> {
+  const { refunds, token, ...bill } = found(await findBillDetail(db, { id }), 'bill payment');
+  return { ...bill, refund: refunds[0], hasToken: token !== null };
+}

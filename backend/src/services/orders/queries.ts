@@ -1,0 +1,76 @@
+import {
+  can,
+  MIN_CODE_SEARCH,
+  order as orderSchema,
+  searchableCode,
+  spanOfDay,
+  stuckThreshold,
+  type Order,
+  type OrderDetail,
+  type OrderFilter,
+  type Page,
+  type Role,
+} from '@delivery-ops/domain';
+import { found } from '../../core/errors';
+import type { Db } from '../../database/database';
+import { readPage } from '../../database/paging';
+import {
+  endingsOf,
+  keyEqualTo,
+  keysOf,
+  keyStartingWith,
+  searchPage,
+} from '../../database/text-search';
+import type { Context } from '../../kernel/context';
+import type { Write } from '../../kernel/write';
+import { findOrderDetail, searchOrders } from '../../repositories/orders';
+
+export function listOrders(
+  { database, clock, settings }: Context,
+  filter: OrderFilter,
+): Promise<Page<Order>> {
+  return readPage(filter, filter.stuck ? 'waitingSince' : 'createdAt', (window) =>
+    searchPage(wantedKeyOf(filter.q ?? ''), window, (search) =>
+      searchOrders(database.db, {
+        ...search,
+        ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+        vertical: filter.vertical,
+        statuses: filter.status,
+        stuckThreshold: filter.stuck ? stuckThreshold(clock.now()) : undefined,
+      }),
+    ),
+  );
+}
+
+export function searchKeysOfCode(code: string): string {
+  return keysOf(endingsOf(searchableCode(code), MIN_CODE_SEARCH));
+}
+
+function wantedKeyOf(typed: string): string | undefined {
+  const code = searchableCode(typed);
+  if (code === '') return undefined;
+  return code.length < MIN_CODE_SEARCH ? keyEqualTo(code) : keyStartingWith(code);
+}
+
+export async function getOrder(context: Context, role: Role, id: string): Promise<OrderDetail> {
+  const order = await readOrder(context.database.db, id);
+  if (can(role, 'orders.manage')) return order;
+  return { ...order, customerPhone: undefined, riderPhone: undefined };
+}
+
+export async function readOrder(db: Db, id: string): Promise<OrderDetail> {
+  const row = found(await findOrderDetail(db, { id }), 'order');
+  return {
+    ...row,
+    customerPhone: row.customerPhone ?? undefined,
+    riderPhone: row.riderPhone ?? undefined,
+  };
+}
+
+/** Tells the platform and the phones how a write left an order. Staff notes stay out of the feed. */
+export async function emitOrderChanged(write: Write, id: string): Promise<OrderDetail> {
+  const order = await readOrder(write.db, id);
+  await write.addToFeed('order.changed', id, orderSchema.parse(order));
+  write.notifyStaff('orders', { id });
+  return order;
+}

@@ -1,0 +1,18 @@
+import type { RiderDetail, RiderProfile } from '@delivery-ops/domain';
+import type { Context } from '../../kernel/context';
+import { transact } from '../../kernel/write';
+import { upsertRider } from '../../repositories/riders';
+import { registerBankAccount } from '../payments/bank-accounts';
+import { emitRiderChanged } from './queries';
+
+export async function saveRider(
+  context: Context,
+  id: string,
+  { bank, ...profile }: RiderProfile,
+): Promise<RiderDetail> {
+  const account = bank && (await registerBankAccount(context, bank));
+  return transact(context, async (write) => {
+    await upsertRider(write.db, id, { ...profile, ...account }, write.now);
+    return emitRiderChanged(write, id);
+  });
+}

@@ -1,0 +1,58 @@
+import {
+  limits,
+  silenceThreshold,
+  type Coordinates,
+  type Instant,
+  type Page,
+  type Rider,
+  type RiderDetail,
+  type RiderFilter,
+} from '@delivery-ops/domain';
+import { found } from '../../core/errors';
+import type { Db } from '../../database/database';
+import { containing } from '../../database/expressions';
+import { readPage } from '../../database/paging';
+import type { Context } from '../../kernel/context';
+import type { Write } from '../../kernel/write';
+import { findPickupPoints } from '../../repositories/pickup-points';
+import { findRiderDetail, searchRiders } from '../../repositories/riders';
+
+export async function listPickupPoints({ database }: Context): Promise<{ items: Coordinates[] }> {
+  return { items: await findPickupPoints(database.db, {}) };
+}
+
+export function listRiders(
+  { database, clock }: Context,
+  filter: RiderFilter,
+): Promise<Page<Rider>> {
+  const { q, status, online } = filter;
+  const page = online ? { ...filter, limit: limits.onlineRiders } : filter;
+  // A local number's leading zero is not part of its international form.
+  const digits = q?.replace(/[\s().-]/g, '').replace(/^0/, '');
+  return readPage(page, 'createdAt', (window) =>
+    searchRiders(database.db, {
+      ...window,
+      silentBefore: silenceThreshold(clock.now()),
+      statuses: status,
+      online,
+      namePattern: q ? containing(q) : undefined,
+      phonePattern: digits ? containing(digits) : undefined,
+    }),
+  );
+}
+
+async function readRider(db: Db, id: string, now: Instant): Promise<RiderDetail> {
+  return found(await findRiderDetail(db, { id, silentBefore: silenceThreshold(now) }), 'rider');
+}
+
+/** Tells the platform and the phones how a write left a rider. */
+export async function emitRiderChanged(write: Write, id: string): Promise<RiderDetail> {
+  const rider = await readRider(write.db, id, write.now);
+  await write.addToFeed('rider.changed', id, rider);
+  write.notifyStaff('riders', { id });
+  return rider;
+}
+
+export function getRider({ database, clock }: Context, id: string): Promise<RiderDetail> {
+  return readRider(database.db, id, clock.now());
+}
