@@ -9,6 +9,7 @@ export * from './bank';
 export * from './bill-payments/routes';
 export * from './bill-payments/rules';
 export * from './bill-payments/schemas';
+export * from './bulk';
 export * from './change-feed/routes';
 export * from './dashboard/routes';
 export * from './errors';

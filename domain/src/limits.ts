@@ -3,7 +3,7 @@ export const limits = {
   itemsPerOrder: 200,
   noteCharacters: 2000,
   positionsPerBatch: 1000,
-  recordsPerBulkCall: 20,
+  recordsPerBulkCall: 200,
   rowsPerPage: 200,
   pickupPoints: 2000,
   onlineRiders: 5000,

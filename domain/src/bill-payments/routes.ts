@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bulkResult } from '../bulk';
 import {
   businessDay,
   byId,
@@ -50,9 +51,6 @@ const bulkBillAction = z.object({
     .max(limits.recordsPerBulkCall, `At most ${limits.recordsPerBulkCall} records a bulk call`),
 });
 export type BulkBillAction = z.output<typeof bulkBillAction>;
-
-const bulkResult = z.object({ id: z.string(), ok: z.boolean(), message: z.string().optional() });
-export type BulkResult = z.infer<typeof bulkResult>;
 
 const read = { method: 'GET', access: 'billPayments.manage', refreshOn: ['billPayments'] } as const;
 

@@ -1,0 +1,40 @@
+import type { BulkReply, BulkResult } from '@delivery-ops/domain';
+import { Refusal } from '../core/errors';
+import type { Context } from './context';
+import { refuseIfKeyUsed, requestKeyOf, withReplay } from './idempotency';
+import { transactAsStaff, type Actor } from './write';
+
+/** A refusal is the record's result. Any other failure is thrown. */
+export async function resultOf(id: string, act: () => Promise<unknown>): Promise<BulkResult> {
+  try {
+    await act();
+    return { id, ok: true };
+  } catch (error) {
+    if (error instanceof Refusal) return { id, ok: false, message: error.message };
+    throw error;
+  }
+}
+
+/**
+ * Does a single record's action to each item in turn, so the earlier of two rivals wins. Each
+ * commits on its own, under its own key, so a call that was cut short can be sent again.
+ */
+export async function actOnEach<Item extends { id: string }>(
+  context: Context,
+  actor: Actor,
+  items: readonly Item[],
+  act: (actor: Actor, item: Item) => Promise<unknown>,
+): Promise<BulkReply> {
+  const { staff, requestKey: callKey } = actor;
+  await refuseIfKeyUsed(context, callKey);
+
+  const results: BulkResult[] = [];
+  for (const [place, item] of items.entries()) {
+    const requestKey =
+      callKey && requestKeyOf(staff.id, `${callKey.keyDigest}/${place}`, callKey.requestDigest);
+    const actOnce = () =>
+      withReplay(context, requestKey, () => act({ ...actor, requestKey }, item));
+    results.push(await resultOf(item.id, actOnce));
+  }
+  return transactAsStaff(context, actor, () => Promise.resolve({ results }));
+}
