@@ -6,10 +6,10 @@ import {
   type RouteReply,
   type RouteSpec,
 } from '@delivery-ops/domain';
-import { randomUUID } from 'expo-crypto';
 import { queryClient } from './cache';
 import { call } from './client';
 import { failureOf } from './failure';
+import { intentOf } from './intents';
 import { refreshReads } from './refresh';
 
 export type Write = <Name extends RouteName>(
@@ -17,35 +17,46 @@ export type Write = <Name extends RouteName>(
   input: RouteInput<Name>,
 ) => Promise<RouteReply<Name>>;
 
-/** An action replies with its record, which the record's own screen can show without a fetch. */
-function showReply(name: RouteName, reply: unknown): void {
-  const { id } = reply as { id?: string };
-  for (const [readName, route] of Object.entries<RouteSpec>(routes)) {
-    if (id && route.method === 'GET' && route.output === routes[name].output) {
-      queryClient.setQueryData([readName, { params: { id } }], reply);
-    }
-  }
+interface RecordState {
+  id?: string;
+  status?: string;
+  version?: number;
+}
+
+/** An action replies with its record. This is the route that reads the same record. */
+function detailReadOf(action: RouteName): RouteName | undefined {
+  const readsIt = ([, { method, output }]: [string, RouteSpec]): boolean =>
+    method === 'GET' && output === routes[action].output;
+  return Object.entries<RouteSpec>(routes).find(readsIt)?.[0] as RouteName | undefined;
 }
 
 /**
- * One writer serves one dialog or form. A request keeps its idempotency key until it succeeds, so
- * sending it again after a lost reply cannot do the thing twice.
+ * Sends actions so that a lost reply cannot do one twice. The answer to a second sending may be
+ * the first one's, so the record is read afresh, and `onMovedOn` hears if it has changed since.
  */
-export function createWriter(): Write {
-  const keys = new Map<string, string>();
-  return async (name, input) => {
-    const request = JSON.stringify([name, input]);
-    const key = keys.get(request) ?? randomUUID();
-    keys.set(request, key);
-    const send = () => call(name, input, { [IDEMPOTENCY_HEADER]: key });
+export function createWriter(onMovedOn?: () => void): Write {
+  return async <Name extends RouteName>(name: Name, input: RouteInput<Name>) => {
+    const intent = intentOf(name, input);
+    function send(): Promise<RouteReply<Name>> {
+      intent.sendings += 1;
+      return call(name, input, { [IDEMPOTENCY_HEADER]: intent.key });
+    }
+
     try {
       const reply = await send().catch((error: unknown) => {
         if (failureOf(error).code !== 'unreachable') throw error;
         return send();
       });
-      keys.delete(request);
-      showReply(name, reply);
-      return reply;
+      const { id, status, version } = reply as RecordState;
+      const read = detailReadOf(name);
+      let record = reply as RecordState;
+      if (id && read) {
+        if (intent.sendings > 1) record = (await call(read, { params: { id } })) as RecordState;
+        if (record.status !== status || record.version !== version) onMovedOn?.();
+        queryClient.setQueryData([read, { params: { id } }], record);
+      }
+      intent.fulfil();
+      return record as RouteReply<Name>;
     } finally {
       refreshReads();
     }

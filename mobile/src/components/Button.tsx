@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text, useInk, type Ink } from './Text';
@@ -13,6 +13,9 @@ const kinds = {
 
 const unavailable = { surface: 'border-line bg-muted opacity-70', ink: 'secondary' } as const;
 
+/** While false, the buttons inside look as usual and cannot be pressed. */
+export const TakesPresses = createContext(true);
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -22,6 +25,8 @@ export interface ButtonProps {
   compact?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** For a button that shows or hides something. */
+  expanded?: boolean;
   /** Read out in place of a label that makes sense only beside its row. */
   spokenLabel?: string;
   className?: string;
@@ -35,18 +40,21 @@ export function Button({
   compact = false,
   disabled = false,
   busy = false,
+  expanded,
   spokenLabel = label,
   className = '',
 }: ButtonProps): ReactElement {
   const { surface, ink } = disabled ? unavailable : kinds[kind];
   const color = useInk(ink);
+  const takesPresses = use(TakesPresses);
   const size = compact ? 'min-h-11 rounded-md' : 'min-h-[52px] rounded-lg';
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}
-      disabled={disabled || busy}
+      aria-expanded={expanded}
+      disabled={disabled || busy || !takesPresses}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 border px-3 py-1.5 active:opacity-70 ${size} ${surface} ${className}`}
     >

@@ -1,7 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { TakesPresses } from './Button';
 import { Text } from './Text';
+
+/** The second half of a double tap must not land on a button that the first half brought up. */
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
   title: string;
@@ -13,6 +17,12 @@ interface Props {
 
 /** Open for as long as it is rendered. */
 export function Dialog({ title, onClose, buttons, children }: Props): ReactElement {
+  const [hasBeenSeen, setHasBeenSeen] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasBeenSeen(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       transparent
@@ -36,7 +46,9 @@ export function Dialog({ title, onClose, buttons, children }: Props): ReactEleme
                 </Text>
                 {children}
               </ScrollView>
-              <View className="flex-row gap-3">{buttons}</View>
+              <View className="flex-row gap-3">
+                <TakesPresses value={hasBeenSeen}>{buttons}</TakesPresses>
+              </View>
             </View>
           </View>
         </SafeAreaView>

@@ -1,5 +1,5 @@
 import { allow, isOffered } from '@delivery-ops/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -23,35 +23,66 @@ export function ActionTrigger({
 
 /** A record's actions, most likely first. The first that can be taken is the main button. */
 export function ActionBar({ actions }: { actions: readonly Action[] }): ReactElement | null {
+  const [showsRare, setShowsRare] = useState(false);
   const offered = actions.filter(({ verdict = allow }) => isOffered(verdict));
+  const usual = offered.filter(({ isRare }) => !isRare);
   const main =
-    offered.find(({ verdict = allow, destructive }) => verdict.allowed && !destructive) ??
+    usual.find(({ verdict = allow, destructive }) => verdict.allowed && !destructive) ??
+    usual[0] ??
     offered[0];
   if (!main) return null;
 
   const others = offered.filter((action) => action !== main);
-  const reasons = offered.flatMap(({ verdict = allow }) =>
+  // More would take as much room as the one action behind it.
+  const rare = others.length > 1 ? others.filter(({ isRare }) => isRare) : [];
+  const beside = others.filter((action) => !rare.includes(action));
+  const reasons = (showsRare ? offered : [...beside, main]).flatMap(({ verdict = allow }) =>
     verdict.allowed ? [] : verdict.message,
   );
-  const stacked = others.length > 1;
+  const stacked = beside.length + Math.min(rare.length, 1) > 1;
   return (
     <PinnedBar>
       {[...new Set(reasons)].map((reason) => (
         <Notice key={reason} icon="lock-closed-outline" message={reason} />
       ))}
+      {showsRare && rare.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {rare.map((action) => (
+            <SideAction
+              key={action.label}
+              {...action}
+              compact
+              onPress={() => {
+                setShowsRare(false);
+                action.onPress();
+              }}
+            />
+          ))}
+        </View>
+      )}
       <View className="flex-row flex-wrap gap-2">
-        {others.map((action) => (
-          <ActionTrigger
-            key={action.label}
-            {...action}
-            icon={undefined}
-            kind={action.destructive ? 'dangerOutline' : 'outline'}
+        {rare.length > 0 && (
+          <Button
+            kind={showsRare ? 'soft' : 'outline'}
+            icon={showsRare ? 'chevron-down' : 'ellipsis-horizontal'}
+            label="More"
+            spokenLabel="More actions"
+            expanded={showsRare}
             compact={stacked}
             className="grow"
+            onPress={() => setShowsRare(!showsRare)}
           />
+        )}
+        {beside.map((action) => (
+          <SideAction key={action.label} {...action} compact={stacked} />
         ))}
         <ActionTrigger key={main.label} {...main} className={stacked ? 'w-full' : 'grow-[3]'} />
       </View>
     </PinnedBar>
   );
+}
+
+function SideAction(action: TriggerProps): ReactElement {
+  const kind = action.destructive ? 'dangerOutline' : 'outline';
+  return <ActionTrigger {...action} icon={undefined} kind={kind} className="grow" />;
 }

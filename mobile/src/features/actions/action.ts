@@ -4,10 +4,11 @@ import type { ZodType } from 'zod';
 import { create } from 'zustand';
 import type { Write } from '../../api/writes';
 import type { Glyph } from '../../components/Icon';
+import { navigationRef } from '../../services/navigation';
 
 export interface Confirmation {
   title: string;
-  /** The record's id, where the title does not name it, so that typed words stay with the record. */
+  /** Typed words stay with the screen's record. This names the part of it, where there are several. */
   about?: string;
   message?: string;
   /** Shown under the message: a list of what is affected, say. */
@@ -23,7 +24,7 @@ export interface Confirmation {
     /** Makes the field one for a figure, which `send` gets as this reads it. */
     figure?: ZodType<string, string>;
   };
-  /** Does the deed and resolves to the toast that reports it. */
+  /** Sends the action and resolves to the toast that reports it. */
   send: (write: Write, text: string) => Promise<string | undefined>;
 }
 
@@ -34,6 +35,8 @@ export interface Action {
   destructive?: boolean;
   /** Hides the button, or disables it with the reason, as the domain's rule says. */
   verdict?: Verdict;
+  /** Keeps it behind the bar's More button. */
+  isRare?: boolean;
   /** For an action that needs no confirmation, while it is on its way. */
   busy?: boolean;
   onPress: () => void;
@@ -43,5 +46,6 @@ export const useConfirmation = create<{ asked?: Confirmation }>(() => ({}));
 
 /** Opens the one confirmation dialog. What it sends is fixed now, as the person saw the record. */
 export function askToConfirm(asked: Confirmation): void {
-  useConfirmation.setState({ asked });
+  const about = JSON.stringify([navigationRef.getCurrentRoute()?.params, asked.about]);
+  useConfirmation.setState({ asked: { ...asked, about } });
 }

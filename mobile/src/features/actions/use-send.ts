@@ -3,6 +3,8 @@ import { failureOf, type CallFailure } from '../../api/failure';
 import { createWriter, type Write } from '../../api/writes';
 import { toast } from '../../components/Toasts';
 
+const MOVED_ON = 'That went through earlier, and it has changed since';
+
 interface Sender {
   /** Toasts what the task resolves to. Ignores a second call while the first is on its way. */
   send: (task: (write: Write) => Promise<string | undefined>) => void;
@@ -12,7 +14,6 @@ interface Sender {
 }
 
 export function useSend(onFailure?: (failure: CallFailure) => void): Sender {
-  const [write] = useState(createWriter);
   const [state, setState] = useState<Omit<Sender, 'send'>>({ busy: false });
   // Two taps can land before a redraw disables the button.
   const sending = useRef(false);
@@ -21,9 +22,10 @@ export function useSend(onFailure?: (failure: CallFailure) => void): Sender {
     if (sending.current) return;
     sending.current = true;
     setState({ busy: true });
-    task(write)
+    let hasMovedOn = false;
+    task(createWriter(() => (hasMovedOn = true)))
       .then((report) => {
-        if (report) toast.success(report);
+        if (report) toast.success(hasMovedOn ? MOVED_ON : report);
         setState({ busy: false });
       })
       .catch((error: unknown) => {
