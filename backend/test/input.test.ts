@@ -34,7 +34,9 @@ describe('bad input names its field and changes nothing', () => {
     ['currency', { currency: 'USD' }, 'NGN'],
     ['customerName', { customerName: '  ' }, 'Required'],
     ['storeId', { storeId: 'nowhere' }, 'No such store'],
-    ['scheduledFor', { scheduledFor: '2030-03-16 10:00' }, 'Use a time such as'],
+    ['scheduledFor', { scheduledFor: '2030-03-16 10:00' }, 'no offset'],
+    ['scheduledFor', { scheduledFor: '2030-02-30T10:00Z' }, 'Use a time such as'],
+    ['scheduledFor', { scheduledFor: '16/03/2030 10:00' }, 'Use a time such as'],
     ['pickup.lat', { pickup: { lat: 91, lng: 3, text: 'Marina' } }, '90'],
     ['items.1.qty', { items: [item, { ...item, qty: 0 }] }, ''],
     ['items', { items: Array(201).fill(item) }, 'At most 200 items'],
@@ -106,6 +108,83 @@ test("people's text comes back as typed, and amounts, phones and times in one fo
     customerPhone: '+2348012345678',
     total: '7.50',
     scheduledFor: '2030-03-16T09:00:00.000Z',
+  });
+});
+
+describe('input as people and devices send it', () => {
+  test.each([
+    '2030-03-16T10:00+01:00',
+    '2030-03-16 10:00:00+0100',
+    '2030-03-16 10:00:00.000000+01',
+    '2030-03-16 05:30:00 -0330',
+    '2030-03-16t09:00z',
+  ])('%s is nine in the morning, UTC', async (scheduledFor) => {
+    const order = await createOrder(world, { scheduledFor });
+    expect(order.scheduledFor).toBe('2030-03-16T09:00:00.000Z');
+  });
+
+  test.each([
+    ['\u202a+234\u00a0803\u2011000\u20110001\u202c', '+2348030000001'],
+    ['+234 (0)803 000 0001', '+2348030000001'],
+    ['(+234) (0) 803.000.0001', '+2348030000001'],
+    ['(0)803 000 0001', '08030000001'],
+  ])('the phone number %s is dialled as %s', async (customerPhone, dialled) => {
+    expect((await createOrder(world, { customerPhone })).customerPhone).toBe(dialled);
+  });
+
+  test('pasted text loses its invisible marks, and an emoji keeps its joiners', async () => {
+    const pasted = {
+      code: '\u202aLG-77\u200b\u202c',
+      customerName: '\ufeffAda\u00a0Obi 👩\u200d🍳',
+    };
+    expect(await createOrder(world, pasted)).toMatchObject({
+      code: 'LG-77',
+      customerName: 'Ada Obi 👩\u200d🍳',
+    });
+    const invitation = { email: '\u200eAda@Example.test\u200b ', role: 'analyst' };
+    expect((await ok(world.admin.post('/staff', invitation))).email).toBe('ada@example.test');
+  });
+
+  test.each([null, '', ' \u200b'])('an optional field sent as %j is left out', async (blank) => {
+    const bare = { ...orderBody(), customerPhone: undefined, note: undefined };
+    const blanks = { customerPhone: blank, scheduledFor: blank, storeId: blank, note: blank };
+    const order = await ok(world.platform.post('/platform/orders', { ...bare, ...blanks }));
+    expect(order).toMatchObject({ scheduledFor: null, storeId: null, notes: [] });
+    expect(await ok(world.platform.post('/platform/orders', bare))).toEqual(order);
+
+    const { id, name, phone, vehicle } = await onlineRider(world, { rating: 4.5 });
+    for (const bank of [blank, { bankCode: blank, accountNumber: blank }]) {
+      const profile = { name, phone, vehicle, rating: blank, verticals: blank, bank };
+      expect((await ok(world.platform.put(`/platform/riders/${id}`, profile))).rating).toBe(4.5);
+    }
+  });
+
+  test('an empty filter is no filter', async () => {
+    const unfiltered = await ok(world.ops.get('/orders'));
+    const emptied = '/orders?status=&vertical=&date=&q=&stuck=&limit=&cursor=';
+    expect(await ok(world.ops.get(emptied))).toEqual(unfiltered);
+  });
+
+  test('a customerId is any text, on a bill as on an order', async () => {
+    const customer = { customerId: 'idp|64f1', customerName: 'Ada Obi' };
+    const biller = { category: 'tv', billerName: 'Sky Dish', customerRef: '70123', amount: '9.00' };
+    const bill = { id: 'bill-of-idp', ...customer, ...biller };
+    expect(await ok(world.platform.post('/platform/bill-payments', bill))).toMatchObject(customer);
+    expect(await createOrder(world, customer)).toMatchObject(customer);
+  });
+
+  test.each([
+    ['0123456789', '0123456789'],
+    ['0123456789', '000013'],
+    ['GTB 0123456789', '9876543210'],
+    ['31926819', '31926819'],
+  ])('the bank code %s is refused as an account number', async (bankCode, accountNumber) => {
+    const rider = { name: 'Sani', phone: '08030000001', vehicle: 'car' };
+    const reply = await world.platform.put('/platform/riders/sani', {
+      ...rider,
+      bank: { bankCode, accountNumber },
+    });
+    expectRefusal(reply, 'bank.bankCode', 'looks like an account number');
   });
 });
 

@@ -8,7 +8,12 @@ export async function registerDocs(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Delivery Operations Admin', version: '1' },
+      info: {
+        title: 'Delivery Operations Admin',
+        version: '1',
+        description:
+          'An optional field may be absent, null or empty text. All three mean the same.',
+      },
       components: { securitySchemes: { accessToken: bearer, platformKey: bearer } },
     },
     transform: jsonSchemaTransform,

@@ -1,3 +1,4 @@
+import { withoutBlanks } from '@delivery-ops/domain';
 import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -8,7 +9,8 @@ const MAX_REPORTED_PROBLEMS = 20;
 /** Makes Fastify parse requests with the route table's schemas, and write only declared fields. */
 export function useZodSchemas(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'input' }) => (input: unknown) => {
-    const parsed = schema.safeParse(input ?? {});
+    const given = httpPart === 'headers' ? input : withoutBlanks(schema, input ?? {});
+    const parsed = schema.safeParse(given);
     if (parsed.success) return { value: parsed.data };
     const problems = parsed.error.issues
       .slice(0, MAX_REPORTED_PROBLEMS)

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, nameText, recordId, requiredText } from '../fields';
+import { customerId, instant, nameText, recordId, requiredText } from '../fields';
 import { amount, money } from '../money';
 import { paymentAttempt, paymentCase, reconciliation } from '../payments/schemas';
 
@@ -13,7 +13,7 @@ export type BillStatus = z.infer<typeof billStatus>;
 
 export const newBillPayment = z.object({
   id: recordId,
-  customerId: recordId,
+  customerId,
   customerName: nameText,
   category: billCategory,
   billerName: nameText,

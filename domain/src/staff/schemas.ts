@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, nameText } from '../fields';
+import { instant, nameText, pastedText } from '../fields';
 import { amountOrZero, money } from '../money';
 import { role } from '../permissions';
 
@@ -15,9 +15,7 @@ export const staffMember = z.object({
 });
 export type StaffMember = z.infer<typeof staffMember>;
 
-export const emailAddress = z
-  .string()
-  .trim()
+export const emailAddress = pastedText
   .toLowerCase()
   .max(254)
   .regex(z.regexes.email, 'Use an address such as ada@example.com');
