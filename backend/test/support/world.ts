@@ -42,7 +42,7 @@ export async function ok(call) {
  * A stand-in on its own database for one test file, with a client for each caller: `admin`, `ops`,
  * `partners`, `finance`, `analyst`, `platform`, `anonymous`, and `switches` for `/stand-in/…`.
  */
-export function useWorld(options = {}) {
+export function useWorld(options = {}, openDatabase = openTestDatabase) {
   const world = {
     withToken: (token) => clientFor(`${world.url}/api/v1`, token),
     async signIn(email) {
@@ -58,7 +58,7 @@ export function useWorld(options = {}) {
   };
 
   beforeAll(async () => {
-    world.database = await openTestDatabase();
+    world.database = await openDatabase();
     // Mid-morning, so that no test meets midnight by accident.
     const startAt = '2030-03-15T09:00:00.000Z';
     Object.assign(world, await startStandIn({ database: world.database, startAt, ...options }));
