@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { httpPaymentProvider } from '../src/providers/payments';
 import { ok, useWorld } from './support/world';
 
@@ -42,26 +42,20 @@ const mishaps = [
   [503, (reply) => reply.end(`x${ACCOUNT}`)],
   [503, (reply) => reply.end(JSON.stringify({ recipientRef: `044-${ACCOUNT}` }))],
   [503, (reply) => reply.destroy()],
-  [503, (_reply, _asked, timeout) => timeout.abort(new DOMException('Timed out', 'TimeoutError'))],
+  [503, () => 'never answers'],
 ];
 
 async function sendThroughMishaps() {
-  let [mishap, timeout] = [];
-  const timeouts = vi.spyOn(AbortSignal, 'timeout');
-  timeouts.mockImplementation(() => (timeout = new AbortController()).signal);
-  const provider = createServer(async (request, reply) =>
-    mishap(reply, await text(request), timeout),
-  );
+  let mishap;
+  const provider = createServer(async (request, reply) => mishap(reply, await text(request)));
   await once(provider.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    timeouts.mockRestore();
-    provider.close().closeAllConnections();
-  });
+  onTestFinished(() => void provider.close().closeAllConnections());
   const url = `http://127.0.0.1:${provider.address().port}`;
   const { createRecipient } = httpPaymentProvider({
     url,
     key: 'key',
     callbackSecret: 'whsec_c2VjcmV0',
+    timeoutMs: 500,
   });
   world.context.payments.createRecipient = createRecipient;
 

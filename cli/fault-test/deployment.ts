@@ -2,6 +2,7 @@ import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openPostgres } from '@delivery-ops/backend/database/postgres';
 import { createPlatformKey } from '@delivery-ops/backend/services/platform-keys/keys';
 import { grantSuperAdmin } from '@delivery-ops/backend/services/staff/first-admin';
+import { booksInMemory } from '@delivery-ops/sandbox/payments/books';
 import { SandboxProvider } from '@delivery-ops/sandbox/payments/provider';
 import { choosePort } from '@delivery-ops/sandbox/ports';
 import { startPostgresCluster } from '@delivery-ops/sandbox/postgres-cluster';
@@ -40,15 +41,11 @@ async function startNode(env, PORT) {
 
 /** Two `serve` processes that start at once on a new PostgreSQL, and a payment provider. */
 export async function startDeployment(decide) {
-  // The provider keeps its books on a server of its own, which outlives the faults.
-  const [{ cluster, database }, books] = await Promise.all([
-    startDatabase({ max_connections: 300 }),
-    startDatabase({ fsync: 'off' }),
-  ]);
+  const { cluster, database } = await startDatabase({ max_connections: 300 });
   const base = await settingsFor(cluster.url);
   const [clock, timeZone] = [systemClock, base.TIME_ZONE];
   const provider = new SandboxProvider({
-    db: books.database.db,
+    books: booksInMemory(),
     clock,
     timeZone,
     origin: base.PUBLIC_URL,

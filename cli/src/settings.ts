@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { defaultRateLimits } from '@delivery-ops/backend/core/settings';
-import { currencyCode } from '@delivery-ops/domain';
+import { defaultPace } from '@delivery-ops/backend/providers/payments';
+import { currencyCode, SECOND } from '@delivery-ops/domain';
 import { z } from 'zod';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -80,6 +81,8 @@ export const serveEnvironment = databaseEnvironment.extend({
   PAYMENTS_CALLBACK_SECRET: z
     .string()
     .refine(isSigningSecret, 'Use whsec_ and at least 24 bytes in base64'),
+  PAYMENTS_TIMEOUT: wholeNumber(1, 300).default(defaultPace.timeoutMs / SECOND),
+  PAYMENTS_CONCURRENCY: wholeNumber(1, 1000).default(defaultPace.concurrency),
   CURRENCY: z.string().toUpperCase().pipe(currencyCode),
   TIME_ZONE: timeZone,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtps://user:password@host' }).optional(),

@@ -1,22 +1,38 @@
 import {
-  amount,
-  attemptState,
-  freeText,
   SECOND,
+  type BankAccount,
   type BillCategory,
   type BusinessDay,
   type Money,
 } from '@delivery-ops/domain';
-import pLimit from 'p-limit';
 import { Webhook } from 'standardwebhooks';
-import { z } from 'zod';
 import { Refusal } from '../core/errors';
+import { CallQueue, URGENT, type LaneName } from './call-queue';
+import {
+  parseReply,
+  readBalance,
+  readOperation,
+  readRecipientRef,
+  readStatementPage,
+  type Operation,
+  type StatementPage,
+} from './payment-replies';
 
-const CALLS_AT_ONCE = 16;
-const CALL_TIMEOUT_MS = 5 * SECOND;
+export type { Operation };
+
+export const defaultPace = { timeoutMs: 60 * SECOND, concurrency: 64 };
+/** Within the 15 seconds after which the app gives up on its own request. */
+const PERSON_WAITS_MS = 10 * SECOND;
 
 export type Destination =
-  { category: BillCategory; billerName: string; customerRef: string } | { recipientRef: string };
+  | {
+      category: BillCategory;
+      billerName: string;
+      customerRef: string;
+      productCode?: string;
+      customerPhone?: string;
+    }
+  | { recipientRef: string };
 
 export interface OperationRequest {
   kind: 'bill' | 'payout';
@@ -25,83 +41,140 @@ export interface OperationRequest {
   destination: Destination;
 }
 
-const providerText = freeText(2000);
-
-const operation = z.object({
-  ref: freeText(200),
-  state: attemptState,
-  amount,
-  providerRef: providerText.nullish(),
-  reason: providerText.nullish(),
-  token: providerText.nullish(),
-});
-export type Operation = z.infer<typeof operation>;
-
-const statementPage = z.object({ items: z.array(operation), nextCursor: z.string().nullish() });
-const recipient = z.object({ recipientRef: providerText.min(1) });
-
 /** A timeout, an error status or an unreadable reply. It says nothing about the money. */
-export class ProviderSilence extends Refusal {
-  constructor(override readonly cause: unknown) {
+export class ProviderUnreachable extends Refusal {
+  constructor(override readonly cause?: unknown) {
     super('provider_unreachable', 'The payment provider could not be reached. Try again shortly');
   }
 }
 
-/** Every call answers within 5 seconds, or rejects with `ProviderSilence`. */
-export interface PaymentProvider {
-  send(ref: string, request: OperationRequest): Promise<Operation>;
-  /** Null when the provider has no record of the ref. */
-  find(ref: string): Promise<Operation | null>;
-  readStatement(date: BusinessDay, cursor?: string): Promise<z.infer<typeof statementPage>>;
-  /** Null when the provider refuses the account. Its own words are dropped: they may quote it. */
-  createRecipient(bank: { bankCode: string; accountNumber: string }): Promise<string | null>;
-  hasSigned(body: string, headers: Record<string, string>): boolean;
+interface Lookup {
+  /** The provider has shown the ref before, so a web page that says 404 is a proxy's. */
+  acknowledged?: boolean;
+  /** Keeps the call in its biller's lane. */
+  destination?: Destination;
+  /** A person waits: the call goes first, and is given up after 10 seconds. */
+  urgent?: boolean;
 }
 
-export interface PaymentProviderSettings {
+/** Every call waits for its turn, and rejects with `ProviderUnreachable` if it gets no answer. */
+export interface PaymentProvider {
+  /** Sending a ref that is already on its way joins that call. */
+  send(ref: string, request: OperationRequest): Promise<Operation>;
+  /** Null when the provider has no record of the ref. */
+  find(ref: string, lookup?: Lookup): Promise<Operation | null>;
+  /** Whether a call about the ref is waiting or under way on this node. */
+  isBusyWith(ref: string): boolean;
+  readStatement(date: BusinessDay, cursor?: string): Promise<StatementPage>;
+  /** Null when the provider keeps no float for us. */
+  readBalance(): Promise<Money | null>;
+  /** Null when the provider refuses the account. Its own words are dropped: they may quote it. */
+  createRecipient(account: BankAccount & { name: string }): Promise<string | null>;
+  hasSigned(body: string, headers: Record<string, string>): boolean;
+  /** For shutdown: gives up the calls that no person waits for. Their attempts stay open. */
+  close(): void;
+}
+
+export interface PaymentProviderSettings extends Partial<typeof defaultPace> {
   url: string;
   key: string;
   callbackSecret: string;
 }
 
-export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentProvider {
-  const inTurn = pLimit(CALLS_AT_ONCE);
-  const callbacks = new Webhook(settings.callbackSecret);
-  const base = settings.url.replace(/\/+$/, '');
+interface Reply {
+  status: number;
+  isWebPage: boolean;
+  /** Throws unless the status is a success and the body is JSON. */
+  json(): unknown;
+}
 
-  function call<Result>(
-    method: string,
-    path: string,
-    read: (reply: Response) => Promise<Result>,
-    body?: object,
-  ): Promise<Result> {
-    // Started before queueing, so that waiting for a turn counts towards the timeout.
-    const signal = AbortSignal.timeout(CALL_TIMEOUT_MS);
-    const headers = {
-      authorization: `Bearer ${settings.key}`,
-      ...(body && { 'content-type': 'application/json' }),
-    };
-    const request = { method, headers, signal, body: JSON.stringify(body) };
-    return inTurn(() => fetch(base + path, { ...request, redirect: 'error' }).then(read)).catch(
-      (cause: unknown) => Promise.reject(new ProviderSilence(cause)),
-    );
+interface Call<Result> {
+  lane: LaneName;
+  method?: 'PUT' | 'POST';
+  path: string;
+  body?: object;
+  read(reply: Reply): Result;
+}
+
+export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentProvider {
+  const { timeoutMs, concurrency } = { ...defaultPace, ...settings };
+  const queue = new CallQueue(concurrency);
+  const callbacks = new Webhook(settings.callbackSecret);
+  const unattended = new Set<AbortController>();
+  const sends = new Map<string, Promise<Operation>>();
+  const lookups = new Map<string, Promise<unknown>>();
+  let isClosed = false;
+
+  async function call<Result>(request: Call<Result>): Promise<Result> {
+    const isUrgent = request.lane === URGENT;
+    const ending = new AbortController();
+    const timeOutAfter = (ms: number) => setTimeout(() => ending.abort(new Error('Timed out')), ms);
+    const timers = isUrgent ? [timeOutAfter(PERSON_WAITS_MS)] : [];
+    if (!isUrgent) unattended.add(ending);
+    try {
+      if (isClosed && !isUrgent) throw shuttingDown();
+      const reply = await queue.run(request.lane, ending.signal, () => {
+        timers.push(timeOutAfter(timeoutMs));
+        return exchange(settings, request, ending.signal);
+      });
+      return request.read(reply);
+    } catch (cause) {
+      throw new ProviderUnreachable(cause);
+    } finally {
+      timers.forEach(clearTimeout);
+      unattended.delete(ending);
+    }
   }
 
-  const operationPath = (ref: string): string => `/operations/${encodeURIComponent(ref)}`;
-  const recordOf = (ref: string) => readAs(operation.refine((record) => record.ref === ref));
-
   return {
-    send: (ref, request) => call('PUT', operationPath(ref), recordOf(ref), request),
-    find: (ref) =>
-      call('GET', operationPath(ref), (reply) =>
-        reply.status === 404 ? reply.text().then(() => null) : recordOf(ref)(reply),
+    send: (ref, body) =>
+      sends.get(ref) ??
+      keepWhileRunning(
+        sends,
+        ref,
+        call({
+          lane: laneOf(body.destination),
+          method: 'PUT',
+          path: operationPath(ref),
+          body,
+          read: (reply) => readOperation(ref, reply.json()),
+        }),
       ),
-    readStatement(date, cursor) {
-      const query = new URLSearchParams({ date, ...(cursor && { cursor }) });
-      return call('GET', `/statement?${query.toString()}`, readAs(statementPage));
-    },
-    createRecipient: ({ bankCode, accountNumber }) =>
-      call('POST', '/recipients', readRecipientRef, { bankCode, accountNumber }),
+    find: (ref, { acknowledged, destination, urgent } = {}) =>
+      keepWhileRunning(
+        lookups,
+        ref,
+        call({
+          lane: urgent ? URGENT : laneOf(destination),
+          path: operationPath(ref),
+          read: (reply) =>
+            reply.status === 404 && !(acknowledged && reply.isWebPage)
+              ? null
+              : readOperation(ref, reply.json()),
+        }),
+      ),
+    isBusyWith: (ref) => sends.has(ref) || lookups.has(ref),
+    readStatement: (date, cursor) =>
+      call({
+        lane: 'account',
+        path: `/statement?${new URLSearchParams({ date, ...(cursor && { cursor }) }).toString()}`,
+        read: (reply) => readStatementPage(reply.json()),
+      }),
+    readBalance: () =>
+      call({
+        lane: 'account',
+        path: '/balance',
+        read: (reply) => (reply.status === 404 ? null : readBalance(reply.json())),
+      }),
+    createRecipient: ({ bankCode, accountNumber, name }) =>
+      call({
+        lane: URGENT,
+        method: 'POST',
+        path: '/recipients',
+        body: { bankCode, accountNumber, name },
+        read: (reply) =>
+          [400, 422].includes(reply.status) ? null : readRecipientRef(reply.json()),
+      }),
     hasSigned(body, headers) {
       try {
         callbacks.verify(body, headers);
@@ -110,18 +183,53 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
         return false;
       }
     },
+    close() {
+      isClosed = true;
+      for (const ending of unattended) ending.abort(shuttingDown());
+    },
   };
 }
 
-async function readRecipientRef(reply: Response): Promise<string | null> {
-  if (reply.status === 400 || reply.status === 422) return reply.text().then(() => null);
-  return (await readAs(recipient)(reply)).recipientRef;
+const shuttingDown = (): Error => new Error('The server is shutting down');
+const operationPath = (ref: string): string => `/operations/${encodeURIComponent(ref)}`;
+
+function laneOf(destination?: Destination): LaneName {
+  if (!destination) return 'lookups';
+  return 'billerName' in destination ? `biller ${destination.billerName}` : 'payouts';
 }
 
-function readAs<Result>(schema: z.ZodType<Result>): (reply: Response) => Promise<Result> {
-  return async (reply) => {
-    const text = await reply.text();
-    if (!reply.ok) throw new Error(`The provider answered ${reply.status}`);
-    return schema.parse(JSON.parse(text));
+function keepWhileRunning<Result>(
+  calls: Map<string, Promise<unknown>>,
+  ref: string,
+  call: Promise<Result>,
+): Promise<Result> {
+  const kept: Promise<Result> = call.finally(() => calls.get(ref) === kept && calls.delete(ref));
+  calls.set(ref, kept);
+  return kept;
+}
+
+async function exchange(
+  { url, key }: PaymentProviderSettings,
+  { method, path, body }: Call<unknown>,
+  signal: AbortSignal,
+): Promise<Reply> {
+  const response = await fetch(url.replace(/\/+$/, '') + path, {
+    method,
+    headers: {
+      authorization: `Bearer ${key}`,
+      ...(body && { 'content-type': 'application/json' }),
+    },
+    body: JSON.stringify(body),
+    redirect: 'error',
+    signal,
+  });
+  const text = await response.text();
+  return {
+    status: response.status,
+    isWebPage: text.trimStart().startsWith('<'),
+    json() {
+      if (!response.ok) throw new Error(`The provider answered ${response.status}`);
+      return parseReply(text);
+    },
   };
 }

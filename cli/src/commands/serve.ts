@@ -4,6 +4,7 @@ import { smtpMailer } from '@delivery-ops/backend/providers/mail';
 import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer } from '@delivery-ops/backend/server';
 import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in/authorization';
+import { SECOND } from '@delivery-ops/domain';
 import { Command } from 'commander';
 import { openMigrated } from '../database';
 import { closeOnSignal } from '../lifetime';
@@ -17,6 +18,13 @@ export const serveCommand = new Command('serve')
     const env = readEnvironment(serveEnvironment);
     const sender = env.MAIL_FROM ?? `no-reply@${new URL(env.PUBLIC_URL).hostname}`;
     const database = await openMigrated(env.DATABASE_URL, env.DATABASE_POOL_SIZE);
+    const payments = httpPaymentProvider({
+      url: env.PAYMENTS_URL,
+      key: env.PAYMENTS_KEY,
+      callbackSecret: env.PAYMENTS_CALLBACK_SECRET,
+      timeoutMs: env.PAYMENTS_TIMEOUT * SECOND,
+      concurrency: env.PAYMENTS_CONCURRENCY,
+    });
     const { app } = await createServer({
       database,
       clock: systemClock,
@@ -28,11 +36,7 @@ export const serveCommand = new Command('serve')
         },
         callbackUrlOf(env.PUBLIC_URL),
       ),
-      payments: httpPaymentProvider({
-        url: env.PAYMENTS_URL,
-        key: env.PAYMENTS_KEY,
-        callbackSecret: env.PAYMENTS_CALLBACK_SECRET,
-      }),
+      payments,
       mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender, env.PUBLIC_URL) : undefined,
       settings: {
         currency: env.CURRENCY,
@@ -52,6 +56,7 @@ export const serveCommand = new Command('serve')
       },
     });
     closeOnSignal(async () => {
+      payments.close();
       await app.close();
       await database.close();
     });

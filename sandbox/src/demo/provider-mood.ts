@@ -2,6 +2,7 @@ import type { OperationRequest } from '@delivery-ops/backend/providers/payments'
 import type { Outcome } from '../payments/provider';
 
 export const TROUBLED_BILLER = 'Lagoon Electric';
+export const DEMO_FLOAT = '48500000.00';
 
 /** Mostly healthy, with one biller having a bad day. */
 export function demoOutcomeOf({ destination }: OperationRequest): Outcome {

@@ -4,13 +4,13 @@ import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
 import { createServer, type Server } from '@delivery-ops/backend/server';
 import { APP_REDIRECT_PATH, MINUTE } from '@delivery-ops/domain';
 import { localSignIn } from '../identity/local-sign-in';
-import { adoptSeededAttempts } from '../payments/books';
+import { adoptSeededAttempts, openBooks } from '../payments/books';
 import { SandboxProvider } from '../payments/provider';
 import { choosePort } from '../ports';
 import { CITY_CURRENCY, CITY_TIME_ZONE } from './city/districts';
 import { openCity, tidy } from './data-folder';
 import { lockFolder } from './folder-lock';
-import { demoOutcomeOf } from './provider-mood';
+import { DEMO_FLOAT, demoOutcomeOf } from './provider-mood';
 import { startSimulator, type Simulator } from './simulator/simulator';
 import { serveDocuments } from './store-documents';
 
@@ -48,16 +48,16 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
   const { identity, signInRedirects, mountOn } = localSignIn(origin, options.appScheme);
   if (lanAddress) signInRedirects.push(`exp://${lanAddress}:${EXPO_PORT}/--/${APP_REDIRECT_PATH}`);
 
-  const { db } = database;
   const provider = new SandboxProvider({
-    db,
+    books: await openBooks(database),
     clock,
     origin,
     timeZone: CITY_TIME_ZONE,
     decide: demoOutcomeOf,
   });
+  provider.balance = DEMO_FLOAT;
   const payments = httpPaymentProvider(await provider.start());
-  await adoptSeededAttempts(db);
+  await adoptSeededAttempts(database.db);
 
   const server = await createServer({
     database,

@@ -1,10 +1,8 @@
-import { amount, attemptState } from '@delivery-ops/domain';
+import { amount, amountOrZero, attemptState } from '@delivery-ops/domain';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { outcomes, type SandboxProvider } from '../payments/provider';
 
-const scriptSwitch = z.object({ outcomes: z.array(z.enum(outcomes)) });
-const outageSwitch = z.object({ down: z.boolean() });
 const recordSwitch = z.object({
   state: attemptState,
   amount: amount.optional(),
@@ -12,22 +10,27 @@ const recordSwitch = z.object({
 });
 
 export function registerProviderSwitches(app: FastifyInstance, provider: SandboxProvider): void {
-  app.post<{ Body: z.output<typeof scriptSwitch> }>(
-    '/stand-in/provider/script',
-    { schema: { body: scriptSwitch } },
-    ({ body }) => {
-      provider.script = body.outcomes;
+  function addSwitch<Shape extends z.ZodRawShape>(
+    name: string,
+    shape: Shape,
+    set: (body: z.output<z.ZodObject<Shape>>) => unknown,
+  ): void {
+    const body = z.object(shape);
+    app.post(`/stand-in/provider/${name}`, { schema: { body } }, (request) => {
+      set(request.body as z.output<typeof body>);
       return {};
-    },
-  );
+    });
+  }
 
-  app.post<{ Body: z.output<typeof outageSwitch> }>(
-    '/stand-in/provider/outage',
-    { schema: { body: outageSwitch } },
-    ({ body }) => {
-      provider.isDown = body.down;
-      return {};
-    },
+  addSwitch(
+    'script',
+    { outcomes: z.array(z.enum(outcomes)) },
+    (to) => (provider.script = to.outcomes),
+  );
+  addSwitch('outage', { down: z.boolean() }, (to) => (provider.isDown = to.down));
+  addSwitch('balance', { amount: amountOrZero.nullable() }, (to) => (provider.balance = to.amount));
+  addSwitch('delay', { ms: z.int32().min(0), billerName: z.string().optional() }, (to) =>
+    provider.delay(to.ms, to.billerName),
   );
 
   app.post<{ Params: { ref: string }; Body: z.output<typeof recordSwitch> }>(

@@ -8,6 +8,7 @@ import { createServer, type Server } from '@delivery-ops/backend/server';
 import type { Instant } from '@delivery-ops/domain';
 import { staffAccounts } from '../identity/accounts';
 import { localSignIn } from '../identity/local-sign-in';
+import { openBooks, type Books } from '../payments/books';
 import { SandboxProvider } from '../payments/provider';
 import { choosePort } from '../ports';
 import { registerFaults } from './faults';
@@ -22,6 +23,8 @@ const TIME_ZONE = 'Africa/Lagos';
 export interface StandInOptions {
   /** Migrated here, and left open on close. */
   database: Database;
+  /** The provider's records. Without them, it keeps its own in `database`. */
+  books?: Books;
   port?: number;
   startAt?: Instant;
   settings?: Partial<Settings>;
@@ -43,12 +46,14 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
   const port = await choosePort(HOST, options.port);
   const origin = `http://${HOST}:${port}`;
   const { identity, signInRedirects, mountOn } = localSignIn(origin);
-  const provider = new SandboxProvider({ db: database.db, clock, timeZone: TIME_ZONE, origin });
+  const books = options.books ?? (await openBooks(database));
+  const provider = new SandboxProvider({ books, clock, timeZone: TIME_ZONE, origin });
+  const payments = httpPaymentProvider(await provider.start());
   const server = await createServer({
     database,
     clock,
     identity,
-    payments: httpPaymentProvider(await provider.start()),
+    payments,
     settings: {
       currency: 'NGN',
       timeZone: TIME_ZONE,
@@ -63,7 +68,12 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
   registerProviderSwitches(server.app, provider);
 
   const url = await server.app.listen({ host: HOST, port });
-  return { ...server, url, provider, close: () => server.app.close().then(() => provider.close()) };
+  async function close(): Promise<void> {
+    payments.close();
+    await server.app.close();
+    await provider.close();
+  }
+  return { ...server, url, provider, close };
 }
 
 async function addAccounts({ db }: Database, createdAt: Instant): Promise<void> {

@@ -2,7 +2,7 @@ import { judgeBillAction, type BillAction, type BillPaymentDetail } from '@deliv
 import { enforce, found, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write';
-import { ProviderSilence } from '../../providers/payments';
+import { ProviderUnreachable } from '../../providers/payments';
 import { findBillDetail, lockBill, type BillRow } from '../../repositories/bill-payments';
 import { insertLedgerEntry } from '../../repositories/ledger';
 import { findAttemptsOf } from '../../repositories/payment-attempts';
@@ -40,7 +40,7 @@ export async function actOnBill(
     if (bill.attempts !== answers.length || bill.version !== (version ?? bill.version)) {
       throw stale();
     }
-    if (answers.includes(false)) throw new ProviderSilence(null);
+    if (answers.includes(false)) throw new ProviderUnreachable();
     return (action === 'retry' ? retry : refund)(context, write, bill);
   });
 }
@@ -81,7 +81,7 @@ export async function checkBill(
 ): Promise<BillPaymentDetail> {
   const bill = await readBill(context.database.db, id);
   if (bill.version !== (version ?? bill.version)) throw stale();
-  if ((await askAboutBill(context, id)).includes(false)) throw new ProviderSilence(null);
+  if ((await askAboutBill(context, id)).includes(false)) throw new ProviderUnreachable();
   return transactAsStaff(context, actor, async (write) => {
     await write.audit(
       billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),

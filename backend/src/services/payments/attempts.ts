@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { checkDelayMs, shift } from '@delivery-ops/domain';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
-import { ProviderSilence } from '../../providers/payments';
+import { ProviderUnreachable } from '../../providers/payments';
 import {
   findAttemptsOf,
   insertAttempt,
@@ -39,7 +39,7 @@ function send(context: Context, attempt: AttemptRow): Promise<boolean> {
   );
 }
 
-/** Asks the provider and keeps what it says. Rejects with `ProviderSilence` if it says nothing. */
+/** Asks the provider and keeps what it says. Rejects with `ProviderUnreachable` if it says nothing. */
 export async function checkAttempt(context: Context, attempt: AttemptRow): Promise<void> {
   const record = await context.payments.find(attempt.ref);
   if (record || attempt.acknowledged) await learn(context, attempt, record);
@@ -59,7 +59,7 @@ export async function wasAnswered(context: Context, ask: () => Promise<unknown>)
     await ask();
     return true;
   } catch (error) {
-    if (!(error instanceof ProviderSilence)) throw error;
+    if (!(error instanceof ProviderUnreachable)) throw error;
     context.log.warn({ err: error.cause }, 'The payment provider gave no usable answer');
     return false;
   }

@@ -12,8 +12,9 @@ export interface PayoutAccount {
 export async function registerBankAccount(
   context: Context,
   bank: BankAccount,
+  name: string,
 ): Promise<PayoutAccount> {
-  const payoutRecipientRef = await context.payments.createRecipient(bank);
+  const payoutRecipientRef = await context.payments.createRecipient({ ...bank, name });
   if (payoutRecipientRef === null) {
     const message =
       'The payment provider does not accept this account. Check the number and bank code';

@@ -86,7 +86,7 @@ function surpriseIn(attempt: AttemptRow, record: Operation | null): Surprise | n
     const summary = `The provider accepted ${payment}, and now has no record of it.`;
     return { cause: 'forgottenByProvider', summary, amount };
   }
-  if (record.amount !== amount) {
+  if (record.amount && record.amount !== amount) {
     return {
       cause: 'amountDiffers',
       summary: `The provider shows ${formatMoney(record.amount, currency)} for ${payment}.`,

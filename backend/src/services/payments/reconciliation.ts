@@ -100,6 +100,7 @@ async function askAgain(context: Context, attempt: AttemptRow): Promise<Lesson> 
 }
 
 async function reportUnknown(context: Context, { ref, amount }: Operation): Promise<Lesson> {
+  if (amount === null) return 'nothing';
   const shown = formatMoney(amount, context.settings.currency);
   const summary = `The provider's statement has operation ${ref} of ${shown}, which we never sent.`;
   await transact(context, (write) =>

@@ -10,7 +10,7 @@ export async function saveRider(
   id: string,
   { bank, ...profile }: RiderProfile,
 ): Promise<RiderDetail> {
-  const account = bank && (await registerBankAccount(context, bank));
+  const account = bank && (await registerBankAccount(context, bank, profile.name));
   return transact(context, async (write) => {
     await upsertRider(write.db, id, { ...profile, ...account }, write.now);
     return emitRiderChanged(write, id);

@@ -7,7 +7,7 @@ import { transactAsStaff, transact, type Actor, type Write } from '../../kernel/
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
 import { raiseAlert } from '../alerts/episodes';
 import { registerBankAccount, type PayoutAccount } from '../payments/bank-accounts';
-import { emitStoreChanged, searchKeysOfName } from './queries';
+import { emitStoreChanged, getStore, searchKeysOfName } from './queries';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
 
@@ -29,7 +29,7 @@ export async function createStore(
   actor: Actor,
   profile: StoreProfile,
 ): Promise<Store> {
-  const fields = await storableOf(context, profile);
+  const fields = await storableOf(context, profile, profile.name);
   return transactAsStaff(context, actor, async (write) => {
     const id = randomUUID();
     const row = await addForReview(write, id, fields);
@@ -45,7 +45,8 @@ export async function editStore(
   id: string,
   edits: Partial<StoreProfile>,
 ): Promise<Store> {
-  const fields = await storableOf(context, edits);
+  const name = edits.name ?? (await getStore(context, id)).name;
+  const fields = await storableOf(context, edits, name);
   return transactAsStaff(context, actor, async (write) => {
     const store = found(await lockStore(write.db, { id }), 'store');
     const changed = changedColumns(store, fields);
@@ -62,7 +63,7 @@ export async function submitStore(
   id: string,
   profile: StoreProfile,
 ): Promise<Store> {
-  const fields = await storableOf(context, profile);
+  const fields = await storableOf(context, profile, profile.name);
   return transact(context, async (write) => {
     const added = await addForReview(write, id, fields);
     if (added) return emitStoreChanged(write, added);
@@ -82,13 +83,14 @@ export async function submitStore(
 async function storableOf<Profile extends Partial<StoreProfile>>(
   context: Context,
   { bank, ...fields }: Profile,
+  name: string,
 ): Promise<Storable<Profile>> {
   const insecure = fields.documents?.findIndex(({ url }) => !/^https:/i.test(url)) ?? -1;
   if (insecure >= 0 && !context.settings.allowsHttpDocuments) {
     const field = `documents.${insecure}.url`;
     throw invalidInput({ field, message: 'Use a link that starts with https://' });
   }
-  return { ...fields, ...(bank && (await registerBankAccount(context, bank))) };
+  return { ...fields, ...(bank && (await registerBankAccount(context, bank, name))) };
 }
 
 /** Gives nothing if the id is in use. */
