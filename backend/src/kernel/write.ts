@@ -9,7 +9,7 @@ import {
 } from '@delivery-ops/domain';
 import type { Db } from '../database/database';
 import { insertAuditEntry } from '../repositories/audit';
-import { insertChange } from '../repositories/change-feed';
+import { insertChange, insertChanges } from '../repositories/change-feed';
 import { insertStoredReply } from '../repositories/stored-replies';
 import type { Context } from './context';
 import type { RequestKey } from './idempotency';
@@ -20,8 +20,10 @@ export interface Write {
   now: Instant;
   /** Adds a row to the platform's change feed. */
   addToFeed(type: ChangeType, entityId: string, data: object): Promise<void>;
+  /** As `addToFeed`, in one statement however many there are. */
+  addAllToFeed(type: ChangeType, changes: { entityId: string; data: object }[]): Promise<void>;
   /** After commit, tells the phones of those who may see the area that a record has changed. */
-  notifyStaff(area: Area, change: { id: string } | { topic: Topic }): void;
+  notifyStaff(area: Area, change: { id: string } | { topic: Topic; id?: string }): void;
   /** For network calls, which never happen inside a transaction. Nothing waits for the work. */
   afterCommit(name: string, work: () => Promise<unknown>): void;
 }
@@ -38,6 +40,10 @@ export async function transact<Result>(
       now,
       async addToFeed(type, entityId, data) {
         await insertChange(db, { type, entityId, data, at: now });
+      },
+      async addAllToFeed(type, changes) {
+        if (changes.length === 0) return;
+        await insertChanges(db, { type, json: JSON.stringify(changes), at: now });
       },
       notifyStaff: (area, change) =>
         effects.push(() => context.live.notifyStaff({ area, topic: area, ...change })),

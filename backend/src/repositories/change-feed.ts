@@ -25,6 +25,15 @@ export const insertChange = preparedQuery((db, slots: Slots<NewChange>) =>
   db.insert(changes).values({ ...slots, position: nextPosition }),
 );
 
+/** `json` is a list of `{entityId, data}`. */
+export const insertChanges = preparedQuery(
+  (db, { type, json, at }: Slots<{ type: ChangeType; json: string; at: Instant }>) =>
+    db.insert(changes).select(
+      sql`select ${nextPosition}, nextval('changes_seq_seq'), ${type}::text, given.*, ${at}::timestamptz
+        from json_to_recordset(${json}::text::json) as given("entityId" text, data json)`,
+    ),
+);
+
 export const readSettledChanges = preparedQuery(
   (db, slots: Slots<{ position: number; seq: number; limit: number }>) =>
     db

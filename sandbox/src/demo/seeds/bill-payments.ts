@@ -121,7 +121,8 @@ export const seedBillPayments: Seed = async ({ db, now, chance }) => {
     const entries = actions.map((audited) => ({ ...audited, ...byLead }));
     await insertAll(db, auditEntries, entries);
 
-    const unheard = { addToFeed: () => Promise.resolve(), notifyStaff() {}, afterCommit() {} };
+    const skip = (): Promise<void> => Promise.resolve();
+    const unheard = { addToFeed: skip, addAllToFeed: skip, notifyStaff() {}, afterCommit() {} };
     const endedAt = actions.at(-1)?.at ?? createdAt;
     await payableBill.follow({ ...unheard, db, now: endedAt }, entityId, attempts.at(-1));
   }
