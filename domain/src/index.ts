@@ -18,6 +18,7 @@ export * from './fields';
 export * from './limits';
 export * from './live';
 export * from './money';
+export * from './newer-values';
 export * from './orders/routes';
 export * from './orders/rules';
 export * from './orders/schemas';
