@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { nothing, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
-import { staffAlert } from './schemas';
+import { alertCategories, alertGroup, staffAlert } from './schemas';
+
+const alertFilter = pageQuery.extend({ category: z.enum(alertCategories).optional() });
+export type AlertFilter = z.output<typeof alertFilter>;
 
 export const alertRoutes = {
   listAlerts: {
@@ -10,8 +13,17 @@ export const alertRoutes = {
     path: '/alerts',
     access: 'overview.read',
     summary: "The open alerts of the role's areas, newest first",
-    query: pageQuery,
+    query: alertFilter,
     output: pageOf(staffAlert),
+    refreshOn: ['alerts'],
+  },
+  listAlertGroups: {
+    method: 'GET',
+    path: '/alerts/groups',
+    access: 'overview.read',
+    summary: "The same alerts, with those of one cause, such as a biller's outage, as one row",
+    query: alertFilter,
+    output: pageOf(alertGroup),
     refreshOn: ['alerts'],
   },
   registerDevice: {

@@ -17,10 +17,21 @@ export type AlertCategory = (typeof alertCategories)[number];
 export const staffAlert = z.object({
   id: z.string().describe('New for each episode'),
   category: z.enum(alertCategories),
-  entityType,
-  entityId: z.string().nullable().describe('Null for a case about a payment that we do not know'),
+  entityType: entityType.nullable(),
+  entityId: z.string().nullable().describe('Null for an alert that is about no record of ours'),
   title: z.string(),
   message: z.string(),
   raisedAt: instant,
 });
 export type StaffAlert = z.infer<typeof staffAlert>;
+
+/** A row in the bell: one alert, or all the open ones of a category that share a `group`. */
+export const alertGroup = staffAlert.extend({
+  id: z.string().describe('The same for as long as any of its alerts is open'),
+  entityId: z.string().nullable().describe('Null for several alerts, or for one about no record'),
+  group: z.string().nullable().describe('What its alerts have in common, such as a biller'),
+  count: z.int(),
+  raisedAt: instant.describe('Of its newest alert'),
+  seq: z.int().describe('Breaks ties in `raisedAt`'),
+});
+export type AlertGroup = z.infer<typeof alertGroup>;

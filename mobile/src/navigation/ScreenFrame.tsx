@@ -3,6 +3,7 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { ScreenIsFocused } from '../api/reads';
 import { Boundary } from '../components/Boundary';
+import { AlertBanner } from '../features/alerts/AlertBanner';
 import { OfflineBanner } from '../features/loading/OfflineBanner';
 
 interface Props {
@@ -24,6 +25,7 @@ export function ScreenFrame({ topBar, children }: Props): ReactElement {
       <KeyboardAvoidingView role="main" behavior="padding" className={`flex-1 ${hiding}`}>
         {topBar}
         <OfflineBanner />
+        {isFocused && <AlertBanner />}
         {hasOpened && <Boundary>{children}</Boundary>}
       </KeyboardAvoidingView>
     </ScreenIsFocused>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { TopBar } from '../components/TopBar';
+import { Bell } from '../features/alerts/Bell';
 import { useStaff } from '../store/session';
 import type { ScreenName, ScreenParams } from '../types/screens';
 import { ScreenFrame } from './ScreenFrame';
@@ -30,7 +31,12 @@ export function TabStack({ root }: { root: ScreenName }): ReactElement {
           <TopBar
             title={options.title ?? ''}
             onBack={isFirst ? undefined : navigation.goBack}
-            right={TopRight && <TopRight />}
+            right={
+              <>
+                {TopRight && <TopRight />}
+                {isFirst && <Bell />}
+              </>
+            }
           />
         );
         return <ScreenFrame topBar={topBar}>{children}</ScreenFrame>;

@@ -1,7 +1,6 @@
 import type { Permission } from '@delivery-ops/domain';
 import { lazy, type ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
-import { Bell } from '../features/alerts/Bell';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
 import { AuditEntries } from '../screens/audit/AuditEntries';
@@ -48,7 +47,6 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Dashboard',
     needs: 'overview.read',
     component: Dashboard,
-    topRight: Bell,
   },
   Alerts: {
     title: 'Alerts',

@@ -1,4 +1,5 @@
 import { alertCategories } from '@delivery-ops/domain';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { instant, money, sequence } from '../columns';
 import { sessions } from './sessions';
@@ -11,6 +12,11 @@ export const alerts = pgTable(
     category: text({ enum: alertCategories }).notNull(),
     causeId: text().notNull(),
     entityId: text(),
+    groupName: text(),
+    /** An alert that names no group is a group of its own. */
+    groupId: text()
+      .notNull()
+      .generatedAlwaysAs(sql`category || coalesce('/' || group_name, ':' || cause_id)`),
     message: text().notNull(),
     amountToApprove: money(),
     raisedAt: instant().notNull(),
@@ -18,6 +24,7 @@ export const alerts = pgTable(
   (table) => [
     unique('alerts_once_per_cause').on(table.category, table.causeId),
     index('alerts_newest').on(table.raisedAt, table.seq),
+    index('alerts_by_group').on(table.groupId, table.raisedAt, table.seq),
   ],
 );
 

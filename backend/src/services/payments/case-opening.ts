@@ -31,7 +31,7 @@ export async function openCase(
   await raiseAlert(write, {
     category: caseAlertOf(entityType),
     entityId: operation.entityId ?? null,
-    caseId: id,
+    causeId: id,
     message: summary,
   });
   write.notifyStaff(areaOfEntity[entityType], { id: entityId });

@@ -10,20 +10,20 @@ import { closeBanner, useBanner } from '../../services/push/banner';
 
 const SHOWN_FOR_MS = 8 * SECOND;
 
-/** A browser's notification. It lies under the top bar, and waits while a toast is showing. */
+/** A browser's notification. It has a row of its own under the top bar, so it covers nothing. */
 export function AlertBanner(): ReactElement | null {
   const isToasting = useIsToasting();
-  const item = useBanner(({ queue }) => (isToasting ? undefined : queue[0]));
+  const item = useBanner(({ queue }) => queue[0]);
   const id = item?.id;
   useEffect(() => {
-    if (!id) return;
+    if (!id || isToasting) return;
     const timer = setTimeout(() => closeBanner(id), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [id]);
+  }, [id, isToasting]);
   if (!item) return null;
 
   return (
-    <View role="status" aria-label="New alert" className="absolute left-2 right-2 top-[60px]">
+    <View role="status" aria-label="New alert" className="px-4 pb-1.5 pt-2">
       <Card floating className="flex-row items-center">
         <Pressable
           role="link"

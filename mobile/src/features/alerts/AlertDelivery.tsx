@@ -1,26 +1,23 @@
-import { areaOfEntity, areasOf, type Role } from '@delivery-ops/domain';
+import type { Role } from '@delivery-ops/domain';
 import { CommonActions } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { call } from '../../api/client';
-import { navigationRef, openRecord } from '../../services/navigation';
+import { navigationRef } from '../../services/navigation';
 import { pushChannel, raiseLocally } from '../../services/push/local-channel';
 import { tray } from '../../services/push/tray';
 import type { PushTarget } from '../../services/push/types';
 import { useOnline } from '../../store/connectivity';
 import { usePushSettings } from '../../store/push-settings';
 import { useSession, useStaff } from '../../store/session';
-import { AlertBanner } from './AlertBanner';
-import { createNotifier } from './notifier';
+import { startNotifying } from './notifier';
 import { takeUntold, useOpenAlerts } from './open-alerts';
+import { openerOf } from './targets';
 
-function openTarget(role: Role, { entityType, entityId }: PushTarget): void {
-  // The notification may have been meant for whoever was signed in before.
-  if (entityType && entityId && areasOf[role].includes(areaOfEntity[entityType])) {
-    openRecord(entityType, entityId);
-  } else {
-    navigationRef.dispatch(CommonActions.navigate('Alerts'));
-  }
+function openTarget(role: Role, target: PushTarget): void {
+  const open = openerOf(role, target);
+  if (open) open();
+  else navigationRef.dispatch(CommonActions.navigate('Alerts'));
 }
 
 async function postDeviceToken(): Promise<void> {
@@ -33,10 +30,10 @@ function leaveNothingIfSignedOut(): void {
 }
 
 /** Turns the server's new alerts into notifications, and their taps into screens. */
-export function AlertDelivery(): ReactElement {
+export function AlertDelivery(): null {
   const { id: staffId, role } = useStaff();
   const online = useOnline();
-  const open = useOpenAlerts()?.items;
+  const open = useOpenAlerts();
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -44,7 +41,7 @@ export function AlertDelivery(): ReactElement {
     void Promise.allSettled(preparations).then(() => setReady(true));
     return leaveNothingIfSignedOut;
   }, []);
-  useEffect(() => pushChannel.onReceive(createNotifier()), []);
+  useEffect(() => startNotifying(staffId), [staffId]);
   useEffect(() => pushChannel.onOpen((target) => openTarget(role, target)), [role]);
 
   useEffect(() => {
@@ -56,5 +53,5 @@ export function AlertDelivery(): ReactElement {
     if (ready && open) raiseLocally(takeUntold(staffId, open));
   }, [ready, open, staffId]);
 
-  return <AlertBanner />;
+  return null;
 }

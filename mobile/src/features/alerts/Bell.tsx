@@ -4,13 +4,11 @@ import { IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
 import { useCan } from '../../store/session';
-import { useOpenAlerts } from './open-alerts';
-
-const MOST_COUNTED = 99;
+import { MOST_COUNTED, useOpenAlerts } from './open-alerts';
 
 export function Bell(): ReactElement | null {
   const navigator = useNavigator();
-  const count = useOpenAlerts()?.items.length ?? 0;
+  const count = useOpenAlerts()?.length ?? 0;
   if (!useCan('alerts.receive')) return null;
   const figure = count > MOST_COUNTED ? `${MOST_COUNTED}+` : String(count);
   return (

@@ -1,7 +1,8 @@
 import { alertKinds, type AlertCategory } from '@delivery-ops/domain';
-import type { Look, Mark } from '../../components/Icon';
+import type { Look } from '../../components/Icon';
+import { markTable } from '../../components/looks';
 
-const marks: Record<AlertCategory, Mark> = {
+export const alertMarks = markTable<AlertCategory>({
   orderUnassigned: { icon: 'hourglass-outline', tone: 'red' },
   riderOffline: { icon: 'bicycle-outline', tone: 'amber' },
   storeSubmitted: { icon: 'storefront-outline', tone: 'cyan' },
@@ -10,8 +11,8 @@ const marks: Record<AlertCategory, Mark> = {
   billPaymentFailed: { icon: 'flash-off-outline', tone: 'red' },
   billPaymentPending: { icon: 'time-outline', tone: 'amber' },
   billPaymentCase: { icon: 'warning-outline', tone: 'violet' },
-};
+});
 
 export function alertLook(category: AlertCategory): Look {
-  return { ...marks[category], label: alertKinds[category].title };
+  return { ...alertMarks[category], label: alertKinds[category].title };
 }

@@ -1,27 +1,33 @@
-import { limits, type Page, type StaffAlert } from '@delivery-ops/domain';
+import type { AlertGroup } from '@delivery-ops/domain';
 import { useRead } from '../../api/reads';
-import { usePushSettings } from '../../store/push-settings';
+import { changePushSetting, pushSettingOf } from '../../store/push-settings';
 import { useCan } from '../../store/session';
 
-const MOST_REMEMBERED = 5 * limits.rowsPerPage;
+/** Past this, the bell says only that there are more. */
+export const MOST_COUNTED = 99;
+const MOST_REMEMBERED = 1000;
 
 /** The newest open alerts, kept current by the live channel. */
-export function useOpenAlerts(): Page<StaffAlert> | undefined {
+export function useOpenAlerts(): AlertGroup[] | undefined {
   const enabled = useCan('alerts.receive');
-  return useRead('listAlerts', { query: { limit: limits.rowsPerPage } }, { enabled }).data;
+  return useRead('listAlertGroups', { query: { limit: MOST_COUNTED + 1 } }, { enabled }).data
+    ?.items;
 }
 
-/** A server restored from a backup gives out some ids again. */
-const episodeOf = ({ id, raisedAt }: StaffAlert): string => `${id} ${raisedAt}`;
-
 /** Those that this person has not been told of, oldest first. Each is given out once. */
-export function takeUntold(staffId: string, open: StaffAlert[]): StaffAlert[] {
-  const { told } = usePushSettings.getState();
-  const known = new Set(told[staffId]);
-  const untold = open.filter((alert) => !known.has(episodeOf(alert)));
-  if (untold.length > 0) {
-    const episodes = [...new Set([...open.map(episodeOf), ...known])].slice(0, MOST_REMEMBERED);
-    usePushSettings.setState({ told: { ...told, [staffId]: episodes } });
-  }
-  return untold.reverse();
+export function takeUntold(staffId: string, open: AlertGroup[]): AlertGroup[] {
+  const { told } = pushSettingOf(staffId);
+  const isTold = ({ id, raisedAt }: AlertGroup): boolean => raisedAt <= (told[id] ?? '');
+  if (open.every(isTold)) return [];
+
+  const openIds = new Set(open.map(({ id }) => id));
+  const earlier = Object.entries(told).filter(([id]) => !openIds.has(id));
+  const latest = open.map((each) => [each.id, isTold(each) ? told[each.id] : each.raisedAt]);
+  const remembered = [...latest, ...earlier].slice(0, MOST_REMEMBERED);
+  changePushSetting(staffId, { told: Object.fromEntries(remembered) as typeof told });
+
+  // When a long list shortens, older alerts come into view at its end. They are no news.
+  const lastTold = open.length > MOST_COUNTED ? open.findLastIndex(isTold) : -1;
+  const news = lastTold < 0 ? open : open.slice(0, lastTold);
+  return news.filter((each) => !isTold(each)).reverse();
 }

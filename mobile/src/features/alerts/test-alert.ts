@@ -16,11 +16,14 @@ export async function raiseTestAlert(category: AlertCategory): Promise<void> {
     {
       id: TEST_ALERT_ID,
       category,
-      entityType: alertKinds[category].entityType,
+      entityType: alertKinds[category].entityType ?? null,
       entityId: order?.id ?? null,
       title: 'Test alert',
       message: `Alerts reach this device. Tap to open ${order?.code ?? 'your alerts'}.`,
       raisedAt: serverNow(),
+      group: null,
+      count: 1,
+      seq: 0,
     },
   ]);
 }

@@ -1,4 +1,4 @@
-import { alertCategoriesOf } from '@delivery-ops/domain';
+import { alertCategoriesOf, type AlertCategory } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
@@ -8,13 +8,15 @@ import { Text } from '../../components/Text';
 import { alertLook } from '../../features/alerts/looks';
 import { PermissionNotice } from '../../features/alerts/PermissionNotice';
 import { raiseTestAlert } from '../../features/alerts/test-alert';
-import { isCategoryOn, switchCategory, usePushSettings } from '../../store/push-settings';
+import { changePushSetting, pushSettingOf, usePushSettings } from '../../store/push-settings';
 import { useStaff } from '../../store/session';
 
 export function NotificationSettings(): ReactElement {
-  const settings = usePushSettings();
-  const categories = alertCategoriesOf(useStaff().role);
-  const firstOn = categories.find((category) => isCategoryOn(category, settings));
+  const { id, role } = useStaff();
+  const switches = usePushSettings((settings) => pushSettingOf(id, settings).categories);
+  const isOn = (category: AlertCategory): boolean => switches[category] !== false;
+  const categories = alertCategoriesOf(role);
+  const firstOn = categories.find(isOn);
   return (
     <Page>
       <PermissionNotice />
@@ -23,8 +25,10 @@ export function NotificationSettings(): ReactElement {
           <SwitchRow
             key={category}
             {...alertLook(category)}
-            on={isCategoryOn(category, settings)}
-            onSwitch={(on) => switchCategory(category, on)}
+            on={isOn(category)}
+            onSwitch={(on) =>
+              changePushSetting(id, { categories: { ...switches, [category]: on } })
+            }
           />
         ))}
       </RowGroup>

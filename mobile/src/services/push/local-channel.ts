@@ -1,11 +1,11 @@
-import type { StaffAlert } from '@delivery-ops/domain';
+import type { AlertGroup } from '@delivery-ops/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { tray } from './tray';
 import type { PushChannel } from './types';
 
 const TOKEN_KEY = 'installation-id';
-const receivers = new Set<(alerts: StaffAlert[]) => void>();
+const receivers = new Set<(alerts: AlertGroup[]) => void>();
 
 /** Needs no vendor: the app itself raises its alerts, and its token is a random installation id. */
 export const pushChannel: PushChannel = {
@@ -21,6 +21,6 @@ export const pushChannel: PushChannel = {
   onOpen: tray.onTap,
 };
 
-export function raiseLocally(alerts: StaffAlert[]): void {
+export function raiseLocally(alerts: AlertGroup[]): void {
   receivers.forEach((receive) => receive(alerts));
 }

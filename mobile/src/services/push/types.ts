@@ -1,15 +1,17 @@
-import type { StaffAlert } from '@delivery-ops/domain';
+import type { AlertGroup } from '@delivery-ops/domain';
 
 export type Unsubscribe = () => void;
 
-/** What a tap opens: a record or, with none named, the list of open alerts. */
-export type PushTarget = Partial<Pick<StaffAlert, 'entityType' | 'entityId'>>;
+/** What a tap opens: what an alert is about or, with nothing named, the list of open alerts. */
+export type PushTarget = Partial<
+  Pick<AlertGroup, 'category' | 'entityType' | 'entityId' | 'group'>
+>;
 
 /** How alerts reach this device. A push vendor would be another version of it. */
 export interface PushChannel {
   /** Gives the token by which the backend knows this device. */
   register(): Promise<string>;
-  onReceive(handler: (alerts: StaffAlert[]) => void): Unsubscribe;
+  onReceive(handler: (alerts: AlertGroup[]) => void): Unsubscribe;
   /** Also hears the tap that started the app. */
   onOpen(handler: (target: PushTarget) => void): Unsubscribe;
 }
