@@ -1,12 +1,14 @@
 import { limits, LIVE_PROTOCOL, SERVER_TIME_HEADER } from '@delivery-ops/domain';
 import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance } from 'fastify';
+import { registerCompression } from './api/compression';
 import { registerDocs } from './api/docs';
 import { replyWithFailure } from './api/errors';
 import { registerHealth } from './api/health';
 import { registerProtections, slowCallerTimeouts } from './api/protections';
 import { registerRoutes } from './api/routes';
 import { useZodSchemas } from './api/schemas';
+import { RequestWithWebSocketUpgradeOnly } from './api/upgrades';
 import { registerWebApp } from './api/web-app';
 import { Background } from './core/background';
 import { loggerOptions, RequestLog } from './core/logging';
@@ -30,6 +32,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     logger: loggerOptions(settings),
     logController: new RequestLog(),
     ...slowCallerTimeouts,
+    http: { ...slowCallerTimeouts.http, IncomingMessage: RequestWithWebSocketUpgradeOnly },
     bodyLimit: limits.bodyBytes,
     trustProxy: settings.trustedProxies ?? false,
     // These are raised before routing, where no hook runs.
@@ -53,6 +56,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     errorHandler: (_error, socket) => socket.terminate(),
   });
   await registerProtections(app, settings);
+  await registerCompression(app);
   await registerDocs(app);
   await registerWebApp(app, settings.webDir);
   registerHealth(app, context);

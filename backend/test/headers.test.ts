@@ -1,4 +1,8 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { createOrder, orderBody } from './support/dispatch';
 import { useWorld } from './support/world';
 
 const world = useWorld();
@@ -20,4 +24,37 @@ test('a page runs only its own scripts and cannot be framed by another site', as
   expect(headers.get('content-type')).toContain('text/html');
   expect(headers.get('content-security-policy')).toContain("script-src 'self'");
   expect(headers.get('content-security-policy')).toContain("frame-ancestors 'self'");
+});
+
+test.each([
+  ['gzip, deflate, br', 'br'],
+  ['gzip', 'gzip'],
+  ['identity', null],
+])('a caller that takes %s gets a list as %s', async (accepted, encoding) => {
+  for (let count = 0; count < 5; count++) await createOrder(world);
+  const { headers, body } = await world.ops.call('GET', '/orders?limit=5', undefined, {
+    'accept-encoding': accepted,
+  });
+  expect(headers.get('content-encoding')).toBe(encoding);
+  expect(body.items).toHaveLength(5);
+});
+
+test("an offer of h2c, as Java's client makes, is passed over", async () => {
+  const order = orderBody();
+  const headers = {
+    authorization: `Bearer ${world.platform.token}`,
+    'content-type': 'application/json',
+    connection: 'Upgrade, HTTP2-Settings',
+    upgrade: 'h2c',
+    'http2-settings': 'AAMAAABk',
+  };
+  for (const [method, path, body] of [
+    ['POST', '/orders', JSON.stringify(order)],
+    ['GET', '/changes'],
+  ]) {
+    const call = request(`${world.url}/api/v1/platform${path}`, { method, headers }).end(body);
+    const [reply] = await once(call, 'response');
+    expect(reply.statusCode).toBe(200);
+    expect(JSON.stringify(await json(reply))).toContain(order.id);
+  }
 });
