@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { STAND_IN_KEY, startStandIn } from '@delivery-ops/sandbox/stand-in/stand-in';
+import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openPostgres } from '../src/database/postgres';
 import { openTestDatabase } from './support/database';
@@ -48,12 +49,46 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     },
   );
 
+  test('a crowd behind one held record is refused, and holds up no other request', async () => {
+    const database = await openTestDatabase();
+    const { url, close } = await startStandIn({ database, settings: { logLevel: 'silent' } });
+    const holder = new pg.Client(database.url);
+    onTestFinished(() => holder.end().then(close).then(database.close));
+    const platform = clientFor(`${url}/api/v1`, STAND_IN_KEY);
+    const { id } = await ok(platform.post('/platform/orders', orderBody()));
+    const accept = () => platform.post(`/platform/orders/${id}/transition`, { to: 'accepted' });
+    const waiters = async () =>
+      (
+        await holder.query(
+          'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))',
+        )
+      ).rowCount;
+    await holder.connect();
+    await holder.query('begin; select from orders for update');
+
+    const refusals = [];
+    const crowd = Array.from({ length: 40 }, () => accept().then((reply) => refusals.push(reply)));
+    await expect.poll(waiters).toBeGreaterThan(0);
+    await ok(platform.post('/platform/orders', orderBody()));
+    expect(refusals).toEqual([]);
+    await Promise.all(crowd);
+    for (const { status, body } of refusals) {
+      expect([status, body.message]).toEqual([503, expect.stringContaining('holding this record')]);
+    }
+
+    const patient = accept();
+    await holder.query('select pg_sleep(0.5); rollback');
+    expect(await ok(patient)).toMatchObject({ status: 'accepted' });
+  });
+
   test('nodes that start at once migrate one after the other', async () => {
     const database = await openTestDatabase();
     onTestFinished(() => database.close());
     await Promise.all([database.migrate(), database.migrate(), database.migrate()]);
-    const { rows } = await database.db.execute('select hash from drizzle.__drizzle_migrations');
+    const { rows } = await database.db.execute(
+      'select created_at from drizzle.__drizzle_migrations',
+    );
     expect(rows.length).toBeGreaterThan(0);
-    expect(new Set(rows.map(({ hash }) => hash)).size).toBe(rows.length);
+    expect(new Set(rows.map(({ created_at }) => created_at)).size).toBe(rows.length);
   });
 });

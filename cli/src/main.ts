@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { errorOf } from '@delivery-ops/backend/core/thrown';
 import { program } from 'commander';
 import { version } from '../../package.json';
 import { adminCommand } from './commands/admin';
@@ -7,8 +8,8 @@ import { keyCommand } from './commands/key';
 import { serveCommand } from './commands/serve';
 
 /** The message and what first caused it. A refused connection has only a code. */
-function explain(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
+function explain(thrown: unknown): string {
+  const error = errorOf(thrown);
   const { code, address, port } = error as Error & Record<'code' | 'address' | 'port', unknown>;
   if (code === 'EADDRINUSE') return `Port ${port} on ${address} is taken. Set PORT to another.`;
   const message = error.message || String(code);

@@ -1,5 +1,8 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { routes } from '@delivery-ops/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { serveEnvironment } from '../src/settings';
@@ -41,6 +44,16 @@ test('the demo says plainly that its port is taken', async () => {
   const { code, stderr } = await runCli(['demo'], { PORT: port });
   expect(code).toBe(1);
   expect(stderr).toBe(`Port ${port} on 127.0.0.1 is taken. Set PORT to another.\n`);
+});
+
+test('the demo says plainly that the disk is full', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'delivery-ops-test-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const { code, stderr } = await runCli(['demo', '--data', folder], {
+    PORT: '0',
+    NODE_OPTIONS: '--import=tsx --import=./cli/test/support/full-disk.ts',
+  });
+  expect([code, stderr]).toEqual([1, 'No space left on device\n']);
 });
 
 test('the guides cover every setting and every platform route', () => {

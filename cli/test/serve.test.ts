@@ -7,7 +7,7 @@ import { runCli, settingsFor, startServe } from './support/serve';
 
 async function execute(env, statement) {
   const database = openPostgres(env.DATABASE_URL);
-  await database.db.execute(statement).finally(() => database.close());
+  return (await database.db.execute(statement).finally(() => database.close())).rows;
 }
 
 describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
@@ -69,9 +69,15 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     expect(await exitCode).toBe(0);
   });
 
-  test('serve refuses a database that a newer release has migrated', async () => {
+  test('listing keys migrates nothing, and serve refuses what a newer release migrated', async () => {
     const env = await settingsFor();
-    await runCli(['key', 'list'], env);
+    expect(await runCli(['key', 'list'], env)).toMatchObject({
+      code: 0,
+      stderr: expect.stringContaining('No keys yet'),
+    });
+    expect(await execute(env, 'select relname from pg_stat_user_tables')).toEqual([]);
+
+    await runCli(['key', 'create', 'Order service'], env);
     await execute(env, "insert into drizzle.__drizzle_migrations values (default, 'later', 9e12)");
     const { code, stderr } = await runCli(['serve'], env);
     expect(code).toBe(1);

@@ -1,7 +1,7 @@
 import { statusOfError, type Failure } from '@delivery-ops/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../core/errors';
-import { isDatabaseOutage } from '../database/outage';
+import { databaseTroubleOf } from '../database/failures';
 
 export function replyWithFailure(
   error: FastifyError | Refusal,
@@ -11,7 +11,8 @@ export function replyWithFailure(
   const failure = failureOf(error);
   if (failure.code === 'internal')
     request.log.error({ req: request, err: error }, 'Request failed');
-  if (failure.code === 'unavailable') request.log.warn({ err: error }, failure.message);
+  if (failure.code === 'unavailable')
+    request.log.error({ req: request, err: error }, failure.message);
   void reply.code(statusOfError[failure.code]).type('application/json').send(failure);
 }
 
@@ -23,8 +24,7 @@ function failureOf(error: FastifyError | Refusal): Failure {
   if (status === 413) return { code: 'too_large', message: 'The body may be at most 1 MB' };
   if (status === 429) return { code: 'rate_limited', message: error.message };
   if (status < 500) return { code: 'invalid_input', message: error.message };
-  if (isDatabaseOutage(error)) {
-    return { code: 'unavailable', message: 'The database cannot be reached. Try again shortly' };
-  }
+  const trouble = databaseTroubleOf(error);
+  if (trouble) return { code: 'unavailable', message: `${trouble}. Try again shortly` };
   return { code: 'internal', message: 'Something went wrong on the server' };
 }

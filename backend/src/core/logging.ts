@@ -6,6 +6,9 @@ import {
   type FastifyServerOptions,
 } from 'fastify';
 import type { Settings } from './settings';
+import { errorOf } from './thrown';
+
+const LOGGED_QUERY_LENGTH = 1000;
 
 /** One line a request, when it ends, where Fastify would write two. */
 export class RequestLog extends LogController {
@@ -30,10 +33,10 @@ export function loggerOptions({ logLevel }: Settings): FastifyServerOptions['log
     level: logLevel,
     serializers: {
       req: ({ method, url, ip }) => ({ method, url: url.split('?')[0], remoteAddress: ip }),
-      err(error: Error) {
-        const isQuery = error instanceof DrizzleQueryError;
-        const { name, message, stack = '' } = (isQuery && error.cause) || error;
-        return { type: name, message, stack, query: isQuery ? error.query : undefined };
+      err(thrown: unknown) {
+        const { name, code, message, stack = '' } = errorOf(thrown);
+        const query = thrown instanceof DrizzleQueryError ? thrown.query : undefined;
+        return { type: name, code, message, stack, query: query?.slice(0, LOGGED_QUERY_LENGTH) };
       },
     },
   };

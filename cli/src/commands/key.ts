@@ -3,7 +3,7 @@ import { createPlatformKey } from '@delivery-ops/backend/services/platform-keys/
 import { nameText } from '@delivery-ops/domain';
 import { Command } from 'commander';
 import { checkedBy } from '../arguments';
-import { withDatabase } from '../database';
+import { readRows, withDatabase } from '../database';
 
 export const keyCommand = new Command('key')
   .description("manage the keys that the platform's servers call with")
@@ -24,18 +24,16 @@ keyCommand
 keyCommand
   .command('list')
   .description('list the keys, without their secrets')
-  .action(() =>
-    withDatabase(async ({ database }) => {
-      const keys = await listKeys(database.db);
-      if (keys.length === 0)
-        console.error('No keys yet. Make one with: delivery-ops key create <name>');
-      for (const { id, name, createdAt, revokedAt } of keys) {
-        console.log(
-          [id, revokedAt ? `revoked ${revokedAt}` : `created ${createdAt}`, name].join('  '),
-        );
-      }
-    }),
-  );
+  .action(async () => {
+    const keys = await readRows(listKeys);
+    if (keys.length === 0)
+      console.error('No keys yet. Make one with: delivery-ops key create <name>');
+    for (const { id, name, createdAt, revokedAt } of keys) {
+      console.log(
+        [id, revokedAt ? `revoked ${revokedAt}` : `created ${createdAt}`, name].join('  '),
+      );
+    }
+  });
 
 keyCommand
   .command('revoke')
