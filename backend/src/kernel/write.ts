@@ -34,6 +34,8 @@ export async function transact<Result>(
 ): Promise<Result> {
   const effects: (() => unknown)[] = [];
   const result = await context.database.transaction((db) => {
+    // A first try that met a held lock has been rolled back.
+    effects.length = 0;
     const now = context.clock.now();
     return work({
       db,
