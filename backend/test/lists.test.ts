@@ -171,8 +171,51 @@ describe('riders and their positions', () => {
   test('unknown riders are reported, and the rest of the batch is kept', async () => {
     const rider = await onlineRider(world);
     const reply = await reportPositions(world, seen({ id: 'ghost' }), seen(rider));
-    expect(reply).toEqual({ unknownRiderIds: ['ghost'] });
+    expect(reply).toEqual({ unknownRiderIds: ['ghost'], unreadable: [] });
     expect((await readRider(world, rider)).lat).toBe(7);
+  });
+
+  test.each([
+    ['lat', { lat: 91 }],
+    ['at', { at: '1969-12-31T23:59:59Z' }],
+  ])('one of 1,000 positions with a bad %s is named, and the rest kept', async (field, fault) => {
+    const [good, bad] = [await onlineRider(world), await onlineRider(world)];
+    const batch = Array(1000).fill(seen(good)).with(412, seen(bad, fault));
+    const { unreadable } = await reportPositions(world, ...batch);
+    expect(unreadable).toEqual([
+      { index: 412, riderId: bad.id, field, message: expect.stringMatching(/\d/) },
+    ]);
+    expect((await readRider(world, good)).lat).toBe(7);
+    expect((await readRider(world, bad)).lat).toBe(6.46);
+  });
+
+  test('a phone with no fix is heard, and its rider keeps a place that ages', async () => {
+    const rider = await onlineRider(world);
+    const { locatedAt } = await readRider(world, rider);
+    await world.advance(4 * 60);
+    await reportPositions(world, seen(rider, { lat: 0, lng: 0 }));
+    await world.advance(4 * 60);
+    expect(await readRider(world, rider)).toMatchObject({
+      online: true,
+      lat: 6.46,
+      lng: 3.41,
+      locatedAt,
+    });
+  });
+
+  test('a rider whose clock is 10 minutes slow is online while their reports advance', async () => {
+    const rider = await onlineRider(world);
+    const slow = (now) => seen(rider, { at: new Date(Date.parse(now) - 600_000).toISOString() });
+    await reportPositions(world, slow(await world.advance(6 * 60)));
+    const last = slow(await world.advance(30));
+    await reportPositions(world, last);
+    const order = await createOrder(world);
+    await ok(world.ops.post(`/orders/${order.id}/transition`, { to: 'accepted' }));
+    await ok(world.ops.post(`/orders/${order.id}/assign`, { riderId: rider.id }));
+
+    await world.advance(301);
+    await reportPositions(world, last);
+    expect(await readRider(world, rider)).toMatchObject({ online: false, lat: 7 });
   });
 
   test('a report without coordinates, or a new profile, keeps position and count', async () => {

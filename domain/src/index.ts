@@ -33,6 +33,7 @@ export * from './refreshing';
 export * from './riders/routes';
 export * from './riders/rules';
 export * from './riders/schemas';
+export * from './riders/sightings';
 export * from './route-spec';
 export * from './routes';
 export * from './sign-in/routes';

@@ -82,7 +82,7 @@ test('a phone signs in through Expo Go or its own build, and finds work waiting'
 
   expect((await ops('getDashboard', {})).stuckOrders).toBe(3);
   const { items } = await ops('listRiders', { query: {} });
-  const isStale = ({ lastSeenAt }) => Date.parse(clock.now()) - Date.parse(lastSeenAt) > 120_000;
+  const isStale = ({ locatedAt }) => Date.parse(clock.now()) - Date.parse(locatedAt) > 120_000;
   expect(items.filter((rider) => rider.activeOrderCount === 3)).toHaveLength(1);
   expect(items.filter((rider) => rider.online && isStale(rider))).toHaveLength(1);
   expect(items.filter((rider) => !rider.online && rider.activeOrderCount > 0)).toHaveLength(1);

@@ -14,11 +14,11 @@ import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 
 /** Riders last heard before `silentBefore` count as offline. */
-interface Presence {
+export interface Presence {
   silentBefore: Instant;
 }
 
-function isOnline(silentBefore: Slot): SQL<boolean> {
+export function isOnline(silentBefore: Slot): SQL<boolean> {
   return sql`(${riders.reportedOnline} and ${riders.lastSeenAt} >= ${silentBefore})`;
 }
 
@@ -32,6 +32,7 @@ const riderColumns = {
   lat: riders.lat,
   lng: riders.lng,
   lastSeenAt: riders.lastSeenAt,
+  locatedAt: riders.locatedAt,
   activeOrderCount: riders.activeOrderCount,
   completedCount: riders.completedCount,
   rating: riders.rating,
@@ -70,8 +71,12 @@ export const searchRiders = preparedQuery((db, slots: Slots<RiderSearch>) =>
     .limit(slots.rowCount),
 );
 
+/** A suspended rider takes no work, so does not count. */
 export const countOnlineRiders = preparedRowQuery((db, slots: Slots<Presence>) =>
-  db.select({ count: count() }).from(riders).where(isOnline(slots.silentBefore)),
+  db
+    .select({ count: count() })
+    .from(riders)
+    .where(and(isOnline(slots.silentBefore), eq(riders.status, 'active'))),
 );
 
 const activeOrders = jsonList<RiderDetail['activeOrders'][number]>(
@@ -130,36 +135,6 @@ export async function upsertRider(
     .insert(riders)
     .values({ ...profile, id, createdAt: now })
     .onConflictDoUpdate({ target: riders.id, set: { ...profile, bankChangedAt } });
-}
-
-export type LastPosition = Pick<Rider, 'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt'>;
-
-const applyPositions = preparedQuery((db, slots: Slots<{ json: string } & Presence>) =>
-  db
-    .update(riders)
-    .set({
-      reportedOnline: sql`seen.online`,
-      lat: sql`seen.lat`,
-      lng: sql`seen.lng`,
-      lastSeenAt: sql`seen."lastSeenAt"`,
-      offlineSince: sql`case
-        when seen.online then null
-        when ${isOnline(slots.silentBefore)} then seen."lastSeenAt"
-        else coalesce(${riders.offlineSince}, ${riders.lastSeenAt}) end`,
-    })
-    .from(
-      sql`json_to_recordset(${slots.json}::text::json)
-        as seen(id text, online boolean, lat float8, lng float8, "lastSeenAt" timestamptz)`,
-    )
-    .where(eq(riders.id, sql`seen.id`)),
-);
-
-export async function savePositions(
-  db: Db,
-  sightings: LastPosition[],
-  silentBefore: Instant,
-): Promise<void> {
-  await applyPositions(db, { json: JSON.stringify(sightings), silentBefore });
 }
 
 export async function saveRiderStatus(db: Db, id: string, status: Rider['status']): Promise<void> {

@@ -4,7 +4,14 @@ import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
 import { coordinates } from '../places';
 import type { RouteTable } from '../route-spec';
-import { rider, riderDetail, riderPosition, riderProfile, riderStatus } from './schemas';
+import {
+  positionReceipt,
+  rider,
+  riderDetail,
+  riderProfile,
+  riderStatus,
+  sentPosition,
+} from './schemas';
 
 const riderFilter = pageQuery.extend({
   q: searchText.optional().describe('Any part of a name or phone number'),
@@ -73,9 +80,9 @@ export const riderRoutes = {
     summary: 'Report where riders are and whether they are online',
     body: z.object({
       positions: z
-        .array(riderPosition)
+        .array(sentPosition)
         .max(limits.positionsPerBatch, 'At most 1,000 positions a batch'),
     }),
-    output: z.object({ unknownRiderIds: z.array(z.string()) }),
+    output: positionReceipt,
   },
 } as const satisfies RouteTable;

@@ -13,19 +13,33 @@ export function silenceThreshold(now: Instant): Instant {
   return shift(now, -SILENT_AFTER_MS);
 }
 
-/** Whether this rider can be given this order. A refusal reads on from the rider's name. */
-export function judgeAssignee(rider: Rider, order: Pick<Order, 'vertical' | 'riderId'>): Verdict {
-  const unavailable = (why: string): Verdict => refuse('blocked', `${rider.name} ${why}`);
-  if (rider.id === order.riderId) return unavailable('already has this order');
-  if (rider.status === 'suspended') return unavailable('is suspended');
-  if (!rider.online) return unavailable('is offline');
+export type AssigneeObstacle = 'hasOrder' | 'suspended' | 'offline' | 'otherVerticals' | 'full';
+
+type Assignee = Pick<Rider, 'id' | 'status' | 'online' | 'verticals' | 'activeOrderCount'>;
+type Assignable = Pick<Order, 'vertical' | 'riderId'>;
+
+/** What keeps this rider from being given this order, if anything does. */
+export function assigneeObstacle(rider: Assignee, order: Assignable): AssigneeObstacle | null {
+  if (rider.id === order.riderId) return 'hasOrder';
+  if (rider.status === 'suspended') return 'suspended';
+  if (!rider.online) return 'offline';
   if (rider.verticals.length > 0 && !rider.verticals.includes(order.vertical)) {
-    return unavailable(`does not take ${verticalLabels[order.vertical].toLowerCase()} orders`);
+    return 'otherVerticals';
   }
-  if (rider.activeOrderCount >= MAX_ACTIVE_ORDERS) {
-    return unavailable(`already has ${MAX_ACTIVE_ORDERS} active orders`);
-  }
-  return allow;
+  return rider.activeOrderCount >= MAX_ACTIVE_ORDERS ? 'full' : null;
+}
+
+export function judgeAssignee(rider: Assignee & Pick<Rider, 'name'>, order: Assignable): Verdict {
+  const obstacle = assigneeObstacle(rider, order);
+  if (!obstacle) return allow;
+  const why: Record<AssigneeObstacle, string> = {
+    hasOrder: 'already has this order',
+    suspended: 'is suspended',
+    offline: 'is offline',
+    otherVerticals: `does not take ${verticalLabels[order.vertical].toLowerCase()} orders`,
+    full: `already has ${MAX_ACTIVE_ORDERS} active orders`,
+  };
+  return refuse('blocked', `${rider.name} ${why[obstacle]}`);
 }
 
 export interface RiderAtDistance {
@@ -52,13 +66,20 @@ export function judgeRiderStatus(rider: Rider, wanted: Rider['status']): Verdict
 
 const STALE_AFTER_MS = 2 * MINUTE;
 
-export type MapState = 'idle' | 'busy' | 'stale';
+/** Tells whose position is too old, at one moment, to say where they are. */
+export function staleAt(now: Instant): (rider: Pick<Rider, 'locatedAt'>) => boolean {
+  const staleBefore = shift(now, -STALE_AFTER_MS);
+  return ({ locatedAt }) => locatedAt === null || locatedAt < staleBefore;
+}
+
+export type MapState = 'idle' | 'busy' | 'stale' | 'suspended';
 
 /** Gives each rider's state at one moment. */
 export function mapStateAt(now: Instant): (rider: Rider) => MapState {
-  const staleBefore = shift(now, -STALE_AFTER_MS);
-  return ({ lastSeenAt, activeOrderCount }) => {
-    if (lastSeenAt === null || lastSeenAt < staleBefore) return 'stale';
-    return activeOrderCount > 0 ? 'busy' : 'idle';
+  const isStale = staleAt(now);
+  return (rider) => {
+    if (isStale(rider)) return 'stale';
+    if (rider.status === 'suspended') return 'suspended';
+    return rider.activeOrderCount > 0 ? 'busy' : 'idle';
   };
 }

@@ -29,7 +29,8 @@ export const rider = z.object({
   online: z.boolean().describe('False too after 5 minutes of silence'),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  lastSeenAt: instant.nullable(),
+  lastSeenAt: instant.nullable().describe('When the rider was last heard'),
+  locatedAt: instant.nullable().describe('When they were at lat and lng'),
   activeOrderCount: z.int(),
   completedCount: z.int(),
   rating: z.number().describe('0 until rated'),
@@ -65,3 +66,23 @@ export const riderPosition = z
     error: 'Send lat and lng together',
   });
 export type RiderPosition = z.output<typeof riderPosition>;
+
+/** One position that cannot be read must not lose the rest of its batch. */
+export const sentPosition = z.union([
+  riderPosition,
+  z.unknown().transform((unread) => ({ unread })),
+]);
+export type SentPosition = z.output<typeof sentPosition>;
+
+export const positionReceipt = z.object({
+  unknownRiderIds: z.array(z.string()),
+  unreadable: z.array(
+    z.object({
+      index: z.int().describe('Its place in the batch, from 0'),
+      riderId: z.string().nullable(),
+      field: z.string(),
+      message: z.string(),
+    }),
+  ),
+});
+export type PositionReceipt = z.infer<typeof positionReceipt>;

@@ -26,6 +26,9 @@ export const riders = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     lastSeenAt: instant(),
+    locatedAt: instant(),
+    /** The last report's time by the rider's own phone, whose clock may be wrong. */
+    phoneTime: instant(),
     /** Set while the rider reports being offline, which moves `lastSeenAt` too. */
     offlineSince: instant(),
     activeOrderCount: integer().notNull().default(0),

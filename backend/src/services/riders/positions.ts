@@ -1,36 +1,58 @@
-import { silenceThreshold, type RiderPosition } from '@delivery-ops/domain';
+import {
+  riderPosition,
+  sightingAfter,
+  silenceThreshold,
+  type PositionReceipt,
+  type SentPosition,
+  type Sighting,
+} from '@delivery-ops/domain';
+import { z } from 'zod';
 import type { Context } from '../../kernel/context';
 import { transact } from '../../kernel/write';
-import { lockRiders, savePositions, type LastPosition } from '../../repositories/riders';
+import { lockSightings, saveSightings } from '../../repositories/rider-positions';
 import { resolveAlert } from '../alerts/episodes';
 
-export function recordPositions(
-  context: Context,
-  positions: RiderPosition[],
-): Promise<{ unknownRiderIds: string[] }> {
+export function recordPositions(context: Context, sent: SentPosition[]): Promise<PositionReceipt> {
+  const positions = sent.filter((position) => 'riderId' in position);
+  const unreadable = sent.flatMap((position, index) =>
+    'unread' in position ? [{ index, ...faultOf(position.unread) }] : [],
+  );
+
   return transact(context, async (write) => {
     const { db, now, notifyStaff } = write;
     const silentBefore = silenceThreshold(now);
     const ids = [...new Set(positions.map(({ riderId }) => riderId))];
-    const before = await lockRiders(db, { ids, silentBefore });
-    const latest = new Map<string, LastPosition>(before.map((rider) => [rider.id, rider]));
-    const moved = new Map<string, LastPosition>();
+    const before = await lockSightings(db, { ids, silentBefore });
+    const stored = new Map<string, Sighting>(before.map((rider) => [rider.id, rider]));
+    const moved = new Map<string, Sighting>();
 
-    for (const { riderId: id, online, lat, lng, at } of positions) {
-      const known = moved.get(id) ?? latest.get(id);
-      const lastSeenAt = at && at < now ? at : now;
-      if (!known || (known.lastSeenAt && lastSeenAt < known.lastSeenAt)) continue;
-      moved.set(id, { id, online, lastSeenAt, lat: lat ?? known.lat, lng: lng ?? known.lng });
-      if (online !== known.online) notifyStaff('riders', { id });
+    for (const position of positions) {
+      const id = position.riderId;
+      const known = moved.get(id) ?? stored.get(id);
+      const seen = known && sightingAfter(known, position, now);
+      if (!seen) continue;
+      moved.set(id, seen);
+      if (seen.online !== known.online) notifyStaff('riders', { id });
     }
 
-    await savePositions(db, [...moved.values()], silentBefore);
+    await saveSightings(db, [...moved.values()], silentBefore);
     for (const { id, online, activeOrderCount } of before) {
       const seen = moved.get(id);
       const isBack = !online && seen?.online && seen.lastSeenAt && seen.lastSeenAt >= silentBefore;
       if (isBack && activeOrderCount > 0) await resolveAlert(write, 'riderOffline', id);
     }
     notifyStaff('riders', { topic: 'positions' });
-    return { unknownRiderIds: ids.filter((id) => !latest.has(id)) };
+    return { unknownRiderIds: ids.filter((id) => !stored.has(id)), unreadable };
   });
+}
+
+const named = z.object({ riderId: z.string().max(200) });
+
+function faultOf(unread: unknown): Omit<PositionReceipt['unreadable'][number], 'index'> {
+  const [problem] = riderPosition.safeParse(unread).error?.issues ?? [];
+  return {
+    riderId: named.safeParse(unread).data?.riderId ?? null,
+    field: problem?.path.join('.') ?? '',
+    message: problem?.message ?? '',
+  };
 }

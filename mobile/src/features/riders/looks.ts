@@ -1,4 +1,12 @@
-import type { MapState, Rider, Vehicle } from '@delivery-ops/domain';
+import {
+  MAX_ACTIVE_ORDERS,
+  verticalLabels,
+  type AssigneeObstacle,
+  type MapState,
+  type Rider,
+  type Vehicle,
+  type Vertical,
+} from '@delivery-ops/domain';
 import type { Glyph, Look } from '../../components/Icon';
 
 export const vehicleIcons: Record<Vehicle, Glyph> = {
@@ -19,7 +27,20 @@ export const mapStateLooks: Record<MapState, Look> = {
   idle: { label: 'Idle', icon: 'ellipse', tone: 'green' },
   busy: { label: 'Busy', icon: 'ellipse', tone: 'brand' },
   stale: { label: 'Silent over 2 min', icon: 'ellipse', tone: 'grey' },
+  suspended: { label: 'Suspended', icon: 'ellipse', tone: 'red' },
 };
+
+/** Why a rider cannot be chosen, for a row that shows their name already. */
+export function obstacleLabel(obstacle: AssigneeObstacle, vertical: Vertical): string {
+  const labels: Record<AssigneeObstacle, string> = {
+    hasOrder: 'Already has this order',
+    suspended: 'Suspended',
+    offline: 'Offline',
+    otherVerticals: `Does not take ${verticalLabels[vertical].toLowerCase()} orders`,
+    full: `Already has ${MAX_ACTIVE_ORDERS} active orders`,
+  };
+  return labels[obstacle];
+}
 
 export function formatRating(rating: number): string {
   return rating > 0 ? rating.toFixed(1) : 'Not rated';

@@ -3,7 +3,7 @@ import { chanceFrom } from '../chance';
 import { allDistricts, type District } from './districts';
 import { madeUpName, madeUpPhone } from './people';
 
-/** `weakSignal` reports late, and `flatBattery` went offline with an order in hand. */
+/** `weakSignal` has no fix while idle, and `flatBattery` went offline with an order in hand. */
 type Shift = 'working' | 'weakSignal' | 'flatBattery' | 'resting' | 'suspended';
 
 export interface CityRider {

@@ -22,6 +22,7 @@ export const seedRiders: Seed = ({ db, now, chance }) =>
       status: state === 'suspended' ? ('suspended' as const) : ('active' as const),
       reportedOnline: state !== 'resting' && state !== 'suspended',
       lastSeenAt: shift(now, -silenceOf[state]),
+      locatedAt: shift(now, -silenceOf[state]),
       bankCode: chance.pick(['011', '044', '057', '058']),
       accountLast4: chance.digits(4),
       payoutRecipientRef: `recipient-${profile.id}`,

@@ -12,7 +12,7 @@ import {
 } from '@delivery-ops/domain';
 import { inArray } from 'drizzle-orm';
 import { spotIn } from '../city/districts';
-import { cityRiders, WEAK_SIGNAL_LAG_MS } from '../city/riders';
+import { cityRiders } from '../city/riders';
 import type { Actor, Scene } from './actor';
 
 type Job = typeof orders.$inferSelect;
@@ -44,8 +44,8 @@ export const ridersOnTheRoad: Actor = {
       const next = job
         ? stepTowards(here, nextStop(job), BUSY_KM_PER_TURN)
         : stepTowards(here, spotIn(home, chance), IDLE_KM_PER_TURN);
-      const at = state === 'weakSignal' ? shift(now, -WEAK_SIGNAL_LAG_MS) : now;
-      positions.push({ riderId: id, online: true, at, ...next });
+      const hasFix = state !== 'weakSignal' || job;
+      positions.push({ riderId: id, online: true, ...(hasFix && next) });
       if (job && distanceKm(here, nextStop(job)) === 0) await reportArrival(job, scene);
     }
     await platform('reportRiderPositions', { body: { positions } });
