@@ -6,14 +6,19 @@ export type Money = string;
 
 export const money = z.string().meta({ example: '120.00' });
 
-export const amountOrZero = z
-  .string('Write the amount as a string, such as "120.00"')
-  .regex(/^\d{1,12}(\.\d{1,2})?$/, {
-    error: 'Use an amount such as 120.00, with at most 12 digits and two decimals',
-    abort: true,
-  })
-  .overwrite((value) => new Decimal(value).toFixed(2))
-  .meta({ example: '120.00' });
+function amountLike(pattern: RegExp): z.ZodString {
+  return z
+    .string('Write the amount as a string, such as "120.00"')
+    .regex(pattern, {
+      error: 'Use an amount such as 120.00, with at most 12 digits and two decimals',
+      abort: true,
+    })
+    .overwrite((value) => new Decimal(value).toFixed(2))
+    .meta({ example: '120.00' });
+}
+
+export const amountOrZero = amountLike(/^\d{1,12}(\.\d{1,2})?$/);
+export const signedAmount = amountLike(/^-?\d{1,12}(\.\d{1,2})?$/);
 
 export const amount = amountOrZero.refine((value) => value !== '0.00', 'Must be more than zero');
 

@@ -25,7 +25,7 @@ describe('orders', () => {
     ['pending', ['accept', 'cancel']],
     ['accepted', ['assign', 'cancel']],
     ['assigned', ['reassign', 'unassign', 'pickUp', 'cancel']],
-    ['pickedUp', ['complete']],
+    ['pickedUp', ['handOver', 'complete']],
     ['completed', []],
     ['cancelled', []],
   ])('%s allows %j, to those who dispatch', (status, actions) => {

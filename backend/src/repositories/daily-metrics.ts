@@ -46,17 +46,17 @@ export async function recountDays(db: Db, recount: Recount): Promise<void> {
     cross join unnest(${sql.param(verticals)}::text[]) as kind
     cross join lateral (
       select count(*) as placed,
-        coalesce(sum(total) filter (where status = 'completed'), 0) as gross,
-        count(*) filter (where status = 'completed') as completed,
-        count(*) filter (where status = 'cancelled') as cancelled,
+        coalesce(sum(total) filter (where delivered), 0) as gross,
+        count(*) filter (where delivered) as completed,
+        count(*) filter (where status = 'cancelled' or undelivered_reason is not null) as cancelled,
         count(*) filter (where seq = (
           select seq from orders where customer_id = own.customer_id order by created_at, seq limit 1
         )) as firsts,
-        coalesce(round(avg((
-          select greatest(0, extract(epoch from at - greatest(own.created_at, own.scheduled_for)))
-          from order_events where order_id = own.id and to_status = 'completed'
-        )) / 60, 2), 0) as minutes
-      from orders own
+        coalesce(round(avg(
+          greatest(0, extract(epoch from completed_at - greatest(created_at, scheduled_for)))
+        ) filter (where delivered) / 60, 2), 0) as minutes
+      from orders own,
+        lateral (select status = 'completed' and undelivered_reason is null as delivered) outcome
       where vertical = kind and created_at >= day."from" and created_at < day.until
     ) counted
     order by day.date, kind

@@ -1,12 +1,32 @@
 import {
+  isService,
+  openOrderStatuses,
+  orderSortOf,
+  unstartedOrderStatuses,
+  verticals,
   waitingOrderStatuses,
+  type DaySpan,
   type Instant,
   type OrderEvent,
   type OrderNote,
   type OrderStatus,
+  type PaymentState,
   type Vertical,
 } from '@delivery-ops/domain';
-import { and, count, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  gte,
+  isNotNull,
+  lt,
+  not,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, lookUp } from '../database/expressions';
 import { newestFirst, oldestFirst } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
@@ -19,37 +39,90 @@ import { staffNameOf } from './staff';
 const {
   searchKeys: _keys,
   intakeDigest: _digest,
+  pickedUpAt: _pickedUpAt,
+  completedAt: _completedAt,
   customerId,
   customerPhone,
+  declinedRiderIds,
   ...listed
 } = getTableColumns(orders);
+
+const reservedRiderName = lookUp(riders.name, eq(riders.id, orders.reservedRiderId));
+const isSuspended = (reviewStatus: SQLWrapper) =>
+  sql<boolean>`${reviewStatus} is not distinct from 'suspended'`;
 
 export function isStuckSince(threshold: Slot): SQL | undefined {
   return and(isOneOf(orders.status, waitingOrderStatuses), lt(orders.waitingSince, threshold));
 }
 
+/** `isLate`, in SQL. */
+function isLateAt(now: Slot): SQL | undefined {
+  return and(
+    isOneOf(orders.status, openOrderStatuses),
+    or(
+      isOneOf(orders.status, unstartedOrderStatuses),
+      not(isOneOf(orders.vertical, verticals.filter(isService))),
+    ),
+    lt(orders.dueAt, now),
+  );
+}
+
+/** `isUpcoming`, in SQL. */
+function isUpcomingAt(now: Slot): SQL | undefined {
+  return and(isOneOf(orders.status, unstartedOrderStatuses), gte(orders.scheduledFor, now));
+}
+
 interface OrderSearch extends TextSearch {
   vertical?: Vertical;
   statuses?: OrderStatus[];
+  /** A kept plan cannot see the statuses, so it is told that it seeks among the few open orders. */
+  onlyOpen?: true;
   from?: Instant;
   until?: Instant;
+  scheduledFrom?: Instant;
+  scheduledUntil?: Instant;
   stuckThreshold?: Instant;
+  lateAt?: Instant;
+  upcomingAt?: Instant;
+  followUp?: true;
+  storeId?: string;
+  riderId?: string;
+  paymentState?: PaymentState;
 }
 
 export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
-  const sort = slots.stuckThreshold
-    ? oldestFirst(orders.waitingSince, orders.seq)
-    : newestFirst(orders.createdAt, orders.seq);
+  const time = orderSortOf({
+    stuck: Boolean(slots.stuckThreshold),
+    late: Boolean(slots.lateAt),
+    upcoming: Boolean(slots.upcomingAt ?? slots.scheduledFrom),
+  });
+  const sort = (time === 'createdAt' ? newestFirst : oldestFirst)(orders[time], orders.seq);
   const filters = and(
     slots.vertical && eq(orders.vertical, slots.vertical),
     slots.statuses && isAnyOf(orders.status, slots.statuses),
+    slots.onlyOpen && isOneOf(orders.status, openOrderStatuses),
     slots.from && gte(orders.createdAt, slots.from),
     slots.until && lt(orders.createdAt, slots.until),
+    slots.scheduledFrom && gte(orders.scheduledFor, slots.scheduledFrom),
+    slots.scheduledUntil && lt(orders.scheduledFor, slots.scheduledUntil),
     slots.stuckThreshold && isStuckSince(slots.stuckThreshold),
+    slots.lateAt && isLateAt(slots.lateAt),
+    slots.upcomingAt && isUpcomingAt(slots.upcomingAt),
+    slots.followUp && isNotNull(orders.followUpNote),
+    slots.storeId && eq(orders.storeId, slots.storeId),
+    slots.riderId && eq(orders.riderId, slots.riderId),
+    slots.paymentState && eq(orders.paymentState, slots.paymentState),
   );
   const { where, orderBy } = searchedList(orders, filters, sort, slots);
   return db
-    .select({ ...listed, riderName: lookUp(riders.name, eq(riders.id, orders.riderId)) })
+    .select({
+      ...listed,
+      sortedBy: sql`${orders[time]}`.mapWith(orders.createdAt),
+      riderName: lookUp(riders.name, eq(riders.id, orders.riderId)),
+      reservedRiderName,
+      storeName: lookUp(stores.name, eq(stores.id, orders.storeId)),
+      storeSuspended: isSuspended(lookUp(stores.reviewStatus, eq(stores.id, orders.storeId))),
+    })
     .from(orders)
     .where(where)
     .orderBy(...orderBy)
@@ -59,6 +132,35 @@ export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
 export const countStuckOrders = preparedRowQuery((db, slots: Slots<{ threshold: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isStuckSince(slots.threshold)),
 );
+
+export const countLateOrders = preparedRowQuery((db, slots: Slots<{ now: Instant }>) =>
+  db.select({ count: count() }).from(orders).where(isLateAt(slots.now)),
+);
+
+export const countOrdersToFollowUp = preparedRowQuery((db) =>
+  db.select({ count: count() }).from(orders).where(isNotNull(orders.followUpNote)),
+);
+
+export const findBookings = preparedQuery((db, slots: Slots<DaySpan>) => {
+  const riderId = sql<string>`coalesce(${orders.riderId}, ${orders.reservedRiderId})`;
+  return db
+    .select({
+      orderId: orders.id,
+      code: orders.code,
+      riderId,
+      scheduledFor: sql<Instant>`${isoTime(orders.scheduledFor)}`,
+    })
+    .from(orders)
+    .where(
+      and(
+        isOneOf(orders.status, openOrderStatuses),
+        isNotNull(riderId),
+        gte(orders.scheduledFor, slots.from),
+        lt(orders.scheduledFor, slots.until),
+      ),
+    )
+    .orderBy(orders.scheduledFor, orders.seq);
+});
 
 export const countOrdersByVertical = preparedQuery(
   (db, slots: Slots<{ from: Instant; until: Instant }>) =>
@@ -86,6 +188,7 @@ const timeline = jsonList<OrderEvent>(
 const notes = jsonList<OrderNote>(
   {
     id: sql`${orderNotes.seq}::text`,
+    kind: orderNotes.kind,
     text: orderNotes.text,
     staffId: orderNotes.staffId,
     staffName: staffNameOf(orderNotes.staffId),
@@ -100,9 +203,13 @@ export const findOrderDetail = preparedRowQuery((db, slots: Slots<{ id: string }
       ...listed,
       customerId,
       customerPhone,
+      declinedRiderIds,
       riderName: riders.name,
       riderPhone: riders.phone,
+      reservedRiderName,
       storeName: stores.name,
+      storePhone: stores.phone,
+      storeSuspended: isSuspended(stores.reviewStatus),
       events: timeline,
       notes,
     })
@@ -112,7 +219,7 @@ export const findOrderDetail = preparedRowQuery((db, slots: Slots<{ id: string }
     .where(eq(orders.id, slots.id)),
 );
 
-const standing = {
+const judged = {
   id: orders.id,
   code: orders.code,
   vertical: orders.vertical,
@@ -120,23 +227,29 @@ const standing = {
   version: orders.version,
   paymentState: orders.paymentState,
   riderId: orders.riderId,
+  reservedRiderId: orders.reservedRiderId,
+  declinedRiderIds,
+  undeliveredReason: orders.undeliveredReason,
   scheduledFor: orders.scheduledFor,
-  intakeDigest: orders.intakeDigest,
 };
 
-type OrderRow = typeof orders.$inferSelect;
-export type LockedOrder = Pick<OrderRow, keyof typeof standing>;
+export type OrderRow = typeof orders.$inferSelect;
+export type LockedOrder = Pick<OrderRow, keyof typeof judged>;
 
 /** Joins nothing: after waiting for a lock, PostgreSQL rereads only the locked row. */
 export const lockOrder = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
-  db.select(standing).from(orders).where(eq(orders.id, slots.id)).for('no key update'),
+  db.select(judged).from(orders).where(eq(orders.id, slots.id)).for('no key update'),
+);
+
+export const findIntakeDigest = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select({ intakeDigest: orders.intakeDigest }).from(orders).where(eq(orders.id, slots.id)),
 );
 
 export const insertOrderIfNew = preparedRowQuery((db, slots: Slots<typeof orders.$inferInsert>) =>
   db.insert(orders).values(slots).onConflictDoNothing().returning({ id: orders.id }),
 );
 
-type OrderUpdate = Pick<OrderRow, 'id' | 'updatedAt'> & Partial<OrderRow>;
+type OrderUpdate = Pick<OrderRow, 'id'> & Partial<OrderRow>;
 
 export const updateOrder = preparedQuery((db, { id, ...changed }: Slots<OrderUpdate>) =>
   db.update(orders).set(changed).where(eq(orders.id, id)),
@@ -146,6 +259,12 @@ export const insertOrderEvent = preparedQuery((db, slots: Slots<typeof orderEven
   db.insert(orderEvents).values(slots),
 );
 
-export const insertOrderNote = preparedQuery((db, slots: Slots<typeof orderNotes.$inferInsert>) =>
-  db.insert(orderNotes).values(slots),
+/** Gives nothing for a refused report that the order has a note of already. */
+export const insertOrderNote = preparedRowQuery(
+  (db, slots: Slots<typeof orderNotes.$inferInsert>) =>
+    db.insert(orderNotes).values(slots).onConflictDoNothing().returning({ seq: orderNotes.seq }),
+);
+
+export const findRiderName = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select({ name: riders.name }).from(riders).where(eq(riders.id, slots.id)),
 );

@@ -21,6 +21,11 @@ const valuesByField = () => ({
   ...{ phone: '+2348000000001', customerPhone: '+2348000000001', currency: 'NGN' },
   ...{ amount: '1.00', price: '1.00', total: '1.00', withdrawalLimit: '1.00' },
   ...{ date: '2030-03-15', at: '2030-03-15T09:00:00Z', scheduledFor: '2030-03-16T09:00:00Z' },
+  ...{
+    readyAt: '2030-03-16T08:30:00Z',
+    promisedAt: '2030-03-16T09:30:00Z',
+    scheduledOn: '2030-03-16',
+  },
   ...{ open: '08:00', close: '20:00', url: 'https://example.test/permit.pdf' },
   ...{ cursor: undefined },
 });
@@ -80,7 +85,15 @@ export function validRequests(world) {
     withdrawals: () => idOf(send(routeNamed('receiveWithdrawal'))),
     staff: () => idOf(send(routeNamed('inviteStaffMember'))),
   };
-  const accepting = async () => ({ ...(await fieldsByResource.orders()), to: 'accepted' });
+  const withRider = async () => {
+    const { id, riderId } = await assignedOrder(world, (await onlineRider(world)).id);
+    return { id, riderId };
+  };
+  const completing = async () => {
+    const { id, riderId } = await withRider();
+    const order = ok(world.ops.post(`/orders/${id}/transition`, { to: 'pickedUp' }));
+    return { ...(await idOf(order)), riderId, to: 'completed' };
+  };
   const fieldsByRoute = {
     authorize: () => ({
       ...{ client_id: APP_CLIENT_ID, redirect_uri: redirectUri, response_type: 'code' },
@@ -101,8 +114,18 @@ export function validRequests(world) {
     refreshSession: tokens,
     signOut: tokens,
     receiveOrder: async () => ({ storeId: (shop ??= await activeStore()).id }),
-    transitionOrder: accepting,
-    reportOrderStatus: accepting,
+    transitionOrder: completing,
+    reportOrderStatus: completing,
+    reportOrderDecline: withRider,
+    actOnOrders: fieldsByResource.orders,
+    async handOverOrder() {
+      const order = await completing();
+      return { ...order, replacesRiderId: order.riderId, riderId: (await onlineRider(world)).id };
+    },
+    async reserveOrder() {
+      const { id } = await createOrder(world, { scheduledFor: '2030-03-16T09:00:00Z' });
+      return { id, riderId: (await onlineRider(world)).id };
+    },
     async assignOrder() {
       const [first, second] = [await onlineRider(world), await onlineRider(world)];
       const order = await idOf(assignedOrder(world, first.id));

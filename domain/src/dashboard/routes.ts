@@ -5,6 +5,8 @@ import { vertical } from '../verticals';
 const dashboard = z.object({
   ordersToday: z.record(vertical, z.int()),
   stuckOrders: z.int().optional(),
+  lateOrders: z.int().optional(),
+  followUpOrders: z.int().optional(),
   onlineRiders: z.int().optional(),
   pendingStores: z.int().optional(),
   pendingWithdrawals: z.int().optional(),

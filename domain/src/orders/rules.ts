@@ -1,15 +1,23 @@
 import { can, type Role } from '../permissions';
-import { MINUTE, shift, type Instant } from '../time';
 import { allow, refuse, roleForbids, type Verdict } from '../verdict';
 import { assigneeNoun, isService, type Vertical } from '../verticals';
-import type { Order, OrderStatus, PaymentState } from './schemas';
+import {
+  openOrderStatuses,
+  type Order,
+  type OrderEvent,
+  type OrderStatus,
+  type PaymentState,
+  type UndeliveredReason,
+} from './schemas';
 
 export const orderSteps = {
   accept: { from: ['pending'], to: 'accepted' },
   assign: { from: ['accepted'], to: 'assigned' },
   reassign: { from: ['assigned'], to: 'assigned' },
   unassign: { from: ['assigned'], to: 'accepted' },
+  decline: { from: ['assigned'], to: 'accepted' },
   pickUp: { from: ['assigned'], to: 'pickedUp' },
+  handOver: { from: ['pickedUp'], to: 'pickedUp' },
   complete: { from: ['pickedUp'], to: 'completed' },
   cancel: { from: ['pending', 'accepted', 'assigned'], to: 'cancelled' },
 } as const satisfies Record<string, { from: readonly OrderStatus[]; to: OrderStatus }>;
@@ -31,16 +39,42 @@ export function orderStatusLabel(status: OrderStatus, kind?: Vertical): string {
   return status === 'pickedUp' && kind && isService(kind) ? 'In progress' : statusLabels[status];
 }
 
+export const undeliveredLabels: Record<UndeliveredReason, string> = {
+  refused: 'Customer refused',
+  unreachable: 'Customer unreachable',
+  damaged: 'Damaged',
+};
+
+function refuseByStatus({ status, vertical }: OrderState, consequence: string): Verdict {
+  const label = orderStatusLabel(status, vertical).toLowerCase();
+  return refuse('wrong_state', `This order is ${label}, so ${consequence}`);
+}
+
 export function judgeOrderAction(
   action: OrderAction,
   order: OrderState,
   mover: OrderMover,
 ): Verdict {
-  if (mover !== 'platform' && !can(mover, 'orders.manage')) return roleForbids;
+  if (mover !== 'platform' && (action === 'decline' || !can(mover, 'orders.manage'))) {
+    return roleForbids;
+  }
   const legalFrom: readonly OrderStatus[] = orderSteps[action].from;
-  if (legalFrom.includes(order.status)) return allow;
-  const label = orderStatusLabel(order.status, order.vertical).toLowerCase();
-  return refuse('wrong_state', `This order is ${label}, so that step does not apply`);
+  return legalFrom.includes(order.status)
+    ? allow
+    : refuseByStatus(order, 'that step does not apply');
+}
+
+/** The step that wrote an event of the timeline. */
+export function stepOf({
+  fromStatus,
+  toStatus,
+  staffId,
+}: Pick<OrderEvent, 'fromStatus' | 'toStatus' | 'staffId'>): OrderAction | undefined {
+  const step = (Object.keys(orderSteps) as OrderAction[]).find((action) => {
+    const { from, to } = orderSteps[action];
+    return to === toStatus && from.some((status) => status === fromStatus);
+  });
+  return step === 'unassign' && staffId === null ? 'decline' : step;
 }
 
 /** The action meant by asking for a status, or null where no request can lead there. */
@@ -77,6 +111,21 @@ export function judgeReplacement(
   return allow;
 }
 
+/** A replaced rider's phone may go on reporting. */
+export function judgeReporter(
+  order: Pick<Order, 'vertical' | 'riderId' | 'riderName'>,
+  riderId: string,
+): Verdict {
+  if (order.riderId === riderId) return allow;
+  const assignee = assigneeNoun(order.vertical);
+  return refuse(
+    'wrong_state',
+    order.riderName
+      ? `This order's ${assignee} is ${order.riderName}`
+      : `This order has no ${assignee}`,
+  );
+}
+
 export const activeOrderStatuses = ['assigned', 'pickedUp'] as const;
 
 /** Whether an order in this status counts towards its rider's active orders. */
@@ -84,34 +133,38 @@ export function occupiesRider(status: OrderStatus): boolean {
   return activeOrderStatuses.some((active) => active === status);
 }
 
-/** An order both paid and cancelled, in either order, owes a refund until one is reported. */
+/** An order that ends undelivered owes a refund, whether it was paid before that or after. */
 export function paymentStateOf(
-  status: OrderStatus,
-  current: PaymentState,
+  order: Pick<Order, 'status' | 'paymentState' | 'undeliveredReason'>,
   reported?: 'paid' | 'refunded',
 ): PaymentState {
-  const state = current === 'refunded' ? current : (reported ?? current);
-  return state === 'paid' && status === 'cancelled' ? 'refundDue' : state;
+  const { status, paymentState, undeliveredReason } = order;
+  const state = paymentState === 'refunded' ? paymentState : (reported ?? paymentState);
+  return state === 'paid' && (status === 'cancelled' || undeliveredReason) ? 'refundDue' : state;
 }
 
 export const waitingOrderStatuses = ['pending', 'accepted'] as const;
-const STUCK_AFTER_MS = 10 * MINUTE;
-const SCHEDULE_LEAD_MS = 60 * MINUTE;
 
-/** When the wait starts for an order that was created or unassigned at `now`. */
-export function waitStart(now: Instant, scheduledFor: Instant | null): Instant {
-  const due = scheduledFor && shift(scheduledFor, -SCHEDULE_LEAD_MS);
-  return due && due > now ? due : now;
+export function isWaiting(status: OrderStatus): boolean {
+  return waitingOrderStatuses.some((waiting) => waiting === status);
 }
 
-/** A waiting order is stuck when its wait began before this. */
-export function stuckThreshold(now: Instant): Instant {
-  return shift(now, -STUCK_AFTER_MS);
+export function isOpenOrder(status: OrderStatus): boolean {
+  return openOrderStatuses.some((open) => open === status);
 }
 
-export function isStuck(order: Pick<Order, 'status' | 'waitingSince'>, now: Instant): boolean {
-  const isWaiting = waitingOrderStatuses.some((status) => status === order.status);
-  return isWaiting && order.waitingSince < stuckThreshold(now);
+/** Only a booking that has no rider yet can be reserved. It is no step: nothing moves. */
+export function judgeReservation(
+  order: OrderState & Pick<Order, 'scheduledFor'>,
+  role: Role,
+): Verdict {
+  if (!can(role, 'orders.manage')) return roleForbids;
+  if (!order.scheduledFor) return refuse('wrong_state', 'Only a scheduled order can be reserved');
+  return isWaiting(order.status) ? allow : refuseByStatus(order, 'it cannot be reserved');
+}
+
+export function judgeAmendment(order: OrderState): Verdict {
+  return isOpenOrder(order.status) ? allow : refuseByStatus(order, 'it cannot be amended');
 }
 
 /** A shorter search finds only a code that it spells in full. */

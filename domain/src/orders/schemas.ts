@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  customerId,
   freeText,
   instant,
   instantInput,
@@ -9,7 +10,7 @@ import {
   requiredText,
 } from '../fields';
 import { limits } from '../limits';
-import { amountOrZero, currencyCode, money } from '../money';
+import { amountOrZero, currencyCode, money, signedAmount } from '../money';
 import { place } from '../places';
 import { vertical } from '../verticals';
 
@@ -21,10 +22,14 @@ export type OrderStatus = z.infer<typeof orderStatus>;
 export const paymentStates = ['unpaid', 'paid', 'refundDue', 'refunded'] as const;
 export type PaymentState = (typeof paymentStates)[number];
 
+export const undeliveredReasons = ['refused', 'unreachable', 'damaged'] as const;
+export const undeliveredReason = z.enum(undeliveredReasons);
+export type UndeliveredReason = z.infer<typeof undeliveredReason>;
+
 const orderItem = z.object({
   name: nameText,
   qty: z.int().min(1).max(10_000),
-  price: amountOrZero.describe('For one'),
+  price: signedAmount.describe('For one. Negative for a discount'),
 });
 export type OrderItem = z.infer<typeof orderItem>;
 
@@ -33,19 +38,28 @@ export const order = z.object({
   code: z.string(),
   vertical,
   status: orderStatus,
-  version: z.int().describe('Moves with the status and the rider'),
+  version: z.int().describe('Moves with the status, the rider and an amendment'),
   customerName: z.string(),
   storeId: z.string().nullable(),
+  storeName: z.string().nullable(),
+  storeSuspended: z.boolean(),
   pickup: place,
   dropoff: place,
   scheduledFor: instant.nullable(),
+  readyAt: instant.nullable().describe('When it can be collected'),
+  promisedAt: instant.nullable().describe('When the customer was told to expect it'),
+  dueAt: instant.describe('promisedAt, else scheduledFor, else an hour after creation'),
   items: z.array(orderItem),
   total: money,
   currency: z.string(),
   paymentState: z.enum(paymentStates),
   riderId: z.string().nullable(),
   riderName: z.string().nullable(),
+  reservedRiderId: z.string().nullable().describe('Who is meant to take a booking'),
+  reservedRiderName: z.string().nullable(),
   cancelReason: z.string().nullable(),
+  undeliveredReason: undeliveredReason.nullable().describe('Set if completed but not delivered'),
+  followUpNote: z.string().nullable().describe('The note that asks for a follow-up, until done'),
   waitingSince: instant.describe('When the wait for a rider began, or will begin'),
   createdAt: instant,
   updatedAt: instant,
@@ -64,10 +78,19 @@ const orderEvent = z.object({
 });
 export type OrderEvent = z.infer<typeof orderEvent>;
 
+export const orderNoteKinds = [
+  'note',
+  'followUp',
+  'followUpDone',
+  'amendment',
+  'refusedReport',
+] as const;
+
 const orderNote = z.object({
   id: z.string(),
+  kind: z.enum(orderNoteKinds),
   text: z.string(),
-  staffId: z.string().nullable().describe("Null for the customer's own note"),
+  staffId: z.string().nullable().describe("Null for the customer's note and the platform's"),
   staffName: z.string().nullable(),
   at: instant,
 });
@@ -77,7 +100,8 @@ export const orderDetail = order.extend({
   customerId: z.string(),
   customerPhone: z.string().optional().describe('Left out for analysts'),
   riderPhone: z.string().optional().describe('Left out for analysts'),
-  storeName: z.string().nullable(),
+  storePhone: z.string().optional().describe('Left out for analysts'),
+  declinedRiderIds: z.array(z.string()),
   events: z.array(orderEvent).describe('Oldest first'),
   notes: z.array(orderNote).describe('Oldest first'),
 });
@@ -87,17 +111,39 @@ export const newOrder = z.object({
   id: recordId,
   code: requiredText(80),
   vertical,
-  customerId: requiredText(200),
+  customerId,
   customerName: nameText,
-  customerPhone: phoneNumber.nullish(),
-  storeId: recordId.nullish(),
+  customerPhone: phoneNumber.optional(),
+  storeId: recordId.optional(),
   pickup: place,
   dropoff: place,
-  scheduledFor: instantInput.nullish(),
+  scheduledFor: instantInput.optional(),
+  readyAt: instantInput.optional(),
+  promisedAt: instantInput.optional(),
   items: z.array(orderItem).max(limits.itemsPerOrder, `At most ${limits.itemsPerOrder} items`),
   total: amountOrZero,
   currency: currencyCode,
   paymentState: z.enum(['unpaid', 'paid']),
-  note: freeText(limits.noteCharacters).nullish(),
+  note: freeText(limits.noteCharacters).optional(),
 });
 export type NewOrder = z.output<typeof newOrder>;
+
+export const orderAmendment = z
+  .object({
+    dropoff: place,
+    customerPhone: phoneNumber,
+    scheduledFor: instantInput,
+    readyAt: instantInput,
+    promisedAt: instantInput,
+  })
+  .partial();
+export type OrderAmendment = z.output<typeof orderAmendment>;
+
+/** A scheduled order that is open, and assigned to or reserved for a rider. */
+export const booking = z.object({
+  orderId: z.string(),
+  code: z.string(),
+  riderId: z.string(),
+  scheduledFor: instant,
+});
+export type Booking = z.infer<typeof booking>;

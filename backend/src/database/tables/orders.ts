@@ -1,14 +1,25 @@
 import {
   activeOrderStatuses,
+  orderNoteKinds,
   orderStatuses,
   paymentStates,
+  undeliveredReasons,
   verticals,
   waitingOrderStatuses,
   type OrderItem,
   type Place,
 } from '@delivery-ops/domain';
-import { sql } from 'drizzle-orm';
-import { check, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { instant, money, sequence } from '../columns';
 import { isOneOf } from '../expressions';
 import { searchKeys } from '../text-search';
@@ -32,15 +43,25 @@ export const orders = pgTable(
     pickup: json().$type<Place>().notNull(),
     dropoff: json().$type<Place>().notNull(),
     scheduledFor: instant(),
+    readyAt: instant(),
+    promisedAt: instant(),
+    dueAt: instant().notNull(),
     items: json().$type<OrderItem[]>().notNull(),
     total: money().notNull(),
     currency: text().notNull(),
     paymentState: text({ enum: paymentStates }).notNull(),
     riderId: text().references(() => riders.id),
+    reservedRiderId: text().references(() => riders.id),
+    declinedRiderIds: text().array().notNull().default([]),
     cancelReason: text(),
+    undeliveredReason: text({ enum: undeliveredReasons }),
+    followUpNote: text(),
     /** Tells a repeated hand-in from another order under the same id. */
     intakeDigest: text().notNull(),
     waitingSince: instant().notNull(),
+    /** Null too when the pick-up is known only from the completion that followed it. */
+    pickedUpAt: instant(),
+    completedAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
@@ -49,6 +70,19 @@ export const orders = pgTable(
     index('orders_by_status').on(table.status, table.createdAt, table.seq),
     index('orders_by_vertical').on(table.vertical, table.createdAt, table.seq),
     index('orders_by_customer').on(table.customerId, table.createdAt, table.seq),
+    index('orders_by_store')
+      .on(table.storeId, table.createdAt, table.seq)
+      .where(isNotNull(table.storeId)),
+    index('orders_by_rider')
+      .on(table.riderId, table.createdAt, table.seq)
+      .where(isNotNull(table.riderId)),
+    index('orders_by_payment').on(table.paymentState, table.createdAt, table.seq),
+    index('orders_scheduled')
+      .on(table.scheduledFor, table.seq)
+      .where(isNotNull(table.scheduledFor)),
+    index('orders_to_follow_up')
+      .on(table.createdAt, table.seq)
+      .where(isNotNull(table.followUpNote)),
     index('orders_by_code').using('gin', table.searchKeys).with({ fastupdate: false }),
     index('orders_waiting')
       .on(table.waitingSince, table.seq)
@@ -83,6 +117,17 @@ export const orderEvents = pgTable(
 
 export const orderNotes = pgTable(
   'order_notes',
-  { ...orderChild, text: text().notNull() },
-  (table) => [primaryKey({ columns: [table.orderId, table.seq] })],
+  {
+    ...orderChild,
+    kind: text({ enum: orderNoteKinds }).notNull().default('note'),
+    text: text().notNull(),
+    /** Stands for a refused report, so that sending it again adds no second note. */
+    reportDigest: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orderId, table.seq] }),
+    uniqueIndex('order_notes_once_a_report')
+      .on(table.orderId, table.reportDigest)
+      .where(isNotNull(table.reportDigest)),
+  ],
 );

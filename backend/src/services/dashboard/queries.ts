@@ -13,7 +13,12 @@ import {
 import type { Db } from '../../database/database';
 import type { Context } from '../../kernel/context';
 import { countFailedBills } from '../../repositories/bill-payments';
-import { countOrdersByVertical, countStuckOrders } from '../../repositories/orders';
+import {
+  countLateOrders,
+  countOrdersByVertical,
+  countOrdersToFollowUp,
+  countStuckOrders,
+} from '../../repositories/orders';
 import { countOnlineRiders } from '../../repositories/riders';
 import { countStoresUnderReview } from '../../repositories/stores';
 import { countPendingWithdrawals } from '../../repositories/withdrawals';
@@ -30,6 +35,8 @@ const tiles: Tile[] = [
     area: 'orders',
     count: (db, now) => countStuckOrders(db, { threshold: stuckThreshold(now) }),
   },
+  { name: 'lateOrders', area: 'orders', count: (db, now) => countLateOrders(db, { now }) },
+  { name: 'followUpOrders', area: 'orders', count: (db) => countOrdersToFollowUp(db, {}) },
   {
     name: 'onlineRiders',
     area: 'riders',

@@ -1,5 +1,6 @@
 import {
   can,
+  isOpenOrder,
   MIN_CODE_SEARCH,
   order as orderSchema,
   searchableCode,
@@ -29,14 +30,25 @@ export function listOrders(
   { database, clock, settings }: Context,
   filter: OrderFilter,
 ): Promise<Page<Order>> {
-  return readPage(filter, filter.stuck ? 'waitingSince' : 'createdAt', (window) =>
+  const now = clock.now();
+  const booked = filter.scheduledOn ? spanOfDay(filter.scheduledOn, settings.timeZone) : undefined;
+  return readPage(filter, 'sortedBy', (window) =>
     searchPage(wantedKeyOf(filter.q ?? ''), window, (search) =>
       searchOrders(database.db, {
         ...search,
         ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
         vertical: filter.vertical,
         statuses: filter.status,
-        stuckThreshold: filter.stuck ? stuckThreshold(clock.now()) : undefined,
+        onlyOpen: filter.status?.every(isOpenOrder) || undefined,
+        scheduledFrom: booked?.from,
+        scheduledUntil: booked?.until,
+        stuckThreshold: filter.stuck ? stuckThreshold(now) : undefined,
+        lateAt: filter.late ? now : undefined,
+        upcomingAt: filter.upcoming ? now : undefined,
+        followUp: filter.followUp || undefined,
+        storeId: filter.storeId,
+        riderId: filter.riderId,
+        paymentState: filter.paymentState,
       }),
     ),
   );
@@ -55,7 +67,7 @@ function wantedKeyOf(typed: string): string | undefined {
 export async function getOrder(context: Context, role: Role, id: string): Promise<OrderDetail> {
   const order = await readOrder(context.database.db, id);
   if (can(role, 'orders.manage')) return order;
-  return { ...order, customerPhone: undefined, riderPhone: undefined };
+  return { ...order, customerPhone: undefined, riderPhone: undefined, storePhone: undefined };
 }
 
 export async function readOrder(db: Db, id: string): Promise<OrderDetail> {
@@ -64,13 +76,16 @@ export async function readOrder(db: Db, id: string): Promise<OrderDetail> {
     ...row,
     customerPhone: row.customerPhone ?? undefined,
     riderPhone: row.riderPhone ?? undefined,
+    storePhone: row.storePhone ?? undefined,
   };
 }
+
+const feedOrder = orderSchema.omit({ followUpNote: true });
 
 /** Tells the platform and the phones how a write left an order. Staff notes stay out of the feed. */
 export async function emitOrderChanged(write: Write, id: string): Promise<OrderDetail> {
   const order = await readOrder(write.db, id);
-  await write.addToFeed('order.changed', id, orderSchema.parse(order));
+  await write.addToFeed('order.changed', id, feedOrder.parse(order));
   write.notifyStaff('orders', { id });
   return order;
 }

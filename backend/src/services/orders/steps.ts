@@ -1,61 +1,68 @@
 import {
   actionTowards,
-  judgeOrderAction,
   occupiesRider,
   orderSteps,
   paymentStateOf,
   waitStart,
+  type Instant,
   type OrderAction,
   type OrderDetail,
   type OrderMover,
   type OrderStatus,
+  type UndeliveredReason,
 } from '@delivery-ops/domain';
-import { enforce, Refusal } from '../../core/errors';
+import { Refusal } from '../../core/errors';
 import type { Write } from '../../kernel/write';
-import { insertOrderEvent, updateOrder, type LockedOrder } from '../../repositories/orders';
+import {
+  insertOrderEvent,
+  updateOrder,
+  type LockedOrder,
+  type OrderRow,
+} from '../../repositories/orders';
 import { addToRiderCounts } from '../../repositories/riders';
 import { resolveAlert } from '../alerts/episodes';
 import { emitOrderChanged } from './queries';
 
-/** The action that takes a locked order to the status asked for, if the rules allow it. */
-export function legalActionTowards(
+/** The action meant by asking for a status. Whether the order allows it is still to be judged. */
+export function requireActionTowards(
   to: OrderStatus,
   order: LockedOrder,
   mover: OrderMover,
 ): OrderAction {
   const action = actionTowards(to, order, mover);
-  if (!action) {
-    const why = to === 'assigned' ? 'only by assigning a rider' : 'only when it is created';
-    throw new Refusal('wrong_state', `An order becomes ${to} ${why}`);
-  }
-  enforce(judgeOrderAction(action, order, mover));
-  return action;
+  if (action) return action;
+  const why = to === 'assigned' ? 'only by assigning a rider' : 'only when it is created';
+  throw new Refusal('wrong_state', `An order becomes ${to} ${why}`);
 }
 
 interface Step {
   action: OrderAction;
   staffId: string | null;
   note: string | null;
-  /** Who gets the order, for `assign` and `reassign`. */
+  /** Who gets the order, for `assign`, `reassign` and `handOver`. */
   riderId?: string;
+  undeliveredReason?: UndeliveredReason;
+  /** When it happened, if that was before now. */
+  at?: Instant;
+  /** Nobody reported it, so its time says nothing of a rider's pace. */
+  isInferred?: boolean;
 }
 
 /** The only place where an order's status or rider changes, so riders' counts cannot drift. */
 export async function takeStep(write: Write, order: LockedOrder, step: Step): Promise<OrderDetail> {
   const { db, now } = write;
-  const { action, staffId, note } = step;
+  const { action, staffId, note, undeliveredReason = null, at = now } = step;
   const status = orderSteps[action].to;
-  const riderId = action === 'unassign' ? null : (step.riderId ?? order.riderId);
+  const riderId = status === 'accepted' ? null : (step.riderId ?? order.riderId);
 
   await updateOrder(db, {
     id: order.id,
     status,
     riderId,
     version: order.version + 1,
-    paymentState: paymentStateOf(status, order.paymentState),
-    cancelReason: action === 'cancel' ? note : null,
-    waitingSince: action === 'unassign' ? waitStart(now, order.scheduledFor) : undefined,
+    paymentState: paymentStateOf({ ...order, status, undeliveredReason }),
     updatedAt: now,
+    ...fieldsSetBy(step, order, at),
   });
   await insertOrderEvent(db, {
     orderId: order.id,
@@ -63,7 +70,7 @@ export async function takeStep(write: Write, order: LockedOrder, step: Step): Pr
     toStatus: status,
     staffId,
     note,
-    at: now,
+    at,
   });
 
   const freed = occupiesRider(order.status) ? order.riderId : null;
@@ -81,4 +88,27 @@ export async function takeStep(write: Write, order: LockedOrder, step: Step): Pr
     await resolveAlert(write, 'orderUnassigned', order.id);
 
   return emitOrderChanged(write, order.id);
+}
+
+function fieldsSetBy(step: Step, order: LockedOrder, at: Instant): Partial<OrderRow> {
+  switch (step.action) {
+    case 'assign':
+    case 'reassign':
+      return step.riderId === order.reservedRiderId ? {} : { reservedRiderId: null };
+    case 'unassign':
+      return { waitingSince: waitStart(at, order.scheduledFor) };
+    case 'decline': {
+      const declined = [...order.declinedRiderIds, order.riderId].filter((id) => id !== null);
+      return { declinedRiderIds: [...new Set(declined)], reservedRiderId: null };
+    }
+    case 'pickUp':
+      return step.isInferred ? {} : { pickedUpAt: at };
+    case 'complete':
+      return { completedAt: at, undeliveredReason: step.undeliveredReason };
+    case 'cancel':
+      return { cancelReason: step.note };
+    case 'accept':
+    case 'handOver':
+      return {};
+  }
 }

@@ -26,6 +26,20 @@ export const tiles: Record<keyof TileCounts, Tile> = {
     needs: 'orders.read',
     opens: (navigator) => navigator.navigate('Orders', { status: 'stuck' }),
   },
+  lateOrders: {
+    label: 'Late orders',
+    icon: 'alarm-outline',
+    tone: 'red',
+    needs: 'orders.read',
+    opens: (navigator) => navigator.navigate('Orders', { status: 'late' }),
+  },
+  followUpOrders: {
+    label: 'To follow up',
+    icon: 'flag-outline',
+    tone: 'amber',
+    needs: 'orders.read',
+    opens: (navigator) => navigator.navigate('Orders', { status: 'followUp' }),
+  },
   onlineRiders: {
     label: 'Online riders',
     icon: 'bicycle-outline',

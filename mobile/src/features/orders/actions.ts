@@ -36,7 +36,7 @@ export function orderActions(order: Order, role: Role, navigator: Navigator): Ac
         },
       });
 
-  const actions: Record<OrderAction, Omit<Action, 'verdict'>> = {
+  const actions: Partial<Record<OrderAction, Omit<Action, 'verdict'>>> = {
     accept: {
       label: 'Accept',
       icon: 'checkmark',

@@ -1,9 +1,13 @@
 import { digestOf } from '@delivery-ops/backend/core/secrets';
 import type { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import type { orderEvents, orderNotes, orders } from '@delivery-ops/backend/database/tables/orders';
-import { describeAssignment, stepAudit } from '@delivery-ops/backend/services/orders/audit';
+import {
+  describeAssignment,
+  describeTransition,
+} from '@delivery-ops/backend/services/orders/audit';
 import { searchKeysOfCode } from '@delivery-ops/backend/services/orders/queries';
 import {
+  dueTimeOf,
   orderSteps,
   waitStart,
   type Instant,
@@ -13,7 +17,7 @@ import {
 import type { CityRider } from '../city/riders';
 
 export interface Step {
-  action: Exclude<OrderAction, 'reassign' | 'unassign'>;
+  action: Extract<OrderAction, 'accept' | 'assign' | 'pickUp' | 'complete' | 'cancel'>;
   at: Instant;
   /** Absent when the platform reported the step. */
   staffId?: string;
@@ -44,7 +48,11 @@ export function rowsOf({
   const statusAfter = (step?: Step) => (step ? orderSteps[step.action].to : 'pending');
   const last = steps.at(-1);
   const status = statusAfter(last);
-  const handover = describeAssignment(order, rider.name);
+  const timeOf = (wanted: OrderAction) => steps.find(({ action }) => action === wanted)?.at;
+  const describe = (step: Step) =>
+    step.action === 'assign'
+      ? describeAssignment(order, step.action, { to: rider.name })
+      : describeTransition(order, step.action, step);
   const wasPaid = order.paymentState === 'paid' || status === 'completed';
   return {
     order: {
@@ -57,6 +65,9 @@ export function rowsOf({
       cancelReason: last?.reason,
       intakeDigest: digestOf(order.id),
       waitingSince: waitStart(createdAt, order.scheduledFor ?? null),
+      dueAt: dueTimeOf({ ...order, createdAt }),
+      pickedUpAt: timeOf('pickUp'),
+      completedAt: timeOf('complete'),
       createdAt,
       updatedAt: last?.at ?? createdAt,
     },
@@ -65,14 +76,12 @@ export function rowsOf({
       fromStatus: statusAfter(steps[index - 1]),
       toStatus: statusAfter(step),
       staffId: step.staffId,
-      note: step.action === 'assign' ? handover.note : step.reason,
+      note: describe(step).note,
       at: step.at,
     })),
     notes: note ? [{ orderId: order.id, text: note, at: createdAt }] : [],
-    audit: steps.flatMap(({ action, staffId, reason, at }) => {
-      if (!staffId) return [];
-      const audited = action === 'assign' ? handover.audited : stepAudit(order, action, reason);
-      return { ...audited, staffId, at };
-    }),
+    audit: steps.flatMap((step) =>
+      step.staffId ? { ...describe(step).audited, staffId: step.staffId, at: step.at } : [],
+    ),
   };
 }

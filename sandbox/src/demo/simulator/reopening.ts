@@ -1,6 +1,6 @@
 import { orders } from '@delivery-ops/backend/database/tables/orders';
 import type { Context } from '@delivery-ops/backend/kernel/context';
-import { reportOrderStatus } from '@delivery-ops/backend/services/orders/intake';
+import { reportOrderStatus } from '@delivery-ops/backend/services/orders/reports';
 import { activeOrderStatuses, HOUR, MINUTE, shift } from '@delivery-ops/domain';
 import { and, inArray, isNull, lt } from 'drizzle-orm';
 
