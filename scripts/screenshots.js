@@ -18,8 +18,8 @@ async function shoot(colorScheme) {
 }
 
 await page.goto(address);
-const [popup] = await Promise.all([page.waitForEvent('popup'), press('Sign in with')]);
-await popup.getByRole('button', { name: 'admin@example.test' }).click({ noWaitAfter: true });
+await press('Sign in with');
+await press('admin@example.test');
 await page.getByRole('tablist').waitFor();
 await press('Dismiss alert');
 await shoot('light');

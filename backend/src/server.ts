@@ -15,6 +15,7 @@ import { loggerOptions, RequestLog } from './core/logging';
 import type { Context, Dependencies } from './kernel/context';
 import { LiveBus } from './kernel/live-bus';
 import { openEraIfRestored } from './repositories/change-feed';
+import { fillInIssuer } from './repositories/sessions';
 import { workers } from './workers';
 import { Scheduler } from './workers/scheduler';
 
@@ -63,6 +64,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   registerRoutes(app, context);
 
   await openEraIfRestored(database.db);
+  await fillInIssuer(database.db, context.identity.issuer);
   const stopLiveBus = await live.start();
   app.addHook('onListen', () => Promise.resolve(scheduler.start()));
   app.addHook('onClose', async () => {

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { sessionTokens } from '../src/database/tables/sessions';
@@ -84,6 +85,32 @@ test('a disabled person can neither read nor refresh', async () => {
   for (const reply of [await person.get('/me'), await refresh(person)]) {
     expect(reply).toMatchObject({ status: 403, body: { message: 'No admin access' } });
   }
+});
+
+test("a token's digest ends its sign-in", async () => {
+  const person = await signIn();
+  const tokenDigest = hash('sha256', person.refreshToken, 'base64');
+  await ok(world.anonymous.post('/auth/sign-out', { tokenDigest }));
+  await expectEnded(person);
+});
+
+test('enabling someone again revives none of their sign-ins', async () => {
+  const lostPhone = await signIn();
+  const { id } = await ok(lostPhone.get('/me'));
+  await ok(world.admin.patch(`/staff/${id}`, { active: false }));
+  await ok(world.admin.patch(`/staff/${id}`, { active: true }));
+  await expectEnded(lostPhone);
+  expect(await readMe(await signIn())).toBe(200);
+});
+
+test("Sign out everywhere ends one person's sign-ins, on record", async () => {
+  const [phone, laptop] = [await signIn(), await signIn()];
+  const { id } = await ok(phone.get('/me'));
+  await ok(world.admin.post(`/staff/${id}/sign-out`));
+  await expectEnded(phone);
+  await expectEnded(laptop);
+  const { items } = await ok(world.admin.get(`/audit?entityId=${id}`));
+  expect(items[0].action).toBe('staff.signOut');
 });
 
 test('tokens are stored only as digests', async () => {

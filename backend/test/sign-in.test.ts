@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { walkThroughSignIn } from '@delivery-ops/sandbox/identity/visit';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { digestOf } from '../src/core/secrets';
 import { sessions, sessionTokens } from '../src/database/tables/sessions';
 import { pendingSignIns, signInCodes } from '../src/database/tables/sign-in';
@@ -114,6 +114,25 @@ test.each([
   await invite('kemi@example.test').onConflictDoNothing();
   const { code } = await returnWithClaims({ sub: 'newcomer', email, email_verified: true });
   expect((await me(await ok(exchange(code)))).status).toBe(403);
+});
+
+test('a missing email_verified claim is named in the log', async () => {
+  const warn = vi.spyOn(world.context.log, 'warn');
+  await returnWithClaims({ sub: 'unvouched' }, { email_verified: undefined });
+  expect(warn.mock.calls.join()).toContain('sent no email_verified claim');
+});
+
+test('a login from before this sign-in began is refused', async () => {
+  const returned = await returnWithClaims({ sub: 'last', auth_time: Date.now() / 1000 - 600 });
+  expect([returned.error, returned.code]).toEqual(['access_denied', undefined]);
+});
+
+test("another provider's account with the same subject and address gets no access", async () => {
+  const { identity } = world.context;
+  const { issuer } = identity;
+  onTestFinished(() => void Object.assign(identity, { issuer }));
+  identity.issuer = 'https://another.example/';
+  expect((await signInAs(OPS.email)).body.code).toBe('no_admin_access');
 });
 
 test.each([

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { lazy, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { keepSendingSignOuts } from './api/sign-outs';
 import { Boundary } from './components/Boundary';
 import { Toasts } from './components/Toasts';
 import { SignIn } from './screens/sign-in/SignIn';
@@ -18,6 +19,7 @@ export function App(): ReactElement {
   // Another person, or another role, gets a shell that holds nothing of the last one's.
   const owner = useSession(({ staff }) => staff && `${staff.id} ${staff.role}`);
   useEffect(() => void restoreSession(), []);
+  useEffect(() => (restored ? keepSendingSignOuts() : undefined), [restored]);
 
   const ready = restored && (fontsLoaded || fontError !== null);
   return (

@@ -22,8 +22,6 @@ export async function registerProtections(app: FastifyInstance, settings: Settin
   const tileOrigins = settings.mapTiles ? [new URL(settings.mapTiles.url).origin] : [];
   // Built once: the Fastify plugin would build it anew for every request.
   const setPageHeaders = helmet({
-    // The sign-in popup visits the identity provider and must still find its opener afterwards.
-    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', ...tileOrigins] },
     },

@@ -3,6 +3,10 @@ import * as oidc from 'openid-client';
 export interface Identity {
   subject: string;
   verifiedEmail: string | null;
+  /** Why there is no verified address, for the operator's log. */
+  emailProblem?: string;
+  /** Null if the provider does not say. */
+  loggedInMsAgo: number | null;
 }
 
 /** The secrets that tie the provider's answer to the one sign-in that asked for it. */
@@ -13,6 +17,8 @@ export interface LoginSecrets {
 }
 
 export interface IdentityProvider {
+  /** Whose subjects these are. */
+  issuer: string;
   /** Where to send the browser for a fresh login. */
   loginUrl(secrets: LoginSecrets): Promise<string>;
   /** Who logged in, from the query that the browser came back with. Null if the provider refused. */
@@ -26,6 +32,7 @@ export interface IdentitySettings {
 }
 
 const TIMEOUT_SECONDS = 10;
+const MAX_LOGIN_AGE_SECONDS = 60;
 /** Some other letters turn into these in lower case, and could then claim another's invitation. */
 const ASCII = /^[!-~]+$/;
 
@@ -36,12 +43,16 @@ export function openIdProvider(settings: IdentitySettings, callbackUrl: string):
     (discovered ??= await discover(settings));
 
   return {
+    issuer: new URL(settings.issuer).href,
+
     async loginUrl({ state, nonce, codeVerifier }) {
       return oidc.buildAuthorizationUrl(await configuration(), {
         redirect_uri: callbackUrl,
         scope: 'openid email profile',
         // The next person to hold the phone must not enter as the last.
         prompt: 'login',
+        // Obliges the provider to say when the login was.
+        max_age: String(MAX_LOGIN_AGE_SECONDS),
         state,
         nonce,
         code_challenge: await oidc.calculatePKCECodeChallenge(codeVerifier),
@@ -59,9 +70,13 @@ export function openIdProvider(settings: IdentitySettings, callbackUrl: string):
       );
       const claims = tokens.claims();
       if (!claims) throw new Error('The identity provider sent no ID token');
-      const fromToken = identityIn(claims);
-      if (fromToken.verifiedEmail || !provider.serverMetadata().userinfo_endpoint) return fromToken;
-      return identityIn(await oidc.fetchUserInfo(provider, tokens.access_token, claims.sub));
+      const { sub: subject, auth_time: loginTime } = claims;
+      const loggedInMsAgo = loginTime === undefined ? null : Date.now() - loginTime * 1000;
+      let email = emailIn(claims);
+      if (!email.verifiedEmail && provider.serverMetadata().userinfo_endpoint) {
+        email = emailIn(await oidc.fetchUserInfo(provider, tokens.access_token, subject));
+      }
+      return { subject, loggedInMsAgo, ...email };
     },
   };
 }
@@ -76,11 +91,15 @@ function discover(settings: IdentitySettings): Promise<oidc.Configuration> {
 }
 
 /** Reads one set of claims alone, so that one address's verification never vouches for another. */
-function identityIn(claims: oidc.IDToken | oidc.UserInfoResponse): Identity {
-  const { sub: subject, email } = claims;
+function emailIn(
+  claims: oidc.IDToken | oidc.UserInfoResponse,
+): Pick<Identity, 'verifiedEmail' | 'emailProblem'> {
+  const none = (emailProblem: string) => ({ verifiedEmail: null, emailProblem });
+  const { email } = claims;
   // Microsoft Entra sends `xms_edov` instead, and some providers send the flag as text.
   const flag = claims.email_verified ?? claims.xms_edov;
-  const isVerified = flag === true || flag === 'true' || flag === '1';
-  const isUsable = isVerified && typeof email === 'string' && ASCII.test(email);
-  return { subject, verifiedEmail: isUsable ? email : null };
+  if (flag === undefined) return none('the identity provider sent no email_verified claim');
+  if (flag !== true && flag !== 'true' && flag !== '1') return none('email_verified is not true');
+  if (typeof email !== 'string') return none('the identity provider sent no email claim');
+  return ASCII.test(email) ? { verifiedEmail: email } : none('its address is not plain ASCII');
 }

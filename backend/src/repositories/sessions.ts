@@ -1,10 +1,12 @@
 import type { Instant } from '@delivery-ops/domain';
-import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { preparedRowQuery, type Slots } from '../database/prepared-query';
 import { sessions, sessionTokens } from '../database/tables/sessions';
 import { staff } from '../database/tables/staff';
 import { staffColumns } from './staff';
+
+const isOwner = and(eq(staff.authSubject, sessions.subject), eq(staff.authIssuer, sessions.issuer));
 
 export const findByAccessToken = preparedRowQuery(
   (db, slots: Slots<{ digest: string; now: Instant }>) =>
@@ -16,7 +18,7 @@ export const findByAccessToken = preparedRowQuery(
       })
       .from(sessionTokens)
       .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
-      .leftJoin(staff, eq(staff.authSubject, sessions.subject))
+      .leftJoin(staff, isOwner)
       .where(and(eq(sessionTokens.accessDigest, slots.digest), gt(sessions.expiresAt, slots.now))),
 );
 
@@ -31,7 +33,7 @@ export const lockByRefreshToken = preparedRowQuery(
       })
       .from(sessionTokens)
       .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
-      .leftJoin(staff, eq(staff.authSubject, sessions.subject))
+      .leftJoin(staff, isOwner)
       .where(and(eq(sessionTokens.refreshDigest, slots.digest), gt(sessions.expiresAt, slots.now)))
       .for('update', { of: sessions }),
 );
@@ -56,4 +58,21 @@ export async function deleteSessionOf(db: Db, digest: string): Promise<boolean> 
     .where(or(eq(sessionTokens.accessDigest, digest), eq(sessionTokens.refreshDigest, digest)));
   const deleted = await db.delete(sessions).where(inArray(sessions.id, owner)).returning();
   return deleted.length > 0;
+}
+
+export async function deleteSessionsOfStaff(db: Db, staffId: string): Promise<void> {
+  const owner = db
+    .select()
+    .from(staff)
+    .where(and(eq(staff.id, staffId), isOwner));
+  await db.delete(sessions).where(exists(owner));
+}
+
+/** 0.1.0 stored subjects alone, and a migration cannot know which provider issued them. */
+export async function fillInIssuer(db: Db, issuer: string): Promise<void> {
+  await db
+    .update(staff)
+    .set({ authIssuer: issuer })
+    .where(and(isNotNull(staff.authSubject), isNull(staff.authIssuer)));
+  await db.update(sessions).set({ issuer }).where(isNull(sessions.issuer));
 }

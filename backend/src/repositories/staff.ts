@@ -23,16 +23,25 @@ export function staffNameOf(staffId: SQLWrapper): SQL<string | null> {
 }
 
 /** Binds an open invitation to the account, unless the account has a record already. */
-export function bindInvitation(db: Db, email: string, subject: string): Promise<{ id: string }[]> {
+export function bindInvitation(
+  db: Db,
+  email: string,
+  { issuer, subject }: { issuer: string; subject: string },
+): Promise<{ id: string }[]> {
   const bound = alias(staff, 'bound');
   return db
     .update(staff)
-    .set({ authSubject: subject })
+    .set({ authIssuer: issuer, authSubject: subject })
     .where(
       and(
         eq(staff.email, email.toLowerCase()),
         isNull(staff.authSubject),
-        notExists(db.select().from(bound).where(eq(bound.authSubject, subject))),
+        notExists(
+          db
+            .select()
+            .from(bound)
+            .where(and(eq(bound.authSubject, subject), eq(bound.authIssuer, issuer))),
+        ),
       ),
     )
     .returning({ id: staff.id });

@@ -64,7 +64,10 @@ export const sessionRoutes = {
     path: '/auth/sign-out',
     access: 'open',
     summary: 'End the sign-in that the refresh token or the Bearer token belongs to',
-    body: z.object({ refreshToken: secret.optional() }),
+    body: z.object({
+      refreshToken: secret.optional(),
+      tokenDigest: secret.optional().describe('In place of a token, its SHA-256 in base64'),
+    }),
     output: nothing,
   },
   getMe: {

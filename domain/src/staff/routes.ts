@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId } from '../fields';
+import { byId, nothing } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
 import { staffChange, staffInvitation, staffMember } from './schemas';
@@ -42,6 +42,15 @@ export const staffRoutes = {
     summary: 'Set a role or withdrawal limit, or disable or enable',
     params: byId,
     body: staffChange,
+    output: staffMember,
+  },
+  signOutEverywhere: {
+    method: 'POST',
+    path: '/staff/:id/sign-out',
+    access: 'staff.manage',
+    summary: "End all of a staff member's sign-ins, as for a lost phone",
+    params: byId,
+    body: nothing,
     output: staffMember,
   },
 } as const satisfies RouteTable;

@@ -81,11 +81,8 @@ export async function confirm(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-/** Signs in as a person does, through the identity provider's window. */
+/** Signs in as a person does, through the identity provider's page. */
 export async function signIn(page: Page, email: string): Promise<void> {
-  const [popup] = await Promise.all([
-    page.waitForEvent('popup'),
-    button(page, 'Sign in with your organisation').click(),
-  ]);
-  await popup.getByRole('button', { name: email }).click({ noWaitAfter: true });
+  await button(page, 'Sign in with your organisation').click();
+  await page.getByRole('button', { name: email }).click();
 }

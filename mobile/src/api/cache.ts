@@ -1,5 +1,4 @@
 import { DAY, SECOND, type RouteName } from '@delivery-ops/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type {
@@ -7,6 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { APP_VERSION } from '../config/settings';
+import { cacheStorage } from '../services/cache-storage';
 import { forgetDownloads } from '../services/downloads';
 import { isOnline, useConnectivity } from '../store/connectivity';
 import { useSession } from '../store/session';
@@ -61,7 +61,7 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'reads', serialize });
+const persister = createAsyncStoragePersister({ storage: cacheStorage, key: 'reads', serialize });
 
 /** What was saved for one `owner` is never restored for another. */
 export function savedReadsOf(owner: string): Omit<PersistQueryClientOptions, 'queryClient'> {

@@ -3,6 +3,7 @@ import { useConnectivity } from '../store/connectivity';
 import { useSession, type SignOutCause } from '../store/session';
 import { forgetCache } from './cache';
 import { failureOf, unreachable } from './failure';
+import { signOutOnServer } from './sign-outs';
 import { exchange } from './transport';
 
 const REFUSED_REFRESH = [400, 401, 403];
@@ -71,12 +72,10 @@ export async function loadStaff(): Promise<void> {
   }
 }
 
-/** Signs out on this device at once, and on the server if it can be reached. */
+/** Signs out on this device at once, and on the server as soon as it can be reached. */
 export function endSession(endedBy?: SignOutCause): void {
   const { tokens } = useSession.getState();
   useSession.setState({ tokens: undefined, staff: undefined, endedBy });
   forgetCache();
-  if (tokens) {
-    exchange('signOut', { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
-  }
+  if (tokens) void signOutOnServer(tokens.refreshToken);
 }

@@ -11,6 +11,8 @@ interface Session {
   /** Kept with the tokens, so that the app can open on its cached lists with no network. */
   staff?: SignedInStaff;
   endedBy?: SignOutCause;
+  /** Digests of the tokens of sign-ins that ended here before the server could be told. */
+  unsentSignOuts?: string[];
   restored: boolean;
 }
 
@@ -18,7 +20,7 @@ export const useSession = create<Session>()(
   persist((): Session => ({ restored: false }), {
     name: 'session',
     storage: createJSONStorage(() => secureStorage),
-    partialize: ({ tokens, staff }) => ({ tokens, staff }),
+    partialize: ({ tokens, staff, unsentSignOuts }) => ({ tokens, staff, unsentSignOuts }),
     skipHydration: true,
   }),
 );

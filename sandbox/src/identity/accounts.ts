@@ -18,6 +18,8 @@ export const staffAccounts: readonly MadeUpAccount[] = [
 /** Known to the identity provider, but not on the staff. */
 export const visitorAccount = { email: 'visitor@example.test', name: 'Segun Adewale' };
 
+/** Not its address, which moves with the port from one start to the next. */
+export const STAND_IN_ISSUER = 'stand-in';
 const SUBJECT_PREFIX = 'stand-in|';
 
 export function subjectOf(email: string): string {

@@ -1,6 +1,7 @@
 import { openIdProvider, type IdentityProvider } from '@delivery-ops/backend/providers/identity';
 import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in/authorization';
 import type { FastifyInstance } from 'fastify';
+import { STAND_IN_ISSUER } from './accounts';
 import { standInIdentity } from './provider';
 
 const MOUNT_PATH = '/identity';
@@ -17,7 +18,7 @@ export function localSignIn(origin: string, appScheme = 'deliveryops'): LocalSig
   const { settings, listener } = standInIdentity(origin + MOUNT_PATH, callbackUrl);
   const aliases = [origin, origin.replace('//127.0.0.1', '//localhost')];
   return {
-    identity: openIdProvider(settings, callbackUrl),
+    identity: { ...openIdProvider(settings, callbackUrl), issuer: STAND_IN_ISSUER },
     signInRedirects: aliases.flatMap((alias) => appRedirects(alias, appScheme)),
     mountOn(app) {
       app.route({

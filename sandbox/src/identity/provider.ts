@@ -100,6 +100,7 @@ function sendPage(response: ServerResponse, status: number, html: string): void 
   response.writeHead(status, {
     'content-type': 'text/html; charset=utf-8',
     'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; img-src data:",
+    'cross-origin-opener-policy': 'same-origin',
     'cache-control': 'no-store',
   });
   response.end(html);

@@ -3,7 +3,7 @@ import type { Server } from '@delivery-ops/backend/server';
 import { startSession } from '@delivery-ops/backend/services/sign-in/sessions';
 import { SECOND } from '@delivery-ops/domain';
 import { z } from 'zod';
-import { subjectOf } from '../identity/accounts';
+import { STAND_IN_ISSUER, subjectOf } from '../identity/accounts';
 import type { MovableClock } from './movable-clock';
 
 const signInSwitch = z.object({ email: z.string().trim().min(1) });
@@ -15,7 +15,11 @@ export function registerSwitches({ app, context, scheduler }: Server, clock: Mov
     { schema: { body: signInSwitch } },
     async ({ body: { email } }) => {
       const { accessToken, refreshToken } = await transact(context, (write) =>
-        startSession(write, { subject: subjectOf(email), verifiedEmail: email }),
+        startSession(write, {
+          issuer: STAND_IN_ISSUER,
+          subject: subjectOf(email),
+          verifiedEmail: email,
+        }),
       );
       return { accessToken, refreshToken };
     },

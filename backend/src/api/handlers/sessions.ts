@@ -1,4 +1,5 @@
 import type { sessionRoutes } from '@delivery-ops/domain';
+import { digestOf } from '../../core/secrets';
 import { endSession, refreshSession } from '../../services/sign-in/sessions';
 import { bearerOf } from '../access';
 import { countRequest } from '../rate-limits';
@@ -11,7 +12,10 @@ export const sessionHandlers: HandlersOf<typeof sessionRoutes> = {
       return countRequest(request, reply);
     }),
   async signOut(context, { body, request }) {
-    await endSession(context, body.refreshToken ?? bearerOf(request));
+    const digest = body.tokenDigest
+      ? Buffer.from(body.tokenDigest, 'base64').toString('base64url')
+      : digestOf(body.refreshToken ?? bearerOf(request));
+    await endSession(context, digest);
     return {};
   },
   getMe: ({ settings: { currency, timeZone, mapTiles } }, { actor }) => ({

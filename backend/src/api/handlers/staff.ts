@@ -4,6 +4,7 @@ import {
   getStaffMember,
   inviteStaffMember,
   listStaff,
+  signOutEverywhere,
 } from '../../services/staff/members';
 import type { HandlersOf } from './types';
 
@@ -13,4 +14,5 @@ export const staffHandlers: HandlersOf<typeof staffRoutes> = {
   inviteStaffMember: (context, { actor, body }) => inviteStaffMember(context, actor, body),
   changeStaffMember: (context, { actor, params, body }) =>
     changeStaffMember(context, actor, params.id, body),
+  signOutEverywhere: (context, { actor, params }) => signOutEverywhere(context, actor, params.id),
 };

@@ -4,6 +4,8 @@ import { instant } from '../columns';
 /** One sign-in on one device. Deleting it ends its tokens too. */
 export const sessions = pgTable('sessions', {
   id: text().primaryKey(),
+  /** Null only between the upgrade from 0.1.0 and the next start. */
+  issuer: text(),
   subject: text().notNull(),
   lastRefreshDigest: text(),
   expiresAt: instant().notNull(),

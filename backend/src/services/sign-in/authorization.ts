@@ -25,6 +25,7 @@ import { startSession } from './sessions';
 
 const LOGIN_LIFE_MS = 15 * MINUTE;
 const CODE_LIFE_MS = MINUTE;
+const CLOCK_TOLERANCE_MS = MINUTE;
 const S256_CHALLENGE = /^[\w-]{43}$/;
 
 const refusals = {
@@ -32,6 +33,10 @@ const refusals = {
   noPkce: { error: 'invalid_request', error_description: 'Send an S256 code_challenge.' },
   expired: { error: 'access_denied', error_description: 'Signing in took too long. Try again.' },
   denied: { error: 'access_denied', error_description: 'Signing in was cancelled or refused.' },
+  staleLogin: {
+    error: 'access_denied',
+    error_description: "Sign out of your organisation's sign-in service, then try again.",
+  },
   providerFailed: {
     error: 'temporarily_unavailable',
     error_description: "Your organisation's sign-in service could not be used. Try again shortly.",
@@ -95,7 +100,14 @@ export async function finishSignIn(
     .identify(answer, { ...pending, state: answer.state })
     .catch((err: unknown) => log.error({ err }, "The identity provider's answer was not accepted"));
   if (!person) return backToApp(pending, refusals[person === null ? 'denied' : 'providerFailed']);
-  if (!person.verifiedEmail) log.warn('An account signed in with no verified e-mail address');
+  const loginTook = LOGIN_LIFE_MS - (Date.parse(pending.expiresAt) - Date.parse(clock.now()));
+  if (person.loggedInMsAgo === null) {
+    log.warn('The ID token has no auth_time, so the login may not have been a fresh one');
+  } else if (person.loggedInMsAgo > loginTook + CLOCK_TOLERANCE_MS) {
+    log.error('The identity provider reused an earlier login: it must honour prompt=login');
+    return backToApp(pending, refusals.staleLogin);
+  }
+  if (person.emailProblem) log.warn(`This account can claim no invitation: ${person.emailProblem}`);
 
   const code = newSecret();
   await insertCode(database.db, {
@@ -125,6 +137,7 @@ export async function exchangeCode(
       return undefined;
     }
     const { sessionId, ...pair } = await startSession(write, {
+      issuer: context.identity.issuer,
       subject: issued.subject,
       verifiedEmail: issued.verifiedEmail ?? undefined,
     });

@@ -21,6 +21,7 @@ const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please sign i
 const noAdminAccess = (): Refusal => new Refusal('no_admin_access', 'No admin access');
 
 export interface SignedInAccount {
+  issuer: string;
   subject: string;
   /** Only an address that the identity provider has verified. */
   verifiedEmail?: string;
@@ -29,13 +30,13 @@ export interface SignedInAccount {
 /** Any account gets a session. Whether it has a staff record is asked on each request. */
 export async function startSession(
   write: Write,
-  { subject, verifiedEmail }: SignedInAccount,
+  { verifiedEmail, ...account }: SignedInAccount,
 ): Promise<SessionTokens & { sessionId: string }> {
   const { db, now } = write;
-  const invited = verifiedEmail ? await bindInvitation(db, verifiedEmail, subject) : [];
+  const invited = verifiedEmail ? await bindInvitation(db, verifiedEmail, account) : [];
   for (const { id } of invited) write.notifyStaff('staff', { id });
   const sessionId = randomUUID();
-  await insertSession(db, { id: sessionId, subject, expiresAt: shift(now, SESSION_LIFE_MS) });
+  await insertSession(db, { id: sessionId, ...account, expiresAt: shift(now, SESSION_LIFE_MS) });
   return { sessionId, ...(await issueTokens(write, sessionId, null)) };
 }
 
@@ -65,8 +66,8 @@ export async function refreshSession(
   return tokens;
 }
 
-export async function endSession({ database }: Context, token: string): Promise<void> {
-  if (!(await deleteSessionOf(database.db, digestOf(token)))) throw signInAgain();
+export async function endSession({ database }: Context, tokenDigest: string): Promise<void> {
+  if (!(await deleteSessionOf(database.db, tokenDigest))) throw signInAgain();
 }
 
 type FoundSession = Awaited<ReturnType<typeof findByAccessToken>>;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { OperatorTools } from '../../kernel/context';
 import { insertAuditEntry } from '../../repositories/audit';
+import { deleteSessionsOfStaff } from '../../repositories/sessions';
 import { upsertSuperAdmin } from '../../repositories/staff';
 
 interface AdminGrant {
@@ -23,6 +24,8 @@ export function grantSuperAdmin(
       { displayName: name, authSubject: rebind ? null : undefined },
     );
     for (const { id } of granted) {
+      // It may have been disabled, and a lost phone must not come back with it.
+      await deleteSessionsOfStaff(db, id);
       await insertAuditEntry(db, {
         staffId: id,
         action: 'staff.grant',

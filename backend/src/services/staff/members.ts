@@ -14,6 +14,7 @@ import { enforce, found, invalidInput } from '../../core/errors';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor } from '../../kernel/write';
+import { deleteSessionsOfStaff } from '../../repositories/sessions';
 import {
   findStaffMember,
   insertStaffMember,
@@ -107,8 +108,24 @@ export function changeStaffMember(
     const changed = differences(before, after, context.settings.currency);
     if (changed.length === 0) return before;
     await saveStaffAccess(db, id, change);
+    // A disabled person's sign-ins are kept only so that their devices can say why they are refused.
+    if (after.active && !before.active) await deleteSessionsOfStaff(db, id);
     const detail = `Changed ${before.displayName}'s ${changed.join(', ')}`;
     await audit({ action: 'staff.change', entityType: 'staff', entityId: id, detail });
     return after;
+  });
+}
+
+export function signOutEverywhere(
+  context: Context,
+  actor: Actor,
+  id: string,
+): Promise<StaffMember> {
+  return transactAsStaff(context, actor, async ({ db, audit }) => {
+    const member = found(await findStaffMember(db, { id }), 'staff member');
+    await deleteSessionsOfStaff(db, id);
+    const detail = `Signed ${member.displayName} out everywhere`;
+    await audit({ action: 'staff.signOut', entityType: 'staff', entityId: id, detail });
+    return member;
   });
 }

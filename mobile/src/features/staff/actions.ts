@@ -63,3 +63,20 @@ export function accessAction(member: StaffMember, ownId: string): Action {
     onPress: () => askToChange(member, wording, () => ({ active: !active })),
   };
 }
+
+export function signOutAction({ id, displayName }: StaffMember): Action {
+  return {
+    label: 'Sign out everywhere',
+    destructive: true,
+    onPress: () =>
+      askToConfirm({
+        title: `Sign ${displayName} out everywhere?`,
+        message: 'Every phone and browser is cut off at once. They can sign in again.',
+        label: 'Sign out',
+        send: async (write) => {
+          await write('signOutEverywhere', { params: { id }, body: {} });
+          return `${displayName} signed out`;
+        },
+      }),
+  };
+}

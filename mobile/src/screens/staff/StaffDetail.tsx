@@ -10,7 +10,7 @@ import { RecordHeading } from '../../components/RecordHeading';
 import { SERVER_ORIGIN } from '../../config/settings';
 import { ActionBar } from '../../features/actions/ActionBar';
 import { LoadedPage } from '../../features/loading/Loaded';
-import { accessAction, askForLimit, askForRole } from '../../features/staff/actions';
+import { accessAction, askForLimit, askForRole, signOutAction } from '../../features/staff/actions';
 import { staffLook } from '../../features/staff/looks';
 import { RoleChoice } from '../../features/staff/RoleChoice';
 import { useOnline } from '../../store/connectivity';
@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../types/screens';
 const whyNoMail = { none: 'no mail server is set up', failed: 'the mail server did not take it' };
 
 const isAwaited = ({ active, authSubject }: StaffMember): boolean => active && authSubject === null;
+const canSignIn = ({ active, authSubject }: StaffMember): boolean => active && authSubject !== null;
 
 export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement {
   const { id, mail } = route.params;
@@ -29,7 +30,14 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
   return (
     <LoadedPage
       read={read}
-      footer={(member) => <ActionBar actions={[accessAction(member, ownId)]} />}
+      footer={(member) => (
+        <ActionBar
+          actions={[
+            accessAction(member, ownId),
+            ...(canSignIn(member) ? [signOutAction(member)] : []),
+          ]}
+        />
+      )}
     >
       {(member) => (
         <>

@@ -1,6 +1,11 @@
 import { staff } from '@delivery-ops/backend/database/tables/staff';
 import { DAY, shift, type Role } from '@delivery-ops/domain';
-import { staffAccounts, subjectOf, type MadeUpAccount } from '../../identity/accounts';
+import {
+  staffAccounts,
+  STAND_IN_ISSUER,
+  subjectOf,
+  type MadeUpAccount,
+} from '../../identity/accounts';
 import { HISTORY_DAYS, insertAll, type Seed } from './seed';
 
 /** The colleague on shift, whom the simulator plays. */
@@ -21,6 +26,7 @@ export const seedStaff: Seed = ({ db, now }) =>
     staff,
     [...staffAccounts, dispatcher].map((account) => ({
       id: account === dispatcher ? DISPATCHER_ID : staffIdOf(account.role),
+      authIssuer: STAND_IN_ISSUER,
       authSubject: subjectOf(account.email),
       displayName: account.name,
       email: account.email,

@@ -5,7 +5,7 @@ import { transact } from '@delivery-ops/backend/kernel/write';
 import { startSession } from '@delivery-ops/backend/services/sign-in/sessions';
 import { Scheduler } from '@delivery-ops/backend/workers/scheduler';
 import { MINUTE, shift } from '@delivery-ops/domain';
-import { subjectOf } from '../../identity/accounts';
+import { STAND_IN_ISSUER, subjectOf } from '../../identity/accounts';
 import { chanceFrom } from '../chance';
 import { actors } from '../parts';
 import { dispatcher } from '../seeds/staff';
@@ -57,7 +57,7 @@ function dispatcherToken(context: Context): () => Promise<string> {
     const now = context.clock.now();
     if (held.renewAt <= now) {
       const { accessToken } = await transact(context, (write) =>
-        startSession(write, { subject: subjectOf(dispatcher.email) }),
+        startSession(write, { issuer: STAND_IN_ISSUER, subject: subjectOf(dispatcher.email) }),
       );
       held = { token: accessToken, renewAt: shift(now, SIGN_IN_EVERY_MS) };
     }

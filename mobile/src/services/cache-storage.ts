@@ -1,0 +1,1 @@
+export { default as cacheStorage } from '@react-native-async-storage/async-storage';
