@@ -36,6 +36,7 @@ export * from './riders/schemas';
 export * from './riders/sightings';
 export * from './route-spec';
 export * from './routes';
+export * from './search';
 export * from './sign-in/routes';
 export * from './sign-in/schemas';
 export * from './staff/routes';

@@ -25,12 +25,19 @@ export interface PageWindow {
 }
 
 export interface SortOrder {
+  time: SQLWrapper;
+  seq: SQLWrapper;
+  isNewestFirst: boolean;
   after(slots: Slots<PageWindow>): SQL | undefined;
   orderBy: SQL[];
 }
 
-function sortOrder(time: SQLWrapper, seq: SQLWrapper, comparison: SQL, direction = asc): SortOrder {
+function sortOrder(time: SQLWrapper, seq: SQLWrapper, isNewestFirst: boolean): SortOrder {
+  const [comparison, direction] = isNewestFirst ? [sql`<`, desc] : [sql`>`, asc];
   return {
+    time,
+    seq,
+    isNewestFirst,
     after: ({ afterTime, afterSeq }) =>
       afterTime && sql`(${time}, ${seq}) ${comparison} (${afterTime}, ${afterSeq})`,
     orderBy: [direction(time), direction(seq)],
@@ -38,11 +45,11 @@ function sortOrder(time: SQLWrapper, seq: SQLWrapper, comparison: SQL, direction
 }
 
 export function newestFirst(time: SQLWrapper, seq: SQLWrapper): SortOrder {
-  return sortOrder(time, seq, sql`<`, desc);
+  return sortOrder(time, seq, true);
 }
 
 export function oldestFirst(time: SQLWrapper, seq: SQLWrapper): SortOrder {
-  return sortOrder(time, seq, sql`>`);
+  return sortOrder(time, seq, false);
 }
 
 /** Pages by the last row seen rather than by offset, so that new rows shift nothing. */

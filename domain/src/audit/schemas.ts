@@ -34,6 +34,7 @@ export const auditEntry = z.object({
   id: z.string(),
   staffId: z.string(),
   staffName: z.string(),
+  staffEmail: z.string(),
   action: z.string().meta({ example: 'order.assign' }),
   entityType,
   entityId: z.string(),

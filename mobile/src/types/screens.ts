@@ -37,7 +37,8 @@ export type ScreenParams = {
   Staff: undefined;
   InviteStaff: undefined;
   StaffDetail: { id: string; mail?: string };
-  AuditEntries: { area?: string; staffId?: string } | undefined;
+  AuditEntries:
+    { area?: string; staffId?: string; q?: string; from?: string; to?: string } | undefined;
   NotificationSettings: undefined;
 };
 

@@ -1,6 +1,7 @@
 import { entityTypes } from '@delivery-ops/domain';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, sequence } from '../columns';
+import { searchIndex, searchText } from '../search';
 
 /** Append-only, by trigger. */
 export const auditEntries = pgTable(
@@ -13,10 +14,22 @@ export const auditEntries = pgTable(
     entityId: text().notNull(),
     detail: text().notNull(),
     at: instant().notNull(),
+    // Bills and withdrawals have no code, and go by their id.
+    searchText: searchText({
+      words: [
+        'detail',
+        "case when entity_type in ('billPayment', 'withdrawal') then entity_id end",
+      ],
+    }),
   },
   (table) => [
     index('audit_entries_by_type').on(table.entityType, table.at, table.seq),
     index('audit_entries_by_staff').on(table.staffId, table.entityType, table.at, table.seq),
     index('audit_entries_by_entity').on(table.entityId),
+    searchIndex('audit_entries_by_text', {
+      words: table.searchText,
+      time: table.at,
+      scope: table.entityType,
+    }),
   ],
 );

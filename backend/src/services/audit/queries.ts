@@ -1,6 +1,8 @@
 import {
   areasOf,
   entityTypesIn,
+  MIN_CODE_SEARCH,
+  spanOfDay,
   type AuditEntry,
   type AuditFilter,
   type Page,
@@ -8,11 +10,12 @@ import {
   type RouteReply,
 } from '@delivery-ops/domain';
 import { readPage } from '../../database/paging';
+import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import { findAuditedPeople, searchAuditEntries } from '../../repositories/audit';
 
 export function listAuditEntries(
-  { database }: Context,
+  { database, settings: { timeZone } }: Context,
   role: Role,
   filter: AuditFilter,
 ): Promise<Page<AuditEntry>> {
@@ -20,6 +23,9 @@ export function listAuditEntries(
   return readPage(filter, 'at', (window) =>
     searchAuditEntries(database.db, {
       ...window,
+      ...textSearchOf(filter.q, { shortestPart: MIN_CODE_SEARCH }),
+      from: filter.from && spanOfDay(filter.from, timeZone).from,
+      until: filter.to && spanOfDay(filter.to, timeZone).until,
       entityTypes: filter.entityType?.filter((type) => readable.includes(type)) ?? readable,
       entityId: filter.entityId,
       staffId: filter.staffId,

@@ -15,7 +15,7 @@ export const areaLooks: Record<Area, Look> = {
   staff: { label: 'Staff', icon: 'people-outline', tone: 'violet' },
 };
 
-export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
+export function AuditRow({ entry, person }: { entry: AuditEntry; person: string }): ReactElement {
   const formatMoment = useMomentFormat();
   const { entityType, entityId } = entry;
   return (
@@ -23,7 +23,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
       <Row
         {...areaLooks[areaOfEntity[entityType]]}
         label={entry.detail}
-        detail={`${entry.staffName} · ${formatMoment(entry.at)}`}
+        detail={`${person} · ${formatMoment(entry.at)}`}
         onPress={recordScreens[entityType] && (() => openRecord(entityType, entityId))}
       />
     </RowGroup>

@@ -7,13 +7,14 @@ import { useToday } from './hooks';
 const DAYS_OFFERED = 90;
 
 interface Props {
+  label?: string;
   value: BusinessDay | undefined;
   onChange: (day: BusinessDay | undefined) => void;
   /** The label of choosing no day. Without one, a day must be chosen. */
   anyLabel?: string;
 }
 
-export function DayPicker({ value, onChange, anyLabel }: Props): ReactElement {
+export function DayPicker({ label = 'Date', value, onChange, anyLabel }: Props): ReactElement {
   const today = useToday();
   const choices = useMemo(() => {
     const recent = Array.from({ length: DAYS_OFFERED }, (_, back) => shiftDay(today, -back));
@@ -25,7 +26,7 @@ export function DayPicker({ value, onChange, anyLabel }: Props): ReactElement {
   }, [today, value, anyLabel]);
   return (
     <Picker
-      label="Date"
+      label={label}
       icon="calendar-outline"
       choices={choices}
       value={value}

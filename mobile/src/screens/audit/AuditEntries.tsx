@@ -1,10 +1,12 @@
-import { areasOf, entityTypesIn } from '@delivery-ops/domain';
+import { areasOf, businessDay, entityTypesIn } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useList, useRead } from '../../api/reads';
 import { FilterBar, PickerLine } from '../../components/FilterBar';
 import { Picker } from '../../components/Picker';
+import { SearchField } from '../../components/SearchField';
 import { areaLooks, AuditRow } from '../../features/audit/AuditRow';
 import { RecordList } from '../../features/loading/RecordList';
+import { DayPicker } from '../../features/time/DayPicker';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
@@ -12,14 +14,28 @@ export function AuditEntries({ route, navigation }: ScreenProps<'AuditEntries'>)
   const ownAreas = areasOf[useStaff().role];
   const area = ownAreas.find((own) => own === route.params?.area);
   const staffId = route.params?.staffId;
+  const q = route.params?.q || undefined;
+  const from = businessDay.safeParse(route.params?.from).data;
+  const to = businessDay.safeParse(route.params?.to).data;
   const people = useRead('listAuditedPeople', {}).data?.items ?? [];
   const entries = useList('listAuditEntries', {
-    query: { staffId, entityType: area && entityTypesIn([area]).join(',') },
+    query: { q, from, to, staffId, entityType: area && entityTypesIn([area]).join(',') },
   });
+
+  /** Adds the e-mail address where two people have one name. */
+  const labelOf = (name: string, email: string): string =>
+    people.some((other) => other.name === name && other.email !== email)
+      ? `${name} (${email})`
+      : name;
 
   return (
     <>
       <FilterBar>
+        <SearchField
+          placeholder="Search by code or name"
+          value={q}
+          onSearch={(typed) => navigation.setParams({ q: typed })}
+        />
         <PickerLine>
           <Picker
             label="Area"
@@ -36,20 +52,43 @@ export function AuditEntries({ route, navigation }: ScreenProps<'AuditEntries'>)
             icon="person-outline"
             choices={[
               { value: undefined, label: 'Everyone' },
-              ...people.map(({ id, name }) => ({ value: id, label: name })),
+              ...people.map(({ id, name, email }) => ({ value: id, label: labelOf(name, email) })),
             ]}
             value={staffId}
             onChange={(chosen) => navigation.setParams({ staffId: chosen })}
           />
         </PickerLine>
+        <PickerLine>
+          <DayPicker
+            label="From"
+            anyLabel="From the start"
+            value={from}
+            onChange={(day) =>
+              navigation.setParams({ from: day, to: day && to && to < day ? day : to })
+            }
+          />
+          <DayPicker
+            label="To"
+            anyLabel="Until now"
+            value={to}
+            onChange={(day) =>
+              navigation.setParams({ to: day, from: day && from && from > day ? day : from })
+            }
+          />
+        </PickerLine>
       </FilterBar>
       <RecordList
         list={entries}
-        renderRow={(entry) => <AuditRow entry={entry} />}
+        renderRow={(entry) => (
+          <AuditRow entry={entry} person={labelOf(entry.staffName, entry.staffEmail)} />
+        )}
         empty={{
           icon: 'document-text-outline',
           title: 'No entries',
-          message: (area ?? staffId) ? 'Try a wider choice.' : 'What staff do is recorded here.',
+          message:
+            (area ?? staffId ?? q ?? from ?? to)
+              ? 'Try a wider choice.'
+              : 'What staff do is recorded here.',
         }}
       />
     </>
