@@ -5,7 +5,6 @@ import {
   unstartedOrderStatuses,
   verticals,
   waitingOrderStatuses,
-  type DaySpan,
   type Instant,
   type OrderEvent,
   type OrderNote,
@@ -140,27 +139,6 @@ export const countLateOrders = preparedRowQuery((db, slots: Slots<{ now: Instant
 export const countOrdersToFollowUp = preparedRowQuery((db) =>
   db.select({ count: count() }).from(orders).where(isNotNull(orders.followUpNote)),
 );
-
-export const findBookings = preparedQuery((db, slots: Slots<DaySpan>) => {
-  const riderId = sql<string>`coalesce(${orders.riderId}, ${orders.reservedRiderId})`;
-  return db
-    .select({
-      orderId: orders.id,
-      code: orders.code,
-      riderId,
-      scheduledFor: sql<Instant>`${isoTime(orders.scheduledFor)}`,
-    })
-    .from(orders)
-    .where(
-      and(
-        isOneOf(orders.status, openOrderStatuses),
-        isNotNull(riderId),
-        gte(orders.scheduledFor, slots.from),
-        lt(orders.scheduledFor, slots.until),
-      ),
-    )
-    .orderBy(orders.scheduledFor, orders.seq);
-});
 
 export const countOrdersByVertical = preparedQuery(
   (db, slots: Slots<{ from: Instant; until: Instant }>) =>

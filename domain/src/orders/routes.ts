@@ -25,6 +25,7 @@ import {
   orderDetail,
   orderStatus,
   paymentStates,
+  reservableRider,
   undeliveredReason,
 } from './schemas';
 
@@ -179,6 +180,14 @@ export const orderRoutes = {
     query: z.object({ at: instantInput }),
     output: z.object({ items: z.array(booking) }),
     refreshOn: ['orders'],
+  },
+  listReservableRiders: {
+    method: 'GET',
+    path: '/bookings/riders',
+    access: 'orders.manage',
+    summary: 'Up to 5,000 active riders who serve a vertical, online or not, its specialists first',
+    query: z.object({ vertical }),
+    output: z.object({ items: z.array(reservableRider) }),
   },
   actOnOrders: {
     method: 'POST',

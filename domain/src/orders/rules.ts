@@ -1,3 +1,5 @@
+import { multiplyMoney, sumMoney, type Money } from '../money';
+import { labelTable } from '../newer-values';
 import { can, type Role } from '../permissions';
 import { allow, refuse, roleForbids, type Verdict } from '../verdict';
 import { assigneeNoun, isService, type Vertical } from '../verticals';
@@ -26,24 +28,24 @@ export type OrderAction = keyof typeof orderSteps;
 export type OrderMover = Role | 'platform';
 type OrderState = Pick<Order, 'status' | 'vertical'>;
 
-const statusLabels: Record<OrderStatus, string> = {
+const statusLabels = labelTable<OrderStatus>({
   pending: 'Pending',
   accepted: 'Accepted',
   assigned: 'Assigned',
   pickedUp: 'Picked up',
   completed: 'Completed',
   cancelled: 'Cancelled',
-};
+});
 
 export function orderStatusLabel(status: OrderStatus, kind?: Vertical): string {
   return status === 'pickedUp' && kind && isService(kind) ? 'In progress' : statusLabels[status];
 }
 
-export const undeliveredLabels: Record<UndeliveredReason, string> = {
+export const undeliveredLabels = labelTable<UndeliveredReason>({
   refused: 'Customer refused',
   unreachable: 'Customer unreachable',
   damaged: 'Damaged',
-};
+});
 
 function refuseByStatus({ status, vertical }: OrderState, consequence: string): Verdict {
   const label = orderStatusLabel(status, vertical).toLowerCase();
@@ -141,6 +143,11 @@ export function paymentStateOf(
   const { status, paymentState, undeliveredReason } = order;
   const state = paymentState === 'refunded' ? paymentState : (reported ?? paymentState);
   return state === 'paid' && (status === 'cancelled' || undeliveredReason) ? 'refundDue' : state;
+}
+
+/** What an order's total holds beyond its items: fees, or if negative, discounts. */
+export function unlistedAmountOf({ items, total }: Pick<Order, 'items' | 'total'>): Money {
+  return sumMoney([total, ...items.map(({ price, qty }) => multiplyMoney(price, -qty))]);
 }
 
 export const waitingOrderStatuses = ['pending', 'accepted'] as const;

@@ -147,3 +147,6 @@ export const booking = z.object({
   scheduledFor: instant,
 });
 export type Booking = z.infer<typeof booking>;
+
+export const reservableRider = z.object({ id: z.string(), name: z.string() });
+export type ReservableRider = z.infer<typeof reservableRider>;

@@ -6,7 +6,7 @@ import {
   transitionOrder,
 } from '../../services/orders/actions';
 import { amendOrder } from '../../services/orders/amendment';
-import { listBookings, reserveOrder } from '../../services/orders/bookings';
+import { listBookings, listReservableRiders, reserveOrder } from '../../services/orders/bookings';
 import { receiveOrder } from '../../services/orders/intake';
 import { addOrderNote } from '../../services/orders/notes';
 import { getOrder, listOrders, readOrder } from '../../services/orders/queries';
@@ -28,6 +28,7 @@ export const orderHandlers: HandlersOf<typeof orderRoutes> = {
   reserveOrder: (context, { actor, params, body }) =>
     reserveOrder(context, actor, params.id, body.riderId),
   listBookings: (context, { query }) => listBookings(context, query.at),
+  listReservableRiders: (context, { query }) => listReservableRiders(context, query.vertical),
   actOnOrders: (context, { actor, body }) => actOnOrders(context, actor, body),
   addOrderNote: (context, { actor, params, body }) => addOrderNote(context, actor, params.id, body),
   receiveOrder: (context, { body }) => receiveOrder(context, body),

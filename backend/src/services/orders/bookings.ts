@@ -9,11 +9,14 @@ import {
   type Booking,
   type Instant,
   type OrderDetail,
+  type ReservableRider,
+  type Vertical,
 } from '@delivery-ops/domain';
 import { enforce, found } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import type { Actor } from '../../kernel/write';
-import { findBookings, updateOrder } from '../../repositories/orders';
+import { findBookings, findReservableRiders } from '../../repositories/bookings';
+import { updateOrder } from '../../repositories/orders';
 import { lockRiders } from '../../repositories/riders';
 import { actOnOrder } from './actions';
 import { orderAudit } from './audit';
@@ -58,4 +61,11 @@ export async function listBookings(
     until: near.until > day.until ? near.until : day.until,
   });
   return { items };
+}
+
+export async function listReservableRiders(
+  { database }: Context,
+  vertical: Vertical,
+): Promise<{ items: ReservableRider[] }> {
+  return { items: await findReservableRiders(database.db, { vertical }) };
 }
