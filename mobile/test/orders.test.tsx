@@ -56,6 +56,7 @@ test('an order says when its rider goes offline, until it is reassigned', async 
   const positions = [{ riderId: rider.id, online: false, lat: 6.45, lng: 3.4 }];
   await standIn.platform('POST /rider-positions', { positions });
   await screen.findByText('Eniola Edet is offline. Call them, or reassign.');
+  await press('More actions');
   await press('Reassign');
   await press(/Emeka Garba/);
   await press('Reassign');

@@ -72,6 +72,7 @@ describe('Acceptance checks', () => {
     const order = await assignedOrder(standIn, rider.id);
     const page = await app.openAs('opsLead', `/orders/${order.id}`);
 
+    await button(page, 'More actions').click();
     await button(page, 'Cancel').click();
     await button(page, 'Cancel order').click();
 

@@ -7,9 +7,12 @@ export type ScreenParams = {
   Analytics: { days?: string } | undefined;
   Alerts: undefined;
 
-  Orders: { status?: string; vertical?: string; date?: string; q?: string } | undefined;
+  /** `of` names the store or rider whose orders these are. */
+  Orders:
+    | Partial<Record<'status' | 'vertical' | 'date' | 'q' | 'storeId' | 'riderId' | 'of', string>>
+    | undefined;
   OrderDetail: { id: string };
-  AssignRider: { id: string; replaces?: string };
+  AssignRider: { id: string; replaces?: string; to?: string };
 
   Riders: { status?: string; q?: string } | undefined;
   RidersMap: undefined;

@@ -1,7 +1,9 @@
 import { limits } from '@delivery-ops/domain';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { Pill } from '../../components/FilterPills';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -40,6 +42,7 @@ interface Props {
 function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
   const online = useOnline();
   const [tried, setTried] = useState(false);
+  const [choice, setChoice] = useState<string>();
   const figure = asked.text?.figure?.safeParse(draft);
   const complaint = draft.trim() === '' ? asked.text?.whenEmpty : figure?.error?.issues[0]?.message;
 
@@ -55,9 +58,9 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
 
   function confirm(): void {
     setTried(true);
-    if (complaint) return;
+    if (complaint || (asked.choice && !choice)) return;
     send(async (write) => {
-      const report = await asked.send(write, figure?.data ?? draft.trim());
+      const report = await asked.send(write, figure?.data ?? draft.trim(), choice);
       close();
       onDraft('');
       return report;
@@ -90,6 +93,23 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
     >
       {asked.message ? <Text tone="secondary">{asked.message}</Text> : null}
       {asked.body}
+      {asked.choice && (
+        <View
+          role="radiogroup"
+          aria-label={asked.choice.label}
+          className="flex-row flex-wrap gap-x-2"
+        >
+          {asked.choice.options.map(({ value, label }) => (
+            <Pill
+              key={value}
+              label={label}
+              chosen={value === choice}
+              onPress={() => setChoice(value)}
+            />
+          ))}
+        </View>
+      )}
+      {asked.choice && tried && !choice && <Notice tone="red" message={asked.choice.whenEmpty} />}
       {asked.text && (
         <TextField
           multiline={!figure}

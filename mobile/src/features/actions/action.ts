@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ZodType } from 'zod';
 import { create } from 'zustand';
 import type { Write } from '../../api/writes';
+import type { Choice } from '../../components/FilterPills';
 import type { Glyph } from '../../components/Icon';
 import { navigationRef } from '../../services/navigation';
 
@@ -24,8 +25,10 @@ export interface Confirmation {
     /** Makes the field one for a figure, which `send` gets as this reads it. */
     figure?: ZodType<string, string>;
   };
+  /** Asks for one of a few answers. */
+  choice?: { label: string; options: readonly Choice<string>[]; whenEmpty: string };
   /** Sends the action and resolves to the toast that reports it. */
-  send: (write: Write, text: string) => Promise<string | undefined>;
+  send: (write: Write, text: string, choice?: string) => Promise<string | undefined>;
 }
 
 /** A button on a record: either it asks for confirmation, or it leads somewhere. */

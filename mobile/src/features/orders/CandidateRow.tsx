@@ -1,32 +1,32 @@
-import {
-  judgeAssignee,
-  MAX_ACTIVE_ORDERS,
-  vehicleLabels,
-  type Order,
-  type RiderAtDistance,
-} from '@delivery-ops/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../store/connectivity';
 
-interface Props extends RiderAtDistance {
-  order: Order;
+interface Props {
+  name: string;
+  detail: string;
+  /** Why they cannot be chosen. */
+  obstacle?: string;
+  /** Why it may be unwise to choose them. */
+  warning?: string;
   onPress: () => void;
+  /** Shown at the right. */
+  children?: ReactNode;
 }
 
-/** A refusal reads on from the rider's name, which the row shows already. */
-function withoutName(refusal: string, name: string): string {
-  return refusal.slice(name.length + 1).replace(/^./, (first) => first.toUpperCase());
-}
-
-/** A rider who might take an order: how far away, how busy and, if they cannot, why not. */
-export function CandidateRow({ rider, km, order, onPress }: Props): ReactElement {
-  const verdict = judgeAssignee(rider, order);
-  const enabled = useOnline() && verdict.allowed;
-  const ink = enabled ? 'ink' : 'secondary';
-  const load = rider.activeOrderCount;
+/** A rider who might take an order. */
+export function CandidateRow({
+  name,
+  detail,
+  obstacle,
+  warning,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const enabled = useOnline() && !obstacle;
+  const caution = obstacle ?? warning;
   return (
     <Pressable
       role="button"
@@ -34,33 +34,21 @@ export function CandidateRow({ rider, km, order, onPress }: Props): ReactElement
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-lg border border-line px-4 py-3 active:bg-muted ${enabled ? 'bg-card' : 'border-dashed'}`}
     >
-      <Avatar name={rider.name} tone={enabled ? 'brand' : 'grey'} />
+      <Avatar name={name} tone={enabled ? 'brand' : 'grey'} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label" tone={ink} numberOfLines={2}>
-          {rider.name}
+        <Text variant="label" tone={enabled ? 'ink' : 'secondary'} numberOfLines={2}>
+          {name}
         </Text>
         <Text variant="small" tone="secondary">
-          {vehicleLabels[rider.vehicle]} · {load} active {load === 1 ? 'order' : 'orders'}
+          {detail}
         </Text>
-        {!verdict.allowed && (
+        {caution ? (
           <Text variant="smallLabel" tone="amber">
-            {withoutName(verdict.message, rider.name)}
+            {caution}
           </Text>
-        )}
+        ) : null}
       </View>
-      <View className="items-end gap-2">
-        <Text tabular variant={km === null ? 'small' : 'heading'} tone={ink}>
-          {km === null ? 'No position' : `${km.toFixed(1)} km`}
-        </Text>
-        <View className="flex-row gap-1">
-          {Array.from({ length: MAX_ACTIVE_ORDERS }, (_, slot) => (
-            <View
-              key={slot}
-              className={`h-1.5 w-3.5 rounded-full ${slot < load ? 'bg-brand' : 'bg-line'}`}
-            />
-          ))}
-        </View>
-      </View>
+      {children}
     </Pressable>
   );
 }

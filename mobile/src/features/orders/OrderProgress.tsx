@@ -1,78 +1,81 @@
 import {
+  isOpenOrder,
+  occupiesRider,
   openOrderStatuses,
   orderStatusLabel,
+  undeliveredLabels,
   type OrderDetail,
-  type OrderEvent,
 } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
-import { Card } from '../../components/Card';
-import { History } from '../../components/History';
 import { Notice } from '../../components/Notice';
 import { StepDots } from '../../components/StepDots';
 import { useCan } from '../../store/session';
 import { presencePolling } from '../riders/presence';
-import { useMomentFormat } from '../time/hooks';
-import { orderStatusLook } from './looks';
-import { useStuckFor } from './OrderRow';
+import { useLateBy, useStuckFor } from './delays';
+import { SuspendedStoreWarning } from './warnings';
+
+interface Props {
+  order: OrderDetail;
+}
 
 const pipeline = [...openOrderStatuses, 'completed'] as const;
 
-function AbsentRider({ id, advice }: { id: string; advice: string }): ReactElement | null {
-  const { data: rider } = useRead('getRider', { params: { id } }, presencePolling);
-  if (!rider || rider.online) return null;
-  return <Notice icon="moon-outline" message={`${rider.name} is offline. ${advice}`} />;
-}
-
-/** Where the order stands: its step in the pipeline, what holds it up, or why it was cancelled. */
-export function OrderProgress({ order }: { order: OrderDetail }): ReactElement {
-  const stuckFor = useStuckFor(order);
-  const readsRiders = useCan('riders.manage');
-  if (order.status === 'cancelled') {
-    const message = order.cancelReason
-      ? `Cancelled: ${order.cancelReason}`
+/** Where the order stands: its step in the pipeline and what holds it up, or why it failed. */
+export function OrderProgress({ order }: Props): ReactElement {
+  const { status, cancelReason, undeliveredReason } = order;
+  if (status === 'cancelled' || undeliveredReason) {
+    const cancelled = cancelReason
+      ? `Cancelled: ${cancelReason}`
       : 'Cancelled with no reason given';
+    const message = undeliveredReason
+      ? `Not delivered: ${undeliveredLabels[undeliveredReason]}`
+      : cancelled;
     return <Notice tone="red" icon="close-circle-outline" message={message} />;
   }
   return (
     <>
       <StepDots
-        steps={pipeline.map((status) => orderStatusLabel(status, order.vertical))}
-        reached={pipeline.indexOf(order.status)}
+        steps={pipeline.map((step) => orderStatusLabel(step, order.vertical))}
+        reached={pipeline.indexOf(status)}
       />
-      {stuckFor ? <Notice tone="red" message={`Stuck: waiting ${stuckFor}`} /> : null}
-      {readsRiders && order.riderId && order.status !== 'completed' ? (
+      {isOpenOrder(status) && <Holdups order={order} />}
+    </>
+  );
+}
+
+function Holdups({ order }: Props): ReactElement {
+  const stuckFor = useStuckFor(order);
+  const lateBy = useLateBy(order);
+  const readsRiders = useCan('riders.manage');
+  const delays = [lateBy && `Late by ${lateBy}`, stuckFor && `Stuck: waiting ${stuckFor}`];
+  const delay = delays.filter(Boolean).join(' · ');
+  return (
+    <>
+      {delay ? <Notice tone="red" icon="alarm-outline" message={delay} /> : null}
+      <SuspendedStoreWarning order={order} />
+      {readsRiders && order.riderId && occupiesRider(order.status) ? (
         <AbsentRider
           id={order.riderId}
-          advice={order.status === 'assigned' ? 'Call them, or reassign.' : 'Call them.'}
+          remedy={order.status === 'assigned' ? 'reassign' : 'hand over'}
         />
       ) : null}
     </>
   );
 }
 
-/** Leaving `assigned` for the same or an earlier status is named for the deed, not the status. */
-function deedOf({ fromStatus, toStatus }: OrderEvent): string | undefined {
-  if (fromStatus !== 'assigned') return undefined;
-  if (toStatus === 'assigned') return 'Reassigned';
-  return toStatus === 'accepted' ? 'Unassigned' : undefined;
+function AbsentRider({ id, remedy }: { id: string; remedy: string }): ReactElement | null {
+  const { data: rider } = useRead('getRider', { params: { id } }, presencePolling);
+  if (!rider || rider.online) return null;
+  return (
+    <Notice icon="moon-outline" message={`${rider.name} is offline. Call them, or ${remedy}.`} />
+  );
 }
 
-export function OrderTimeline({ order }: { order: OrderDetail }): ReactElement {
-  const formatMoment = useMomentFormat();
-  const changes = order.events.map((event) => {
-    const { label, tone } = orderStatusLook({ status: event.toStatus, vertical: order.vertical });
-    return {
-      title: deedOf(event) ?? label,
-      detail: [event.note, `by ${event.staffName ?? 'the platform'}`].filter(Boolean).join(' · '),
-      when: formatMoment(event.at),
-      tone,
-    };
-  });
-  const placed = { title: 'Placed', when: formatMoment(order.createdAt), tone: 'grey' } as const;
-  return (
-    <Card caption="Timeline">
-      <History entries={[placed, ...changes]} />
-    </Card>
-  );
+/** What the platform last amended or had refused, until the next step or note shows it was seen. */
+export function PlatformNotice({ order: { notes, events } }: Props): ReactElement | null {
+  const note = notes.at(-1);
+  const isPlatforms = note?.kind === 'amendment' || note?.kind === 'refusedReport';
+  if (!isPlatforms || events.some(({ at }) => at > note.at)) return null;
+  return <Notice icon="information-circle-outline" message={note.text} />;
 }

@@ -1,130 +1,83 @@
 import {
   assigneeNoun,
+  isEarly,
   isService,
   judgeOrderAction,
-  orderSteps,
+  judgeReservation,
   type Order,
   type OrderAction,
-  type Rider,
   type Role,
 } from '@delivery-ops/domain';
 import type { Navigator } from '../../services/navigation';
-import { askToConfirm, type Action, type Confirmation } from '../actions/action';
+import { serverNow } from '../../store/clock';
+import type { Action } from '../actions/action';
+import { askToClearReservation } from './rider-actions';
+import { askToTransition, type Transition } from './transitions';
 
-type Wording = Omit<Confirmation, 'send'> & { done: string };
-
-/** Every step of the pipeline, the likeliest first. Each one's verdict decides if it is shown. */
+/** All that staff can do to an order, the likeliest first. Each one's verdict decides if it shows. */
 export function orderActions(order: Order, role: Role, navigator: Navigator): Action[] {
-  const { id, code, version, riderId } = order;
   const assignee = assigneeNoun(order.vertical);
-  const holder = order.riderName ?? `The ${assignee}`;
-  const service = isService(order.vertical);
+  // Assigning a booking takes up one of its rider's places, so it waits until its time is near.
+  const isForLater = isEarly(order, serverNow());
+  const isReserved = order.reservedRiderId !== null;
 
-  const chooseRider = () =>
-    navigator.navigate('AssignRider', { id, replaces: riderId ?? undefined });
+  const judge = (step: OrderAction) => judgeOrderAction(step, order, role);
+  const ask = (transition: Transition) => () => askToTransition(order, transition);
+  const chooseRider = (to?: 'handOver' | 'reserve') => () =>
+    navigator.navigate('AssignRider', { id: order.id, replaces: order.riderId ?? undefined, to });
 
-  const move =
-    (step: OrderAction, { done, ...wording }: Wording) =>
-    () =>
-      askToConfirm({
-        ...wording,
-        send: async (write, reason) => {
-          const body = { to: orderSteps[step].to, version, reason: reason || undefined };
-          await write('transitionOrder', { params: { id }, body });
-          if (step === 'accept') chooseRider();
-          return `${code} ${done}`;
-        },
-      });
-
-  const actions: Partial<Record<OrderAction, Omit<Action, 'verdict'>>> = {
-    accept: {
+  const usual: Action[] = [
+    {
       label: 'Accept',
       icon: 'checkmark',
-      onPress: move('accept', {
-        title: `Accept ${code}?`,
-        message: `You can choose a ${assignee} next.`,
-        label: 'Accept',
-        done: 'accepted',
-      }),
+      verdict: judge('accept'),
+      onPress: () =>
+        askToTransition(order, 'accept', chooseRider(isForLater ? 'reserve' : undefined)),
     },
-    assign: { label: `Assign ${assignee}`, icon: 'person-add-outline', onPress: chooseRider },
-    pickUp: {
-      label: service ? 'Mark in progress' : 'Mark picked up',
+    {
+      label: `Assign ${assignee}`,
+      icon: 'person-add-outline',
+      verdict: judge('assign'),
+      isRare: isForLater,
+      onPress: chooseRider(),
+    },
+    {
+      label: isReserved ? 'Change reservation' : `Reserve ${assignee}`,
+      icon: 'calendar-outline',
+      verdict: judgeReservation(order, role),
+      isRare: !isForLater || order.status === 'pending',
+      onPress: chooseRider('reserve'),
+    },
+    {
+      label: isService(order.vertical) ? 'Mark in progress' : 'Mark picked up',
       icon: 'navigate-outline',
-      onPress: move('pickUp', {
-        title: `Mark ${code} ${service ? 'in progress' : 'picked up'}?`,
-        message: `${holder} has ${service ? 'started the job' : 'collected it'}. After this it cannot be cancelled or reassigned.`,
-        label: service ? 'In progress' : 'Picked up',
-        done: service ? 'is in progress' : 'picked up',
-      }),
+      verdict: judge('pickUp'),
+      onPress: ask('pickUp'),
     },
-    complete: {
+    {
       label: 'Complete',
       icon: 'checkmark-done',
-      onPress: move('complete', {
-        title: `Complete ${code}?`,
-        message: `${holder} has ${service ? 'finished the job' : 'delivered it'}. This is final.`,
-        label: 'Complete',
-        done: 'completed',
-      }),
+      verdict: judge('complete'),
+      onPress: ask('complete'),
     },
-    reassign: { label: 'Reassign', onPress: chooseRider },
-    unassign: {
-      label: 'Unassign',
-      onPress: move('unassign', {
-        title: `Unassign ${code}?`,
-        message: `${holder} is taken off the order, and it waits for another ${assignee}.`,
-        label: 'Unassign',
-        done: 'unassigned',
-      }),
-    },
-    cancel: {
-      label: 'Cancel',
-      destructive: true,
-      onPress: move('cancel', {
-        title: `Cancel ${code}?`,
-        message: `This is final.${order.paymentState === 'paid' ? ' The customer has paid, so a refund will be due.' : ''}`,
-        text: {
-          label: 'Reason',
-          placeholder: 'Why is it cancelled?',
-          whenEmpty: 'Reason required',
-        },
-        label: 'Cancel order',
-        destructive: true,
-        done: 'cancelled',
-      }),
-    },
+  ];
+  const clearReservation: Action = {
+    label: 'Clear reservation',
+    verdict: judgeReservation(order, role),
+    onPress: () => askToClearReservation(order),
   };
-  return Object.entries(actions).map(([step, action]) => ({
-    ...action,
-    verdict: judgeOrderAction(step as OrderAction, order, role),
-  }));
-}
-
-export function askToAssign(order: Order, rider: Rider, onAssigned: () => void): void {
-  const { id, code, version, riderId, riderName } = order;
-  const label = riderId ? 'Reassign' : 'Assign';
-  askToConfirm({
-    title: `${label} ${code}?`,
-    message: `${rider.name} will take this order${riderName ? ` from ${riderName}` : ''}.`,
-    label,
-    send: async (write) => {
-      const body = { riderId: rider.id, replacesRiderId: riderId ?? undefined, version };
-      await write('assignOrder', { params: { id }, body });
-      onAssigned();
-      return `${code} assigned to ${rider.name}`;
+  const rare: Action[] = [
+    ...(isReserved ? [clearReservation] : []),
+    { label: 'Reassign', verdict: judge('reassign'), onPress: chooseRider() },
+    { label: 'Unassign', verdict: judge('unassign'), onPress: ask('unassign') },
+    { label: 'Hand over', verdict: judge('handOver'), onPress: chooseRider('handOver') },
+    {
+      label: 'Not delivered',
+      destructive: true,
+      verdict: judge('complete'),
+      onPress: ask('notDelivered'),
     },
-  });
-}
-
-export function askForNote({ id, code }: Order): void {
-  askToConfirm({
-    title: `Note on ${code}`,
-    text: { label: 'Note', placeholder: 'What should the team know?', whenEmpty: 'Note required' },
-    label: 'Add note',
-    send: async (write, text) => {
-      await write('addOrderNote', { params: { id }, body: { text } });
-      return 'Note added';
-    },
-  });
+    { label: 'Cancel', destructive: true, verdict: judge('cancel'), onPress: ask('cancel') },
+  ];
+  return [...usual, ...rare.map((action) => ({ ...action, isRare: true }))];
 }

@@ -1,55 +1,38 @@
 import {
   assigneeNoun,
-  byDistanceFrom,
   judgeOrderAction,
   judgeReplacement,
-  type Order,
+  judgeReservation,
+  type OrderDetail,
 } from '@delivery-ops/domain';
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
-import { RecordHeading } from '../../components/RecordHeading';
-import { Text } from '../../components/Text';
 import { Missing } from '../../features/loading/Loaded';
-import { RecordList } from '../../features/loading/RecordList';
-import { askToAssign } from '../../features/orders/actions';
-import { CandidateRow } from '../../features/orders/CandidateRow';
-import { orderStatusLook } from '../../features/orders/looks';
+import { NearestRiders } from '../../features/orders/NearestRiders';
+import { ReservableRiders } from '../../features/orders/ReservableRiders';
+import { askToAssign, askToHandOver } from '../../features/orders/rider-actions';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
-function Heading({ order }: { order: Order }): ReactElement {
-  return (
-    <View className="gap-1">
-      <RecordHeading caption="Order" title={order.code} status={orderStatusLook(order)} />
-      <Text variant="small" tone="secondary">
-        Nearest first to {order.pickup.text}
-      </Text>
-    </View>
-  );
-}
+const verbs = {
+  assign: 'Assign',
+  reassign: 'Reassign',
+  handOver: 'Hand over to',
+  reserve: 'Reserve',
+};
 
+/** The one place where a rider is chosen for an order. */
 export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): ReactElement {
-  const { id, replaces } = route.params;
+  const { id, replaces, to } = route.params;
+  const purpose = to === 'handOver' || to === 'reserve' ? to : replaces ? 'reassign' : 'assign';
   const { role } = useStaff();
   const read = useRead('getOrder', { params: { id } });
-  const riders = useRead('listRiders', { query: { online: true } });
   const order = read.data;
-  const assignee = order ? assigneeNoun(order.vertical) : 'rider';
+  const title = `${verbs[purpose]} ${order ? assigneeNoun(order.vertical) : 'rider'}`;
 
-  const candidates = useMemo(
-    () =>
-      order &&
-      riders.data &&
-      byDistanceFrom(order.pickup, riders.data.items).map((one) => ({ ...one, id: one.rider.id })),
-    [order, riders.data],
-  );
-
-  useEffect(() => {
-    navigation.setOptions({ title: `${replaces ? 'Reassign' : 'Assign'} ${assignee}` });
-  }, [navigation, replaces, assignee]);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (!order) {
     return (
@@ -60,10 +43,11 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   }
 
   // Someone else may have moved the order since this screen opened.
-  const obstacle = [
-    judgeReplacement(order, replaces),
-    judgeOrderAction(order.riderId ? 'reassign' : 'assign', order, role),
-  ].find((verdict) => !verdict.allowed);
+  const verdicts =
+    purpose === 'reserve'
+      ? [judgeReservation(order, role)]
+      : [judgeReplacement(order, replaces), judgeOrderAction(purpose, order, role)];
+  const obstacle = verdicts.find((verdict) => !verdict.allowed);
   if (obstacle) {
     return (
       <Page>
@@ -77,24 +61,43 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
     );
   }
 
+  if (purpose === 'reserve' && order.scheduledFor) {
+    return <ReservableRiders order={order} at={order.scheduledFor} onDone={navigation.goBack} />;
+  }
+  if (purpose === 'handOver' && replaces) {
+    return <HandOver order={order} holderId={replaces} onDone={navigation.goBack} />;
+  }
   return (
-    <RecordList
-      ranked
-      list={{ ...riders, data: candidates }}
-      header={<Heading order={order} />}
-      renderRow={({ rider, km }) => (
-        <CandidateRow
-          rider={rider}
-          km={km}
-          order={order}
-          onPress={() => askToAssign(order, rider, navigation.goBack)}
-        />
-      )}
-      empty={{
-        icon: 'bicycle-outline',
-        title: `No ${assignee} is online`,
-        message: 'They appear here as soon as they come online.',
-      }}
+    <NearestRiders
+      order={order}
+      from={order.pickup}
+      onChoose={(rider) => askToAssign(order, rider, navigation.goBack)}
+    />
+  );
+}
+
+interface HandOverProps {
+  order: OrderDetail;
+  holderId: string;
+  onDone: () => void;
+}
+
+/** The order is with its rider, so distances are from them, or from the pickup if they have no place. */
+function HandOver({ order, holderId, onDone }: HandOverProps): ReactElement {
+  const read = useRead('getRider', { params: { id: holderId } });
+  if (!read.data) {
+    return (
+      <Page>
+        <Missing read={read} />
+      </Page>
+    );
+  }
+  const { lat, lng, name } = read.data;
+  return (
+    <NearestRiders
+      order={order}
+      from={lat === null || lng === null ? order.pickup : { lat, lng, text: name }}
+      onChoose={(rider) => askToHandOver(order, rider, onDone)}
     />
   );
 }

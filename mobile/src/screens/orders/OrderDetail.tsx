@@ -7,8 +7,11 @@ import { ActionBar } from '../../features/actions/ActionBar';
 import { LoadedPage } from '../../features/loading/Loaded';
 import { orderActions } from '../../features/orders/actions';
 import { orderStatusLook } from '../../features/orders/looks';
-import { ItemsCard, NotesCard, PeopleCard, PlacesCard } from '../../features/orders/OrderCards';
-import { OrderProgress, OrderTimeline } from '../../features/orders/OrderProgress';
+import { ItemsCard, PlacesCard } from '../../features/orders/OrderCards';
+import { FollowUpNotice, NotesCard } from '../../features/orders/OrderNotes';
+import { PeopleCard } from '../../features/orders/OrderPeople';
+import { OrderProgress, PlatformNotice } from '../../features/orders/OrderProgress';
+import { OrderTimeline } from '../../features/orders/OrderTimeline';
 import { useNavigator } from '../../services/navigation';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
@@ -32,6 +35,8 @@ export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactElement
             <CopyButton what="order code" value={order.code} />
           </RecordHeading>
           <OrderProgress order={order} />
+          <FollowUpNotice order={order} />
+          <PlatformNotice order={order} />
           <PeopleCard order={order} />
           <PlacesCard order={order} />
           <ItemsCard order={order} />
