@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
+import { checkDueAttempts, renewLeases } from '../src/services/payments/attempts';
 import { newBill, paymentSteps } from './support/payments';
 import { ok, useWorld } from './support/world';
 
@@ -9,6 +10,8 @@ const { act, alertsOf, auditOf, billAfter, outage, providerSays, read, script } 
 const DAY = 86_400;
 const statusesOf = (replies) => replies.map(({ status }) => status).sort();
 const causesOf = async ({ id }) => (await read(id)).cases.map(({ cause }) => cause);
+const close = ({ id }, outcome) =>
+  world.finance.post(`/payment-cases/${id}/close`, { outcome, note: 'By phone' });
 const creditsOf = async ({ id }) => {
   const query = sql`select data from changes where type = 'wallet.credited' and entity_id = ${id}`;
   return (await world.database.db.execute(query)).rows.map(({ data }) => data);
@@ -32,6 +35,63 @@ describe('intake', () => {
     await world.advance(11);
     expect(await read(id)).toMatchObject({ status: 'success', attempts: 1 });
     expect((await world.provider.list()).slice(before)).toMatchObject([{ ref: attemptLog[0].ref }]);
+  });
+
+  test('refs never change, since a restored database finds its operations by them', async () => {
+    const { attemptLog } = await billAfter(['fail', 'deliver'], { id: 'bill-1' });
+    // printf bill/bill-1 | sha256sum
+    expect(attemptLog.map(({ ref }) => ref)).toEqual([
+      '33c4991b-2bdf-8f07-8fd3-66592e623801',
+      '33c4991b-2bdf-8f07-8fd3-66592e623802',
+    ]);
+  });
+
+  test("the vendor's product code and the phone reach the provider", async () => {
+    const fields = { productCode: 'prepaid-1', customerPhone: '+2348030000001' };
+    const [{ ref }] = (await billAfter(['deliver'], fields)).attemptLog;
+    expect((await world.provider.find(ref)).destination).toMatchObject(fields);
+  });
+
+  test.each([
+    ['new', () => newBill(), []],
+    ['failed', () => billAfter(['fail']), []],
+    ['never received', () => billAfter(['loseRequest']), []],
+    ['delivered', () => billAfter(['deliver']), ['deliveredAfterRefund']],
+  ])('a %s bill marked as refunded is neither sent nor credited', async (_, prepare, causes) => {
+    const { id } = await prepare();
+    const operations = await world.provider.list();
+    for (let times = 0; times < 2; times += 1) {
+      await ok(world.platform.post('/platform/bill-payments', newBill({ id, refunded: true })));
+    }
+    await world.advance(11);
+    expect(await read(id)).toMatchObject({ status: 'refunded', refund: { amount: '120.00' } });
+    expect([await creditsOf({ id }), await causesOf({ id })]).toEqual([[], causes]);
+    expect(await world.provider.list()).toEqual(operations);
+  });
+
+  test('a call that hangs is not made twice, and holds up no other bill', async () => {
+    const { payments, clock } = world.context;
+    const lost = await billAfter(['loseRequest']);
+    const find = vi.spyOn(payments, 'find');
+    let answer;
+    const hanging = new Promise((resolve) => (answer = resolve));
+    const waitForBiller = vi
+      .spyOn(world.provider, 'waitForBiller')
+      .mockImplementation((destination) => destination.billerName === 'Slow TV' && hanging);
+    const slow = await ok(
+      world.platform.post('/platform/bill-payments', newBill({ billerName: 'Slow TV' })),
+    );
+    for (let seconds = 0; seconds < 58; seconds += 2) {
+      clock.advance(2000);
+      await renewLeases(world.context);
+      await checkDueAttempts(world.context);
+    }
+    const statusOf = async ({ id }) => (await ok(world.finance.get(`/bill-payments/${id}`))).status;
+    await expect.poll(() => statusOf(lost), { timeout: 10_000 }).toBe('success');
+    expect(find.mock.calls.map(([ref]) => ref)).not.toContain(slow.attemptLog[0].ref);
+    answer();
+    expect((await read(slow.id)).status).toBe('success');
+    for (const spy of [find, waitForBiller]) spy.mockRestore();
   });
 
   test('silence fails nothing, and alerts after 15 minutes', async () => {
@@ -105,6 +165,21 @@ describe('retry and refund', () => {
     expect(await read(bill.id)).toEqual(bill);
   });
 
+  test('Check now says what it found', async () => {
+    const findingOf = async (bill) => (await ok(act('check', bill))).finding;
+    const bill = await billAfter(['hold']);
+    expect(await findingOf(bill)).toBe('No change. The provider is still working on it.');
+    await providerSays(bill.attemptLog[0], 'delivered', { notify: false });
+    expect(await findingOf(bill)).toBe('The provider has delivered it.');
+    await providerSays(bill.attemptLog[0], 'failed', { notify: false });
+    expect(await findingOf(bill)).toMatch(/^A case is now open.*failed after it was delivered/);
+    expect(await findingOf(bill)).toBe('No change. The provider shows no delivery.');
+
+    const lost = await billAfter(['loseRequest']);
+    expect(await findingOf(lost)).toMatch(/sent again/);
+    expect(await read(lost.id)).toMatchObject({ status: 'success', attempts: 1 });
+  });
+
   test('a bulk call names each refusal, and its repeat gets the same answer', async () => {
     const bills = [await billAfter(['fail']), await billAfter(['deliver']), { id: 'none' }];
     const bulk = (action) =>
@@ -124,20 +199,23 @@ describe('retry and refund', () => {
     expect((await bulk('refund')).body.code).toBe('key_reused');
   });
 
-  test.each(['ledger_entries', 'audit_entries'])('%s cannot be rewritten', async (table) => {
-    for (const rewrite of [
-      `update ${table} set at = at`,
-      `delete from ${table}`,
-      `truncate ${table}`,
-    ]) {
-      await expect(world.database.db.execute(rewrite)).rejects.toMatchObject({
-        cause: { message: `${table} is append-only` },
-      });
-    }
-  });
+  test.each(['ledger_entries', 'audit_entries', 'payment_observations'])(
+    '%s cannot be rewritten',
+    async (table) => {
+      for (const rewrite of [
+        `update ${table} set at = at`,
+        `delete from ${table}`,
+        `truncate ${table}`,
+      ]) {
+        await expect(world.database.db.execute(rewrite)).rejects.toMatchObject({
+          cause: { message: `${table} is append-only` },
+        });
+      }
+    },
+  );
 });
 
-describe('surprises', () => {
+describe('a provider that changes its word', () => {
   test('delivered after a refund opens one case, which closes once', async () => {
     const bill = await ok(act('refund', await billAfter(['fail'])));
     await providerSays(bill.attemptLog[0], 'delivered');
@@ -145,12 +223,10 @@ describe('surprises', () => {
     const { status, cases } = await read(bill.id);
     expect([status, await alertsOf(bill)]).toEqual(['refunded', ['billPaymentCase']]);
     expect(cases).toMatchObject([{ cause: 'deliveredAfterRefund', amount: '120.00' }]);
-    const close = () =>
-      world.finance.post(`/payment-cases/${cases[0].id}/close`, {
-        outcome: 'writtenOff',
-        note: 'Small',
-      });
-    expect(statusesOf(await Promise.all([close(), close()]))).toEqual([200, 409]);
+    const closings = [close(cases[0], 'writtenOff'), close(cases[0], 'writtenOff')];
+    expect(statusesOf(await Promise.all(closings))).toEqual([200, 409]);
+    const closed = await ok(world.finance.get('/payment-cases?status=closed'));
+    expect(closed.items[0]).toMatchObject({ id: cases[0].id, outcome: 'writtenOff' });
     expect(await read(bill.id)).toMatchObject({ hasOpenCase: false, attentionSince: null });
     expect(await alertsOf(bill)).toEqual([]);
   });
@@ -169,6 +245,12 @@ describe('surprises', () => {
     await providerSays(bill.attemptLog[0], 'delivered');
     await world.advance(11);
     expect(await world.provider.find(bill.attemptLog[1].ref)).toBeUndefined();
+    await world.advance(15 * 60);
+    const waiting = await ok(world.finance.get('/bill-payments?attention=true'));
+    expect(waiting.items).toContainEqual(
+      expect.objectContaining({ id: bill.id, status: 'success' }),
+    );
+    expect(await alertsOf(bill)).toEqual(['billPaymentPending']);
   });
 
   test('a reversal fails the bill again', async () => {
@@ -178,22 +260,58 @@ describe('surprises', () => {
     expect((await ok(act('refund', bill))).status).toBe('refunded');
   });
 
-  test('failed after delivered leaves the attempt as it is', async () => {
-    const bill = await billAfter(['deliver']);
-    await providerSays(bill.attemptLog[0], 'failed');
-    expect(await read(bill.id)).toMatchObject({
-      status: 'success',
-      cases: [{ cause: 'failedAfterDelivery' }],
+  test('a delivery called failed is refundable once its case is closed as corrected', async () => {
+    const [kept, corrected] = [await billAfter(['deliver']), await billAfter(['deliver'])];
+    for (const [bill, outcome] of [
+      [kept, 'writtenOff'],
+      [corrected, 'corrected'],
+    ]) {
+      await providerSays(bill.attemptLog[0], 'failed');
+      const { status, cases } = await read(bill.id);
+      expect([status, cases]).toMatchObject(['success', [{ cause: 'failedAfterDelivery' }]]);
+      await ok(close(cases[0], outcome));
+    }
+    expect((await act('refund', kept)).status).toBe(409);
+    expect(await ok(act('refund', corrected))).toMatchObject({
+      status: 'refunded',
+      attemptLog: [{ state: 'reversed' }],
     });
+    await providerSays(corrected.attemptLog[0], 'delivered');
+    expect(await causesOf(corrected)).toEqual(['failedAfterDelivery', 'deliveredAfterRefund']);
   });
 
-  test('another amount opens a case that blocks both actions', async () => {
+  test('a correction lapses if the provider has quietly gone back to delivered', async () => {
     const bill = await billAfter(['fail']);
-    await providerSays(bill.attemptLog[0], 'delivered', { amount: '150.00' });
-    expect(await read(bill.id)).toMatchObject({
-      status: 'failed',
-      cases: [{ cause: 'amountDiffers' }],
-    });
+    for (const state of ['delivered', 'failed']) await providerSays(bill.attemptLog[0], state);
+    await providerSays(bill.attemptLog[0], 'delivered', { notify: false });
+    await ok(close((await read(bill.id)).cases[0], 'corrected'));
+    await world.advance(0);
+    expect((await read(bill.id)).status).toBe('success');
+  });
+
+  test('nothing is refunded while the provider shows a delivery that it had reversed', async () => {
+    const bill = await billAfter(['deliver']);
+    for (const state of ['reversed', 'delivered']) await providerSays(bill.attemptLog[0], state);
+    const { status, cases } = await read(bill.id);
+    expect([status, cases]).toMatchObject(['failed', [{ cause: 'deliveredAfterReversal' }]]);
+    await ok(close(cases[0], 'writtenOff'));
+    expect((await act('refund', bill)).body.message).toMatch(/still shows this bill as delivered/);
+  });
+
+  test('a failed bill delivered for another amount is never refundable', async () => {
+    const bill = await billAfter(['fail'], { amount: '4000.00' });
+    await providerSays(bill.attemptLog[0], 'delivered', { amount: '3900.00' });
+    const { status, cases } = await read(bill.id);
+    expect(status).toBe('success');
+    expect(cases).toMatchObject([{ cause: 'amountDiffers', amount: '100.00' }]);
+    await ok(close(cases[0], 'corrected'));
+    expect((await act('refund', bill)).status).toBe(409);
+    expect(await read(bill.id)).toMatchObject({ status: 'success', hasOpenCase: false });
+  });
+
+  test('an open case blocks both actions', async () => {
+    const bill = await billAfter(['fail']);
+    await providerSays(bill.attemptLog[0], 'failed', { amount: '150.00' });
     for (const action of ['retry', 'refund'])
       expect((await act(action, bill)).body.code).toBe('blocked');
   });
@@ -213,12 +331,12 @@ describe('surprises', () => {
     expect((await read(bill.id)).status).toBe('failed');
   });
 
-  test('an overtaken reply is no surprise', async () => {
+  test('an overtaken reply opens no case', async () => {
     const bill = await billAfter(['fail']);
     const { payments } = world.context;
     const { find } = payments;
-    vi.spyOn(payments, 'find').mockImplementationOnce(async (ref) => {
-      const outdated = await find(ref);
+    vi.spyOn(payments, 'find').mockImplementationOnce(async (ref, lookup) => {
+      const outdated = await find(ref, lookup);
       await providerSays({ ref }, 'delivered');
       return outdated;
     });

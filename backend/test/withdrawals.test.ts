@@ -21,6 +21,10 @@ const reject = ({ id }, reason) => world.finance.post(`/withdrawals/${id}/reject
 const read = ({ id }) => ok(world.finance.get(`/withdrawals/${id}`));
 const script = (...outcomes) => ok(world.switches.post('/provider/script', { outcomes }));
 const query = async (text) => (await world.database.db.execute(text)).rows;
+const alertsOf = async ({ id }) =>
+  (await ok(world.finance.get('/alerts?limit=200'))).items.filter((one) => one.entityId === id);
+const close = ({ id }, outcome) =>
+  ok(world.finance.post(`/payment-cases/${id}/close`, { outcome, note: 'By phone' }));
 const statusesOf = (replies) => replies.map(({ status }) => status).sort();
 
 async function riderWith(balance) {
@@ -168,22 +172,53 @@ describe('A payout', () => {
     });
   });
 
-  test("delivered after failing opens a case, which blocks its owner's approvals", async () => {
+  test('alerts while it is open too long, and for three days after it fails', async () => {
+    const request = await payout(await riderWith('300'), '120', 'hold');
+    await world.advance(14 * 60);
+    expect(await alertsOf(request)).toEqual([]);
+    await world.advance(61);
+    expect(await alertsOf(request)).toMatchObject([{ category: 'payoutPending' }]);
+    await providerSays(request, 'failed');
+    await world.advance(2 * 86_400);
+    expect(await alertsOf(request)).toMatchObject([{ category: 'payoutFailed' }]);
+    await world.advance(86_400);
+    expect(await alertsOf(request)).toEqual([]);
+  });
+
+  test("delivered after failing is debited, and its case blocks the owner's approvals", async () => {
     const owner = await riderWith('300');
-    const request = await payout(owner, '120', 'fail');
-    const late = await providerSays(request, 'delivered');
+    const late = await providerSays(await payout(owner, '300', 'fail'), 'delivered');
     expect(late).toMatchObject({
-      status: 'failed',
-      availableBalance: '300.00',
-      cases: [{ cause: 'deliveredAfterRelease', amount: '120.00' }],
+      status: 'paid',
+      availableBalance: '0.00',
+      cases: [{ cause: 'deliveredAfterRelease', amount: '300.00' }],
     });
-    const next = await ok(ask(owner, '10'));
-    expect((await approve(next)).body.code).toBe('blocked');
+    await ok(earn(owner, '10'));
+    const [again, small] = [await ok(ask(owner, '300')), await ok(ask(owner, '10'))];
+    expect((await approve(small)).body.message).toMatch(/open payout case/);
     expect((await payout(await riderWith('10'), '10', 'deliver')).status).toBe('paid');
 
-    expect((await providerSays(request, 'reversed')).availableBalance).toBe('300.00');
-    const closing = { outcome: 'recovered', note: 'Sent back' };
-    await ok(world.finance.post(`/payment-cases/${late.cases[0].id}/close`, closing));
-    await ok(approve(next));
+    await close(late.cases[0], 'recovered');
+    expect((await approve(again)).body.message).toMatch(/has only ₦10.00/);
+    await ok(approve(small));
+  });
+
+  test('delivered after its amount was withdrawn again takes the balance below zero', async () => {
+    const owner = await riderWith('300');
+    const first = await payout(owner, '300', 'fail');
+    await payout(owner, '300', 'deliver');
+    expect((await providerSays(first, 'delivered')).availableBalance).toBe('-300.00');
+    expect(await ok(earn(owner, '50'))).toEqual({ balance: '-250.00' });
+    expect((await providerSays(first, 'reversed')).availableBalance).toBe('50.00');
+  });
+
+  test('called failed after it was paid is returned only by a correction', async () => {
+    const paid = await providerSays(
+      await payout(await riderWith('300'), '120', 'deliver'),
+      'failed',
+    );
+    expect(paid).toMatchObject({ status: 'paid', availableBalance: '180.00' });
+    await close(paid.cases[0], 'corrected');
+    expect(await read(paid)).toMatchObject({ status: 'failed', availableBalance: '300.00' });
   });
 });

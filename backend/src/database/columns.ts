@@ -1,4 +1,5 @@
 import type { Instant, Money } from '@delivery-ops/domain';
+import { sql } from 'drizzle-orm';
 import { customType, text } from 'drizzle-orm/pg-core';
 
 /** Lists hold hundreds of times, and `Date` costs six times as much as respelling one in UTC. */
@@ -30,4 +31,22 @@ export const payeeColumns = {
   accountLast4: text(),
   payoutRecipientRef: text(),
   bankChangedAt: instant(),
+};
+
+/**
+ * A name-based UUID of the record, less its last digit, which is the attempt's number. It must never
+ * change: after a restore, only this leads a record back to what the provider has paid for it.
+ */
+function refStemOf(kind: string) {
+  const digest = `left(encode(sha256(('${kind}/' || id)::bytea), 'hex'), 32)`;
+  const version8 = `overlay(overlay(${digest} placing '8' from 13) placing '8' from 17)`;
+  return text()
+    .notNull()
+    .generatedAlwaysAs(sql.raw(`left(${version8}::uuid::text, 35)`));
+}
+
+/** What bills and withdrawals both have. `recomputeAt` is when time alone changes what is derived. */
+export const payableColumns = {
+  bill: { refStem: refStemOf('bill'), recomputeAt: instant() },
+  payout: { refStem: refStemOf('payout'), recomputeAt: instant() },
 };

@@ -6,14 +6,14 @@ import type {
   DaySpan,
   Instant,
 } from '@delivery-ops/domain';
-import { and, eq, getTableColumns, gte, lt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
 import { newestFirst, oldestFirst } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
 import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
-import { attemptLogOf } from './payment-attempts';
+import { attemptLogOf, isAttemptOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
 
@@ -21,10 +21,7 @@ export type BillRow = typeof bills.$inferSelect;
 
 const { searchKeys: _keys, ...listedColumns } = getTableColumns(bills);
 
-const isAttemptOfBill = and(
-  isOneOf(attempts.entityType, ['billPayment']),
-  eq(attempts.entityId, bills.id),
-);
+const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
 const isFailed = isOneOf(bills.status, ['failed']);
 
 interface BillSearch extends TextSearch, Partial<DaySpan> {
@@ -86,23 +83,12 @@ export const findBillDetail = preparedRowQuery((db, slots: Slots<{ id: string }>
     .where(eq(bills.id, slots.id)),
 );
 
-export const lockBill = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
-  db.select().from(bills).where(eq(bills.id, slots.id)).for('no key update'),
+export const findBill = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select().from(bills).where(eq(bills.id, slots.id)),
 );
 
-export const lockNewlyLongPending = preparedQuery((db, slots: Slots<{ since: Instant }>) =>
-  db
-    .select()
-    .from(bills)
-    .where(
-      and(
-        isOneOf(bills.status, ['pending']),
-        lt(bills.statusSince, slots.since),
-        not(bills.alertedAsPending),
-      ),
-    )
-    .limit(100)
-    .for('no key update', { skipLocked: true }),
+export const lockBill = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select().from(bills).where(eq(bills.id, slots.id)).for('no key update'),
 );
 
 export const insertBillIfNew = preparedRowQuery((db, slots: Slots<typeof bills.$inferInsert>) =>

@@ -1,15 +1,32 @@
 import type { DaySpan, Instant, PayableType, PaymentAttempt } from '@delivery-ops/domain';
-import { and, eq, getTableColumns, gte, lt, lte, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  lte,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { Db } from '../database/database';
 import { isAnyOf, isOneOf, isoTime, jsonList } from '../database/expressions';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentAttempts as attempts } from '../database/tables/payments';
 import { staffNameOf } from './staff';
 
 export type AttemptRow = typeof attempts.$inferSelect;
-export type AttemptOwner = Pick<AttemptRow, 'entityType' | 'entityId'>;
+export type PayableKey = Pick<AttemptRow, 'entityType' | 'entityId'>;
 
-export const insertAttempt = preparedQuery((db, slots: Slots<typeof attempts.$inferInsert>) =>
-  db.insert(attempts).values(slots).returning(),
+export function isAttemptOf(type: PayableType, id: SQLWrapper): SQL | undefined {
+  return and(isOneOf(attempts.entityType, [type]), eq(attempts.entityId, id));
+}
+
+export const insertAttemptIfNew = preparedRowQuery(
+  (db, slots: Slots<typeof attempts.$inferInsert>) =>
+    db.insert(attempts).values(slots).onConflictDoNothing({ target: attempts.ref }).returning(),
 );
 
 export const findAttempt = preparedRowQuery((db, slots: Slots<{ ref: string }>) =>
@@ -23,7 +40,7 @@ export const findAttemptsByRef = preparedQuery((db, slots: Slots<{ refs: string[
   db.select().from(attempts).where(isAnyOf(attempts.ref, slots.refs)),
 );
 
-export const findAttemptsOf = preparedQuery((db, slots: Slots<AttemptOwner>) =>
+export const findAttemptsOf = preparedQuery((db, slots: Slots<PayableKey>) =>
   db
     .select()
     .from(attempts)
@@ -44,15 +61,46 @@ export const findAcknowledgedRefs = preparedQuery((db, slots: Slots<DaySpan>) =>
     ),
 );
 
-export const lockDueAttempts = preparedQuery(
-  (db, slots: Slots<{ dueBy: Instant; limit: number }>) =>
-    db
-      .select()
-      .from(attempts)
-      .where(and(isOneOf(attempts.state, ['open']), lte(attempts.nextCheckAt, slots.dueBy)))
+const refsWhere = (db: Db, condition: SQL | undefined) =>
+  db.select({ ref: attempts.ref }).from(attempts).where(condition);
+
+export const findRefsDue = preparedQuery((db, slots: Slots<{ dueBy: Instant }>) =>
+  refsWhere(db, lte(attempts.nextCheckAt, slots.dueBy)),
+);
+
+export const leaseDueAttempts = preparedQuery(
+  (db, slots: Slots<{ dueBy: Instant; limit: number; until: Instant }>) => {
+    const due = refsWhere(db, lte(attempts.nextCheckAt, slots.dueBy))
       .orderBy(attempts.nextCheckAt)
       .limit(slots.limit)
-      .for('no key update', { skipLocked: true }),
+      .for('no key update', { skipLocked: true });
+    return db
+      .update(attempts)
+      .set({ nextCheckAt: slots.until, checks: sql`${attempts.checks} + 1` })
+      .where(isAnyOf(attempts.ref, sql`array${due}`))
+      .returning();
+  },
+);
+
+export const extendLeases = preparedQuery(
+  (db, slots: Slots<{ refs: string[]; until: Instant }>) => {
+    const held = and(isAnyOf(attempts.ref, slots.refs), lt(attempts.nextCheckAt, slots.until));
+    return db
+      .update(attempts)
+      .set({ nextCheckAt: slots.until })
+      .where(inArray(attempts.ref, refsWhere(db, held).for('no key update', { skipLocked: true })));
+  },
+);
+
+/** A settled attempt needs no further check once the provider has answered this one. */
+export const scheduleNextCheck = preparedQuery(
+  (db, { ref, at, wasAnswered }: Slots<{ ref: string; at: Instant; wasAnswered: boolean }>) => {
+    const isNeeded = sql`${attempts.state} = 'open' or not ${wasAnswered}`;
+    return db
+      .update(attempts)
+      .set({ nextCheckAt: sql`case when ${isNeeded} then ${at}::timestamptz end` })
+      .where(eq(attempts.ref, ref));
+  },
 );
 
 export const updateAttempt = preparedQuery(
@@ -75,7 +123,7 @@ export function attemptLogOf(type: PayableType, id: SQLWrapper): SQL<PaymentAtte
     },
     {
       from: attempts,
-      where: and(isOneOf(attempts.entityType, [type]), eq(attempts.entityId, id)),
+      where: isAttemptOf(type, id),
       orderBy: attempts.number,
     },
   );

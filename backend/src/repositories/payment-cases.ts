@@ -1,16 +1,24 @@
 import type { PayableType, PaymentCase } from '@delivery-ops/domain';
-import { and, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { isOneOf, isoTime, jsonList, tally } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
-import { paymentCases as cases } from '../database/tables/payments';
+import { paymentAttempts, paymentCases as cases } from '../database/tables/payments';
 import { staffNameOf } from './staff';
 
 export type CaseRow = typeof cases.$inferSelect;
 
 const caseColumns = { ...getTableColumns(cases), closedByName: staffNameOf(cases.closedBy) };
 const isOpen = isNull(cases.closedAt);
-const newest = newestFirst(cases.openedAt, cases.seq);
 
 export const insertCaseIfNew = preparedRowQuery((db, slots: Slots<typeof cases.$inferInsert>) =>
   db.insert(cases).values(slots).onConflictDoNothing().returning({ id: cases.id }),
@@ -20,13 +28,30 @@ export const findCase = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select(caseColumns).from(cases).where(eq(cases.id, slots.id)),
 );
 
-export const searchOpenCases = preparedQuery((db, slots: Slots<PageWindow>) =>
+function caseList(isListed: SQL, listedAt: typeof cases.openedAt | typeof cases.closedAt) {
+  const newest = newestFirst(listedAt, cases.seq);
+  return preparedQuery((db, slots: Slots<PageWindow>) =>
+    db
+      .select({ ...caseColumns, listedAt: sql`${listedAt}`.mapWith(cases.openedAt) })
+      .from(cases)
+      .where(and(isListed, newest.after(slots)))
+      .orderBy(...newest.orderBy)
+      .limit(slots.rowCount),
+  );
+}
+
+export const searchCases = {
+  open: caseList(isOpen, cases.openedAt),
+  closed: caseList(isNotNull(cases.closedAt), cases.closedAt),
+};
+
+/** Open cases about an unknown operation whose record has since arrived. */
+export const findExplainedCases = preparedQuery((db) =>
   db
-    .select(caseColumns)
+    .select({ id: cases.id, entityType: cases.entityType, recordId: paymentAttempts.entityId })
     .from(cases)
-    .where(and(isOpen, newest.after(slots)))
-    .orderBy(...newest.orderBy)
-    .limit(slots.rowCount),
+    .innerJoin(paymentAttempts, eq(paymentAttempts.ref, cases.ref))
+    .where(and(isOpen, isOneOf(cases.cause, ['unknownOperation']))),
 );
 
 export const tallyOpenCases = preparedRowQuery((db) =>

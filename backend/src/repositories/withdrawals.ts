@@ -9,7 +9,7 @@ import { paymentAttempts, paymentCases } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
 import { withdrawals } from '../database/tables/withdrawals';
-import { attemptLogOf } from './payment-attempts';
+import { attemptLogOf, isAttemptOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
 
@@ -23,10 +23,6 @@ const ownedByRider = and(
   isOneOf(withdrawals.ownerType, ['rider']),
   eq(riders.id, withdrawals.ownerId),
 );
-const isItsPayout = and(
-  isOneOf(paymentAttempts.entityType, ['withdrawal']),
-  eq(paymentAttempts.entityId, withdrawals.id),
-);
 
 const ofOwner = (column: 'name' | 'balance' | 'bankChangedAt') =>
   sql`coalesce(${lookUp(stores[column], ownedByStore)}, ${lookUp(riders[column], ownedByRider)})`;
@@ -35,7 +31,7 @@ const listedColumns = {
   ...getTableColumns(withdrawals),
   ownerName: sql<string>`${ofOwner('name')}`,
   availableBalance: sql<Money>`${ofOwner('balance')}`,
-  providerRef: lookUp(paymentAttempts.providerRef, isItsPayout),
+  providerRef: lookUp(paymentAttempts.providerRef, isAttemptOf('withdrawal', withdrawals.id)),
 };
 
 const newest = newestFirst(withdrawals.createdAt, withdrawals.seq);
@@ -98,8 +94,16 @@ export const countPendingWithdrawals = preparedRowQuery((db) =>
     .where(isOneOf(withdrawals.status, ['pending'])),
 );
 
+export const findWithdrawal = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select(listedColumns).from(withdrawals).where(eq(withdrawals.id, slots.id)),
+);
+
 export const lockWithdrawal = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
-  db.select().from(withdrawals).where(eq(withdrawals.id, slots.id)).for('no key update'),
+  db
+    .select(listedColumns)
+    .from(withdrawals)
+    .where(eq(withdrawals.id, slots.id))
+    .for('no key update'),
 );
 
 export const insertWithdrawalIfNew = preparedRowQuery(

@@ -1,11 +1,14 @@
 import { MINUTE, SECOND } from '@delivery-ops/domain';
-import { alertOnLongPendingBills } from '../services/bill-payments/long-pending';
-import { checkDueAttempts } from '../services/payments/attempts';
+import { checkDueAttempts, renewLeases } from '../services/payments/attempts';
+import { closeExplainedCases } from '../services/payments/cases';
+import { recomputeOutdatedPayments } from '../services/payments/recompute';
 import { reconcileNightly } from '../services/payments/reconciliation';
 import type { Worker } from './scheduler';
 
 export const paymentWorkers: Worker[] = [
+  { name: 'Renewing leases on payments', everyMs: 2 * SECOND, run: renewLeases },
   { name: 'Checking open payments', everyMs: 2 * SECOND, run: checkDueAttempts },
   { name: 'Reconciling payments', everyMs: 5 * MINUTE, run: reconcileNightly },
-  { name: 'Alerting on long-pending bills', everyMs: 10 * SECOND, run: alertOnLongPendingBills },
+  { name: 'Recomputing payments', everyMs: 10 * SECOND, run: recomputeOutdatedPayments },
+  { name: 'Closing explained cases', everyMs: MINUTE, run: closeExplainedCases },
 ];

@@ -55,8 +55,7 @@ describe('a database that 0.1.0 wrote', () => {
     }
   });
 
-  // Passes once the provider's words are read back out of the cases.
-  test.fails('what the provider said counts, also where only a case kept it', async () => {
+  test('what the provider said counts, also where only a case kept it', async () => {
     await world.advance(0);
     for (const state of ['open', 'closed']) {
       const short = await read(`bill-other-amount-${state}`);
@@ -70,6 +69,12 @@ describe('a database that 0.1.0 wrote', () => {
     expect((await get('/withdrawals/payout-delivered-late-open')).availableBalance).toBe('0.00');
     // This rider earned 300.00, and withdrew it again after the first payout had "failed".
     expect((await get('/withdrawals/payout-drawn-again')).availableBalance).toBe('-300.00');
+
+    const [{ id }] = (await read('bill-failed-after-delivery-open')).cases;
+    await ok(
+      world.finance.post(`/payment-cases/${id}/close`, { outcome: 'corrected', note: 'Yes' }),
+    );
+    await ok(act('refund', { id: 'bill-failed-after-delivery-open' }));
   });
 
   test.each([

@@ -17,6 +17,8 @@ export const alertKinds: Record<AlertCategory, AlertKind> = {
   riderOffline: { area: 'riders', entityType: 'rider', title: 'Rider offline on an order' },
   storeSubmitted: { area: 'stores', entityType: 'store', title: 'New store submission' },
   withdrawalRequested: { area: 'withdrawals', entityType: 'withdrawal', title: 'New withdrawal' },
+  payoutFailed: { area: 'withdrawals', entityType: 'withdrawal', title: 'Payout failed' },
+  payoutPending: { area: 'withdrawals', entityType: 'withdrawal', title: 'Payout still pending' },
   withdrawalCase: { area: 'withdrawals', entityType: 'withdrawal', title: 'Payout case opened' },
   billPaymentFailed: {
     area: 'billPayments',

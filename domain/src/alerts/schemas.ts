@@ -7,6 +7,8 @@ export const alertCategories = [
   'riderOffline',
   'storeSubmitted',
   'withdrawalRequested',
+  'payoutFailed',
+  'payoutPending',
   'withdrawalCase',
   'billPaymentFailed',
   'billPaymentPending',

@@ -119,6 +119,7 @@ export const billPaymentRoutes = {
     ...actionOnBill,
     path: '/bill-payments/:id/check',
     summary: 'Ask the provider about every attempt now',
+    output: billPaymentDetail.extend({ finding: z.string().describe('What it said, in words') }),
   },
   revealBillToken: {
     ...actionOnBill,

@@ -1,11 +1,10 @@
 import type { AttemptState } from '../payments/schemas';
 import { can, type Role } from '../permissions';
-import { MINUTE, type Instant } from '../time';
+import type { Instant } from '../time';
 import { allow, refuse, roleForbids, type Verdict } from '../verdict';
 import type { BillCategory, BillPayment, BillStatus } from './schemas';
 
 export const MAX_BILL_ATTEMPTS = 3;
-export const LONG_PENDING_MS = 15 * MINUTE;
 
 export const billActions = ['retry', 'refund'] as const;
 export type BillAction = (typeof billActions)[number];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { customerId, instant, nameText, recordId, requiredText } from '../fields';
+import { customerId, instant, nameText, phoneNumber, recordId, requiredText } from '../fields';
 import { amount, money } from '../money';
 import { paymentAttempt, paymentCase, reconciliation } from '../payments/schemas';
 
@@ -19,6 +19,12 @@ export const newBillPayment = z.object({
   billerName: nameText,
   customerRef: requiredText(100).describe('The phone, meter or account number'),
   amount,
+  productCode: requiredText(100).optional().describe("The vendor's code of the bundle or tariff"),
+  customerPhone: phoneNumber.optional(),
+  refunded: z
+    .boolean()
+    .optional()
+    .describe('You have already credited the wallet: the bill is neither sent nor credited'),
 });
 export type NewBillPayment = z.output<typeof newBillPayment>;
 
@@ -40,7 +46,7 @@ export const billPayment = z.object({
     .describe('From when the bill needs attention. Ahead of now while it is newly pending'),
   waitingSince: instant
     .nullable()
-    .describe('The intake of a pending or failed bill, else the opening of its open case'),
+    .describe('The intake of a pending or failed bill, else the start of its open case or attempt'),
   version: z.int(),
   createdAt: instant,
 });

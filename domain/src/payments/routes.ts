@@ -13,13 +13,16 @@ export type Settlement = z.output<typeof settlement>;
 const caseClosing = z.object({ outcome: caseOutcome, note: noteText });
 export type CaseClosing = z.output<typeof caseClosing>;
 
+const caseFilter = pageQuery.extend({ status: z.enum(['open', 'closed']).default('open') });
+export type CaseFilter = z.output<typeof caseFilter>;
+
 export const paymentRoutes = {
   listPaymentCases: {
     method: 'GET',
     path: '/payment-cases',
     access: 'billPayments.manage',
-    summary: 'Open cases of bills and payouts, newest first',
-    query: pageQuery,
+    summary: 'Cases of bills and payouts, the last to be opened or closed first',
+    query: caseFilter,
     output: pageOf(paymentCase),
     refreshOn: ['billPayments', 'withdrawals'],
   },
@@ -36,7 +39,7 @@ export const paymentRoutes = {
     method: 'POST',
     path: '/payment-cases/:id/close',
     access: 'billPayments.manage',
-    summary: 'Close a case. No money moves',
+    summary: 'Close a case. As corrected, a delivery that was called failed counts as reversed',
     params: byId,
     body: caseClosing,
     output: paymentCase,

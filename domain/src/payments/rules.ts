@@ -10,6 +10,7 @@ import {
 } from './schemas';
 
 export const RECONCILED_DAYS = 7;
+export const LONG_PENDING_MS = 15 * MINUTE;
 
 export function outranks(reported: AttemptState, held: AttemptState): boolean {
   return attemptStates.indexOf(reported) > attemptStates.indexOf(held);
@@ -33,17 +34,26 @@ export function judgeSettling(
   return refuse('blocked', 'An attempt can be settled by hand once it has been open for 24 hours');
 }
 
+/** Whether closing the case as corrected makes its attempt count as reversed. */
+export function correctsDelivery({ cause }: { cause: CaseCause }): boolean {
+  return cause === 'failedAfterDelivery';
+}
+
 export const caseCauseLabels: Record<CaseCause, string> = {
   deliveredAfterRefund: 'Delivered after a refund',
   deliveredTwice: 'Delivered more than once',
   deliveredAfterRelease: 'Paid after the amount was returned',
+  deliveredWithoutApproval: 'Paid without an approval',
+  deliveredAfterReversal: 'Called delivered after a reversal',
   amountDiffers: 'Amount differs',
   failedAfterDelivery: 'Called failed after delivery',
   forgottenByProvider: 'Missing at the provider',
   unknownOperation: 'Operation that we never sent',
+  statementDiffers: 'Differs from the statement file',
 };
 
 export const caseOutcomeLabels: Record<CaseOutcome, string> = {
   recovered: 'Recovered',
   writtenOff: 'Written off',
+  corrected: 'Corrected',
 };

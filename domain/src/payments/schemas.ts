@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { instant } from '../fields';
 import { money } from '../money';
 
-/** In rank order: an attempt only ever moves towards the end. */
+/** In rank order: an attempt's state is the highest that was observed. */
 export const attemptStates = ['open', 'failed', 'delivered', 'reversed'] as const;
 export const attemptState = z.enum(attemptStates);
 export type AttemptState = z.infer<typeof attemptState>;
@@ -23,18 +23,41 @@ export const paymentAttempt = z.object({
 });
 export type PaymentAttempt = z.infer<typeof paymentAttempt>;
 
+export const attemptStep = paymentAttempt
+  .pick({ state: true, reason: true })
+  .extend({ at: instant });
+export type AttemptStep = z.infer<typeof attemptStep>;
+
+/**
+ * A bill's entries are all positive, and we hold its `collection` − `delivery` + `reversal` − `refund`.
+ * It has a delivery while it is a success: what the provider pays beyond that is in cases.
+ */
+export const billEntryKinds = ['collection', 'delivery', 'reversal', 'refund'] as const;
+
+/**
+ * Signed, so that they add up to a store's or rider's balance. A `debit` takes a payout that had no
+ * reserve. An `adjustment` cancels one that had already been recovered by hand.
+ */
+export const balanceEntryKinds = ['earning', 'reserve', 'release', 'debit', 'adjustment'] as const;
+
+export const ledgerKinds = [...billEntryKinds, ...balanceEntryKinds] as const;
+export type LedgerKind = (typeof ledgerKinds)[number];
+
 export const caseCauses = [
   'deliveredAfterRefund',
   'deliveredTwice',
   'deliveredAfterRelease',
+  'deliveredWithoutApproval',
+  'deliveredAfterReversal',
   'amountDiffers',
   'failedAfterDelivery',
   'forgottenByProvider',
   'unknownOperation',
+  'statementDiffers',
 ] as const;
 export type CaseCause = (typeof caseCauses)[number];
 
-export const caseOutcomes = ['recovered', 'writtenOff'] as const;
+export const caseOutcomes = ['recovered', 'writtenOff', 'corrected'] as const;
 export const caseOutcome = z.enum(caseOutcomes);
 export type CaseOutcome = z.infer<typeof caseOutcome>;
 

@@ -1,12 +1,12 @@
 import type { paymentRoutes } from '@delivery-ops/domain';
+import { closeCase, settleAttempt } from '../../services/payments/actions';
 import { hearCallback } from '../../services/payments/callbacks';
-import { closeCase, listOpenCases, readCase } from '../../services/payments/cases';
+import { listCases, readCase } from '../../services/payments/cases';
 import { reconcileOnDemand } from '../../services/payments/reconciliation';
-import { settleAttempt } from '../../services/payments/settling';
 import type { HandlersOf } from './types';
 
 export const paymentHandlers: HandlersOf<typeof paymentRoutes> = {
-  listPaymentCases: (context, { query }) => listOpenCases(context, query),
+  listPaymentCases: (context, { query }) => listCases(context, query),
   getPaymentCase: ({ database }, { params }) => readCase(database.db, params.id),
   closePaymentCase: (context, { actor, params, body }) =>
     closeCase(context, actor, params.id, body),

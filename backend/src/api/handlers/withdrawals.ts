@@ -1,5 +1,5 @@
 import type { withdrawalRoutes } from '@delivery-ops/domain';
-import { receiveEarning } from '../../services/withdrawals/balances';
+import { receiveEarning } from '../../services/balances/earnings';
 import { approveWithdrawal, rejectWithdrawal } from '../../services/withdrawals/decisions';
 import { receiveWithdrawal } from '../../services/withdrawals/intake';
 import { listWithdrawals, readWithdrawal } from '../../services/withdrawals/queries';

@@ -1,7 +1,7 @@
 import { billCategories, billStatuses } from '@delivery-ops/domain';
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, money, sequence } from '../columns';
+import { instant, money, payableColumns, sequence } from '../columns';
 import { searchKeys } from '../text-search';
 
 export const billPayments = pgTable(
@@ -14,12 +14,14 @@ export const billPayments = pgTable(
     category: text({ enum: billCategories }).notNull(),
     billerName: text().notNull(),
     customerRef: text().notNull(),
+    productCode: text(),
+    customerPhone: text(),
     amount: money().notNull(),
     createdAt: instant().notNull(),
+    ...payableColumns.bill,
 
-    // The rest follows from the bill's attempts, refund and cases, and is kept for lists.
+    // The rest is derived from the bill's history, and is kept for lists.
     status: text({ enum: billStatuses }).notNull().default('pending'),
-    statusSince: instant().notNull(),
     version: integer().notNull().default(0),
     attempts: integer().notNull().default(0),
     providerRef: text(),
@@ -27,7 +29,6 @@ export const billPayments = pgTable(
     hasOpenCase: boolean().notNull().default(false),
     waitingSince: instant(),
     attentionSince: instant(),
-    alertedAsPending: boolean().notNull().default(false),
     searchKeys: searchKeys().notNull().default(''),
   },
   (table) => [
@@ -39,6 +40,8 @@ export const billPayments = pgTable(
     index('bill_payments_waiting')
       .on(table.waitingSince, table.seq)
       .where(isNotNull(table.attentionSince)),
+    index('bill_payments_by_ref').on(table.refStem),
+    index('bill_payments_outdated').on(table.recomputeAt).where(isNotNull(table.recomputeAt)),
     check('bill_payments_amount', sql`${table.amount} > 0`),
   ],
 );

@@ -3,13 +3,27 @@ import {
   caseCauses,
   caseOutcomes,
   caseSubjects,
+  ledgerKinds,
   MAX_BILL_ATTEMPTS,
   payableTypes,
 } from '@delivery-ops/domain';
-import { between, isNull, sql } from 'drizzle-orm';
-import { boolean, check, index, integer, json, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { observationSources } from '@delivery-ops/domain/payments/observations';
+import { between, isNotNull, isNull } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import type { OperationRequest } from '../../providers/payments';
 import { instant, money, sequence } from '../columns';
+import { isOneOf } from '../expressions';
 
 export const paymentAttempts = pgTable(
   'payment_attempts',
@@ -20,26 +34,44 @@ export const paymentAttempts = pgTable(
     number: integer().notNull(),
     /** Kept whole, so that sending again sends exactly the same. */
     request: json().$type<OperationRequest>().notNull(),
+    staffId: text(),
+    createdAt: instant().notNull(),
+    checks: integer().notNull().default(0),
+    /** When the provider is next asked, if ever. While a call is under way, it is that node's lease. */
+    nextCheckAt: instant(),
+
+    // The rest is derived from the attempt's observations.
     state: text({ enum: attemptStates }).notNull().default('open'),
-    /** Whether the provider has ever shown a record of the ref. */
     acknowledged: boolean().notNull().default(false),
     providerRef: text(),
     reason: text(),
     token: text(),
-    checks: integer().notNull().default(0),
-    nextCheckAt: instant().notNull(),
-    staffId: text(),
-    createdAt: instant().notNull(),
     settledAt: instant(),
   },
   (table) => [
     unique('payment_attempts_in_turn').on(table.entityType, table.entityId, table.number),
     index('payment_attempts_newest').on(table.createdAt),
-    index('payment_attempts_due')
-      .on(table.nextCheckAt)
-      .where(sql`${table.state} = 'open'`),
+    index('payment_attempts_due').on(table.nextCheckAt).where(isNotNull(table.nextCheckAt)),
     check('payment_attempts_limit', between(table.number, 1, MAX_BILL_ATTEMPTS).inlineParams()),
   ],
+);
+
+/** Append-only, by trigger. */
+export const paymentObservations = pgTable(
+  'payment_observations',
+  {
+    ref: text().notNull(),
+    seq: sequence(),
+    source: text({ enum: observationSources }).notNull(),
+    state: text({ enum: attemptStates }),
+    contradicts: text({ enum: attemptStates }),
+    amount: money(),
+    providerRef: text(),
+    reason: text(),
+    token: text(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ name: 'payment_observations_pkey', columns: [table.ref, table.seq] })],
 );
 
 export const paymentCases = pgTable(
@@ -63,26 +95,30 @@ export const paymentCases = pgTable(
     unique('payment_cases_once').on(table.ref, table.cause),
     index('payment_cases_by_entity').on(table.entityType, table.entityId),
     index('payment_cases_open').on(table.openedAt, table.seq).where(isNull(table.closedAt)),
+    index('payment_cases_closed').on(table.closedAt, table.seq).where(isNotNull(table.closedAt)),
   ],
 );
 
-/** Append-only, by trigger. A record makes each kind of entry at most once. */
+/** Append-only, by trigger. An entry is dated by when we learned of it, so the past never changes. */
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     seq: sequence().primaryKey(),
-    kind: text({ enum: ['refund', 'earning', 'reserve', 'release'] }).notNull(),
+    kind: text({ enum: ledgerKinds }).notNull(),
     /** The bill, earning or withdrawal behind the entry. */
     entityId: text().notNull(),
     ownerType: text({ enum: ['customer', 'store', 'rider'] }).notNull(),
     ownerId: text().notNull(),
-    /** Negative for a reserve. */
+    /** Negative for a reserve or a debit. */
     amount: money().notNull(),
     staffId: text(),
     at: instant().notNull(),
   },
   (table) => [
-    unique('ledger_entries_once').on(table.kind, table.entityId),
+    uniqueIndex('ledger_entries_once')
+      .on(table.kind, table.entityId)
+      .where(isOneOf(table.kind, ['collection', 'refund', 'earning', 'reserve'])),
+    index('ledger_entries_by_entity').on(table.entityId),
     index('ledger_entries_by_owner').on(table.ownerType, table.ownerId),
   ],
 );

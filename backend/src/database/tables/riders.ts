@@ -43,6 +43,5 @@ export const riders = pgTable(
       'riders_active_order_count',
       sql`${table.activeOrderCount} between 0 and ${sql.raw(String(MAX_ACTIVE_ORDERS))}`,
     ),
-    check('riders_balance', sql`${table.balance} >= 0`),
   ],
 );

@@ -26,6 +26,5 @@ export const stores = pgTable(
     index('stores_by_status').on(table.reviewStatus, table.createdAt, table.seq),
     index('stores_newest').on(table.createdAt, table.seq),
     index('stores_by_name').using('gin', table.searchKeys).with({ fastupdate: false }),
-    check('stores_balance', sql`${table.balance} >= 0`),
   ],
 );

@@ -3,27 +3,36 @@ import { enforce, found, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write';
 import { ProviderUnreachable } from '../../providers/payments';
-import { findBillDetail, lockBill, type BillRow } from '../../repositories/bill-payments';
-import { insertLedgerEntry } from '../../repositories/ledger';
-import { findAttemptsOf } from '../../repositories/payment-attempts';
-import { checkEach } from '../payments/attempts';
+import { findBillDetail } from '../../repositories/bill-payments';
+import { sendAgain, startAttempt } from '../payments/attempts';
+import { askAboutPayment, type Answer } from '../payments/questions';
+import { lockPayment, recomputePayment } from '../payments/recompute';
+import { addLedgerEntry, type Payables } from '../payments/records';
 import { billAudit, refundAudit, retryAudit } from './audit';
-import { attemptBill } from './intake';
+import { describeFinding } from './finding';
 import { readBill } from './queries';
-import { restateBill } from './standing';
+
+type Bill = Payables['billPayment'];
 
 interface SeenBill {
   id: string;
   version?: number;
 }
 
+interface ActionOptions {
+  /** False when no person waits for the reply. */
+  urgent?: boolean;
+  /** Commits with the action. */
+  alsoWrite?: (write: StaffWrite) => Promise<void>;
+}
+
+const keyOf = (entityId: string) => ({ entityType: 'billPayment', entityId }) as const;
+
 const stale = (): Refusal =>
   new Refusal('stale_version', 'This bill has changed since you opened it. Look again');
 
-/** One answer for each attempt: whether the provider could be asked about it. */
-async function askAboutBill(context: Context, entityId: string): Promise<boolean[]> {
-  const owner = { entityType: 'billPayment', entityId } as const;
-  return checkEach(context, await findAttemptsOf(context.database.db, owner));
+function requireEveryAnswer(answers: Answer[]): void {
+  if (answers.some(({ operation }) => operation === undefined)) throw new ProviderUnreachable();
 }
 
 export async function actOnBill(
@@ -31,62 +40,62 @@ export async function actOnBill(
   actor: Actor,
   action: BillAction,
   { id, version }: SeenBill,
+  { urgent = true, alsoWrite }: ActionOptions = {},
 ): Promise<BillPaymentDetail> {
-  const answers = await askAboutBill(context, id);
+  const answers = await askAboutPayment(context, keyOf(id), { urgent });
+  const attemptsAskedAbout =
+    answers.findLastIndex(({ attempt, operation }) => attempt.state ?? operation) + 1;
+
   return transactAsStaff(context, actor, async (write) => {
-    const bill = found(await lockBill(write.db, { id }), 'bill payment');
+    const bill = await lockPayment(context, write, keyOf(id));
     enforce(judgeBillAction(action, bill, actor.staff.role));
-    // An attempt made since the question is one that the provider was not asked about.
-    if (bill.attempts !== answers.length || bill.version !== (version ?? bill.version)) {
+    if (bill.attempts !== attemptsAskedAbout || bill.version !== (version ?? bill.version)) {
       throw stale();
     }
-    if (answers.includes(false)) throw new ProviderUnreachable();
-    return (action === 'retry' ? retry : refund)(context, write, bill);
+    requireEveryAnswer(answers);
+    // A reversal outranks a delivery, so a failed bill can still have one at the provider.
+    if (answers.some(({ operation }) => operation?.state === 'delivered')) {
+      throw new Refusal('blocked', 'The provider still shows this bill as delivered');
+    }
+    await (action === 'retry' ? retry(context, write, bill) : refund(write, bill));
+    await recomputePayment(write, bill);
+    await alsoWrite?.(write);
+    return readBill(write.db, id);
   });
 }
 
-async function retry(
-  context: Context,
-  write: StaffWrite,
-  bill: BillRow,
-): Promise<BillPaymentDetail> {
+async function retry(context: Context, write: StaffWrite, bill: Bill): Promise<void> {
+  await startAttempt(context, write, bill, bill.attempts + 1, write.staff.id);
   await write.audit(retryAudit(bill, bill.attempts + 1));
-  return attemptBill(context, write, bill, write.staff.id);
 }
 
-async function refund(
-  { settings: { currency } }: Context,
-  write: StaffWrite,
-  bill: BillRow,
-): Promise<BillPaymentDetail> {
-  const { id, customerId, amount } = bill;
-  await insertLedgerEntry(write.db, {
-    kind: 'refund',
-    entityId: id,
-    ownerType: 'customer',
-    ownerId: customerId,
-    amount,
-    staffId: write.staff.id,
-    at: write.now,
-  });
+async function refund(write: StaffWrite, bill: Bill): Promise<void> {
+  const { id, customerId, amount, currency } = bill;
+  await addLedgerEntry(write, bill, 'refund', write.staff.id);
   await write.addToFeed('wallet.credited', id, { billPaymentId: id, customerId, amount, currency });
   await write.audit(refundAudit(bill, currency));
-  return restateBill(write, id);
 }
 
 export async function checkBill(
   context: Context,
   actor: Actor,
   { id, version }: SeenBill,
-): Promise<BillPaymentDetail> {
-  const bill = await readBill(context.database.db, id);
-  if (bill.version !== (version ?? bill.version)) throw stale();
-  if ((await askAboutBill(context, id)).includes(false)) throw new ProviderUnreachable();
+): Promise<BillPaymentDetail & { finding: string }> {
+  const before = await readBill(context.database.db, id);
+  if (before.version !== (version ?? before.version)) throw stale();
+  const answers = await askAboutPayment(context, keyOf(id), { urgent: true });
+  requireEveryAnswer(answers);
+
   return transactAsStaff(context, actor, async (write) => {
+    for (const { attempt, operation } of answers) {
+      if (attempt.state !== 'open' || operation) continue;
+      write.afterCommit('Sending a payment again', () => sendAgain(context, attempt));
+    }
+    const bill = await readBill(write.db, id);
     await write.audit(
       billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),
     );
-    return readBill(write.db, id);
+    return { ...bill, finding: describeFinding(before, bill, answers) };
   });
 }
 

@@ -1,39 +1,32 @@
 import type { BillPaymentDetail, NewBillPayment } from '@delivery-ops/domain';
 import { Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
-import { transact, type Write } from '../../kernel/write';
+import { transact } from '../../kernel/write';
 import { insertBillIfNew } from '../../repositories/bill-payments';
 import { startAttempt } from '../payments/attempts';
+import { askAfterCommit } from '../payments/questions';
+import { lockPayment, recomputePayment } from '../payments/recompute';
+import { addLedgerEntry } from '../payments/records';
 import { readBill } from './queries';
-import { restateBill } from './standing';
 
-export function receiveBill(context: Context, bill: NewBillPayment): Promise<BillPaymentDetail> {
-  return transact(context, async (write) => {
-    const { db, now } = write;
-    if (await insertBillIfNew(db, { ...bill, createdAt: now, statusSince: now })) {
-      return attemptBill(context, write, { ...bill, attempts: 0 }, null);
-    }
-    const held = await readBill(db, bill.id);
-    const fields = Object.keys(bill) as (keyof NewBillPayment)[];
-    if (fields.every((field) => held[field] === bill[field])) return held;
-    throw new Refusal('id_taken', `Another bill payment already has the id ${bill.id}`);
-  });
-}
-
-export async function attemptBill(
+export function receiveBill(
   context: Context,
-  write: Write,
-  bill: NewBillPayment & { attempts: number },
-  staffId: string | null,
+  { refunded, ...sent }: NewBillPayment,
 ): Promise<BillPaymentDetail> {
-  const { id, amount, category, billerName, customerRef } = bill;
-  const destination = { category, billerName, customerRef };
-  await startAttempt(context, write, {
-    entityType: 'billPayment',
-    entityId: id,
-    number: bill.attempts + 1,
-    request: { kind: 'bill', amount, currency: context.settings.currency, destination },
-    staffId,
+  const key = { entityType: 'billPayment', entityId: sent.id } as const;
+  return transact(context, async (write) => {
+    const isNew = await insertBillIfNew(write.db, { ...sent, createdAt: write.now });
+    const bill = await lockPayment(context, write, key);
+    const fields = Object.keys(sent) as (keyof typeof sent)[];
+    // An optional field that we did not keep the first time makes no other bill of it.
+    if (fields.some((field) => bill[field] !== null && bill[field] !== sent[field])) {
+      throw new Refusal('id_taken', `Another bill payment already has the id ${sent.id}`);
+    }
+
+    if (isNew && !refunded) await startAttempt(context, write, bill, 1, null);
+    else askAfterCommit(context, write, key);
+    if (refunded && bill.status !== 'refunded') await addLedgerEntry(write, bill, 'refund');
+    await recomputePayment(write, bill);
+    return readBill(write.db, sent.id);
   });
-  return restateBill(write, id);
 }

@@ -9,23 +9,12 @@ import {
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
-import { endingsOf, keysOf, keyStartingWith, searchPage } from '../../database/text-search';
+import { keyStartingWith, searchPage } from '../../database/text-search';
 import type { Context } from '../../kernel/context';
 import { findBillDetail, searchBills, type BillRow } from '../../repositories/bill-payments';
+import { searchable } from '../payments/search-keys';
 
-export type Bill = BillRow & BillPaymentDetail;
-
-/** Texts as they are stored for search and searched for: case, spacing and dashes do not count. */
-function searchable(text: string): string {
-  return text.toLowerCase().replace(/[\s#().+-]/g, '');
-}
-
-/** What people read out is found by any part. Our own long refs are only ever pasted whole. */
-export function searchKeysOf({ id, customerName, customerRef, attemptLog }: Bill): string {
-  const spoken = [id, customerName, customerRef, ...attemptLog.map((one) => one.providerRef ?? '')];
-  const pasted = attemptLog.map(({ ref }) => searchable(ref));
-  return keysOf([...spoken.flatMap((word) => endingsOf(searchable(word))), ...pasted]);
-}
+type Bill = BillRow & BillPaymentDetail;
 
 export function listBills(
   { database, clock, settings }: Context,

@@ -1,90 +1,87 @@
-import { randomUUID } from 'node:crypto';
-import { checkDelayMs, shift } from '@delivery-ops/domain';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { checkDelayMs, SECOND, shift } from '@delivery-ops/domain';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
-import { ProviderUnreachable } from '../../providers/payments';
 import {
-  findAttemptsOf,
-  insertAttempt,
-  lockDueAttempts,
-  updateAttempt,
-  type AttemptOwner,
+  extendLeases,
+  findAttempt,
+  findRefsDue,
+  insertAttemptIfNew,
+  leaseDueAttempts,
+  scheduleNextCheck,
   type AttemptRow,
 } from '../../repositories/payment-attempts';
-import { learn } from './learning';
+import { observe } from './observations';
+import { askAbout, unlessUnreachable } from './questions';
+import { readPayable, type Payable } from './records';
+import { attemptOf, type PossibleAttempt } from './refs';
 
-/** Below the provider client's limit, so that a backlog leaves room for what staff ask. */
-const CHECKS_AT_ONCE = 8;
+/** Short, so that a dead node's attempts are soon taken over. A live node renews it as needed. */
+const LEASE_MS = 15 * SECOND;
+const RENEWED_WITHIN_MS = 5 * SECOND;
 
-type NewAttempt = AttemptOwner & Pick<AttemptRow, 'number' | 'request' | 'staffId'>;
+const CHECKS_A_BATCH = 50;
+/** Waiting for a batch spares the database. Waiting no longer keeps a slow biller out of the way. */
+const BATCH_WAIT_MS = 500;
 
 /** The ref is committed before it is sent, so the provider never holds one that we could forget. */
 export async function startAttempt(
   context: Context,
   write: Write,
-  attempt: NewAttempt,
+  record: Payable,
+  number: number,
+  staffId: string | null,
 ): Promise<void> {
-  const [started] = await insertAttempt(write.db, {
-    ...attempt,
-    ref: randomUUID(),
+  const started = await insertAttemptIfNew(write.db, {
+    ...attemptOf(record, number),
+    staffId,
     nextCheckAt: shift(write.now, checkDelayMs(0)),
     createdAt: write.now,
   });
   if (started) write.afterCommit('Sending a payment', () => send(context, started));
 }
 
-function send(context: Context, attempt: AttemptRow): Promise<boolean> {
-  return wasAnswered(context, async () =>
-    learn(context, attempt, await context.payments.send(attempt.ref, attempt.request)),
+async function send(context: Context, attempt: AttemptRow): Promise<void> {
+  const reply = await unlessUnreachable(
+    context,
+    context.payments.send(attempt.ref, attempt.request),
   );
+  if (reply) await observe(context, attempt, reply);
 }
 
-/** Asks the provider and keeps what it says. Rejects with `ProviderUnreachable` if it says nothing. */
-export async function checkAttempt(context: Context, attempt: AttemptRow): Promise<void> {
-  const record = await context.payments.find(attempt.ref);
-  if (record || attempt.acknowledged) await learn(context, attempt, record);
-  else void context.background.run('Resending a payment', () => resend(context, attempt));
+/** For a ref that the provider never got. A bill that is delivered or refunded must not be paid. */
+export async function sendAgain(context: Context, unreceived: PossibleAttempt): Promise<void> {
+  const { db } = context.database;
+  const { status } = await readPayable(db, unreceived, context.settings);
+  const attempt = await findAttempt(db, { ref: unreceived.ref });
+  const isUnpaid = status === 'pending' || status === 'processing';
+  if (isUnpaid && attempt?.state === 'open' && !attempt.acknowledged) await send(context, attempt);
 }
 
-/** Held back while another attempt stands delivered: sending would knowingly pay twice. */
-async function resend(context: Context, { ref, entityType, entityId }: AttemptRow): Promise<void> {
-  const attempts = await findAttemptsOf(context.database.db, { entityType, entityId });
-  const unsent = attempts.find((attempt) => attempt.ref === ref && attempt.state === 'open');
-  if (unsent && attempts.every(({ state }) => state !== 'delivered')) await send(context, unsent);
-}
-
-/** For work that is tried again later: silence is logged, and is no failure. */
-export async function wasAnswered(context: Context, ask: () => Promise<unknown>): Promise<boolean> {
-  try {
-    await ask();
-    return true;
-  } catch (error) {
-    if (!(error instanceof ProviderUnreachable)) throw error;
-    context.log.warn({ err: error.cause }, 'The payment provider gave no usable answer');
-    return false;
+export async function checkDueAttempts(context: Context): Promise<void> {
+  const { database, clock, background } = context;
+  const dueBy = clock.now();
+  for (;;) {
+    const until = shift(clock.now(), LEASE_MS);
+    const due = await leaseDueAttempts(database.db, { dueBy, until, limit: CHECKS_A_BATCH });
+    const checks = due.map((one) =>
+      background.run('Checking a payment', () => check(context, one)),
+    );
+    if (due.length < CHECKS_A_BATCH) return;
+    await Promise.race([Promise.all(checks), sleep(BATCH_WAIT_MS)]);
   }
 }
 
-export function checkEach(context: Context, attempts: AttemptRow[]): Promise<boolean[]> {
-  return Promise.all(
-    attempts.map((attempt) => wasAnswered(context, () => checkAttempt(context, attempt))),
-  );
+async function check(context: Context, attempt: AttemptRow): Promise<void> {
+  const answer = await unlessUnreachable(context, askAbout(context, attempt));
+  if (answer?.operation === null) await sendAgain(context, attempt);
+  const at = shift(context.clock.now(), checkDelayMs(attempt.checks));
+  await scheduleNextCheck(context.database.db, { ref: attempt.ref, at, wasAnswered: !!answer });
 }
 
-/** Stops early when the provider is silent, and leaves the rest for the next sweep. */
-export async function checkDueAttempts(context: Context): Promise<void> {
-  const dueBy = context.clock.now();
-  let answers: boolean[];
-  do {
-    const claimed = await context.database.transaction(async (db) => {
-      const due = await lockDueAttempts(db, { dueBy, limit: CHECKS_AT_ONCE });
-      for (const { ref, checks } of due) {
-        // The next check's time is also the lease that keeps other nodes off this one.
-        const nextCheckAt = shift(context.clock.now(), checkDelayMs(checks + 1));
-        await updateAttempt(db, { ref, checks: checks + 1, nextCheckAt });
-      }
-      return due;
-    });
-    answers = await checkEach(context, claimed);
-  } while (answers.includes(true));
+/** Keeps every node off the attempts whose calls this one still has queued or under way. */
+export async function renewLeases({ database: { db }, clock, payments }: Context): Promise<void> {
+  const expiring = await findRefsDue(db, { dueBy: shift(clock.now(), RENEWED_WITHIN_MS) });
+  const refs = expiring.map(({ ref }) => ref).filter((ref) => payments.isBusyWith(ref));
+  if (refs.length > 0) await extendLeases(db, { refs, until: shift(clock.now(), LEASE_MS) });
 }

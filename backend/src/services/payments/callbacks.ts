@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
-import { findAttempt } from '../../repositories/payment-attempts';
-import { checkAttempt } from './attempts';
+import { askAbout } from './questions';
+import { findAttemptUnder } from './refs';
 
 /** A callback is only a reason to ask, so its repeats and its order cannot matter. */
 export async function hearCallback(
@@ -12,6 +12,6 @@ export async function hearCallback(
   if (!context.payments.hasSigned(signed.body, signed.headers)) {
     throw new Refusal('unauthenticated', 'The signature is wrong or out of date');
   }
-  const attempt = await findAttempt(context.database.db, { ref });
-  if (attempt) await checkAttempt(context, attempt);
+  const attempt = await findAttemptUnder(context, ref);
+  if (attempt) await askAbout(context, attempt);
 }

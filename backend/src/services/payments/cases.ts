@@ -1,49 +1,89 @@
+import { randomUUID } from 'node:crypto';
 import {
-  caseOutcomeLabels,
-  formatMoney,
+  areaOfEntity,
+  type AlertCategory,
   type CaseClosing,
+  type CaseFilter,
   type Page,
-  type PageQuery,
   type PaymentCase,
 } from '@delivery-ops/domain';
-import { found, Refusal } from '../../core/errors';
+import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
-import { transactAsStaff, type Actor } from '../../kernel/write';
-import { closeCaseIfOpen, findCase, searchOpenCases } from '../../repositories/payment-cases';
-import { resolveAlert } from '../alerts/episodes';
-import { caseAlertOf } from './case-opening';
-import { payableOf } from './payables';
+import { transact, type Write } from '../../kernel/write';
+import type { PayableKey } from '../../repositories/payment-attempts';
+import {
+  closeCaseIfOpen,
+  findCase,
+  findExplainedCases,
+  insertCaseIfNew,
+  searchCases,
+} from '../../repositories/payment-cases';
+import { raiseAlert, resolveAlert } from '../alerts/episodes';
 
-export function listOpenCases({ database }: Context, query: PageQuery): Promise<Page<PaymentCase>> {
-  return readPage(query, 'openedAt', (window) => searchOpenCases(database.db, window));
+export function listCases({ database }: Context, filter: CaseFilter): Promise<Page<PaymentCase>> {
+  return readPage(filter, 'listedAt', (window) => searchCases[filter.status](database.db, window));
 }
 
 export async function readCase(db: Db, id: string): Promise<PaymentCase> {
   return found(await findCase(db, { id }), 'case');
 }
 
-export function closeCase(
-  context: Context,
-  actor: Actor,
-  id: string,
-  { outcome, note }: CaseClosing,
-): Promise<PaymentCase> {
-  return transactAsStaff(context, actor, async (write) => {
-    const { db, now, staff } = write;
-    const { entityType, entityId, amount } = await readCase(db, id);
-    const payable = entityType === 'paymentCase' ? null : payableOf(entityType);
-    await payable?.lock(write, entityId);
-    if (!(await closeCaseIfOpen(db, { id, outcome, note, closedAt: now, closedBy: staff.id }))) {
-      throw new Refusal('wrong_state', 'This case is already closed');
-    }
-    await resolveAlert(write, caseAlertOf(entityType), id);
-    await payable?.follow(write, entityId);
-    const atRisk = formatMoney(amount, context.settings.currency);
-    const detail = `Closed a case of ${atRisk} as ${caseOutcomeLabels[outcome].toLowerCase()}: ${note}`;
-    await write.audit({ action: 'paymentCase.close', entityType, entityId, detail });
-    write.notifyStaff('billPayments', { id });
-    return readCase(db, id);
+/**
+ * Opens a case once for each operation and cause, and says whether this call did. If the operation has
+ * a record, lock that first and recompute it afterwards.
+ */
+export async function openCase(
+  write: Write,
+  operation: { ref: string } & Partial<PayableKey>,
+  { cause, summary, amount }: Pick<PaymentCase, 'cause' | 'summary' | 'amount'>,
+): Promise<boolean> {
+  const id = randomUUID();
+  const { ref, entityType = 'paymentCase', entityId = id } = operation;
+  const row = { id, entityType, entityId, ref, cause, summary, amount } as const;
+  if (!(await insertCaseIfNew(write.db, { ...row, openedAt: write.now }))) return false;
+  await raiseAlert(write, {
+    category: caseAlertOf(entityType),
+    entityId: operation.entityId ?? null,
+    causeId: id,
+    message: summary,
   });
+  notifyOfCase(write, row);
+  return true;
+}
+
+/** Gives false if the case was closed already. */
+export async function endCase(
+  write: Write,
+  { id, entityType }: Pick<PaymentCase, 'id' | 'entityType'>,
+  closing: CaseClosing & { closedBy: string | null },
+): Promise<boolean> {
+  if (!(await closeCaseIfOpen(write.db, { id, ...closing, closedAt: write.now }))) return false;
+  await resolveAlert(write, caseAlertOf(entityType), id);
+  notifyOfCase(write, { id, entityType });
+  return true;
+}
+
+/** After a restore, a statement can list an operation before the platform has sent its record again. */
+export async function closeExplainedCases(context: Context): Promise<void> {
+  for (const explained of await findExplainedCases(context.database.db, {})) {
+    const note = `It belongs to ${explained.recordId}, which has been handed in since`;
+    await transact(context, (write) =>
+      endCase(write, explained, { outcome: 'corrected', note, closedBy: null }),
+    );
+  }
+}
+
+function caseAlertOf(entityType: PaymentCase['entityType']): AlertCategory {
+  return entityType === 'withdrawal' ? 'withdrawalCase' : 'billPaymentCase';
+}
+
+function notifyOfCase(
+  write: Write,
+  { id, entityType }: Pick<PaymentCase, 'id' | 'entityType'>,
+): void {
+  write.notifyStaff(areaOfEntity.paymentCase, { id });
+  // A payout's case blocks all of its owner's withdrawals.
+  if (entityType === 'withdrawal') write.notifyStaff('withdrawals', { topic: 'withdrawals' });
 }

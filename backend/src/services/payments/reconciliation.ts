@@ -14,12 +14,13 @@ import {
   findAcknowledgedRefs,
   findAttempt,
   findAttemptsByRef,
-  type AttemptRow,
 } from '../../repositories/payment-attempts';
 import { findLatestReconciliation, insertReconciliation } from '../../repositories/reconciliations';
-import { wasAnswered } from './attempts';
-import { openCase } from './case-opening';
-import { agrees, learn, type Lesson } from './learning';
+import { openCase } from './cases';
+import { agreesWith } from './observations';
+import { askAbout, observeStatementRow, unlessUnreachable } from './questions';
+import type { Changes } from './recompute';
+import { findAttemptUnder } from './refs';
 
 type Findings = Omit<Reconciliation, 'ranAt'>;
 
@@ -42,10 +43,8 @@ export async function reconcileNightly(context: Context): Promise<void> {
   const { timeZone } = context.settings;
   const today = spanOfDay(businessDayOf(context.clock.now(), timeZone), timeZone);
   if (await findLatestReconciliation(context.database.db, today)) return;
-  await wasAnswered(context, async () => {
-    const findings = await compareWithStatements(context);
-    await transact(context, (write) => keep(write, findings));
-  });
+  const findings = await unlessUnreachable(context, compareWithStatements(context));
+  if (findings) await transact(context, (write) => keep(write, findings));
 }
 
 async function keep(write: Write, findings: Findings): Promise<Reconciliation> {
@@ -60,26 +59,34 @@ async function compareWithStatements(context: Context): Promise<Findings> {
   const today = businessDayOf(clock.now(), settings.timeZone);
   const days = Array.from({ length: RECONCILED_DAYS + 1 }, (_, back) => shiftDay(today, -back));
   const listed = new Set<string>();
-  const lessons: Record<Lesson, number> = { nothing: 0, moved: 0, surprise: 0 };
+  const changes: Changes[] = [];
 
   for await (const operations of statementPages(context, days)) {
     const refs = operations.map(({ ref }) => ref);
     const attempts = await findAttemptsByRef(database.db, { refs });
     for (const operation of operations) {
       listed.add(operation.ref);
-      const attempt = attempts.find(({ ref }) => ref === operation.ref);
-      if (!attempt) lessons[await reportUnknown(context, operation)] += 1;
-      else if (!agrees(attempt, operation)) lessons[await askAgain(context, attempt)] += 1;
+      const attempt =
+        attempts.find(({ ref }) => ref === operation.ref) ??
+        (await findAttemptUnder(context, operation.ref));
+      if (!attempt) changes.push(await reportUnknown(context, operation));
+      else if (!agreesWith(attempt, operation)) {
+        changes.push(await observeStatementRow(context, attempt, operation));
+      }
     }
   }
   for (const day of days) {
     const ours = await findAcknowledgedRefs(database.db, spanOfDay(day, settings.timeZone));
     for (const unlisted of ours.filter(({ ref }) => !listed.has(ref))) {
       const attempt = await findAttempt(database.db, unlisted);
-      if (attempt) lessons[await askAgain(context, attempt)] += 1;
+      if (attempt) changes.push(await askAbout(context, attempt));
     }
   }
-  return { operations: listed.size, corrected: lessons.moved, mismatches: lessons.surprise };
+  return {
+    operations: listed.size,
+    corrected: changes.filter(({ moved }) => moved).length,
+    mismatches: changes.filter(({ casesOpened }) => casesOpened > 0).length,
+  };
 }
 
 async function* statementPages(context: Context, days: BusinessDay[]): AsyncGenerator<Operation[]> {
@@ -93,18 +100,12 @@ async function* statementPages(context: Context, days: BusinessDay[]): AsyncGene
   }
 }
 
-/** A statement may be out of date by the time it is read, so the record itself decides. */
-async function askAgain(context: Context, attempt: AttemptRow): Promise<Lesson> {
-  const record = await context.payments.find(attempt.ref);
-  return record || attempt.acknowledged ? learn(context, attempt, record) : 'nothing';
-}
-
-async function reportUnknown(context: Context, { ref, amount }: Operation): Promise<Lesson> {
-  if (amount === null) return 'nothing';
+async function reportUnknown(context: Context, { ref, amount }: Operation): Promise<Changes> {
+  if (amount === null) return { moved: false, casesOpened: 0 };
   const shown = formatMoney(amount, context.settings.currency);
   const summary = `The provider's statement has operation ${ref} of ${shown}, which we never sent.`;
   await transact(context, (write) =>
     openCase(write, { ref }, { cause: 'unknownOperation', summary, amount }),
   );
-  return 'surprise';
+  return { moved: false, casesOpened: 1 };
 }

@@ -5,7 +5,7 @@ import {
   type Withdrawal,
   type WithdrawalDetail,
 } from '@delivery-ops/domain';
-import { enforce, found } from '../../core/errors';
+import { enforce } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import {
   transactAsStaff,
@@ -14,11 +14,14 @@ import {
   type StaffWrite,
 } from '../../kernel/write';
 import { balancesOf } from '../../repositories/balances';
-import { lockWithdrawal, updateWithdrawal } from '../../repositories/withdrawals';
-import { resolveAlert } from '../alerts/episodes';
+import { updateWithdrawal } from '../../repositories/withdrawals';
 import { startAttempt } from '../payments/attempts';
-import { moveBalance } from './balances';
-import { emitWithdrawalChanged, readWithdrawal } from './queries';
+import { askAfterCommit } from '../payments/questions';
+import { lockPayment, recomputePayment } from '../payments/recompute';
+import type { Payables } from '../payments/records';
+import { readWithdrawal } from './queries';
+
+const keyOf = (entityId: string) => ({ entityType: 'withdrawal', entityId }) as const;
 
 export function approveWithdrawal(
   context: Context,
@@ -27,22 +30,12 @@ export function approveWithdrawal(
 ): Promise<WithdrawalDetail> {
   return transactAsStaff(context, actor, async (write) => {
     const { db, staff } = write;
-    const row = found(await lockWithdrawal(db, { id }), 'withdrawal');
-    const { amount, currency, recipientRef } = row;
+    const request = await lockPayment(context, write, keyOf(id));
     // Always the withdrawal's lock first, then its owner's.
-    await balancesOf[row.ownerType].lock(db, { id: row.ownerId });
-    const request = await readWithdrawal(db, id);
-    enforce(judgeWithdrawalApproval(request, staff));
-
-    await moveBalance(write, 'reserve', request, staff.id);
-    await startAttempt(context, write, {
-      entityType: 'withdrawal',
-      entityId: id,
-      number: 1,
-      request: { kind: 'payout', amount, currency, destination: { recipientRef } },
-      staffId: staff.id,
-    });
-    return recordDecision(write, request, { status: 'processing', reason: null });
+    await balancesOf[request.ownerType].lock(db, { id: request.ownerId });
+    enforce(judgeWithdrawalApproval(await readWithdrawal(db, id), staff));
+    await startAttempt(context, write, request, 1, staff.id);
+    return recordDecision(write, request, null);
   });
 }
 
@@ -53,10 +46,11 @@ export function rejectWithdrawal(
   reason: string,
 ): Promise<WithdrawalDetail> {
   return transactAsStaff(context, actor, async (write) => {
-    await lockWithdrawal(write.db, { id });
-    const request = await readWithdrawal(write.db, id);
+    const request = await lockPayment(context, write, keyOf(id));
     enforce(judgeWithdrawalRejection(request, write.staff));
-    return recordDecision(write, request, { status: 'rejected', reason });
+    // If a restore lost its approval, the owner must not be left to ask for the money again.
+    askAfterCommit(context, write, keyOf(id));
+    return recordDecision(write, request, reason);
   });
 }
 
@@ -74,13 +68,13 @@ export function decisionAudit(
 
 async function recordDecision(
   write: StaffWrite,
-  request: Withdrawal,
-  decision: Pick<Withdrawal, 'status' | 'reason'>,
+  request: Payables['withdrawal'],
+  rejectionReason: string | null,
 ): Promise<WithdrawalDetail> {
   const { db, now, staff } = write;
-  const { id } = request;
-  await updateWithdrawal(db, { id, ...decision, decidedBy: staff.id, decidedAt: now });
-  await write.audit(decisionAudit(request, decision.reason));
-  await resolveAlert(write, 'withdrawalRequested', id);
-  return emitWithdrawalChanged(write, id);
+  const decision = { id: request.id, decidedBy: staff.id, decidedAt: now, rejectionReason };
+  await updateWithdrawal(db, decision);
+  await recomputePayment(write, { ...request, ...decision });
+  await write.audit(decisionAudit(request, rejectionReason));
+  return readWithdrawal(db, request.id);
 }

@@ -1,5 +1,4 @@
 import {
-  withdrawal as withdrawalSchema,
   withdrawalDetail,
   type Page,
   type Withdrawal,
@@ -10,7 +9,6 @@ import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
-import type { Write } from '../../kernel/write';
 import { findWithdrawalDetail, searchWithdrawals } from '../../repositories/withdrawals';
 
 export function listWithdrawals(
@@ -26,12 +24,4 @@ export function listWithdrawals(
 
 export async function readWithdrawal(db: Db, id: string): Promise<WithdrawalDetail> {
   return withdrawalDetail.parse(found(await findWithdrawalDetail(db, { id }), 'withdrawal'));
-}
-
-export async function emitWithdrawalChanged(write: Write, id: string): Promise<WithdrawalDetail> {
-  const withdrawal = await readWithdrawal(write.db, id);
-  await write.addToFeed('withdrawal.changed', id, withdrawalSchema.parse(withdrawal));
-  // Names no record: the owner's other withdrawals show the same balance and open cases.
-  write.notifyStaff('withdrawals', { topic: 'withdrawals' });
-  return withdrawal;
 }

@@ -7,6 +7,8 @@ export const alertMarks = markTable<AlertCategory>({
   riderOffline: { icon: 'bicycle-outline', tone: 'amber' },
   storeSubmitted: { icon: 'storefront-outline', tone: 'cyan' },
   withdrawalRequested: { icon: 'wallet-outline', tone: 'blue' },
+  payoutFailed: { icon: 'wallet-outline', tone: 'red' },
+  payoutPending: { icon: 'time-outline', tone: 'amber' },
   withdrawalCase: { icon: 'warning-outline', tone: 'violet' },
   billPaymentFailed: { icon: 'flash-off-outline', tone: 'red' },
   billPaymentPending: { icon: 'time-outline', tone: 'amber' },

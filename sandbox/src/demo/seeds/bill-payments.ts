@@ -1,19 +1,12 @@
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { billPayments } from '@delivery-ops/backend/database/tables/bill-payments';
-import { ledgerEntries, paymentAttempts } from '@delivery-ops/backend/database/tables/payments';
 import { refundAudit, retryAudit } from '@delivery-ops/backend/services/bill-payments/audit';
-import { payableBill } from '@delivery-ops/backend/services/bill-payments/standing';
-import {
-  DAY,
-  MINUTE,
-  shift,
-  type AttemptState,
-  type Instant,
-  type NewBillPayment,
-} from '@delivery-ops/domain';
+import { addLedgerEntry } from '@delivery-ops/backend/services/payments/records';
+import { DAY, MINUTE, shift, type AttemptState, type NewBillPayment } from '@delivery-ops/domain';
 import type { Chance } from '../chance';
 import { healthyBillers, madeUpBill, troubledBiller, type Biller } from '../city/bills';
 import { CITY_CURRENCY } from '../city/districts';
+import { PastPayment } from './payments';
 import { insertAll, type Seed } from './seed';
 import { staffIdOf } from './staff';
 
@@ -34,10 +27,13 @@ interface Story {
   /** A minute apart, with the refund a minute after the last. */
   attempts: AttemptState[];
   isRefunded?: boolean;
+  /** What the provider says of the first attempt half an hour later. */
+  later?: AttemptState;
 }
 
 const troubles: Omit<Story, 'biller'>[] = [
-  { minutesAgo: 190, attempts: ['delivered'], isRefunded: true },
+  { minutesAgo: 190, attempts: ['failed'], isRefunded: true, later: 'delivered' },
+  { minutesAgo: 95, attempts: ['failed'], later: 'delivered' },
   { minutesAgo: 55, attempts: ['failed', 'failed', 'failed'] },
   { minutesAgo: 50, attempts: ['failed', 'failed'], isRefunded: true },
   { minutesAgo: 47, attempts: ['failed', 'failed'] },
@@ -66,32 +62,16 @@ function ordinaryStories(chance: Chance): Story[] {
   return [...past, ...recent];
 }
 
-function attemptsAt(bill: NewBillPayment, story: Story, start: Instant, chance: Chance) {
-  const { id: entityId, amount, category, billerName, customerRef } = bill;
-  const destination = { category, billerName, customerRef };
-  return story.attempts.map((state, index): typeof paymentAttempts.$inferInsert => {
-    const createdAt = shift(start, index * MINUTE);
-    const isPrepaid = category === 'electricity' && state !== 'failed';
-    return {
-      ref: `${entityId}-attempt-${index + 1}`,
-      entityType: 'billPayment',
-      entityId,
-      number: index + 1,
-      request: { kind: 'bill', amount, currency: CITY_CURRENCY, destination },
-      state,
-      acknowledged: true,
-      providerRef: `PRV-${chance.digits(10)}`,
-      reason: state === 'failed' ? chance.pick(failureReasons) : null,
-      token: isPrepaid ? Array.from({ length: 5 }, () => chance.digits(4)).join(' ') : null,
-      staffId: index > 0 ? FINANCE_LEAD : null,
-      nextCheckAt: createdAt,
-      createdAt,
-      settledAt: state === 'open' ? null : createdAt,
-    };
-  });
+function replyTo({ category }: NewBillPayment, state: AttemptState, chance: Chance) {
+  const isPrepaid = category === 'electricity' && state === 'delivered';
+  return {
+    state,
+    providerRef: `PRV-${chance.digits(10)}`,
+    reason: state === 'failed' ? chance.pick(failureReasons) : null,
+    token: isPrepaid ? Array.from({ length: 5 }, () => chance.digits(4)).join(' ') : null,
+  };
 }
 
-/** Writes only the facts. Status, cases and alerts follow from them by the backend's own rules. */
 export const seedBillPayments: Seed = async ({ db, now, chance }) => {
   const stories = [
     ...ordinaryStories(chance),
@@ -100,30 +80,25 @@ export const seedBillPayments: Seed = async ({ db, now, chance }) => {
 
   for (const [index, story] of stories.entries()) {
     const bill = madeUpBill(index + 1, story.biller, chance);
-    const { id: entityId, amount } = bill;
-    const createdAt = shift(now, -story.minutesAgo * MINUTE);
-    await db.insert(billPayments).values({ ...bill, createdAt, statusSince: createdAt });
-    const attempts = await db
-      .insert(paymentAttempts)
-      .values(attemptsAt(bill, story, createdAt, chance))
-      .returning();
-    const actions = attempts
-      .slice(1)
-      .map(({ number, createdAt: at }) => ({ ...retryAudit(bill, number), at }));
+    const after = (minutes: number) => shift(now, (minutes - story.minutesAgo) * MINUTE);
+    const past = new PastPayment(db, { entityType: 'billPayment', entityId: bill.id });
+    const audited = [];
+    await db.insert(billPayments).values({ ...bill, createdAt: after(0) });
 
-    const byLead = { entityId, staffId: FINANCE_LEAD };
-    if (story.isRefunded) {
-      const at = shift(createdAt, attempts.length * MINUTE);
-      const owner = { ownerType: 'customer', ownerId: bill.customerId } as const;
-      await db.insert(ledgerEntries).values({ ...byLead, ...owner, kind: 'refund', amount, at });
-      actions.push({ ...refundAudit(bill, CITY_CURRENCY), at });
+    for (const [place, state] of story.attempts.entries()) {
+      const [at, number] = [after(place), place + 1];
+      await past.attempt(at, number, number > 1 ? FINANCE_LEAD : null);
+      await past.hear(at, number, replyTo(bill, state, chance));
+      if (number > 1) audited.push({ ...retryAudit(bill, number), staffId: FINANCE_LEAD, at });
     }
-    const entries = actions.map((audited) => ({ ...audited, ...byLead }));
-    await insertAll(db, auditEntries, entries);
-
-    const skip = (): Promise<void> => Promise.resolve();
-    const unheard = { addToFeed: skip, addAllToFeed: skip, notifyStaff() {}, afterCommit() {} };
-    const endedAt = actions.at(-1)?.at ?? createdAt;
-    await payableBill.follow({ ...unheard, db, now: endedAt }, entityId, attempts.at(-1));
+    if (story.isRefunded) {
+      const at = after(story.attempts.length);
+      await past.change(at, (write, record) =>
+        addLedgerEntry(write, record, 'refund', FINANCE_LEAD),
+      );
+      audited.push({ ...refundAudit(bill, CITY_CURRENCY), staffId: FINANCE_LEAD, at });
+    }
+    if (story.later) await past.hear(after(30), 1, replyTo(bill, story.later, chance));
+    await insertAll(db, auditEntries, audited);
   }
 };

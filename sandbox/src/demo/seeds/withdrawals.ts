@@ -1,51 +1,52 @@
-import { randomUUID } from 'node:crypto';
-import { alerts } from '@delivery-ops/backend/database/tables/alerts';
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
-import { ledgerEntries, paymentAttempts } from '@delivery-ops/backend/database/tables/payments';
+import { ledgerEntries } from '@delivery-ops/backend/database/tables/payments';
+import { riders } from '@delivery-ops/backend/database/tables/riders';
 import { withdrawals } from '@delivery-ops/backend/database/tables/withdrawals';
 import { balancesOf } from '@delivery-ops/backend/repositories/balances';
 import { decisionAudit } from '@delivery-ops/backend/services/withdrawals/decisions';
-import { requestAlertOf } from '@delivery-ops/backend/services/withdrawals/intake';
-import {
-  DAY,
-  HOUR,
-  MINUTE,
-  shift,
-  type Money,
-  type OwnerType,
-  type WithdrawalStatus,
-} from '@delivery-ops/domain';
+import { DAY, HOUR, MINUTE, shift, type Money, type OwnerType } from '@delivery-ops/domain';
+import { eq } from 'drizzle-orm';
 import { CITY_CURRENCY } from '../city/districts';
+import { PastPayment } from './payments';
 import { insertAll, type Seed } from './seed';
 import { staffIdOf } from './staff';
 
 type City = Parameters<Seed>[0];
-type Story = [OwnerType, ownerNumber: number, earned: Money, asked: Money, WithdrawalStatus];
+type Ending = 'pending' | 'rejected' | 'delivered' | 'failed' | 'reversed';
+type Story = [OwnerType, ownerNumber: number, earned: Money, asked: Money, Ending];
 
 const stories: Story[] = [
   ['store', 1, '86400.00', '42000.00', 'pending'],
   ['rider', 2, '19350.00', '12500.00', 'pending'],
   ['store', 3, '214800.00', '180000.00', 'pending'],
   ['rider', 5, '7200.00', '9000.00', 'pending'],
-  ['store', 4, '97250.00', '48000.00', 'paid'],
-  ['rider', 1, '26100.00', '20000.00', 'paid'],
-  ['rider', 3, '15800.00', '15000.00', 'paid'],
+  ['store', 4, '97250.00', '48000.00', 'delivered'],
+  ['rider', 1, '26100.00', '20000.00', 'delivered'],
+  ['rider', 3, '15800.00', '15000.00', 'reversed'],
   ['store', 6, '61500.00', '35000.00', 'failed'],
   ['rider', 7, '11400.00', '11000.00', 'rejected'],
+  ['rider', 4, '22750.00', '18000.00', 'pending'],
+  ['rider', 6, '31200.00', '31000.00', 'pending'],
+  ['store', 2, '58900.00', '27500.00', 'pending'],
 ];
 
-const reasons: Partial<Record<WithdrawalStatus, string>> = {
+const RIDER_WITH_NEW_ACCOUNT = 'rider-6';
+
+const reasons: Partial<Record<Ending, string>> = {
   failed: 'The account is closed',
+  reversed: 'The receiving bank sent the payment back',
   rejected: 'The account name does not match the rider',
 };
 
 export const seedWithdrawals: Seed = async (city) => {
   for (const [index, story] of stories.entries()) await seedWithdrawal(city, story, index + 1);
+  const bankChangedAt = shift(city.now, -6 * HOUR);
+  await city.db.update(riders).set({ bankChangedAt }).where(eq(riders.id, RIDER_WITH_NEW_ACCOUNT));
 };
 
 async function seedWithdrawal(
   { db, now, chance }: City,
-  [ownerType, ownerNumber, earned, amount, status]: Story,
+  [ownerType, ownerNumber, earned, amount, ending]: Story,
   number: number,
 ): Promise<void> {
   const id = `withdrawal-${number}`;
@@ -54,55 +55,30 @@ async function seedWithdrawal(
   if (!owner?.recipientRef || !owner.accountLast4) throw new Error(`${ownerId} cannot be paid`);
 
   const { recipientRef, accountLast4 } = owner;
-  const currency = CITY_CURRENCY;
-  const isPending = status === 'pending';
-  const age = isPending ? number * 23 * MINUTE : (number - 3) * DAY;
-  const createdAt = shift(now, -age);
-  const decidedAt = shift(createdAt, HOUR);
-  const staffId = staffIdOf('financeLead');
-  const reason = reasons[status];
-  const request = { id, ownerType, ownerId, amount, currency };
+  const isPending = ending === 'pending';
+  const createdAt = shift(now, isPending ? -number * 23 * MINUTE : (3 - number) * DAY);
+  const earning = { entityId: id, ownerType, ownerId, amount: earned, at: shift(createdAt, -DAY) };
+  await insertAll(db, ledgerEntries, [{ ...earning, kind: 'earning' }]);
+  await balancesOf[ownerType].add(db, { id: ownerId, amount: earned });
 
-  const move = async (kind: 'earning' | 'reserve' | 'release', by: Money, at = decidedAt) => {
-    await insertAll(db, ledgerEntries, [
-      { kind, entityId: id, ownerType, ownerId, amount: by, at },
-    ]);
-    await balancesOf[ownerType].add(db, { id: ownerId, amount: by });
-  };
-
-  await move('earning', earned, shift(createdAt, -DAY));
-  const decision = isPending ? {} : { decidedBy: staffId, decidedAt, reason };
+  const request = { id, ownerType, ownerId, amount, currency: CITY_CURRENCY };
+  const [decidedAt, staffId] = [shift(createdAt, HOUR), staffIdOf('financeLead')];
+  const reason = reasons[ending] ?? null;
+  const rejectionReason = ending === 'rejected' ? reason : null;
+  const decision = !isPending && { decidedBy: staffId, decidedAt, rejectionReason };
   await insertAll(db, withdrawals, [
-    { ...request, ...decision, recipientRef, accountLast4, status, createdAt },
+    { ...request, ...decision, recipientRef, accountLast4, createdAt },
   ]);
-  if (isPending) {
-    const alert = requestAlertOf(request, owner.name);
-    return insertAll(db, alerts, [{ ...alert, causeId: id, raisedAt: createdAt }]);
-  }
-  const audited = decisionAudit(
-    { ...request, ownerName: owner.name },
-    (status === 'rejected' && reason) || null,
-  );
-  await insertAll(db, auditEntries, [{ ...audited, staffId, at: decidedAt }]);
-  if (status === 'rejected') return;
+  const past = new PastPayment(db, { entityType: 'withdrawal', entityId: id });
+  if (isPending) return past.change(createdAt);
 
-  await move('reserve', `-${amount}`);
-  if (status === 'failed') await move('release', amount);
-  await insertAll(db, paymentAttempts, [
-    {
-      ref: randomUUID(),
-      entityType: 'withdrawal',
-      entityId: id,
-      number: 1,
-      request: { kind: 'payout', amount, currency, destination: { recipientRef } },
-      state: status === 'paid' ? 'delivered' : 'failed',
-      acknowledged: true,
-      providerRef: `PV-${chance.digits(8)}`,
-      reason,
-      staffId,
-      nextCheckAt: decidedAt,
-      createdAt: decidedAt,
-      settledAt: shift(decidedAt, MINUTE),
-    },
-  ]);
+  const audited = decisionAudit({ ...request, ownerName: owner.name }, rejectionReason);
+  await insertAll(db, auditEntries, [{ ...audited, staffId, at: decidedAt }]);
+  if (ending === 'rejected') return past.change(decidedAt);
+
+  const providerRef = `PV-${chance.digits(8)}`;
+  await past.attempt(decidedAt, 1, staffId);
+  if (ending === 'reversed') await past.hear(shift(decidedAt, MINUTE), 1, { state: 'delivered' });
+  const endedAt = shift(decidedAt, ending === 'reversed' ? 5 * HOUR : MINUTE);
+  await past.hear(endedAt, 1, { state: ending, providerRef, reason });
 }

@@ -1,10 +1,9 @@
-import { type Earning, type Money, type OwnerType } from '@delivery-ops/domain';
-import { found, invalidInput, Refusal } from '../../core/errors';
+import type { Earning, LedgerKind, Money, OwnerType } from '@delivery-ops/domain';
+import { invalidInput, type Refusal } from '../../core/errors';
 import type { Db } from '../../database/database';
-import type { Context } from '../../kernel/context';
-import { transact, type Write } from '../../kernel/write';
+import type { Write } from '../../kernel/write';
 import { balancesOf } from '../../repositories/balances';
-import { findLedgerEntry, insertLedgerEntryIfNew } from '../../repositories/ledger';
+import { insertLedgerEntryIfNew } from '../../repositories/ledger';
 import { findStore } from '../../repositories/stores';
 import { emitRiderChanged } from '../riders/queries';
 import { emitStoreChanged } from '../stores/queries';
@@ -29,14 +28,14 @@ export async function findOwner(
   return owner;
 }
 
-/** The only way that a balance changes. A record makes each kind of move once: a repeat gives false. */
+/** The only way that a balance changes. Gives false for an earning that is already there. */
 export async function moveBalance(
   write: Write,
-  kind: 'earning' | 'reserve' | 'release',
+  kind: LedgerKind,
   { id, ownerType, ownerId, amount: size }: Earning,
-  staffId?: string,
+  staffId: string | null = null,
 ): Promise<boolean> {
-  const amount = kind === 'reserve' ? `-${size}` : size;
+  const amount = kind === 'reserve' || kind === 'debit' ? `-${size}` : size;
   const entry = { kind, entityId: id, ownerType, ownerId, amount, staffId, at: write.now };
   if (!(await insertLedgerEntryIfNew(write.db, entry))) return false;
   if (!(await balancesOf[ownerType].add(write.db, { id: ownerId, amount })))
@@ -45,28 +44,4 @@ export async function moveBalance(
   else await emitStoreChanged(write, await findStore(write.db, { id: ownerId }));
   write.notifyStaff('withdrawals', { topic: 'withdrawals' });
   return true;
-}
-
-export function isSameClaim(
-  kept: Record<keyof Omit<Earning, 'id'>, string>,
-  sent: Earning,
-): boolean {
-  return (
-    kept.ownerType === sent.ownerType &&
-    kept.ownerId === sent.ownerId &&
-    kept.amount === sent.amount
-  );
-}
-
-export function receiveEarning(context: Context, earning: Earning): Promise<{ balance: Money }> {
-  return transact(context, async (write) => {
-    if (!(await moveBalance(write, 'earning', earning))) {
-      const kept = await findLedgerEntry(write.db, { kind: 'earning', entityId: earning.id });
-      if (!isSameClaim(found(kept, 'earning'), earning)) {
-        throw new Refusal('id_taken', `Another earning already has the id ${earning.id}`);
-      }
-    }
-    const { balance } = await findOwner(write.db, earning);
-    return { balance };
-  });
 }

@@ -1,0 +1,82 @@
+import type { Context } from '../../kernel/context';
+import type { Write } from '../../kernel/write';
+import { ProviderUnreachable, type Operation } from '../../providers/payments';
+import type { PayableKey } from '../../repositories/payment-attempts';
+import { observe } from './observations';
+import type { Changes } from './recompute';
+import { listPossibleAttempts, type PossibleAttempt } from './refs';
+
+interface Priority {
+  /** A person waits for the answer. */
+  urgent?: boolean;
+}
+
+export interface Answer {
+  /** As it stood before the question. */
+  attempt: PossibleAttempt;
+  /** Null if the provider has no record of the ref, and absent if it could not be asked. */
+  operation?: Operation | null;
+}
+
+/** Asks the provider and keeps what it says. Rejects with `ProviderUnreachable` if it says nothing. */
+export async function askAbout(
+  context: Context,
+  attempt: PossibleAttempt,
+  { urgent }: Priority = {},
+): Promise<Changes & { operation: Operation | null }> {
+  const { ref, acknowledged, request } = attempt;
+  const lookup = { acknowledged, destination: request.destination, urgent };
+  const operation = await context.payments.find(ref, lookup);
+  return { operation, ...(await observe(context, attempt, operation)) };
+}
+
+/** Asks about every ref of a record at once, used or not. */
+export async function askAboutPayment(
+  context: Context,
+  key: PayableKey,
+  priority?: Priority,
+): Promise<Answer[]> {
+  const ask = async (attempt: PossibleAttempt): Promise<Answer> => {
+    const answer = await unlessUnreachable(context, askAbout(context, attempt, priority));
+    return { attempt, operation: answer?.operation };
+  };
+  return Promise.all((await listPossibleAttempts(context, key)).map(ask));
+}
+
+/** For a record that the provider may know better than we do, as after a restore. */
+export function askAfterCommit(context: Context, write: Write, key: PayableKey): void {
+  write.afterCommit('Asking about a payment', () => askAboutPayment(context, key));
+}
+
+/**
+ * For a statement row that does not agree with its attempt. The row may be out of date, so the
+ * provider is asked first, and again if the row then still takes the attempt further.
+ */
+export async function observeStatementRow(
+  context: Context,
+  attempt: PossibleAttempt,
+  row: Operation,
+): Promise<Changes> {
+  const asked = await askAbout(context, attempt);
+  const listed = await observe(context, attempt, row, { mayBeOld: true });
+  const asListed = { ...attempt, state: row.state, acknowledged: true };
+  const disputed = listed.moved ? (await askAbout(context, asListed)).casesOpened : 0;
+  return {
+    moved: asked.moved || listed.moved,
+    casesOpened: asked.casesOpened + listed.casesOpened + disputed,
+  };
+}
+
+/** For work that can do without an answer, or is tried again later: silence is only logged. */
+export async function unlessUnreachable<Result>(
+  context: Context,
+  call: Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await call;
+  } catch (error) {
+    if (!(error instanceof ProviderUnreachable)) throw error;
+    context.log.warn({ err: error.cause }, 'The payment provider gave no usable answer');
+    return undefined;
+  }
+}

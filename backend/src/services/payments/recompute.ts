@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from 'node:util';
+import { areaOfEntity, type PayableType } from '@delivery-ops/domain';
+import { derivePayment } from '@delivery-ops/domain/payments/derivation';
+import { found } from '../../core/errors';
+import type { Context } from '../../kernel/context';
+import { transact, type Write } from '../../kernel/write';
+import { updateAttempt, type PayableKey } from '../../repositories/payment-attempts';
+import {
+  findHistoryOf,
+  findOutdatedPayables,
+  type StoredHistory,
+} from '../../repositories/payment-history';
+import { raiseAlert, resolveAlert } from '../alerts/episodes';
+import { openCase } from './cases';
+import {
+  addLedgerEntry,
+  emitPayableChanged,
+  readPayable,
+  savePayable,
+  type Payable,
+  type Payables,
+} from './records';
+
+export interface Changes {
+  /** Whether an attempt reached another state. */
+  moved: boolean;
+  casesOpened: number;
+}
+
+/** The record's lock guards its attempts, observations, cases and ledger entries too. */
+export function lockPayment<Type extends PayableType>(
+  { settings: { currency } }: { settings: { currency: string } },
+  { db }: Write,
+  key: { entityType: Type; entityId: string },
+): Promise<Payables[Type]> {
+  return readPayable(db, key, { currency, lock: true }) as Promise<Payables[Type]>;
+}
+
+export async function readHistory({ db }: Write, record: Payable): Promise<StoredHistory> {
+  return found(await findHistoryOf[record.entityType](db, { id: record.id }), 'payment');
+}
+
+/** Stores what follows from a locked record's history. Call it after adding anything to that. */
+export async function recomputePayment(
+  write: Write,
+  record: Payable,
+  knownHistory?: StoredHistory,
+): Promise<Changes> {
+  const { entityType, id: entityId } = record;
+  const history = knownHistory ?? (await readHistory(write, record));
+  const derived = derivePayment(record, history, write.now);
+
+  let moved = false;
+  for (const [place, attempt] of derived.attempts.entries()) {
+    const stored = history.attempts[place];
+    if (isDeepStrictEqual(attempt, stored)) continue;
+    const hasSettled = attempt.state !== stored?.state;
+    await updateAttempt(write.db, { ...attempt, nextCheckAt: hasSettled ? null : undefined });
+    moved ||= hasSettled;
+  }
+  for (const kind of derived.entries) await addLedgerEntry(write, record, kind);
+  for (const { ref, ...details } of derived.cases) {
+    await openCase(write, { ref, entityType, entityId }, details);
+  }
+
+  const outdated = new Set(history.openAlerts.map(({ category }) => category));
+  for (const alert of derived.alerts) {
+    if (!outdated.delete(alert.category)) await raiseAlert(write, { ...alert, entityId });
+  }
+  for (const category of outdated) await resolveAlert(write, category, entityId);
+
+  await savePayable(write.db, derived);
+  if (!isDeepStrictEqual(derived.record, record)) await emitPayableChanged(write, derived.record);
+  else write.notifyStaff(areaOfEntity[entityType], { id: entityId });
+  return { moved, casesOpened: derived.cases.length };
+}
+
+/** For what time alone changes, such as an attempt that has now been open too long. */
+export async function recomputeOutdatedPayments(context: Context): Promise<void> {
+  const now = context.clock.now();
+  for (const key of await findOutdatedPayables(context.database.db, { now })) {
+    await transact(context, async (write) =>
+      recomputePayment(write, await lockPayment(context, write, key)),
+    );
+  }
+}

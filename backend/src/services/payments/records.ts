@@ -1,0 +1,117 @@
+// All that differs between a bill and a withdrawal, for the code that pays both.
+import {
+  billPayment,
+  withdrawal as withdrawalSchema,
+  type LedgerKind,
+  type Withdrawal,
+} from '@delivery-ops/domain';
+import type {
+  Derivation,
+  PayableBill,
+  PayableWithdrawal,
+} from '@delivery-ops/domain/payments/derivation';
+import { found } from '../../core/errors';
+import type { Db } from '../../database/database';
+import type { Write } from '../../kernel/write';
+import type { OperationRequest } from '../../providers/payments';
+import { findBill, lockBill, updateBill, type BillRow } from '../../repositories/bill-payments';
+import { insertLedgerEntry } from '../../repositories/ledger';
+import type { PayableKey } from '../../repositories/payment-attempts';
+import {
+  findWithdrawal,
+  lockWithdrawal,
+  updateWithdrawal,
+  type WithdrawalRow,
+} from '../../repositories/withdrawals';
+import { moveBalance } from '../balances/movements';
+import { searchKeysOf } from './search-keys';
+
+export interface Payables {
+  billPayment: PayableBill & BillRow;
+  withdrawal: PayableWithdrawal & WithdrawalRow;
+}
+export type Payable = Payables[keyof Payables];
+
+export async function readPayable(
+  db: Db,
+  { entityType, entityId: id }: PayableKey,
+  { currency, lock = false }: { currency: string; lock?: boolean },
+): Promise<Payable> {
+  if (entityType === 'billPayment') {
+    const bill = await (lock ? lockBill : findBill)(db, { id });
+    return { ...found(bill, 'bill payment'), entityType, currency };
+  }
+  const withdrawal = await (lock ? lockWithdrawal : findWithdrawal)(db, { id });
+  return { ...found(withdrawal, 'withdrawal'), entityType };
+}
+
+export function requestFor(record: Payable): OperationRequest {
+  const { amount, currency } = record;
+  if (record.entityType === 'withdrawal') {
+    return { kind: 'payout', amount, currency, destination: { recipientRef: record.recipientRef } };
+  }
+  const { category, billerName, customerRef, productCode, customerPhone } = record;
+  const destination = {
+    ...{ category, billerName, customerRef },
+    ...(productCode && { productCode }),
+    ...(customerPhone && { customerPhone }),
+  };
+  return { kind: 'bill', amount, currency, destination };
+}
+
+export async function addLedgerEntry(
+  write: Write,
+  record: Payable,
+  kind: LedgerKind,
+  staffId: string | null = null,
+): Promise<void> {
+  if (record.entityType === 'withdrawal') {
+    await moveBalance(write, kind, record, kind === 'reserve' ? record.decidedBy : staffId);
+  } else {
+    const { id: entityId, customerId: ownerId, amount } = record;
+    const entry = { kind, entityId, ownerId, amount, staffId, at: write.now };
+    await insertLedgerEntry(write.db, { ...entry, ownerType: 'customer' });
+  }
+}
+
+/** Stores the fields that are derived. */
+export async function savePayable(
+  db: Db,
+  { record, attempts: attemptLog, validUntil }: Derivation<Payable>,
+): Promise<void> {
+  const shared = { id: record.id, reason: record.reason, recomputeAt: validUntil };
+  if (record.entityType === 'withdrawal') {
+    await updateWithdrawal(db, { ...shared, status: record.status });
+  } else {
+    const { status, attempts, version, providerRef, hasOpenCase } = record;
+    const attention = { waitingSince: record.waitingSince, attentionSince: record.attentionSince };
+    await updateBill(db, {
+      ...shared,
+      ...attention,
+      status,
+      attempts,
+      version,
+      providerRef,
+      hasOpenCase,
+      searchKeys: searchKeysOf(record, attemptLog),
+    });
+  }
+}
+
+export async function emitPayableChanged(write: Write, record: Payable): Promise<void> {
+  const { id } = record;
+  if (record.entityType === 'withdrawal') {
+    await emitWithdrawalChanged(write, id);
+  } else {
+    await write.addToFeed('billPayment.changed', id, billPayment.parse(record));
+    write.notifyStaff('billPayments', { id });
+  }
+}
+
+export async function emitWithdrawalChanged(write: Write, id: string): Promise<Withdrawal> {
+  const withdrawal = withdrawalSchema.parse(await findWithdrawal(write.db, { id }));
+  await write.addToFeed('withdrawal.changed', id, withdrawal);
+  // Names no record: the owner's other withdrawals show the same balance and open cases.
+  write.notifyStaff('withdrawals', { topic: 'withdrawals' });
+  return withdrawal;
+}
