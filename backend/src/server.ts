@@ -14,7 +14,7 @@ import { Background } from './core/background';
 import { loggerOptions, RequestLog } from './core/logging';
 import type { Context, Dependencies } from './kernel/context';
 import { LiveBus } from './kernel/live-bus';
-import { openEraIfRestored } from './repositories/change-feed';
+import { prepareRelay } from './services/change-feed/webhooks';
 import { fillInIssuer } from './repositories/sessions';
 import { workers } from './workers';
 import { Scheduler } from './workers/scheduler';
@@ -63,7 +63,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   registerHealth(app, context);
   registerRoutes(app, context);
 
-  await openEraIfRestored(database.db);
+  await prepareRelay(context);
   await fillInIssuer(database.db, context.identity.issuer);
   const stopLiveBus = await live.start();
   app.addHook('onListen', () => Promise.resolve(scheduler.start()));

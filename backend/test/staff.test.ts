@@ -28,9 +28,9 @@ test('an invited person signs in, and a change holds from their next request', a
   ]);
 });
 
-test('the reply to an invitation says whether the mail server took it', async () => {
+test('an invitation is mailed once, also when the mail server was down at first', async () => {
   const received = [];
-  const server = new SMTPServer({
+  const options = {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, done) =>
@@ -39,7 +39,8 @@ test('the reply to an invitation says whether the mail server took it', async ()
       received.push(await text(stream));
       done();
     },
-  });
+  };
+  const server = new SMTPServer(options);
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
   const url = `smtp://127.0.0.1:${server.server.address().port}`;
   world.context.mailer = smtpMailer(url, 'ops@example.test', 'https://ops.example.test');
@@ -62,6 +63,15 @@ test('the reply to an invitation says whether the mail server took it', async ()
   await new Promise((closed) => server.close(closed));
   expect((await invite('chidi')).mail).toBe('failed');
   await ok((await world.signIn('chidi@example.test')).get('/me'));
+  expect((await invite('dayo')).mail).toBe('failed');
+  await world.advance(60);
+
+  const mended = new SMTPServer({ ...options, onRcptTo: (_address, _session, done) => done() });
+  await new Promise((listening) => mended.listen(new URL(url).port, '127.0.0.1', listening));
+  onTestFinished(() => new Promise((closed) => mended.close(closed)));
+  await world.advance(3600);
+  await world.advance(3600);
+  expect(received.slice(1)).toEqual([expect.stringContaining('To: dayo@example.test')]);
 });
 
 test('the last super admin who has signed in stays, also when two step down at once', async () => {

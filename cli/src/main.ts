@@ -11,7 +11,10 @@ import { serveCommand } from './commands/serve';
 function explain(thrown: unknown): string {
   const error = errorOf(thrown);
   const { code, address, port } = error as Error & Record<'code' | 'address' | 'port', unknown>;
-  if (code === 'EADDRINUSE') return `Port ${port} on ${address} is taken. Set PORT to another.`;
+  if (code === 'EADDRINUSE') {
+    const setting = port === Number(process.env.METRICS_PORT) ? 'METRICS_PORT' : 'PORT';
+    return `Port ${port} on ${address} is taken. Set ${setting} to another.`;
+  }
   const message = error.message || String(code);
   return error.cause ? `${message}: ${explain(error.cause)}` : message;
 }

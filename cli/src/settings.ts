@@ -7,8 +7,9 @@ import { z } from 'zod';
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const secureUrl = z
-  .url({ protocol: /^https?$/, error: 'Use an address such as https://example.com', abort: true })
+  .url({ protocol: /^https?$/, error: 'Use an address such as https://example.com' })
   .refine((value) => {
+    if (!URL.canParse(value)) return true;
     const { protocol, hostname } = new URL(value);
     return protocol === 'https:' || LOOPBACK.test(hostname);
   }, 'Use https: plain http is for loopback addresses only');
@@ -50,11 +51,18 @@ const networkList = z
   .transform((list) => list.split(',').map((entry) => entry.trim()))
   .refine((list) => list.every(isNetwork), 'Use addresses or ranges, such as 127.0.0.1,10.0.0.0/8');
 
-const isSigningSecret = (secret: string): boolean =>
-  z
-    .base64()
-    .min(32)
-    .safeParse(secret.replace(/^whsec_/, '')).success;
+const signingKey = z.base64().min(32);
+const signingSecret = z
+  .string()
+  .refine(
+    (secret) => signingKey.safeParse(secret.replace(/^whsec_/, '')).success,
+    'Use whsec_ and at least 24 bytes in base64',
+  );
+
+const webhookUrl = secureUrl.refine(
+  (value) => !/^[^/]+\/\/[^/]*@/.test(value),
+  'Leave out the user and password: the signature shows who is calling',
+);
 
 const requestsPerMinute = wholeNumber(1, 1_000_000_000);
 
@@ -71,26 +79,27 @@ export const databaseEnvironment = z.object({
 });
 
 /** docs/deploying.md has a row for each, which a test checks. */
-export const serveEnvironment = databaseEnvironment.extend({
+const serveSettings = databaseEnvironment.extend({
   PUBLIC_URL: origin,
   OIDC_ISSUER: secureUrl,
   OIDC_CLIENT_ID: z.string(),
   OIDC_CLIENT_SECRET: z.string(),
   PAYMENTS_URL: secureUrl,
   PAYMENTS_KEY: z.string(),
-  PAYMENTS_CALLBACK_SECRET: z
-    .string()
-    .refine(isSigningSecret, 'Use whsec_ and at least 24 bytes in base64'),
+  PAYMENTS_CALLBACK_SECRET: signingSecret,
   PAYMENTS_TIMEOUT: wholeNumber(1, 300).default(defaultPace.timeoutMs / SECOND),
   PAYMENTS_CONCURRENCY: wholeNumber(1, 1000).default(defaultPace.concurrency),
   CURRENCY: z.string().toUpperCase().pipe(currencyCode),
   TIME_ZONE: timeZone,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtps://user:password@host' }).optional(),
   MAIL_FROM: z.email().optional(),
+  WEBHOOK_URL: webhookUrl.optional(),
+  WEBHOOK_SECRET: signingSecret.optional(),
   MAP_TILES_URL: tileTemplate.optional(),
   MAP_TILES_CREDIT: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT,
+  METRICS_PORT: wholeNumber(1, 65_535).optional(),
   TRUSTED_PROXIES: networkList.default([]),
   APP_SCHEME,
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
@@ -102,6 +111,11 @@ export const serveEnvironment = databaseEnvironment.extend({
     .default('info'),
 });
 
+export const serveEnvironment = serveSettings.refine(
+  ({ WEBHOOK_URL, WEBHOOK_SECRET }) => !WEBHOOK_URL || WEBHOOK_SECRET,
+  { path: ['WEBHOOK_SECRET'], when: () => true },
+);
+
 /** Names every missing or wrong setting at once, and never repeats a value: it may be a secret. */
 export function readEnvironment<Values>(schema: z.ZodType<Values>): Values {
   const given = Object.fromEntries(
@@ -109,10 +123,10 @@ export function readEnvironment<Values>(schema: z.ZodType<Values>): Values {
   );
   const result = schema.safeParse(given);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return `  ${name}: ${given[name] === undefined ? 'Not set' : message}`;
-  });
+  const { fieldErrors } = z.flattenError(result.error);
+  const problems = Object.entries<string[] | undefined>(fieldErrors).map(
+    ([name, messages]) => `  ${name}: ${given[name] === undefined ? 'Not set' : messages?.[0]}`,
+  );
   throw new Error(['These settings need attention:', ...problems].join('\n'));
 }
 

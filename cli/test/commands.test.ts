@@ -19,6 +19,7 @@ test('serve names every missing or wrong setting at once, and repeats no value',
     STAFF_RATE_LIMIT: '0',
     TIME_ZONE: 'Lagos',
     PORT: 'eighty',
+    WEBHOOK_URL: 'https://user:hunter2@platform.example.test/changes',
     TRUSTED_PROXIES: 'true',
     MAP_TILES_URL: 'https://{s}.tiles.example.test/{z}/{x}/{y}.png',
   });
@@ -26,9 +27,10 @@ test('serve names every missing or wrong setting at once, and repeats no value',
   expect(stderr).not.toContain('hunter2');
   expect(stderr).toContain('PUBLIC_URL: Use https');
   expect(stderr).toContain('MAP_TILES_URL: Use one host');
+  expect(stderr).toContain('WEBHOOK_URL: Leave out the user');
   expect(stderr).toContain('PAYMENTS_URL: Use https');
   expect(stderr).toContain('STAFF_RATE_LIMIT: Use a whole number');
-  for (const name of ['OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET', 'CURRENCY']) {
+  for (const name of ['OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET', 'CURRENCY', 'WEBHOOK_SECRET']) {
     expect(stderr).toContain(`${name}: Not set`);
   }
   for (const name of ['DATABASE_URL', 'OIDC_ISSUER', 'TIME_ZONE', 'PORT', 'TRUSTED_PROXIES']) {

@@ -5,6 +5,7 @@ import type { Database } from '../database/database';
 import type { IdentityProvider } from '../providers/identity';
 import type { Mailer } from '../providers/mail';
 import type { PaymentProvider } from '../providers/payments';
+import type { WebhookReceiver } from '../providers/webhook';
 import type { LiveBus } from './live-bus';
 
 /** What a server is given: everything that differs between production, the demo and a test. */
@@ -15,6 +16,7 @@ export interface Dependencies {
   identity: IdentityProvider;
   mailer?: Mailer;
   payments: PaymentProvider;
+  webhook?: WebhookReceiver;
 }
 
 /** The first argument of every service. */

@@ -23,3 +23,9 @@ export function smtpMailer(url: string, from: string, publicUrl: string): Mailer
       }),
   };
 }
+
+/** The one failure that neither waiting nor better settings can mend. */
+export function isUnknownRecipient(failure: unknown): boolean {
+  const { command, responseCode = 0 } = failure as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}

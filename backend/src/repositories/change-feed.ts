@@ -1,18 +1,19 @@
 import type { ChangeType, Instant } from '@delivery-ops/domain';
-import { and, lt, sql } from 'drizzle-orm';
-import type { Db } from '../database/database';
+import { and, eq, isNotNull, lt, lte, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { preparedQuery, type Slots } from '../database/prepared-query';
-import { changeFeedEras, changes } from '../database/tables/change-feed';
+import { changeFeedHead as head, changes, UNPLACED } from '../database/tables/change-feed';
 
-// Serial ids commit out of order, so a reader paging by them would skip rows. A change is placed by
-// transaction id instead, and shown only once every transaction that could precede it has ended.
-const base = sql`(select max(base) from ${changeFeedEras})`;
-const ownTransaction = sql`pg_current_xact_id()::text::bigint`;
-const lastEnded = sql`pg_snapshot_xmax(pg_current_snapshot())::text::bigint - 1`;
-const firstRunning = sql`pg_snapshot_xmin(pg_current_snapshot())::text::bigint`;
+export interface FeedPlace {
+  position: number;
+  seq: number;
+}
 
-/** Never before a change already committed, which keeps one record's changes in their order. */
-const nextPosition = sql`${base} + greatest(${ownTransaction}, ${lastEnded})`;
+const unplaced = sql.raw(String(UNPLACED));
+export const isUnplaced = eq(changes.position, unplaced);
+
+export function isAfter({ position, seq }: Record<keyof FeedPlace, SQLWrapper>): SQL {
+  return sql`(${changes.position}, ${changes.seq}) > (${position}, ${seq})`;
+}
 
 interface NewChange {
   type: ChangeType;
@@ -22,45 +23,64 @@ interface NewChange {
 }
 
 export const insertChange = preparedQuery((db, slots: Slots<NewChange>) =>
-  db.insert(changes).values({ ...slots, position: nextPosition }),
+  db.insert(changes).values(slots),
 );
 
 /** `json` is a list of `{entityId, data}`. */
 export const insertChanges = preparedQuery(
   (db, { type, json, at }: Slots<{ type: ChangeType; json: string; at: Instant }>) =>
     db.insert(changes).select(
-      sql`select ${nextPosition}, nextval('changes_seq_seq'), ${type}::text, given.*, ${at}::timestamptz
+      sql`select ${unplaced}, nextval('changes_seq_seq'), gen_random_uuid(), ${type}::text, given.*,
+          ${at}::timestamptz
         from json_to_recordset(${json}::text::json) as given("entityId" text, data json)`,
     ),
 );
 
-export const readSettledChanges = preparedQuery(
-  (db, slots: Slots<{ position: number; seq: number; limit: number }>) =>
-    db
-      .select()
-      .from(changes)
-      .where(
-        and(
-          sql`(${changes.position}, ${changes.seq}) > (${slots.position}, ${slots.seq})`,
-          lt(changes.position, sql`${base} + ${firstRunning}`),
-        ),
-      )
-      .orderBy(changes.position, changes.seq)
-      .limit(slots.limit),
-);
-
-const ERA_LENGTH = 2 ** 44;
+const storage = sql`extract(epoch from pg_postmaster_start_time()) || pg_relation_filepath('changes')`;
+const microseconds = sql`(extract(epoch from clock_timestamp()) * 1e6)::bigint`;
 
 /**
- * Transaction ids start over in a database restored from a dump. That shows as a new table oid or
- * as positions ahead of the present, and opens an era above every cursor given out before.
+ * A restored database cannot know how far its readers had got, so on new storage the position leaps
+ * to the time. Positions otherwise rise far slower than the clock, so that clears every cursor.
  */
-export async function openEraIfRestored(db: Db): Promise<void> {
-  const tableOid = sql`'changes'::regclass::oid::bigint`;
-  await db.execute(sql`
-    insert into ${changeFeedEras} (base, table_oid)
-    select coalesce(${base} + ${ERA_LENGTH}::bigint, 0), ${tableOid}
-    where not exists (select from ${changeFeedEras} where base = ${base} and table_oid = ${tableOid})
-      or (select max(position) from ${changes}) > ${base} + ${lastEnded}
-    on conflict do nothing`);
-}
+const nextPosition = sql`greatest(
+  ${head.position} + 1,
+  case when ${head.storage} is distinct from ${storage} then ${microseconds} end)`;
+
+/**
+ * Moves committed changes to the feed's end. Serial numbers commit out of order, but positions do
+ * not, since the head stays locked until commit. Writers never wait for it, nor it for them.
+ */
+export const placeChanges = preparedQuery((db, slots: Slots<{ limit: number }>) => {
+  const waiting = db
+    .select({ seq: changes.seq })
+    .from(changes)
+    .where(isUnplaced)
+    .orderBy(changes.seq)
+    .limit(slots.limit)
+    .as('waiting');
+  const lastSeq = db.select({ seq: max(waiting.seq) }).from(waiting);
+  const advanced = db
+    .$with('advanced')
+    .as(
+      db
+        .update(head)
+        .set({ position: nextPosition, storage })
+        .where(isNotNull(lastSeq))
+        .returning({ position: head.position }),
+    );
+  return db
+    .with(advanced)
+    .update(changes)
+    .set({ position: sql`${db.select().from(advanced)}` })
+    .where(and(isUnplaced, lte(changes.seq, lastSeq)));
+});
+
+export const findPlacedChanges = preparedQuery((db, slots: Slots<FeedPlace & { limit: number }>) =>
+  db
+    .select()
+    .from(changes)
+    .where(and(isAfter(slots), lt(changes.position, unplaced)))
+    .orderBy(changes.position, changes.seq)
+    .limit(slots.limit),
+);

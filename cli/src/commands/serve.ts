@@ -1,7 +1,9 @@
+import { metricsServerFor } from '@delivery-ops/backend/api/prometheus';
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openIdProvider } from '@delivery-ops/backend/providers/identity';
 import { smtpMailer } from '@delivery-ops/backend/providers/mail';
 import { httpPaymentProvider } from '@delivery-ops/backend/providers/payments';
+import { httpWebhookReceiver } from '@delivery-ops/backend/providers/webhook';
 import { createServer } from '@delivery-ops/backend/server';
 import { appRedirects, callbackUrlOf } from '@delivery-ops/backend/services/sign-in/authorization';
 import { SECOND } from '@delivery-ops/domain';
@@ -25,7 +27,7 @@ export const serveCommand = new Command('serve')
       timeoutMs: env.PAYMENTS_TIMEOUT * SECOND,
       concurrency: env.PAYMENTS_CONCURRENCY,
     });
-    const { app } = await createServer({
+    const { app, context } = await createServer({
       database,
       clock: systemClock,
       identity: openIdProvider(
@@ -38,6 +40,10 @@ export const serveCommand = new Command('serve')
       ),
       payments,
       mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender, env.PUBLIC_URL) : undefined,
+      webhook:
+        env.WEBHOOK_URL && env.WEBHOOK_SECRET
+          ? httpWebhookReceiver(env.WEBHOOK_URL, env.WEBHOOK_SECRET)
+          : undefined,
       settings: {
         currency: env.CURRENCY,
         timeZone: env.TIME_ZONE,
@@ -60,5 +66,8 @@ export const serveCommand = new Command('serve')
       await app.close();
       await database.close();
     });
+    if (env.METRICS_PORT) {
+      await metricsServerFor(app, context).listen({ host: env.HOST, port: env.METRICS_PORT });
+    }
     await app.listen({ host: env.HOST, port: env.PORT });
   });

@@ -14,16 +14,17 @@ export const changeTypes = [
 ] as const;
 export type ChangeType = (typeof changeTypes)[number];
 
+const feedChange = z.object({
+  id: z.string().describe('Unique to the change'),
+  type: z.enum(changeTypes),
+  entityId: z.string(),
+  data: z.record(z.string(), z.unknown()).describe('The record as the change left it'),
+  at: instant,
+});
+export type FeedChange = z.infer<typeof feedChange>;
+
 const changeFeedPage = z.object({
-  items: z.array(
-    z.object({
-      id: z.string().describe('Unique to the change'),
-      type: z.enum(changeTypes),
-      entityId: z.string(),
-      data: z.record(z.string(), z.unknown()).describe('The record as the change left it'),
-      at: instant,
-    }),
-  ),
+  items: z.array(feedChange),
   nextCursor: z.string().describe('Where to resume, also after an empty page'),
 });
 export type ChangeFeedPage = z.infer<typeof changeFeedPage>;

@@ -23,6 +23,7 @@ import {
   saveStaffAccess,
 } from '../../repositories/staff';
 import { replaceStoredReply } from '../../repositories/stored-replies';
+import { mailInvitation, noteMailTry } from './invitations';
 
 export function listStaff({ database }: Context, query: PageQuery): Promise<Page<StaffMember>> {
   return readPage(query, 'createdAt', (window) => pageOfStaff(database.db, window));
@@ -40,15 +41,9 @@ export async function inviteStaffMember(
   actor: Actor,
   invitation: StaffInvitation,
 ): Promise<Invited> {
-  const { database, log, mailer } = context;
+  const { database, mailer } = context;
   const unmailed = await addStaffMember(context, actor, invitation);
-  if (!mailer) return unmailed;
-  try {
-    await mailer.invite(unmailed);
-  } catch (err) {
-    log.warn({ err }, 'An invitation could not be mailed');
-    return unmailed;
-  }
+  if (!mailer || !(await mailInvitation(context, mailer, unmailed))) return unmailed;
   const reply: Invited = { ...unmailed, mail: 'sent' };
   if (actor.requestKey) await replaceStoredReply(database.db, { ...actor.requestKey, reply });
   return reply;
@@ -61,7 +56,8 @@ function addStaffMember(
 ): Promise<Invited> {
   const { mailer, settings } = context;
   const { email, role, displayName = email.replace(/@.*/, '') } = invitation;
-  return transactAsStaff(context, actor, async ({ db, now, audit }) => {
+  return transactAsStaff(context, actor, async (write) => {
+    const { db, now, audit } = write;
     const id = randomUUID();
     const member = await insertStaffMember(db, {
       ...invitation,
@@ -74,6 +70,7 @@ function addStaffMember(
     const limit = formatMoney(member.withdrawalLimit, settings.currency);
     const detail = `Invited ${email} as ${roleLabels[role].toLowerCase()}${invitation.withdrawalLimit ? `, withdrawal limit ${limit}` : ''}`;
     await audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
+    if (mailer) await noteMailTry(write, id);
     return { ...member, mail: mailer ? 'failed' : 'none' };
   });
 }
