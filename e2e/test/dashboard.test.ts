@@ -6,10 +6,11 @@ import { setUpWebApp } from './support/suite';
 const app = setUpWebApp();
 const { standIn } = app;
 
-const TILE = /^(Orders today|Stuck orders|Online riders|Pending \w+.*|Failed bill payments)$/;
+const TILE =
+  /^(Orders today|Stuck orders|Late orders|Online riders|Pending \w+.*|Failed bill payments)$/;
 
 test.each([
-  ['opsLead', ['Orders today', 'Stuck orders', 'Online riders']],
+  ['opsLead', ['Orders today', 'Stuck orders', 'Late orders', 'Online riders']],
   ['partnerManager', ['Orders today', 'Pending store reviews']],
   ['financeLead', ['Orders today', 'Pending withdrawals', 'Failed bill payments']],
 ])('the %s sees the tiles of their own areas', async (role, labels) => {

@@ -68,7 +68,7 @@ test('a tap while the app is closed opens the record after sign-in, and only onc
   systemTray.lastTap = tap;
   await openAs('opsLead');
   await screen.findByRole('button', { name: 'Alerts, 1 open' });
-  await screen.findByText('Waiting longest');
+  await screen.findByText('Needs attention');
   expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   expect(systemTray.sounds).toBe(1);
 });

@@ -49,6 +49,7 @@ test('every tile opens a list of exactly what it counted', async () => {
   const rows = {
     ordersToday: /FD-\d+/,
     stuckOrders: /FD-\d+/,
+    lateOrders: /FD-\d+/,
     onlineRiders: /Musa/,
     pendingStores: /Palm & Pantry/,
     pendingWithdrawals: /Musa Danjuma/,

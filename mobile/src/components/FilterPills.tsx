@@ -11,21 +11,23 @@ interface PillProps {
   label: string;
   chosen: boolean;
   disabled?: boolean;
+  /** Shares out the width of a row that is too narrow for the usual padding. */
+  fills?: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Pill({ label, chosen, role = 'radio', ...props }: PillProps): ReactElement {
+export function Pill({ label, chosen, fills, role = 'radio', ...props }: PillProps): ReactElement {
   return (
     <Pressable
       role={role}
       aria-checked={chosen}
-      className={`min-h-11 justify-center active:opacity-70 ${props.disabled ? 'opacity-50' : ''}`}
+      className={`min-h-11 justify-center active:opacity-70 ${fills ? 'grow' : ''} ${props.disabled ? 'opacity-50' : ''}`}
       {...props}
     >
       <View
-        className={`min-w-11 items-center rounded-full border px-3.5 py-2 ${chosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+        className={`min-w-11 items-center rounded-full border py-2 ${fills ? 'px-1.5' : 'px-3.5'} ${chosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
       >
         <Text variant="smallLabel" tone={chosen ? 'inverse' : 'secondary'}>
           {label}

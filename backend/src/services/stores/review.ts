@@ -20,6 +20,9 @@ export function reviewStore(
     const row = await updateStore(write.db, { id, reviewStatus: to, reviewNote: note || null });
     await resolveAlert(write, 'storeSubmitted', id);
     await write.audit(reviewAudit(store, { decision, note }));
+    // Its orders show whether it is suspended.
+    if ([store.reviewStatus, to].includes('suspended'))
+      write.notifyStaff('orders', { topic: 'orders' });
     return emitStoreChanged(write, row);
   });
 }

@@ -9,7 +9,9 @@ export interface Tile extends Look {
   opens: (navigator: Navigator) => void;
 }
 
-export type TileCounts = Omit<Dashboard, 'ordersToday'> & { ordersToday: number };
+export type TileCounts = Omit<Dashboard, 'ordersToday' | 'followUpOrders'> & {
+  ordersToday: number;
+};
 
 export const tiles: Record<keyof TileCounts, Tile> = {
   ordersToday: {
@@ -32,13 +34,6 @@ export const tiles: Record<keyof TileCounts, Tile> = {
     tone: 'red',
     needs: 'orders.read',
     opens: (navigator) => navigator.navigate('Orders', { status: 'late' }),
-  },
-  followUpOrders: {
-    label: 'To follow up',
-    icon: 'flag-outline',
-    tone: 'amber',
-    needs: 'orders.read',
-    opens: (navigator) => navigator.navigate('Orders', { status: 'followUp' }),
   },
   onlineRiders: {
     label: 'Online riders',

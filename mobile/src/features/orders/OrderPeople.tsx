@@ -77,7 +77,7 @@ export function PeopleCard({ order }: { order: OrderDetail }): ReactElement {
           riderId && readsRiders
             ? {
                 label: `Open ${riderName}`,
-                open: () => navigator.push('RiderDetail', { id: riderId }),
+                open: () => navigator.navigate('RiderDetail', { id: riderId }),
               }
             : undefined
         }
@@ -91,7 +91,7 @@ export function PeopleCard({ order }: { order: OrderDetail }): ReactElement {
             phone={order.storePhone}
             link={{
               label: `Open orders of ${storeName}`,
-              open: () => navigator.push('Orders', { storeId, of: storeName, status: 'open' }),
+              open: () => navigator.navigate('Orders', { storeId, of: storeName, status: 'open' }),
             }}
           />
         </>

@@ -1,46 +1,114 @@
-import { assigneeNoun, isStuck, type Order } from '@delivery-ops/domain';
+import {
+  assigneeNoun,
+  firstNameOf,
+  isOpenOrder,
+  isWaiting,
+  type Order,
+} from '@delivery-ops/domain';
 import { memo, type ReactElement } from 'react';
-import { RecordCard, Remark } from '../../components/RecordCard';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Remark } from '../../components/RecordCard';
+import { StatusChip } from '../../components/StatusChip';
+import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
-import { useClock } from '../../store/clock';
-import { formatDuration } from '../time/format';
+import type { RowChoice } from '../selection/use-selection';
 import { useAge, useMomentFormat } from '../time/hooks';
+import { useLateBy, useStuckFor } from './delays';
 import { orderStatusLook, verticalLook } from './looks';
 
-/** How long a stuck order has waited, kept ticking; nothing for any other order. */
-export function useStuckFor(order: Order): string | undefined {
-  return useClock((now) =>
-    isStuck(order, now) ? formatDuration(order.waitingSince, now) : undefined,
+interface Props {
+  order: Order;
+  choice?: RowChoice;
+}
+
+/** Three short lines, so that a screen holds many: what and for whom, from where to where, who and when. */
+export const OrderRow = memo(function OrderRow({ order, choice }: Props): ReactElement {
+  const navigator = useNavigator();
+  const kind = verticalLook(order.vertical);
+  return (
+    <Card
+      checked={choice?.chosen}
+      onPress={choice?.toggle ?? (() => navigator.navigate('OrderDetail', { id: order.id }))}
+      className="-mb-1 gap-0.5 px-3 py-2"
+    >
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        {choice ? (
+          <Icon name={choice.chosen ? 'checkbox' : 'square-outline'} size={18} tone="brand" />
+        ) : (
+          <Icon name={kind.icon} size={18} tone={kind.tone} />
+        )}
+        <Text variant="heading" numberOfLines={1} className="shrink">
+          {order.code}
+        </Text>
+        <Text variant="small" tone="secondary" numberOfLines={1} className="grow basis-12">
+          {kind.label} · {firstNameOf(order.customerName)}
+        </Text>
+        <StatusChip {...orderStatusLook(order)} />
+      </View>
+      <View className="flex-row items-center gap-1">
+        <View className="max-w-[45%]">
+          <Text variant="small" numberOfLines={1}>
+            {order.storeName ?? order.pickup.text}
+          </Text>
+        </View>
+        <Icon name="arrow-forward" size={13} />
+        <Text variant="small" numberOfLines={1} className="flex-1">
+          {order.dropoff.text}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Assignee order={order} />
+        <Times order={order} />
+      </View>
+      {order.storeSuspended && isOpenOrder(order.status) && (
+        <Remark icon="ban-outline" tone="amber" text="Store suspended" />
+      )}
+      {order.followUpNote ? (
+        <Remark icon="flag-outline" tone="amber" text={order.followUpNote} />
+      ) : null}
+    </Card>
+  );
+});
+
+function Assignee({ order }: Props): ReactElement {
+  const { riderName, reservedRiderName } = order;
+  const reserved = isWaiting(order.status) && reservedRiderName && `Reserved: ${reservedRiderName}`;
+  return (
+    <Text
+      variant="smallLabel"
+      tone={riderName ? 'brand' : 'secondary'}
+      numberOfLines={1}
+      className="grow basis-20"
+    >
+      {riderName ?? (reserved || `No ${assigneeNoun(order.vertical)}`)}
+    </Text>
   );
 }
 
-export const OrderRow = memo(function OrderRow({ order }: { order: Order }): ReactElement {
-  const navigator = useNavigator();
+function Times({ order }: Props): ReactElement {
   const formatMoment = useMomentFormat();
   const age = useAge(order.createdAt);
   const stuckFor = useStuckFor(order);
-  const kind = verticalLook(order.vertical);
-  const [firstName] = order.customerName.split(/\s+/);
-  const booking = order.scheduledFor && formatMoment(order.scheduledFor);
-
+  const lateBy = useLateBy(order);
+  const delay = lateBy ? `Late by ${lateBy}` : stuckFor && `Waiting ${stuckFor}`;
+  const waitIsAge = stuckFor && !lateBy && order.waitingSince === order.createdAt;
   return (
-    <RecordCard
-      mark={kind}
-      title={order.code}
-      subtitle={[kind.label, firstName, booking].filter(Boolean).join(' · ')}
-      status={orderStatusLook(order)}
-      onPress={() => navigator.navigate('OrderDetail', { id: order.id })}
-    >
-      <Remark
-        icon="person-circle-outline"
-        tone={order.riderName ? 'brand' : 'secondary'}
-        text={order.riderName ?? `No ${assigneeNoun(order.vertical)}`}
-      />
-      {stuckFor ? (
-        <Remark icon="alert-circle-outline" tone="red" text={`Waiting ${stuckFor}`} />
-      ) : (
-        <Remark icon="time-outline" text={age} />
+    <>
+      {!waitIsAge && (
+        <Text variant="small" tone="secondary">
+          {age}
+        </Text>
       )}
-    </RecordCard>
+      {order.scheduledFor ? (
+        <Text variant="smallLabel">{formatMoment(order.scheduledFor)}</Text>
+      ) : null}
+      {delay ? (
+        <Text variant="smallLabel" tone="red">
+          {delay}
+        </Text>
+      ) : null}
+    </>
   );
-});
+}

@@ -12,18 +12,28 @@ interface Props {
   onChange: (day: BusinessDay | undefined) => void;
   /** The label of choosing no day. Without one, a day must be chosen. */
   anyLabel?: string;
+  /** Offers the coming days instead of the past ones. */
+  ahead?: boolean;
 }
 
-export function DayPicker({ label = 'Date', value, onChange, anyLabel }: Props): ReactElement {
+export function DayPicker({
+  label = 'Date',
+  value,
+  onChange,
+  anyLabel,
+  ahead,
+}: Props): ReactElement {
   const today = useToday();
   const choices = useMemo(() => {
-    const recent = Array.from({ length: DAYS_OFFERED }, (_, back) => shiftDay(today, -back));
-    const days = value && !recent.includes(value) ? [...recent, value] : recent;
+    const near = Array.from({ length: DAYS_OFFERED }, (_, days) =>
+      shiftDay(today, ahead ? days : -days),
+    );
+    const days = value && !near.includes(value) ? [...near, value] : near;
     return [
       ...(anyLabel ? [{ value: undefined, label: anyLabel }] : []),
       ...days.map((day) => ({ value: day, label: nameDay(day, today) })),
     ];
-  }, [today, value, anyLabel]);
+  }, [today, value, anyLabel, ahead]);
   return (
     <Picker
       label={label}

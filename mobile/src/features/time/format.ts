@@ -27,10 +27,11 @@ export function formatDay(day: BusinessDay, pattern = 'EEE d MMM'): string {
   return format(new Date(`${day}T12:00:00`), pattern);
 }
 
-/** "Today", "Yesterday", "Sat 9 Jan", or with the year when it is another one. */
+/** "Today", "Yesterday", "Tomorrow", "Sat 9 Jan", or with the year when it is another one. */
 export function nameDay(day: BusinessDay, today: BusinessDay): string {
   if (day === today) return 'Today';
   if (day === shiftDay(today, -1)) return 'Yesterday';
+  if (day === shiftDay(today, 1)) return 'Tomorrow';
   return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? undefined : 'd MMM yyyy');
 }
 

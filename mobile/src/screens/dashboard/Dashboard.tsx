@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { AnalyticsRow } from '../../features/analytics/AnalyticsRow';
 import { Greeting } from '../../features/dashboard/Greeting';
+import { NextSteps } from '../../features/dashboard/NextSteps';
 import { OrdersByVertical } from '../../features/dashboard/OrdersByVertical';
-import { StuckOrders } from '../../features/dashboard/StuckOrders';
 import { TileGrid } from '../../features/dashboard/TileGrid';
 import { LoadedPage } from '../../features/loading/Loaded';
-import { stuckPolling } from '../../features/orders/filters';
+import { delayPolling } from '../../features/orders/filters';
 import { useCan } from '../../store/session';
 
 export function Dashboard(): ReactElement {
-  const read = useRead('getDashboard', {}, stuckPolling);
+  const read = useRead('getDashboard', {}, delayPolling);
   const readsOrders = useCan('orders.read');
 
   return (
@@ -20,8 +20,8 @@ export function Dashboard(): ReactElement {
         return (
           <>
             <Greeting summary={`${total} ${total === 1 ? 'order' : 'orders'} today`} />
+            {readsOrders && <NextSteps {...counts} />}
             <TileGrid counts={{ ...counts, ordersToday: total }} />
-            {readsOrders && <StuckOrders />}
             <AnalyticsRow />
             <OrdersByVertical counts={ordersToday} />
           </>

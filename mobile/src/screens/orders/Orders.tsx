@@ -1,51 +1,60 @@
-import { MIN_CODE_SEARCH } from '@delivery-ops/domain';
+import { isOpenOrder } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useList } from '../../api/reads';
-import { ListFilters } from '../../features/loading/ListFilters';
+import { ActionTrigger } from '../../features/actions/ActionBar';
 import { RecordList } from '../../features/loading/RecordList';
-import {
-  knownFilters,
-  orderQuery,
-  statusChoices,
-  stuckPolling,
-  verticalChoices,
-} from '../../features/orders/filters';
+import { delayPolling, knownFilters, orderQuery } from '../../features/orders/filters';
+import { OrderFilters } from '../../features/orders/OrderFilters';
 import { OrderRow } from '../../features/orders/OrderRow';
+import { OrderSelectionBar } from '../../features/orders/OrderSelectionBar';
+import { BulkResults } from '../../features/selection/BulkResults';
+import { useSelection } from '../../features/selection/use-selection';
 import { useToday } from '../../features/time/hooks';
+import { useCan } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
 export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactElement {
   const filters = knownFilters(route.params ?? {}, useToday());
   const query = orderQuery(filters);
-  const orders = useList('listOrders', { query }, query.stuck ? stuckPolling : {});
+  const movesWithTime = query.stuck ?? query.late ?? query.upcoming;
+  const orders = useList('listOrders', { query }, movesWithTime ? delayPolling : {});
+  const selection = useSelection(orders, ({ status }) => isOpenOrder(status));
+  const mayAct = useCan('orders.manage');
+
+  if (selection.outcome) {
+    const open = (id: string) => navigation.navigate('OrderDetail', { id });
+    return <BulkResults {...selection.outcome} onOpen={open} onDone={selection.end} />;
+  }
 
   const isFiltered = Object.values(filters).some(Boolean);
-  const isShortSearch = query.q !== undefined && query.q.length < MIN_CODE_SEARCH;
-  const advice = isFiltered ? 'Try a wider choice.' : 'New orders appear here as they arrive.';
-
+  const advice = query.q
+    ? 'Type 3 or more characters of a code or name, or a whole phone number.'
+    : 'Try a wider choice.';
   return (
     <>
-      <ListFilters
-        searchHint="Search by order code"
-        kind={{ name: 'vertical', label: 'Vertical', choices: verticalChoices }}
-        statuses={statusChoices}
-        filters={filters}
-        onChange={navigation.setParams}
-      />
+      <OrderFilters filters={{ ...filters, of: route.params?.of }} onChange={navigation.setParams}>
+        {mayAct && (
+          <ActionTrigger
+            compact
+            kind="soft"
+            label={selection.chosen ? 'Done' : 'Select'}
+            onPress={selection.chosen ? selection.end : () => selection.choose([])}
+          />
+        )}
+      </OrderFilters>
       <RecordList
         list={orders}
-        renderRow={(order) => <OrderRow order={order} />}
+        renderRow={(order) => <OrderRow order={order} choice={selection.choiceOf(order)} />}
         empty={{
           icon: 'receipt-outline',
           title: 'No orders match these filters',
-          message: isShortSearch
-            ? `Type at least ${MIN_CODE_SEARCH} characters of the code.`
-            : advice,
+          message: isFiltered ? advice : 'New orders appear here as they arrive.',
           button: isFiltered
             ? { label: 'Clear filters', onPress: () => navigation.replaceParams({}) }
             : undefined,
         }}
       />
+      <OrderSelectionBar selection={selection} query={query} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Fact } from '../../components/Fact';
 import { RecordHeading } from '../../components/RecordHeading';
+import { Row, RowGroup } from '../../components/RowGroup';
 import { ActionBar } from '../../features/actions/ActionBar';
 import { LoadedPage } from '../../features/loading/Loaded';
 import { riderActions } from '../../features/riders/actions';
@@ -44,6 +45,13 @@ export function RiderDetail({ route, navigation }: ScreenProps<'RiderDetail'>): 
             orders={rider.activeOrders}
             onOpen={(id) => navigation.push('OrderDetail', { id })}
           />
+          <RowGroup>
+            <Row
+              icon="receipt-outline"
+              label="All their orders"
+              onPress={() => navigation.navigate('Orders', { riderId: rider.id, of: rider.name })}
+            />
+          </RowGroup>
         </>
       )}
     </LoadedPage>

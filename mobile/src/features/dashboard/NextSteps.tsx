@@ -1,4 +1,4 @@
-import type { Order } from '@delivery-ops/domain';
+import type { Dashboard, Order } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { Row, RowGroup } from '../../components/RowGroup';
@@ -8,8 +8,9 @@ import { useStaff } from '../../store/session';
 import { ActionTrigger } from '../actions/ActionBar';
 import { Loaded } from '../loading/Loaded';
 import { orderActions } from '../orders/actions';
-import { stuckPolling } from '../orders/filters';
+import { delayPolling } from '../orders/filters';
 import { verticalLook } from '../orders/looks';
+import { counted } from '../payments/wording';
 import { formatDuration } from '../time/format';
 
 function StuckOrder({ order }: { order: Order }): ReactElement {
@@ -42,22 +43,42 @@ function StuckOrder({ order }: { order: Order }): ReactElement {
   );
 }
 
-/** The orders that have waited longest, each with its next step. */
-export function StuckOrders(): ReactElement {
-  const stuck = useRead('listOrders', { query: { stuck: true, limit: 5 } }, stuckPolling);
+/** What needs a person now: the orders that have waited longest, then the late and the follow-ups. */
+export function NextSteps({
+  lateOrders = 0,
+  followUpOrders = 0,
+}: Partial<Dashboard>): ReactElement {
+  const navigator = useNavigator();
+  const stuck = useRead('listOrders', { query: { stuck: true, limit: 3 } }, delayPolling);
   return (
     <Loaded read={stuck}>
       {({ items }) => (
-        <RowGroup caption="Waiting longest">
+        <RowGroup caption="Needs attention">
           {items.map((order) => (
             <StuckOrder key={order.id} order={order} />
           ))}
-          {items.length === 0 && (
+          {items.length === 0 && lateOrders > 0 && (
+            <Row
+              icon="alarm-outline"
+              tone="red"
+              label={`Chase ${counted(lateOrders, 'late order')}`}
+              onPress={() => navigator.navigate('Orders', { status: 'late' })}
+            />
+          )}
+          {followUpOrders > 0 && (
+            <Row
+              icon="flag-outline"
+              tone="amber"
+              label={`Follow up on ${counted(followUpOrders, 'order')}`}
+              onPress={() => navigator.navigate('Orders', { status: 'followUp' })}
+            />
+          )}
+          {items.length + lateOrders + followUpOrders === 0 && (
             <Row
               icon="checkmark-done-outline"
               tone="green"
               label="No stuck orders"
-              detail="Nothing has waited more than 10 minutes."
+              detail="None is late, either."
             />
           )}
         </RowGroup>
