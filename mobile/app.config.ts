@@ -7,11 +7,11 @@ const config: ExpoConfig = {
   name: 'Delivery Ops',
   slug: 'delivery-ops',
   scheme: APP_SCHEME || 'deliveryops',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: { bundleIdentifier: appId, supportsTablet: true },
   android: {
     package: appId,
     allowBackup: false,
@@ -27,6 +27,10 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
+    // First, so that it runs last.
+    './plugins/without-push-entitlement',
+    // An app built for iOS 27 does not start without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',

@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { npm, root } from './npm.js';
 
-const NOT_SOURCE = /^(node_modules|dist|test|\..*|.*\.tsbuildinfo)$/;
+const NOT_SOURCE = /^(node_modules|dist|subsets|test|\..*|.*\.tsbuildinfo)$/;
 
 /**
  * When anything under a path last changed. A folder's own time shows a deletion.

@@ -46,7 +46,7 @@ for await (const line of createInterface({ input: demo.stdout })) {
   console.log(line);
   const origin = /ready at (\S+)/.exec(line)?.[1];
   if (origin) {
-    run([expo, 'start', '--offline', '--port=8081'], {
+    run([expo, 'start', '--port=8081'], {
       cwd: join(root, 'mobile'),
       env: { ...process.env, EXPO_PUBLIC_API_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: address },
       stdio: 'inherit',

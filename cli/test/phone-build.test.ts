@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { root } from './support/serve';
 
-test("the phone build takes the operator's settings and asks for no location", async () => {
+test("the phone build takes the operator's settings and the scene life cycle, and asks for no location or push", async () => {
   const { stdout } = await promisify(execFile)(
     process.execPath,
     ['scripts/expo-offline.js', 'config', '--type=introspect', '--json'],
@@ -25,6 +25,8 @@ test("the phone build takes the operator's settings and asks for no location", a
   expect(JSON.stringify(manifest)).toContain('"android:value":"android-key"');
   expect(JSON.stringify(ios.infoPlist.CFBundleURLTypes)).toContain('com.example.ops');
   expect(ios.infoPlist.GMSApiKey).toBe('ios-key');
+  expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain('SceneDelegate');
+  expect(ios.entitlements).toEqual({});
 
   const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
   expect(JSON.stringify([asked, Object.keys(ios.infoPlist)])).not.toMatch(/location/i);
