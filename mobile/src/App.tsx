@@ -9,6 +9,7 @@ import { Toasts } from './components/Toasts';
 import { SignIn } from './screens/sign-in/SignIn';
 import { restoreSession, useSession } from './store/session';
 import { fontAssets } from './theme/fonts';
+import { useIsWide } from './theme/use-is-wide';
 
 // A browser fetches everything behind sign-in only once someone has signed in.
 const Shell = lazy(async () => ({ default: (await import('./navigation/Shell')).Shell }));
@@ -18,6 +19,7 @@ export function App(): ReactElement {
   const restored = useSession((session) => session.restored);
   // Another person, or another role, gets a shell that holds nothing of the last one's.
   const owner = useSession(({ staff }) => staff && `${staff.id} ${staff.role}`);
+  const isWide = useIsWide();
   useEffect(() => void restoreSession(), []);
   useEffect(() => (restored ? keepSendingSignOuts() : undefined), [restored]);
 
@@ -26,7 +28,9 @@ export function App(): ReactElement {
     <SafeAreaProvider>
       <StatusBar style="auto" />
       <View className="flex-1 items-center bg-canvas">
-        <View className="w-full max-w-column flex-1 border-line sm:border-x">
+        <View
+          className={`w-full flex-1 ${owner && isWide ? '' : 'max-w-column border-line sm:border-x'}`}
+        >
           <Boundary>{ready && (owner ? <Shell key={owner} owner={owner} /> : <SignIn />)}</Boundary>
           <Toasts key={owner} />
         </View>

@@ -1,7 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePalette } from '../theme/use-palette';
 import { Text } from './Text';
+
+/** True for the row whose record is open beside its list. */
+export const IsCurrentRow = createContext(false);
 
 interface Props {
   caption?: string;
@@ -28,7 +31,8 @@ export function Card({
 }: Props): ReactElement {
   const { shadow, lift } = usePalette();
   const style = { boxShadow: floating ? lift : shadow };
-  const edge = checked ? 'border-brand' : floating ? 'border-outline' : 'border-line';
+  const isMarked = use(IsCurrentRow) || checked;
+  const edge = isMarked ? 'border-brand' : floating ? 'border-outline' : 'border-line';
   const surface = `rounded-lg border bg-card ${edge} ${className}`;
   const contents = (
     <>

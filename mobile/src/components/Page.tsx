@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { usePalette } from '../theme/use-palette';
+import { FieldErrors } from './FieldErrors';
 import { useScrollToField } from './use-scroll-to-field';
 
 /** Spins for a pull only: a live refresh must not push the content down. */
@@ -42,16 +43,18 @@ interface Props {
 export function Page({ footer, onRefresh, children }: Props): ReactElement {
   return (
     <View className="flex-1">
-      <ScrollView
-        {...useScrollToField()}
-        tabIndex={0}
-        className="flex-1"
-        contentContainerClassName="gap-3 p-4"
-        keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(onRefresh)}
-      >
-        {children}
-      </ScrollView>
+      <FieldErrors>
+        <ScrollView
+          {...useScrollToField()}
+          tabIndex={0}
+          className="flex-1"
+          contentContainerClassName="w-full max-w-page gap-3 self-center p-4"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={usePullToRefresh(onRefresh)}
+        >
+          {children}
+        </ScrollView>
+      </FieldErrors>
       {footer}
     </View>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { textSize } from '../theme/text-scale';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { useInk } from './Text';
@@ -44,7 +45,8 @@ export function SearchField({ placeholder, value = '', onSearch }: Props): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 font-regular text-[15px] text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 font-regular text-ink web:outline-none"
+        style={textSize(15)}
       />
       {text !== '' && (
         <IconButton

@@ -1,21 +1,35 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { textScale, textSize } from '../theme/text-scale';
 import type { Tone } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
 
 const variants = {
-  display: 'font-heavy text-[32px] leading-[38px] tracking-[-0.8px]',
-  figure: 'font-heavy text-[26px] leading-[32px] tracking-[-0.5px]',
-  title: 'font-heavy text-[20px] leading-[26px] tracking-[-0.3px]',
-  heading: 'font-heavy text-[16px] leading-[22px]',
-  label: 'font-semibold text-[15px] leading-[21px]',
-  body: 'font-regular text-[15px] leading-[21px]',
-  smallLabel: 'font-semibold text-[13px] leading-[18px]',
-  small: 'font-regular text-[13px] leading-[18px]',
-  chip: 'font-heavy text-[12px] leading-[16px]',
-  micro: 'font-semibold text-[11px] leading-[14px] tracking-[-0.2px]',
-  caption: 'font-semibold text-[11px] uppercase leading-[16px] tracking-[0.7px]',
+  display: { size: 32, leading: 38, face: 'font-heavy tracking-[-0.8px]' },
+  figure: { size: 26, leading: 32, face: 'font-heavy tracking-[-0.5px]' },
+  title: { size: 20, leading: 26, face: 'font-heavy tracking-[-0.3px]' },
+  heading: { size: 16, leading: 22, face: 'font-heavy' },
+  label: { size: 15, leading: 21, face: 'font-semibold' },
+  body: { size: 15, leading: 21, face: 'font-regular' },
+  smallLabel: { size: 13, leading: 18, face: 'font-semibold' },
+  small: { size: 13, leading: 18, face: 'font-regular' },
+  chip: { size: 12, leading: 16, face: 'font-heavy' },
+  micro: { size: 11, leading: 14, face: 'font-semibold tracking-[-0.2px]' },
+  caption: { size: 11, leading: 16, face: 'font-semibold uppercase tracking-[0.7px]' },
 };
+
+const MOST_SCALE = 2;
+/** The width, in points, that a row of the narrowest phone can give to one number. */
+const ROOM_FOR_A_NUMBER = 220;
+const DIGIT_WIDTH = 0.65;
+
+/** Large text grows only as far as keeps its longest number, with a currency sign, on one line. */
+function mostScaleOf(text: ReactNode, size: number): number {
+  if (textScale <= 1 || typeof text !== 'string') return MOST_SCALE;
+  const lengths = text.match(/\d[\d,.]*/g)?.map(({ length }) => length + 1) ?? [];
+  const fitting = ROOM_FOR_A_NUMBER / (Math.max(1, ...lengths) * DIGIT_WIDTH * size);
+  return Math.max(1, Math.min(fitting, MOST_SCALE));
+}
 
 export type Ink = Tone | 'ink' | 'secondary' | 'inverse';
 
@@ -42,12 +56,19 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const color = useInk(tone);
+  const { size, leading, face } = variants[variant];
+  const mostScale = props.maxFontSizeMultiplier ?? mostScaleOf(props.children, size);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostScale}
       // Unbounded, a browser lets one long word push its neighbours off the screen.
-      className={`web:min-w-0 web:max-w-full ${variants[variant]} ${className}`}
-      style={[{ color }, tabular && { fontVariant: ['tabular-nums'] }, style]}
+      className={`web:min-w-0 web:max-w-full ${face} ${className}`}
+      style={[
+        { color },
+        textSize(size, leading, mostScale),
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { textSize } from '../theme/text-scale';
+import { useReportError } from './FieldErrors';
 import { Text, useInk } from './Text';
 
 interface Labelling {
@@ -16,6 +18,7 @@ export function Labelled({
   error,
   children,
 }: Labelling & { children: ReactNode }): ReactElement {
+  useReportError(label, error);
   return (
     <View className="gap-1.5">
       <Text variant="smallLabel">{label}</Text>
@@ -49,7 +52,8 @@ export function TextField({ label, hint, error, onBlur, ...input }: Props): Reac
           setFocused(false);
           onBlur?.(event);
         }}
-        className={`rounded-md border bg-card px-3.5 py-3 font-regular text-[15px] text-ink web:outline-none ${border} ${input.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-12'}`}
+        className={`rounded-md border bg-card px-3.5 py-3 font-regular text-ink web:outline-none ${border} ${input.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-12'}`}
+        style={textSize(15)}
         {...input}
       />
     </Labelled>

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { ScreenIsFocused } from '../api/reads';
 import { Boundary } from '../components/Boundary';
 import { AlertBanner } from '../features/alerts/AlertBanner';
 import { OfflineBanner } from '../features/loading/OfflineBanner';
+import { StaysInSight } from './Panes';
 
 interface Props {
   topBar: ReactElement;
@@ -17,12 +18,13 @@ interface Props {
  */
 export function ScreenFrame({ topBar, children }: Props): ReactElement {
   const isFocused = useIsFocused();
+  const isInSight = use(StaysInSight) || isFocused;
   const hasOpened = useDeferredValue(true, false);
-  // A browser only covers the other screens, so the Tab key would still reach their buttons.
-  const hiding = isFocused ? '' : 'web:[content-visibility:hidden]';
+  // A browser only covers the other tabs, so the Tab key would still reach their buttons.
+  const hiding = isInSight ? '' : 'web:[content-visibility:hidden]';
   return (
-    <ScreenIsFocused value={useDeferredValue(isFocused)}>
-      <KeyboardAvoidingView role="main" behavior="padding" className={`flex-1 ${hiding}`}>
+    <ScreenIsFocused value={useDeferredValue(isInSight)}>
+      <KeyboardAvoidingView behavior="padding" className={`flex-1 ${hiding}`}>
         {topBar}
         <OfflineBanner />
         {isFocused && <AlertBanner />}

@@ -10,6 +10,7 @@ import { AlertDelivery } from '../features/alerts/AlertDelivery';
 import { navigationRef } from '../services/navigation';
 import { useStaff } from '../store/session';
 import { palettes, type Palette } from '../theme/tokens';
+import { useIsWide } from '../theme/use-is-wide';
 import { usePalette } from '../theme/use-palette';
 import { linkingFor } from './linking';
 import { screens, tabRoute, tabs } from './screens';
@@ -38,6 +39,7 @@ function navigationTheme(palette: Palette): Theme {
 export function Shell({ owner }: { owner: string }): ReactElement {
   const { role } = useStaff();
   const palette = usePalette();
+  const isWide = useIsWide();
   const linking = useMemo(() => linkingFor(role), [role]);
   useEffect(() => stayLive(), []);
 
@@ -51,7 +53,7 @@ export function Shell({ owner }: { owner: string }): ReactElement {
       >
         <Tabs.Navigator
           backBehavior="history"
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
           tabBar={(props) => <TabBar {...props} />}
         >
           {tabs

@@ -5,25 +5,25 @@ import { Platform } from 'react-native';
 import { TopBar } from '../components/TopBar';
 import { Bell } from '../features/alerts/Bell';
 import { useStaff } from '../store/session';
+import { useIsWide } from '../theme/use-is-wide';
 import type { ScreenName, ScreenParams } from '../types/screens';
+import { closeBesideList } from './lists';
+import { Panes } from './Panes';
 import { ScreenFrame } from './ScreenFrame';
 import { screenNames, screens } from './screens';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
-/**
- * A browser would otherwise collapse the screen beneath. Its list would then lose its place and,
- * finding that rows have no height, draw them all.
- */
-const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
-
 /** One tab's stack. It holds every screen that the role may see, so any tab can open any record. */
 export function TabStack({ root }: { root: ScreenName }): ReactElement {
   const { role } = useStaff();
+  const isNativeStack = !useIsWide() && Platform.OS !== 'web';
   return (
     <Stack.Navigator
       initialRouteName={root}
-      screenOptions={{ headerShown: false, presentation }}
+      screenOptions={{ headerShown: false }}
+      UNSTABLE_router={closeBesideList}
+      layout={isNativeStack ? undefined : (stack) => <Panes {...stack} />}
       screenLayout={({ route, navigation, options, children }) => {
         const { topRight: TopRight } = screens[route.name];
         const isFirst = (navigation.getState().routes[0]?.key ?? route.key) === route.key;
