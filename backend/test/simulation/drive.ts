@@ -1,24 +1,15 @@
 import { chanceFrom } from '@delivery-ops/sandbox/demo/chance';
+import { booksInMemory } from '@delivery-ops/sandbox/payments/books';
 import { startStandIn } from '@delivery-ops/sandbox/stand-in/stand-in';
-import { receiveBill } from '../../src/services/bill-payments/intake';
-import { reconcileOnDemand } from '../../src/services/payments/reconciliation';
-import { approveWithdrawal } from '../../src/services/withdrawals/decisions';
 import { openTestDatabase } from '../support/database';
-import { newBill } from '../support/payments';
-import { findUnfoundedFailures, findViolations } from './invariants';
-import { enrol, finance, liveAsBill, liveAsOwner } from './lives';
+import { clientFor, ok } from '../support/world';
+import { backUp } from './backups';
+import { findUnfoundedFailures, findViolations, newMemory, remember } from './invariants';
+import { billLife, ownerLife } from './lives';
+import { misbehave, newRewrites } from './provider';
 
-const ROUNDS_A_RESTART = 25;
-const OUTCOMES = [
-  'deliver',
-  'deliver',
-  'fail',
-  'fail',
-  'fail',
-  'hold',
-  'deliverSilently',
-  'loseRequest',
-];
+/** In each cycle a node dies, the database is backed up, and some rounds later it is restored. */
+const ROUNDS_A_CYCLE = 10;
 
 /**
  * Takes bills and payouts through the real services and the sandbox provider: in each round, so many
@@ -27,54 +18,74 @@ const OUTCOMES = [
  */
 export async function simulate({ rounds, bills = 20, owners = 4, seed, tamper }) {
   const database = await openTestDatabase();
-  const { pick } = chanceFrom(seed);
+  const books = booksInMemory();
+  const chance = chanceFrom(seed);
   const run = {
-    everFailed: new Set(),
+    rewrites: newRewrites(),
+    beforeRestore: newMemory(),
     lateCallbacks: [],
     earnings: new Map(),
     violations: [],
-    restarts: 0,
   };
-  const start = async (startAt) => {
-    run.node = await startStandIn({ database, startAt });
+  const start = async (startAt = run.node.context.clock.now()) => {
+    run.node = await startStandIn({ database, books, startAt });
     tamper?.(run.node);
   };
-  await start('2030-03-15T22:00:00.000Z');
+  const begin = (life, id) => life(run, id, chanceFrom(`${seed}/${id}`));
 
+  async function play(arriving, older = []) {
+    const { context, provider } = run.node;
+    const began = context.clock.now();
+    misbehave(provider, chance);
+    await Promise.all([
+      ...arriving.map(({ handIn, goOn }) => handIn().then(goOn)),
+      ...older.map(({ goOn }) => goOn()),
+    ]);
+    await context.background.settled();
+    run.violations.push(...(await findUnfoundedFailures(run, began)));
+  }
+
+  let backup;
+  let restores = 0;
+  async function restore() {
+    await run.node.close();
+    await remember(run.beforeRestore, database, backup.rounds.flat());
+    await backup.putBack();
+    await start();
+    for (const lives of backup.rounds) await play(lives);
+    backup = undefined;
+    restores += 1;
+  }
+
+  // Ten minutes before the business's midnight.
+  await start('2030-03-15T22:50:00.000Z');
   try {
     for (let round = 0; round < rounds; round += 1) {
-      const { context, provider } = run.node;
-      const lives = (live, kind, length) =>
-        Array.from({ length }, (_, place) => `${kind}-${round * length + place}`).map((id) =>
-          live(run, id, chanceFrom(`${seed}/${id}`)),
-        );
-      const roundBegan = context.clock.now();
-      provider.script = Array.from({ length: 3 * (bills + owners) }, () => pick(OUTCOMES));
-      await Promise.all([
-        ...lives(liveAsBill, 'bill', bills),
-        ...lives(liveAsOwner, 'owner', owners),
-      ]);
-      await context.background.settled();
-      run.violations.push(...(await findUnfoundedFailures(run, roundBegan)));
+      const many = (life, kind, length) =>
+        Array.from({ length }, (_, place) => begin(life, `${kind}-${round * length + place}`));
+      const lives = [...many(billLife, 'bill', bills), ...many(ownerLife, 'owner', owners)];
+      await play(lives, backup?.rounds.length === 1 ? backup.rounds[0] : []);
+      backup?.rounds.push(lives);
 
-      if (round % ROUNDS_A_RESTART === 0) {
-        await dieBeforeSending(run, `cut-short-${round}`);
-        await start(context.clock.now());
-        run.restarts += 1;
+      const isLast = round === rounds - 1;
+      if (backup && (isLast || backup.rounds.length > 3 || chance.happens(0.5))) await restore();
+      if (round % ROUNDS_A_CYCLE === 0 && !isLast) {
+        const cutShort = [begin(billLife, `unsent-${round}`), begin(ownerLife, `unpaid-${round}`)];
+        await dieBeforeSending(run, ...cutShort);
+        backup = { putBack: await backUp(database), rounds: [[...lives, ...cutShort]] };
+        await start();
       }
-      run.node.provider.isDown = pick([true, false, false, false]);
-      await passTime(run, pick([11, 60, 1000]));
+      if (round % ROUNDS_A_CYCLE === ROUNDS_A_CYCLE - 1) await deliverAllHeld(run.node.provider);
+
+      run.node.provider.isDown = chance.happens(0.25);
+      await passTime(run, round === 0 ? 1000 : chance.pick([11, 60, 1000]));
       run.node.provider.isDown = false;
       for (const ref of run.lateCallbacks.splice(0).reverse()) await run.node.provider.notify(ref);
     }
-    await passTime(run, 301);
-    await reconcileOnDemand(run.node.context, finance);
-    await run.node.context.background.settled();
+
+    await calmDown(run);
     const { violations, counts } = await findViolations(run);
-    return {
-      violations: [...run.violations, ...violations],
-      counts: { ...counts, restarts: run.restarts },
-    };
+    return { violations: [...run.violations, ...violations], counts: { ...counts, restores } };
   } finally {
     await run.node.close();
     await database.close();
@@ -86,12 +97,32 @@ async function passTime({ node }, seconds) {
   await node.scheduler.catchUp();
 }
 
-async function dieBeforeSending(run, id) {
-  const dying = { ...run.node.context, background: { run() {} } };
-  await receiveBill(dying, newBill({ id }));
-  const { requests } = await enrol(run, dying, { ownerType: 'store', ownerId: `${id}-owner` }, [
-    '120.00',
-  ]);
-  await approveWithdrawal(dying, finance, requests[0].id);
-  await run.node.close();
+async function dieBeforeSending(run, bill, owner) {
+  const { node } = run;
+  run.node = { ...node, context: { ...node.context, background: { run() {} } } };
+  await bill.handIn();
+  await owner.handIn();
+  await owner.approveFirst();
+  await node.close();
+}
+
+/** Or a long run would spend its time on checking them. */
+async function deliverAllHeld(provider) {
+  for (const { ref, state } of await provider.list()) {
+    if (state === 'open') await provider.rewrite(ref, 'delivered');
+  }
+}
+
+async function signInAsFinance({ node: { url } }) {
+  const email = 'finance@example.test';
+  const { accessToken } = await ok(clientFor(url).post('/stand-in/sign-in', { email }));
+  return clientFor(`${url}/api/v1`, accessToken);
+}
+
+/** The provider turns honest, and is asked about everything. */
+async function calmDown(run) {
+  Object.assign(run.node.provider, { script: [], mangle: (record) => record });
+  await passTime(run, 301);
+  await ok((await signInAsFinance(run)).post('/reconciliations'));
+  await passTime(run, 0);
 }

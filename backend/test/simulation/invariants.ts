@@ -1,5 +1,5 @@
 import { businessDayOf, sumMoney } from '@delivery-ops/domain';
-import { gte } from 'drizzle-orm';
+import { eq, gte } from 'drizzle-orm';
 import { alerts } from '../../src/database/tables/alerts';
 import { auditEntries } from '../../src/database/tables/audit';
 import { billPayments } from '../../src/database/tables/bill-payments';
@@ -9,16 +9,34 @@ import { riders } from '../../src/database/tables/riders';
 import { stores } from '../../src/database/tables/stores';
 import { withdrawals } from '../../src/database/tables/withdrawals';
 import { readTotals } from '../../src/services/bill-payments/summaries';
+import { billRules } from './bill-invariants';
 import { balanceRules, payoutRules } from './payout-invariants';
+import { attemptRules, newRewrites } from './provider';
+
+const addTo = (sets, key, value) => sets.set(key, (sets.get(key) ?? new Set()).add(value));
 
 function lookUp(rows, keyOf = (row) => row.entityId) {
   const groups = new Map();
-  for (const row of rows) groups.set(keyOf(row), [...(groups.get(keyOf(row)) ?? []), row]);
-  return (key) => groups.get(key) ?? [];
+  for (const row of rows) addTo(groups, keyOf(row), row);
+  return (key) => [...(groups.get(key) ?? [])];
+}
+
+/** What the provider and the platform still know after a restore: each record's refs and credits. */
+export const newMemory = () => ({ refs: new Map(), credits: new Map(), restoredIds: new Set() });
+
+export async function remember({ refs, credits, restoredIds }, { db }, restoredLives = []) {
+  const { entityId, ref } = paymentAttempts;
+  for (const one of await db.select({ entityId, ref }).from(paymentAttempts)) {
+    addTo(refs, one.entityId, one.ref);
+  }
+  for (const one of await db.select().from(changes).where(eq(changes.type, 'wallet.credited'))) {
+    addTo(credits, one.entityId, one.seq);
+  }
+  for (const id of restoredLives.flatMap(({ ids }) => ids)) restoredIds.add(id);
 }
 
 /** Checked after each round, since a later answer would hide the mistake. */
-export async function findUnfoundedFailures({ node, everFailed }, since) {
+export async function findUnfoundedFailures({ node, rewrites: { everFailed } }, since) {
   const { db } = node.context.database;
   const attempts = await db
     .select()
@@ -34,7 +52,13 @@ export async function findUnfoundedFailures({ node, everFailed }, since) {
 }
 
 /** Once all is quiet, holds every bill, payout and balance against the provider's own records. */
-export async function findViolations({ node: { context, provider }, earnings }) {
+export async function findViolations({
+  node: { context, provider },
+  earnings,
+  rewrites = newRewrites(),
+  beforeRestore: memory = newMemory(),
+}) {
+  await remember(memory, context.database);
   const all = (table) => context.database.db.select().from(table);
   const [bills, attempts, operations] = [
     await all(billPayments),
@@ -57,60 +81,27 @@ export async function findViolations({ node: { context, provider }, earnings }) 
         .map((rule) => `${subject}: ${rule}`),
     );
 
-  for (const bill of bills) {
-    const [ours, credits, feed] = [attemptsOf(bill.id), entriesOf(bill.id), feedOf(bill.id)];
-    const theirs = ours.map(({ ref }) => recordsOf(ref)[0]?.state ?? 'open');
-    const deliveries = theirs.filter((state) => state === 'delivered').length;
-    const history = feed
-      .filter(({ type }) => type === 'billPayment.changed')
-      .map(({ data }) => data);
-    const steps = history.slice(1).map((after, place) => [history[place], after]);
-    const audited = (action) => auditOf(bill.id).filter((entry) => entry.action === action).length;
-    const alerted = (category) =>
-      alertsOf(bill.id).filter((alert) => alert.category === category).length;
-    const unrefunded = deliveries > 0 ? 'success' : theirs.includes('open') ? 'pending' : 'failed';
-
-    hold(bill.id, {
-      'at most three attempts and one refund': ours.length <= 3 && credits.length <= 1,
-      'refunded is final': steps.every(
-        ([was, is]) => was.status !== 'refunded' || is.status === 'refunded',
-      ),
-      'actions commit only from failed': steps.every(
-        ([was, is]) =>
-          was.status === 'failed' ||
-          (is.attempts === was.attempts && (is.status !== 'refunded' || was.status === 'refunded')),
-      ),
-      "attempts end as the provider's records": ours.every(
-        ({ state }, place) => state === theirs[place],
-      ),
-      "the status follows the provider's records":
-        bill.status === (credits.length > 0 ? 'refunded' : unrefunded),
-      'the first attempt reaches the provider':
-        recordsOf(ours.find(({ number }) => number === 1).ref).length === 1,
-      'a credit is the full amount': credits.every(({ amount }) => amount === bill.amount),
-      'credit, feed and audit agree':
-        feed.filter(({ type }) => type === 'wallet.credited').length === credits.length &&
-        audited('billPayment.refund') === credits.length &&
-        audited('billPayment.retry') === ours.length - 1,
-      'alerts match the state':
-        alerted('billPaymentFailed') === Number(bill.status === 'failed') &&
-        alerted('billPaymentCase') === casesOf(bill.id).filter(({ closedAt }) => !closedAt).length,
-      'paying twice has a case': deliveries + credits.length <= 1 || casesOf(bill.id).length > 0,
-    });
-  }
-
+  const tracesOf = ({ id }) => ({
+    attempts: attemptsOf(id),
+    operations: [...(memory.refs.get(id) ?? [])].flatMap(recordsOf),
+    credits: memory.credits.get(id)?.size ?? 0,
+    wasRestored: memory.restoredIds.has(id),
+    entries: entriesOf(id).filter(({ kind }) => kind !== 'earning'),
+    cases: casesOf(id),
+    feed: feedOf(id),
+    audited: (action) => auditOf(id).filter((entry) => entry.action === action).length,
+    alerted: (category) => alertsOf(id).filter((alert) => alert.category === category).length,
+  });
   const requests = await all(withdrawals);
-  for (const request of requests) {
-    const { id } = request;
-    const traces = {
-      attempts: attemptsOf(id),
-      entries: entriesOf(id),
-      cases: casesOf(id),
-      audit: auditOf(id),
-      alerts: alertsOf(id),
-      feed: feedOf(id),
-    };
-    hold(id, payoutRules(request, traces, recordsOf(traces.attempts[0]?.ref)[0]));
+  for (const bill of bills) hold(bill.id, billRules(bill, tracesOf(bill)));
+  for (const request of requests) hold(request.id, payoutRules(request, tracesOf(request)));
+  for (const attempt of attempts) {
+    const { entityId, number, ref } = attempt;
+    const itsCases = casesOf(entityId).filter((one) => one.ref === ref);
+    hold(
+      `${entityId}, attempt ${number}`,
+      attemptRules(attempt, recordsOf(ref)[0], itsCases, rewrites),
+    );
   }
   const ofOwner = [[...earnings.values()], requests, ledger].map((rows) =>
     lookUp(rows, ({ ownerId }) => ownerId),
@@ -122,8 +113,8 @@ export async function findViolations({ node: { context, provider }, earnings }) 
   const known = new Set(attempts.map(({ ref }) => ref));
   hold('provider', {
     'every operation is one of ours': operations.every(({ ref }) => known.has(ref)),
-    'an honest provider is never accused': cases.every(({ cause }) =>
-      cause.startsWith('delivered'),
+    'no operation stays unexplained': cases.every(
+      ({ cause, closedAt }) => cause !== 'unknownOperation' || closedAt,
     ),
   });
   const dayOf = ({ createdAt }) => businessDayOf(createdAt, context.settings.timeZone);
@@ -135,7 +126,13 @@ export async function findViolations({ node: { context, provider }, earnings }) 
         sumMoney([delivered, refunded, pending, owed]) ===
         sumMoney(ofDay.map(({ amount }) => amount)),
       'refunds are the ledger':
-        refunded === sumMoney(ofDay.flatMap(({ id }) => entriesOf(id)).map(({ amount }) => amount)),
+        refunded ===
+        sumMoney(
+          ofDay
+            .flatMap(({ id }) => entriesOf(id))
+            .filter(({ kind }) => kind === 'refund')
+            .map(({ amount }) => amount),
+        ),
     });
   }
   const ended = lookUp(requests, ({ status }) => status);
@@ -151,6 +148,8 @@ export async function findViolations({ node: { context, provider }, earnings }) 
     processing: ended('processing').length,
     rejected: ended('rejected').length,
     payoutCases: about('withdrawal', cases),
+    debits: ledger.filter(({ kind }) => kind === 'debit').length,
+    closedCases: cases.filter(({ closedBy }) => closedBy).length,
   };
   return { violations, counts };
 }
