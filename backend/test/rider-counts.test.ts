@@ -1,51 +1,78 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { acceptedOrder, onlineRider, readOrder, readRider } from './support/dispatch';
+import { acceptedOrder, createOrder, onlineRider, readOrder, readRider } from './support/dispatch';
 import { useWorld } from './support/world';
 
 const world = useWorld();
 
 const RIDERS = 2;
 const ORDERS = 8;
-const anyRider = fc.nat(RIDERS - 1);
-const anyOrder = fc.nat(ORDERS - 1);
+const reason = 'By chance';
 
-const assignment = fc.record({
-  order: anyOrder,
-  rider: anyRider,
-  replaces: fc.option(anyRider, { freq: 2 }),
-});
-const transition = fc.record({
-  order: anyOrder,
-  to: fc.constantFrom('accepted', 'pickedUp', 'pickedUp', 'completed', 'completed', 'cancelled'),
-  byPlatform: fc.boolean(),
-});
-const burst = fc.array(fc.oneof({ arbitrary: assignment, weight: 2 }, transition), {
-  minLength: 4,
-  maxLength: 10,
-});
+const staff = (id, action, body) => world.ops.post(`/orders/${id}/${action}`, body);
+const platform = (id, action, body) =>
+  world.platform.post(`/platform/orders/${id}/${action}`, body);
+const bulk = (action, item) => world.ops.post('/orders/bulk', { action, reason, items: [item] });
 
-function send({ order, rider, replaces, to, byPlatform }, orders, riders) {
-  const path = `/orders/${orders[order].id}`;
-  if (!to) {
-    const body = { riderId: riders[rider].id, replacesRiderId: riders[replaces]?.id };
-    return world.ops.post(`${path}/assign`, body);
-  }
-  const [caller, prefix] = byPlatform ? [world.platform, '/platform'] : [world.ops, ''];
-  return caller.post(`${prefix}${path}/transition`, { to, reason: 'By chance' });
+const requests = {
+  assign: ({ id, riderId }) => staff(id, 'assign', { riderId }),
+  reassign: ({ id, riderId, otherId }) =>
+    staff(id, 'assign', { riderId, replacesRiderId: otherId }),
+  handOver: ({ id, riderId, otherId }) =>
+    staff(id, 'hand-over', { riderId, replacesRiderId: otherId, reason }),
+  reserve: ({ id, riderId }) => staff(id, 'reserve', { riderId }),
+  transition: ({ id, to }) => staff(id, 'transition', { to, reason }),
+  notDelivered: ({ id }) =>
+    staff(id, 'transition', { to: 'completed', undeliveredReason: 'refused' }),
+  bulkAssign: ({ id, riderId }) => bulk('assign', { id, riderId }),
+  bulkTransition: ({ id, to }) => bulk(to === 'cancelled' ? 'cancel' : 'accept', { id }),
+  report: ({ id, to }) => platform(id, 'transition', { to }),
+  riderReport: ({ id, to, riderId, at }) => platform(id, 'transition', { to, riderId, at }),
+  decline: ({ id, riderId }) => platform(id, 'decline', { riderId }),
+  amend: ({ id, at }) => world.platform.patch(`/platform/orders/${id}`, { scheduledFor: at }),
+};
+
+const action = fc.record({
+  kind: fc.constantFrom(...Object.keys(requests)),
+  order: fc.nat(ORDERS - 1),
+  rider: fc.nat(RIDERS - 1),
+  to: fc.constantFrom(
+    'accepted',
+    'accepted',
+    'pickedUp',
+    'pickedUp',
+    'pickedUp',
+    'completed',
+    'cancelled',
+  ),
+  at: fc.constantFrom('2030-03-14T09:00:00Z', '2030-03-16T09:00:00Z'),
+});
+const burst = fc.array(action, { minLength: 6, maxLength: 12 });
+
+function send({ kind, order, rider, ...fields }, orders, riders) {
+  const otherId = riders[(rider + 1) % RIDERS].id;
+  return requests[kind]({ id: orders[order].id, riderId: riders[rider].id, otherId, ...fields });
 }
 
-test("after any bursts of actions, a rider's count is their active orders, 3 at most", async () => {
-  const reached = { activeOrderCount: 0, completedCount: 0 };
+test("after any bursts of steps and reports, a rider's count is their active orders", async () => {
+  const reached = { fullRider: false, transitions: new Set() };
 
-  async function expectCountsRight(orders, riders) {
+  async function expectConsistent(orders, riders) {
     const current = await Promise.all(orders.map((order) => readOrder(world, order)));
     for (const rider of await Promise.all(riders.map((one) => readRider(world, one)))) {
       const held = (...statuses) =>
         current.filter(({ riderId, status }) => riderId === rider.id && statuses.includes(status));
       expect(rider.activeOrderCount).toBe(held('assigned', 'pickedUp').length);
       expect(rider.completedCount).toBe(held('completed').length);
-      for (const count in reached) reached[count] = Math.max(reached[count], rider[count]);
+      reached.fullRider ||= rider.activeOrderCount === 3;
+    }
+    for (const { events, status } of current) {
+      const column = (field) => events.map((event) => event[field]);
+      expect([...column('fromStatus'), status]).toEqual(['pending', ...column('toStatus')]);
+      expect(column('at')).toEqual(column('at').sort());
+      for (const { fromStatus, toStatus, staffId } of events) {
+        reached.transitions.add(`${fromStatus} ${toStatus} ${staffId ? 'staff' : 'platform'}`);
+      }
     }
   }
 
@@ -53,16 +80,36 @@ test("after any bursts of actions, a rider's count is their active orders, 3 at 
     fc.array(burst, { minLength: 10, maxLength: 10 }),
     async (bursts) => {
       const riders = await Promise.all(Array.from({ length: RIDERS }, () => onlineRider(world)));
-      const orders = await Promise.all(Array.from({ length: ORDERS }, () => acceptedOrder(world)));
+      const orders = await Promise.all(
+        Array.from({ length: ORDERS }, (_, index) =>
+          (index < 2 ? createOrder : acceptedOrder)(world),
+        ),
+      );
       for (const actions of bursts) {
-        const replies = await Promise.all(actions.map((action) => send(action, orders, riders)));
+        const replies = await Promise.all(actions.map((one) => send(one, orders, riders)));
         for (const { status } of replies) expect([200, 409]).toContain(status);
-        await expectCountsRight(orders, riders);
+        await expectConsistent(orders, riders);
       }
     },
   );
   await fc.assert(property, { seed: 20300315, numRuns: 10, unbiased: true, endOnFailure: true });
 
-  expect(reached.activeOrderCount).toBe(3);
-  expect(reached.completedCount).toBeGreaterThan(0);
+  // The runs took every legal transition, and no other.
+  const byEither = [
+    'pending accepted',
+    'pending cancelled',
+    'accepted cancelled',
+    'assigned accepted',
+    'assigned cancelled',
+    'assigned pickedUp',
+    'pickedUp completed',
+  ];
+  const byStaff = [...byEither, 'accepted assigned', 'assigned assigned', 'pickedUp pickedUp'];
+  expect(reached).toEqual({
+    fullRider: true,
+    transitions: new Set([
+      ...byStaff.map((one) => `${one} staff`),
+      ...byEither.map((one) => `${one} platform`),
+    ]),
+  });
 }, 180_000);

@@ -10,6 +10,7 @@ import { storesApplying } from './simulator/applicants';
 import { billPayers } from './simulator/bill-payers';
 import { customers } from './simulator/customers';
 import { colleague } from './simulator/colleague';
+import { mishaps } from './simulator/mishaps';
 import { ridersOnTheRoad } from './simulator/riders';
 import { ridersCashingOut } from './simulator/withdrawals';
 
@@ -29,6 +30,7 @@ export const actors: Actor[] = [
   ridersOnTheRoad,
   customers,
   colleague,
+  mishaps,
   billPayers,
   ridersCashingOut,
   storesApplying,

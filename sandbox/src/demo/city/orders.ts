@@ -1,14 +1,27 @@
 import {
+  businessDayOf,
+  HOUR,
   isService,
   multiplyMoney,
+  shift,
+  shiftDay,
+  spanOfDay,
   sumMoney,
+  type Instant,
   type Money,
   type NewOrder,
   type OrderItem,
   type Vertical,
 } from '@delivery-ops/domain';
 import type { Chance } from '../chance';
-import { addressIn, allDistricts, CITY_CURRENCY, districtNear, type District } from './districts';
+import {
+  addressIn,
+  allDistricts,
+  CITY_CURRENCY,
+  CITY_TIME_ZONE,
+  districtNear,
+  type District,
+} from './districts';
 import { customerNumber } from './people';
 import { cityStores } from './stores';
 
@@ -88,6 +101,13 @@ function itemsFor(vertical: Vertical, chance: Chance): OrderItem[] {
   }));
 }
 
+const voucher: OrderItem = { name: 'Voucher', qty: 1, price: '-500.00' };
+
+export function tomorrowAt(hour: number, now: Instant): Instant {
+  const tomorrow = shiftDay(businessDayOf(now, CITY_TIME_ZONE), 1);
+  return shift(spanOfDay(tomorrow, CITY_TIME_ZONE).from, hour * HOUR);
+}
+
 const FIRST_CODE = 10_000;
 
 /** The city's order with this number. Later orders draw on more customers, as the city grows. */
@@ -102,7 +122,7 @@ export function madeUpOrder(
   );
   const store = sellers.length > 0 ? chance.pick(sellers) : undefined;
   const district = store?.district ?? near;
-  const items = itemsFor(vertical, chance);
+  const items = [...itemsFor(vertical, chance), ...(number % 9 === 0 ? [voucher] : [])];
   return {
     id: `order-${number}`,
     code: `LG-${FIRST_CODE + number}`,

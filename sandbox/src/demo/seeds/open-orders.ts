@@ -1,16 +1,6 @@
-import {
-  businessDayOf,
-  HOUR,
-  MINUTE,
-  shift,
-  shiftDay,
-  spanOfDay,
-  type Instant,
-  type Vertical,
-} from '@delivery-ops/domain';
+import { MINUTE, shift, type Instant, type Vertical } from '@delivery-ops/domain';
 import type { Chance } from '../chance';
-import { CITY_TIME_ZONE } from '../city/districts';
-import { madeUpOrder } from '../city/orders';
+import { madeUpOrder, tomorrowAt } from '../city/orders';
 import { cityRiders } from '../city/riders';
 import type { OrderStory, Step } from './order-story';
 import { DISPATCHER_ID } from './staff';
@@ -22,12 +12,23 @@ interface OpenOrder {
   minutesOld: number;
   stepsTaken: number;
   riderId?: string;
-  isForTomorrow?: boolean;
+  /** The hour of tomorrow that it is booked for. */
+  hour?: number;
+  followUp?: string;
 }
 
 /** What a newcomer finds, oldest first. `rider-1` is at capacity and `rider-6` has gone offline. */
 const openingScene: OpenOrder[] = [
-  { vertical: 'cleaning', minutesOld: 50, stepsTaken: 1, isForTomorrow: true },
+  { vertical: 'cleaning', minutesOld: 88, stepsTaken: 1, hour: 9 },
+  {
+    vertical: 'store',
+    minutesOld: 84,
+    stepsTaken: 3,
+    riderId: 'rider-6',
+    followUp: 'The rider does not answer. Hand the order over.',
+  },
+  { vertical: 'cleaning', minutesOld: 71, stepsTaken: 1, hour: 9 },
+  { vertical: 'cleaning', minutesOld: 50, stepsTaken: 1, hour: 14 },
   { vertical: 'skincare', minutesOld: 34, stepsTaken: 3, riderId: 'rider-32' },
   { vertical: 'store', minutesOld: 26, stepsTaken: 2, riderId: 'rider-6' },
   { vertical: 'food', minutesOld: 24, stepsTaken: 3, riderId: 'rider-13' },
@@ -45,17 +46,17 @@ const openingScene: OpenOrder[] = [
 ];
 
 export function openOrders(now: Instant, firstNumber: number, chance: Chance): OrderStory[] {
-  const tomorrow = spanOfDay(shiftDay(businessDayOf(now, CITY_TIME_ZONE), 1), CITY_TIME_ZONE);
-  return openingScene.map(({ vertical, minutesOld, stepsTaken, riderId, isForTomorrow }, index) => {
+  return openingScene.map((open, index) => {
+    const { vertical, minutesOld, stepsTaken, riderId, hour, followUp } = open;
     const rider = cityRiders.find(({ id }) => id === riderId) ?? chance.pick(cityRiders);
     const createdAt = shift(now, -minutesOld * MINUTE);
     const order = madeUpOrder(firstNumber + index, chance, vertical, rider.home);
-    if (isForTomorrow) order.scheduledFor = shift(tomorrow.from, 10 * HOUR);
+    if (hour) order.scheduledFor = tomorrowAt(hour, now);
     const steps = pipeline.slice(0, stepsTaken).map((action, position): Step => ({
       action,
       at: shift(createdAt, ((position + 1) * minutesOld * MINUTE) / 4),
       staffId: action === 'pickUp' ? undefined : DISPATCHER_ID,
     }));
-    return { order, createdAt, rider, steps };
+    return { order, createdAt, rider, steps, followUp };
   });
 }

@@ -13,8 +13,10 @@ import {
   type Instant,
   type NewOrder,
   type OrderAction,
+  type UndeliveredReason,
 } from '@delivery-ops/domain';
 import type { CityRider } from '../city/riders';
+import { DISPATCHER_ID } from './staff';
 
 export interface Step {
   action: Extract<OrderAction, 'accept' | 'assign' | 'pickUp' | 'complete' | 'cancel'>;
@@ -22,6 +24,7 @@ export interface Step {
   /** Absent when the platform reported the step. */
   staffId?: string;
   reason?: string;
+  undeliveredReason?: UndeliveredReason;
 }
 
 export interface OrderStory {
@@ -29,6 +32,7 @@ export interface OrderStory {
   createdAt: Instant;
   rider: CityRider;
   steps: Step[];
+  followUp?: string;
 }
 
 interface OrderRows {
@@ -44,6 +48,7 @@ export function rowsOf({
   createdAt,
   rider,
   steps,
+  followUp,
 }: OrderStory): OrderRows {
   const statusAfter = (step?: Step) => (step ? orderSteps[step.action].to : 'pending');
   const last = steps.at(-1);
@@ -53,23 +58,37 @@ export function rowsOf({
     step.action === 'assign'
       ? describeAssignment(order, step.action, { to: rider.name })
       : describeTransition(order, step.action, step);
-  const wasPaid = order.paymentState === 'paid' || status === 'completed';
+  const hasFailed = status === 'cancelled' || last?.undeliveredReason !== undefined;
+  const wasPaid = order.paymentState === 'paid' || (status === 'completed' && !hasFailed);
+  const updatedAt = last?.at ?? createdAt;
+  const notes: OrderRows['notes'] = note ? [{ orderId: order.id, text: note, at: createdAt }] : [];
+  if (followUp) {
+    notes.push({
+      orderId: order.id,
+      kind: 'followUp',
+      text: followUp,
+      staffId: DISPATCHER_ID,
+      at: updatedAt,
+    });
+  }
   return {
     order: {
       ...order,
       searchKeys: searchKeysOfCode(order.code),
       status,
       version: 1 + steps.length,
-      paymentState: !wasPaid ? 'unpaid' : status === 'cancelled' ? 'refunded' : 'paid',
+      paymentState: !wasPaid ? 'unpaid' : hasFailed ? 'refunded' : 'paid',
       riderId: steps.some(({ action }) => action === 'assign') ? rider.id : null,
       cancelReason: last?.reason,
+      undeliveredReason: last?.undeliveredReason,
+      followUpNote: followUp,
       intakeDigest: digestOf(order.id),
       waitingSince: waitStart(createdAt, order.scheduledFor ?? null),
       dueAt: dueTimeOf({ ...order, createdAt }),
       pickedUpAt: timeOf('pickUp'),
       completedAt: timeOf('complete'),
       createdAt,
-      updatedAt: last?.at ?? createdAt,
+      updatedAt,
     },
     events: steps.map((step, index) => ({
       orderId: order.id,
@@ -79,7 +98,7 @@ export function rowsOf({
       note: describe(step).note,
       at: step.at,
     })),
-    notes: note ? [{ orderId: order.id, text: note, at: createdAt }] : [],
+    notes,
     audit: steps.flatMap((step) =>
       step.staffId ? { ...describe(step).audited, staffId: step.staffId, at: step.at } : [],
     ),

@@ -6,6 +6,7 @@ import {
   shift,
   shiftDay,
   spanOfDay,
+  undeliveredReasons,
   type Instant,
   type NewOrder,
 } from '@delivery-ops/domain';
@@ -82,6 +83,10 @@ function stepsOf(order: NewOrder, createdAt: Instant, chance: Chance): Step[] {
     accept,
     { action: 'assign', at: after(0.5, 5), staffId },
     { action: 'pickUp', at: after(5, 15) },
-    { action: 'complete', at: isService(order.vertical) ? after(35, 65) : after(9, 26) },
+    {
+      action: 'complete',
+      at: isService(order.vertical) ? after(35, 65) : after(9, 26),
+      undeliveredReason: chance.happens(0.015) ? chance.pick(undeliveredReasons) : undefined,
+    },
   ];
 }

@@ -16,6 +16,7 @@ export interface Scene {
   db: Db;
   platform: Caller;
   dispatcher: Caller;
+  partnerManager: Caller;
 }
 
 /** Someone in the city, who takes a turn at start-up and then at this interval. */

@@ -1,11 +1,12 @@
 import { orders } from '@delivery-ops/backend/database/tables/orders';
 import { HOUR, MINUTE, SECOND, shift, waitingOrderStatuses } from '@delivery-ops/domain';
-import { and, eq, inArray, lt } from 'drizzle-orm';
-import { madeUpOrder } from '../city/orders';
+import { and, eq, gt, inArray, lt } from 'drizzle-orm';
+import { madeUpOrder, tomorrowAt } from '../city/orders';
 import type { Actor, Scene } from './actor';
 
 const FEWEST_WAITING = 6;
 const MOST_WAITING = 14;
+const MOST_BOOKED = 5;
 const PATIENCE_MS = 2 * HOUR;
 const REFUND_DELAY_MS = 5 * MINUTE;
 
@@ -16,12 +17,19 @@ export const customers: Actor = {
   name: 'customers',
   everyMs: 10 * SECOND,
   async takeTurn(scene) {
-    const { db, chance, platform } = scene;
+    const { db, now, chance, platform } = scene;
     await giveUpWaiting(scene);
     await receiveRefunds(scene);
-    const waiting = await db.$count(orders, isWaiting);
+    const booked = await db.$count(orders, and(isWaiting, gt(orders.waitingSince, now)));
+    const waiting = (await db.$count(orders, isWaiting)) - booked;
+    const number = (await db.$count(orders)) + 1;
     if (waiting < FEWEST_WAITING || (waiting < MOST_WAITING && chance.happens(0.2))) {
-      await platform('receiveOrder', { body: madeUpOrder((await db.$count(orders)) + 1, chance) });
+      await platform('receiveOrder', { body: madeUpOrder(number, chance) });
+    } else if (booked < MOST_BOOKED && chance.happens(0.02)) {
+      const scheduledFor = tomorrowAt(chance.whole(9, 15), now);
+      await platform('receiveOrder', {
+        body: { ...madeUpOrder(number, chance, 'cleaning'), scheduledFor },
+      });
     }
   },
 };
@@ -43,11 +51,7 @@ async function receiveRefunds({ db, now, platform }: Scene): Promise<void> {
     .select({ id: orders.id })
     .from(orders)
     .where(
-      and(
-        eq(orders.status, 'cancelled'),
-        eq(orders.paymentState, 'refundDue'),
-        lt(orders.updatedAt, shift(now, -REFUND_DELAY_MS)),
-      ),
+      and(eq(orders.paymentState, 'refundDue'), lt(orders.updatedAt, shift(now, -REFUND_DELAY_MS))),
     );
   for (const params of due) {
     await platform('reportOrderPayment', { params, body: { paymentState: 'refunded' } });

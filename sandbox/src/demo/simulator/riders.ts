@@ -7,6 +7,7 @@ import {
   MINUTE,
   SECOND,
   shift,
+  undeliveredReasons,
   type Coordinates,
   type RiderPosition,
 } from '@delivery-ops/domain';
@@ -14,6 +15,7 @@ import { inArray } from 'drizzle-orm';
 import { spotIn } from '../city/districts';
 import { cityRiders } from '../city/riders';
 import type { Actor, Scene } from './actor';
+import { breakdownNote } from './mishaps';
 
 type Job = typeof orders.$inferSelect;
 
@@ -21,6 +23,7 @@ const BUSY_KM_PER_TURN = 0.1;
 const IDLE_KM_PER_TURN = 0.02;
 /** Long enough for a person to take the next step themselves. */
 const SHORTEST_LEG_MS = 4 * MINUTE;
+const REPAIR_MS = 75 * MINUTE;
 
 const onShift = cityRiders.filter((rider) => ['working', 'weakSignal'].includes(rider.shift));
 
@@ -37,10 +40,14 @@ export const ridersOnTheRoad: Actor = {
       .orderBy(orders.seq);
 
     const positions: RiderPosition[] = [];
-    for (const { id, home, shift: state } of onShift) {
+    for (const { id, name, home, shift: state } of onShift) {
       const known = lastKnown.find((rider) => rider.id === id);
       const here = { lat: known?.lat ?? home.lat, lng: known?.lng ?? home.lng };
       const job = jobs.find(({ riderId }) => riderId === id);
+      if (job?.followUpNote === breakdownNote(name) && job.updatedAt > shift(now, -REPAIR_MS)) {
+        positions.push({ riderId: id, online: false });
+        continue;
+      }
       const next = job
         ? stepTowards(here, nextStop(job), BUSY_KM_PER_TURN)
         : stepTowards(here, spotIn(home, chance), IDLE_KM_PER_TURN);
@@ -64,12 +71,17 @@ function stepTowards(from: Coordinates, to: Coordinates, km: number): Coordinate
   };
 }
 
-async function reportArrival(job: Job, { now, platform }: Scene): Promise<void> {
+async function reportArrival(job: Job, { now, chance, platform }: Scene): Promise<void> {
   if (job.updatedAt > shift(now, -SHORTEST_LEG_MS) || (job.scheduledFor ?? now) > now) return;
   const params = { id: job.id };
-  const to = job.status === 'assigned' ? 'pickedUp' : 'completed';
-  if (to === 'completed' && job.paymentState === 'unpaid') {
+  const forgotToStart = isService(job.vertical) && chance.happens(0.3);
+  const to = job.status === 'assigned' && !forgotToStart ? 'pickedUp' : 'completed';
+  const fails = job.status === 'pickedUp' && chance.happens(0.06);
+  const undeliveredReason = fails ? chance.pick(undeliveredReasons) : undefined;
+  if (to === 'completed' && !fails && job.paymentState === 'unpaid') {
     await platform('reportOrderPayment', { params, body: { paymentState: 'paid' } });
   }
-  await platform('reportOrderStatus', { params, body: { to } });
+  const at = shift(now, -chance.whole(0, 60) * SECOND);
+  const riderId = job.riderId ?? undefined;
+  await platform('reportOrderStatus', { params, body: { to, undeliveredReason, riderId, at } });
 }

@@ -30,7 +30,8 @@ export async function startSimulator(context: Context, origin: string): Promise<
     db: database.db,
     chance: chanceFrom(clock.now()),
     platform: callerOf(origin, () => Promise.resolve(key)),
-    dispatcher: callerOf(origin, dispatcherToken(context)),
+    dispatcher: callerOf(origin, tokenOf(context, dispatcher.email)),
+    partnerManager: callerOf(origin, tokenOf(context, 'partners@example.test')),
   };
   const play = (actor: Actor): Promise<void> => actor.takeTurn({ ...cast, now: clock.now() });
   const scheduler = new Scheduler(
@@ -51,13 +52,13 @@ async function replaceKey({ database, clock }: Context): Promise<string> {
   return key;
 }
 
-function dispatcherToken(context: Context): () => Promise<string> {
+function tokenOf(context: Context, email: string): () => Promise<string> {
   let held = { token: '', renewAt: '' };
   return async () => {
     const now = context.clock.now();
     if (held.renewAt <= now) {
       const { accessToken } = await transact(context, (write) =>
-        startSession(write, { issuer: STAND_IN_ISSUER, subject: subjectOf(dispatcher.email) }),
+        startSession(write, { issuer: STAND_IN_ISSUER, subject: subjectOf(email) }),
       );
       held = { token: accessToken, renewAt: shift(now, SIGN_IN_EVERY_MS) };
     }
