@@ -42,6 +42,9 @@ ALTER TABLE "ledger_entries" DROP CONSTRAINT "ledger_entries_once";
 --> statement-breakpoint
 ALTER TABLE "payment_attempts" ALTER COLUMN "next_check_at" DROP NOT NULL;
 --> statement-breakpoint
+-- Under its old name, a 0.1.0 node left running could still read open attempts and send them.
+ALTER TABLE "payment_attempts" RENAME COLUMN "checks" TO "check_count";
+--> statement-breakpoint
 DROP INDEX "payment_attempts_due";
 --> statement-breakpoint
 
@@ -105,6 +108,15 @@ JOIN withdrawals ON withdrawals.id = entity_id
 CROSS JOIN (VALUES ('adjustment', 1), ('debit', -1)) AS entry (kind, sign)
 WHERE cause = 'deliveredAfterRelease' AND outcome = 'recovered' AND state = 'delivered'
 ORDER BY closed_at, entry.kind;
+--> statement-breakpoint
+
+-- Replies kept for repeated requests get the fields that their routes now promise.
+UPDATE stored_replies SET reply = reply::jsonb || jsonb_build_object(
+  'ownerIsSuspended', false, 'rejectionReason', reply -> 'reason', 'payoutSteps', '[]'::jsonb)
+WHERE reply -> 'ownerHasOpenCase' IS NOT NULL;
+--> statement-breakpoint
+UPDATE stored_replies SET reply = reply::jsonb || '{"finding": "The provider was asked."}'
+WHERE reply -> 'hasToken' IS NOT NULL;
 --> statement-breakpoint
 
 -- The server takes these up as soon as it starts.

@@ -88,6 +88,26 @@ describe('Intake', () => {
     );
     expect(sent.request).toContain(ref);
   });
+
+  test("a store's first account is no change of account", async () => {
+    const address = { lat: 6.5, lng: 3.35, text: '4 Market Road' };
+    const profile = {
+      name: 'Palm',
+      verticals: ['store'],
+      phone: '+2348000000003',
+      commissionPct: 15,
+    };
+    const save = (accountNumber) => {
+      const bank = accountNumber && { bankCode: '058', accountNumber };
+      return ok(world.platform.put('/platform/stores/palm', { ...profile, address, bank }));
+    };
+    await save();
+    await save(ACCOUNT);
+    const request = await ok(ask({ ownerType: 'store', ownerId: 'palm' }, '10'));
+    expect(request.bankChangedAt).toBeNull();
+    await save('9999990000');
+    expect((await read(request)).bankChangedAt).not.toBeNull();
+  });
 });
 
 describe('Deciding', () => {
@@ -150,6 +170,63 @@ describe('Deciding', () => {
   });
 });
 
+describe('Many at once', () => {
+  test('each approval holds to the limit and the balance as if alone, also when repeated', async () => {
+    const [shared, rich] = [await riderWith('300'), await riderWith('2000')];
+    const items = [];
+    for (const [owner, amount] of [
+      [shared, '200'],
+      [shared, '200'],
+      [rich, '500.01'],
+      [rich, '500'],
+      [rich, '500'],
+    ]) {
+      items.push({ id: (await ok(ask(owner, amount))).id });
+    }
+    const key = { 'idempotency-key': 'monday' };
+    const bulk = () =>
+      ok(world.finance.post('/withdrawals/bulk', { action: 'approve', items }, key));
+    const before = (await world.provider.list()).length;
+
+    const { results } = await bulk();
+    expect(results).toMatchObject([
+      { ok: true },
+      { ok: false, message: expect.stringContaining('has only ₦100.00') },
+      { ok: false, message: 'Needs super admin' },
+      { ok: true },
+      { ok: true },
+    ]);
+    expect(await bulk()).toEqual({ results });
+    await world.advance(0);
+    const statuses = (await Promise.all(items.map(read))).map(({ status }) => status);
+    expect(statuses).toEqual(['paid', 'pending', 'pending', 'paid', 'paid']);
+    expect(await world.provider.list()).toHaveLength(before + 3);
+  });
+
+  test('pending ones come oldest first, with a total and what is odd about their owners', async () => {
+    const [suspended, moved] = [await riderWith('300'), await riderWith('300')];
+    const requests = [await ok(ask(suspended, '10')), await ok(ask(moved, '20'))];
+    await ok(world.ops.post(`/riders/${suspended.ownerId}/suspend`));
+    await ok(saveRider(moved.ownerId, '9999990000'));
+
+    const pending = [];
+    for (let cursor = ''; cursor !== null;) {
+      const path = `/withdrawals?status=pending&oldestFirst=true&limit=2&cursor=${cursor}`;
+      const page = await ok(world.finance.get(path));
+      pending.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    expect(pending.slice(-2)).toMatchObject([
+      { id: requests[0].id, ownerIsSuspended: true, bankChangedAt: null },
+      { id: requests[1].id, ownerIsSuspended: false, bankChangedAt: expect.any(String) },
+    ]);
+    expect(await ok(world.finance.get('/withdrawals/pending/total'))).toEqual({
+      count: pending.length,
+      amount: pending.reduce((sum, { amount }) => sum + Number(amount), 0).toFixed(2),
+    });
+  });
+});
+
 describe('A payout', () => {
   test.each(['deliverSilently', 'loseRequest'])('holds its reserve through %s', async (outcome) => {
     const request = await payout(await riderWith('300'), '120', outcome);
@@ -164,11 +241,13 @@ describe('A payout', () => {
     });
   });
 
-  test('that is reversed after being paid fails, and returns the amount', async () => {
+  test('that is reversed after being paid returns the amount, and keeps both steps', async () => {
     const request = await payout(await riderWith('300'), '120', 'deliver');
+    expect(request.payoutSteps).toMatchObject([{ state: 'delivered' }]);
     expect(await providerSays(request, 'reversed')).toMatchObject({
       status: 'failed',
       availableBalance: '300.00',
+      payoutSteps: [...request.payoutSteps, { state: 'reversed' }],
     });
   });
 

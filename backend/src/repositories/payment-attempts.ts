@@ -76,7 +76,7 @@ export const leaseDueAttempts = preparedQuery(
       .for('no key update', { skipLocked: true });
     return db
       .update(attempts)
-      .set({ nextCheckAt: slots.until, checks: sql`${attempts.checks} + 1` })
+      .set({ nextCheckAt: slots.until, checkCount: sql`${attempts.checkCount} + 1` })
       .where(isAnyOf(attempts.ref, sql`array${due}`))
       .returning();
   },

@@ -1,9 +1,9 @@
 import type { Instant, Money, WithdrawalStatus } from '@delivery-ops/domain';
-import { and, count, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import type { Db } from '../database/database';
-import { isAnyOf, isOneOf, isoTime, lookUp } from '../database/expressions';
-import { newestFirst, type PageWindow } from '../database/paging';
+import { and, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { drizzleOptions } from '../database/database';
+import { isAnyOf, isOneOf, isoTime, lookUp, tally } from '../database/expressions';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentAttempts, paymentCases } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
@@ -11,6 +11,7 @@ import { stores } from '../database/tables/stores';
 import { withdrawals } from '../database/tables/withdrawals';
 import { attemptLogOf, isAttemptOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
+import { observationsOf } from './payment-history';
 import { staffNameOf } from './staff';
 
 export type WithdrawalRow = typeof withdrawals.$inferSelect;
@@ -27,59 +28,65 @@ const ownedByRider = and(
 const ofOwner = (column: 'name' | 'balance' | 'bankChangedAt') =>
   sql`coalesce(${lookUp(stores[column], ownedByStore)}, ${lookUp(riders[column], ownedByRider)})`;
 
+const sibling = alias(withdrawals, 'sibling');
+const openCasesOfOwner = new QueryBuilder(drizzleOptions)
+  .select({ id: paymentCases.id })
+  .from(paymentCases)
+  .innerJoin(sibling, eq(sibling.id, paymentCases.entityId))
+  .where(
+    and(
+      isNull(paymentCases.closedAt),
+      isOneOf(paymentCases.entityType, ['withdrawal']),
+      eq(sibling.ownerType, withdrawals.ownerType),
+      eq(sibling.ownerId, withdrawals.ownerId),
+    ),
+  );
+
+const ownerStatus = sql`coalesce(
+  ${lookUp(stores.reviewStatus, ownedByStore)}, ${lookUp(riders.status, ownedByRider)})`;
+
 const listedColumns = {
   ...getTableColumns(withdrawals),
   ownerName: sql<string>`${ofOwner('name')}`,
+  ownerIsSuspended: sql<boolean>`${ownerStatus} = 'suspended'`,
+  ownerHasOpenCase: sql<boolean>`${exists(openCasesOfOwner)}`,
+  bankChangedAt: sql<Instant | null>`${isoTime(ofOwner('bankChangedAt'))}`,
   availableBalance: sql<Money>`${ofOwner('balance')}`,
   providerRef: lookUp(paymentAttempts.providerRef, isAttemptOf('withdrawal', withdrawals.id)),
 };
-
-const newest = newestFirst(withdrawals.createdAt, withdrawals.seq);
 
 interface WithdrawalSearch extends PageWindow {
   /** One status is kept apart from a list, because only then does its index give the order. */
   status?: WithdrawalStatus;
   statuses?: WithdrawalStatus[];
+  oldestFirst?: true;
 }
 
-export const searchWithdrawals = preparedQuery((db, slots: Slots<WithdrawalSearch>) =>
-  db
+export const searchWithdrawals = preparedQuery((db, slots: Slots<WithdrawalSearch>) => {
+  const sort = (slots.oldestFirst ? oldestFirst : newestFirst)(
+    withdrawals.createdAt,
+    withdrawals.seq,
+  );
+  return db
     .select(listedColumns)
     .from(withdrawals)
     .where(
       and(
         slots.status && eq(withdrawals.status, slots.status),
         slots.statuses && isAnyOf(withdrawals.status, slots.statuses),
-        newest.after(slots),
+        sort.after(slots),
       ),
     )
-    .orderBy(...newest.orderBy)
-    .limit(slots.rowCount),
-);
-
-function openCasesOfOwner(db: Db) {
-  const sibling = alias(withdrawals, 'sibling');
-  return db
-    .select({ id: paymentCases.id })
-    .from(paymentCases)
-    .innerJoin(sibling, eq(sibling.id, paymentCases.entityId))
-    .where(
-      and(
-        isNull(paymentCases.closedAt),
-        isOneOf(paymentCases.entityType, ['withdrawal']),
-        eq(sibling.ownerType, withdrawals.ownerType),
-        eq(sibling.ownerId, withdrawals.ownerId),
-      ),
-    );
-}
+    .orderBy(...sort.orderBy)
+    .limit(slots.rowCount);
+});
 
 export const findWithdrawalDetail = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...listedColumns,
       decidedByName: staffNameOf(withdrawals.decidedBy),
-      bankChangedAt: sql<Instant | null>`${isoTime(ofOwner('bankChangedAt'))}`,
-      ownerHasOpenCase: sql<boolean>`${exists(openCasesOfOwner(db))}`,
+      observations: observationsOf('withdrawal', withdrawals.id),
       attemptLog: attemptLogOf('withdrawal', withdrawals.id),
       cases: casesOf('withdrawal', withdrawals.id),
     })
@@ -89,7 +96,7 @@ export const findWithdrawalDetail = preparedRowQuery((db, slots: Slots<{ id: str
 
 export const countPendingWithdrawals = preparedRowQuery((db) =>
   db
-    .select({ count: count() })
+    .select(tally(withdrawals.amount))
     .from(withdrawals)
     .where(isOneOf(withdrawals.status, ['pending'])),
 );

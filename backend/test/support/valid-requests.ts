@@ -137,6 +137,7 @@ export function validRequests(world) {
     reactivateRider: async () => idOf(send(routeNamed('suspendRider'))),
     checkBillPayment: () => idOf(billAfter(['hold'])),
     revealBillToken: () => idOf(billAfter(['deliver'])),
+    approveWithdrawals: fieldsByResource.withdrawals,
     actOnBillPayments: fieldsByResource['bill-payments'],
     async settlePaymentAttempt() {
       const [{ ref }] = (await billAfter(['hold'])).attemptLog;

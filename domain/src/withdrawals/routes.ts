@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { byId, commaList, nothing, reasonText } from '../fields';
+import { bulkItems, bulkReply } from '../bulk';
+import { byId, commaList, nothing, queryFlag, reasonText, searchText } from '../fields';
 import { money } from '../money';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
@@ -14,8 +15,13 @@ import {
 const withdrawalFilter = pageQuery.extend({
   // The spec's `approved` matches nothing, since approval moves straight on to `processing`.
   status: commaList(z.enum([...withdrawalStatuses, 'approved'])).optional(),
+  q: searchText.optional().describe("Part of the owner's name"),
+  oldestFirst: queryFlag.optional(),
 });
 export type WithdrawalFilter = z.output<typeof withdrawalFilter>;
+
+const pendingTotal = z.object({ count: z.int(), amount: money });
+export type PendingWithdrawalTotal = z.infer<typeof pendingTotal>;
 
 const onWithdrawal = {
   access: 'withdrawals.manage',
@@ -33,6 +39,14 @@ export const withdrawalRoutes = {
     output: pageOf(withdrawal),
     refreshOn: ['withdrawals'],
   },
+  getPendingWithdrawalTotal: {
+    method: 'GET',
+    path: '/withdrawals/pending/total',
+    access: 'withdrawals.manage',
+    summary: 'How many withdrawals are pending, and their sum',
+    output: pendingTotal,
+    refreshOn: ['withdrawals'],
+  },
   getWithdrawal: {
     ...onWithdrawal,
     method: 'GET',
@@ -46,6 +60,14 @@ export const withdrawalRoutes = {
     path: '/withdrawals/:id/approve',
     summary: 'Reserve the amount and start the payout',
     body: nothing,
+  },
+  approveWithdrawals: {
+    method: 'POST',
+    path: '/withdrawals/bulk',
+    access: 'withdrawals.manage',
+    summary: 'Approve several withdrawals in turn, each as if alone',
+    body: z.object({ action: z.enum(['approve']), items: bulkItems(byId, 'withdrawal') }),
+    output: bulkReply,
   },
   rejectWithdrawal: {
     ...onWithdrawal,

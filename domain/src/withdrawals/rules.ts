@@ -3,7 +3,7 @@ import { can } from '../permissions';
 import type { StaffMember } from '../staff/schemas';
 import { DAY, shift, type Instant } from '../time';
 import { allow, refuse, roleForbids, type Verdict } from '../verdict';
-import type { Withdrawal, WithdrawalDetail, WithdrawalStatus } from './schemas';
+import type { Withdrawal, WithdrawalStatus } from './schemas';
 
 type Approver = Pick<StaffMember, 'role' | 'withdrawalLimit'>;
 
@@ -31,7 +31,7 @@ export function judgeWithdrawalRejection(
   return refuse('wrong_state', `This withdrawal was already ${decision}`);
 }
 
-export function judgeWithdrawalApproval(request: WithdrawalDetail, staff: Approver): Verdict {
+export function judgeWithdrawalApproval(request: Withdrawal, staff: Approver): Verdict {
   const { amount, availableBalance, currency, ownerName } = request;
   const mayDecide = judgeWithdrawalRejection(request, staff);
   if (!mayDecide.allowed) return mayDecide;
@@ -47,6 +47,18 @@ export function judgeWithdrawalApproval(request: WithdrawalDetail, staff: Approv
 }
 
 /** A new account just before a withdrawal is how a stolen login is cashed out. */
-export function isRecentBankChange(changedAt: Instant, now: Instant): boolean {
-  return now < shift(changedAt, 7 * DAY);
+export function hasNewAccount({ bankChangedAt }: Withdrawal, now: Instant): boolean {
+  return bankChangedAt !== null && now < shift(bankChangedAt, 7 * DAY);
+}
+
+/** Why a pending withdrawal needs a look of its own, rather than approval among many. */
+export function concernsAbout(request: Withdrawal, staff: Approver, now: Instant): string[] {
+  if (request.status !== 'pending') return [];
+  return [
+    isOverLimit(request.amount, staff) && NEEDS_SUPER_ADMIN,
+    exceeds(request.amount, request.availableBalance) && 'Over the balance',
+    hasNewAccount(request, now) && 'Account replaced',
+    request.ownerIsSuspended && 'Owner suspended',
+    request.ownerHasOpenCase && 'Open payout case',
+  ].filter((concern) => concern !== false);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instant, recordId } from '../fields';
 import { amount, currencyCode, money } from '../money';
-import { paymentAttempt, paymentCase } from '../payments/schemas';
+import { attemptStep, paymentAttempt, paymentCase } from '../payments/schemas';
 
 export const ownerTypes = ['store', 'rider'] as const;
 const ownerType = z.enum(ownerTypes);
@@ -17,9 +17,14 @@ export const withdrawal = z.object({
   ownerType,
   ownerId: z.string(),
   ownerName: z.string(),
+  ownerIsSuspended: z.boolean(),
+  ownerHasOpenCase: z.boolean(),
+  bankChangedAt: instant.nullable().describe('When the owner last replaced their account'),
   amount: money,
   currency: z.string(),
-  availableBalance: money.describe("The owner's balance now, with reserves already taken off"),
+  availableBalance: money.describe(
+    "The owner's balance now, with reserves already taken off. It can be below zero",
+  ),
   status: withdrawalStatus,
   reason: z.string().nullable().describe('Why it was rejected, or why its payout failed'),
   providerRef: z.string().nullable(),
@@ -32,8 +37,10 @@ export type Withdrawal = z.infer<typeof withdrawal>;
 export const withdrawalDetail = withdrawal.extend({
   decidedByName: z.string().nullable(),
   accountLast4: z.string().describe('Of the account that the request was made with'),
-  bankChangedAt: instant.nullable().describe("When the owner's bank details last changed"),
-  ownerHasOpenCase: z.boolean(),
+  rejectionReason: z.string().nullable(),
+  payoutSteps: z
+    .array(attemptStep)
+    .describe('Every state that the payout has reached, oldest first'),
   attemptLog: z.array(paymentAttempt),
   cases: z.array(paymentCase),
 });

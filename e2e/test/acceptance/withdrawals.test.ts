@@ -33,3 +33,47 @@ describe('Acceptance checks', () => {
     });
   });
 });
+
+test("Monday's withdrawals are approved together, less those that need a look", async () => {
+  for (const [id, amount] of [
+    ['first', '100.00'],
+    ['short', '400.00'],
+    ['suspended', '50.00'],
+    ['twice', '200.00'],
+  ]) {
+    await requestWithdrawal(standIn, id, amount, '300.00');
+  }
+  await standIn.as('opsLead', 'POST /riders/suspended/suspend');
+  const again = { id: 'again', ownerType: 'rider', ownerId: 'twice', currency: 'NGN' };
+  await standIn.platform('POST /withdrawals', { ...again, amount: '150.00' });
+
+  const page = await app.openAs('financeLead', '/withdrawals');
+  await text(page, '6 pending · ₦1,700.00').waitFor();
+  for (const mark of ['Needs super admin', 'Over the balance', 'Owner suspended']) {
+    await text(page, mark).waitFor();
+  }
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Approve 3').click();
+  await text(page, 'Approve 3 withdrawals?').waitFor();
+  await text(page, /^₦450\.00 is paid out/).waitFor();
+  await confirm(page, 'Approve');
+
+  await text(page, 'Approved 2 of 3 withdrawals').waitFor();
+  await text(page, 'Musa Danjuma has only ₦100.00 available').waitFor();
+  await button(page, 'Done').click();
+  await text(page, '4 pending · ₦1,400.00').waitFor();
+
+  const { attemptLog } = await standIn.as('financeLead', 'GET /withdrawals/first');
+  const reversal = { state: 'reversed', notify: true };
+  await standIn.control(`POST /provider/operations/${attemptLog[0].ref}`, reversal);
+  await page.goto('/withdrawals/first');
+  await text(page, 'Reversed').waitFor();
+  const steps = await page.getByRole('listitem').allInnerTexts();
+  expect(steps.map((step) => step.split('\n')[0])).toEqual([
+    'Requested',
+    'Approved',
+    'Paid',
+    'Reversed',
+  ]);
+});

@@ -33,7 +33,7 @@ export type ScreenParams = {
   StoreDetail: { id: string };
   EditStore: { id: string };
 
-  Withdrawals: { status?: string } | undefined;
+  Withdrawals: { status?: string; q?: string } | undefined;
   WithdrawalDetail: { id: string };
 
   More: undefined;

@@ -36,7 +36,7 @@ export const paymentAttempts = pgTable(
     request: json().$type<OperationRequest>().notNull(),
     staffId: text(),
     createdAt: instant().notNull(),
-    checks: integer().notNull().default(0),
+    checkCount: integer().notNull().default(0),
     /** When the provider is next asked, if ever. While a call is under way, it is that node's lease. */
     nextCheckAt: instant(),
 

@@ -75,7 +75,7 @@ export async function checkDueAttempts(context: Context): Promise<void> {
 async function check(context: Context, attempt: AttemptRow): Promise<void> {
   const answer = await unlessUnreachable(context, askAbout(context, attempt));
   if (answer?.operation === null) await sendAgain(context, attempt);
-  const at = shift(context.clock.now(), checkDelayMs(attempt.checks));
+  const at = shift(context.clock.now(), checkDelayMs(attempt.checkCount));
   await scheduleNextCheck(context.database.db, { ref: attempt.ref, at, wasAnswered: !!answer });
 }
 

@@ -128,7 +128,7 @@ async function saveChanges(
 ): Promise<Store> {
   enforce(judgeEditedStore({ ...store, ...fields }));
   const hasNewAccount = changedColumns(store, fields).includes('payoutRecipientRef');
-  const bankChangedAt = hasNewAccount ? write.now : undefined;
+  const bankChangedAt = hasNewAccount && store.payoutRecipientRef ? write.now : undefined;
   const searchKeys = searchKeysOfName(fields.name ?? store.name);
   const row = await updateStore(write.db, { ...fields, id: store.id, searchKeys, bankChangedAt });
   return emitStoreChanged(write, row);

@@ -2,10 +2,12 @@ import {
   formatMoney,
   judgeWithdrawalApproval,
   judgeWithdrawalRejection,
+  type BulkReply,
   type Withdrawal,
   type WithdrawalDetail,
 } from '@delivery-ops/domain';
 import { enforce } from '../../core/errors';
+import { actOnEach } from '../../kernel/bulk';
 import type { Context } from '../../kernel/context';
 import {
   transactAsStaff,
@@ -37,6 +39,14 @@ export function approveWithdrawal(
     await startAttempt(context, write, request, 1, staff.id);
     return recordDecision(write, request, null);
   });
+}
+
+export function approveWithdrawals(
+  context: Context,
+  actor: Actor,
+  items: { id: string }[],
+): Promise<BulkReply> {
+  return actOnEach(context, actor, items, (each, { id }) => approveWithdrawal(context, each, id));
 }
 
 export function rejectWithdrawal(

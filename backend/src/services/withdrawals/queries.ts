@@ -1,15 +1,21 @@
 import {
   withdrawalDetail,
   type Page,
+  type PendingWithdrawalTotal,
   type Withdrawal,
   type WithdrawalDetail,
   type WithdrawalFilter,
 } from '@delivery-ops/domain';
+import { stepsOf } from '@delivery-ops/domain/payments/observations';
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
-import { findWithdrawalDetail, searchWithdrawals } from '../../repositories/withdrawals';
+import {
+  countPendingWithdrawals,
+  findWithdrawalDetail,
+  searchWithdrawals,
+} from '../../repositories/withdrawals';
 
 export function listWithdrawals(
   { database }: Context,
@@ -18,10 +24,19 @@ export function listWithdrawals(
   const statuses = filter.status?.filter((status) => status !== 'approved');
   const chosen = statuses?.length === 1 ? { status: statuses[0] } : { statuses };
   return readPage(filter, 'createdAt', (window) =>
-    searchWithdrawals(database.db, { ...window, ...chosen }),
+    searchWithdrawals(database.db, {
+      ...window,
+      ...chosen,
+      oldestFirst: filter.oldestFirst || undefined,
+    }),
   );
 }
 
+export async function readPendingTotal({ database }: Context): Promise<PendingWithdrawalTotal> {
+  return (await countPendingWithdrawals(database.db, {})) ?? { count: 0, amount: '0.00' };
+}
+
 export async function readWithdrawal(db: Db, id: string): Promise<WithdrawalDetail> {
-  return withdrawalDetail.parse(found(await findWithdrawalDetail(db, { id }), 'withdrawal'));
+  const withdrawal = found(await findWithdrawalDetail(db, { id }), 'withdrawal');
+  return withdrawalDetail.parse({ ...withdrawal, payoutSteps: stepsOf(withdrawal.observations) });
 }

@@ -1,4 +1,9 @@
-import { formatMoney, isRecentBankChange, type WithdrawalDetail } from '@delivery-ops/domain';
+import {
+  formatMoney,
+  hasNewAccount,
+  type AttemptStep,
+  type WithdrawalDetail,
+} from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
@@ -8,17 +13,24 @@ import { History, type HistoryEntry } from '../../components/History';
 import { Notice } from '../../components/Notice';
 import { useClock } from '../../store/clock';
 import { useMomentFormat } from '../time/hooks';
-import { ownerLooks, withdrawalStatusLook } from './looks';
+import { ownerLooks } from './looks';
 
 interface Props {
   withdrawal: WithdrawalDetail;
 }
 
-export function BankChangeWarning({ withdrawal: { bankChangedAt } }: Props): ReactElement | null {
+export function OwnerWarnings({ withdrawal }: Props): ReactElement {
+  const { bankChangedAt, ownerIsSuspended, ownerName } = withdrawal;
   const formatMoment = useMomentFormat();
-  const isRecent = useClock((now) => !!bankChangedAt && isRecentBankChange(bankChangedAt, now));
-  if (!bankChangedAt || !isRecent) return null;
-  return <Notice message={`Bank details changed recently: ${formatMoment(bankChangedAt)}`} />;
+  const isAccountNew = useClock((now) => hasNewAccount(withdrawal, now));
+  return (
+    <>
+      {isAccountNew && bankChangedAt !== null && (
+        <Notice message={`Bank details changed recently: ${formatMoment(bankChangedAt)}`} />
+      )}
+      {ownerIsSuspended && <Notice message={`${ownerName} is suspended`} />}
+    </>
+  );
 }
 
 export function RequestCard({ withdrawal }: Props): ReactElement {
@@ -35,36 +47,43 @@ export function RequestCard({ withdrawal }: Props): ReactElement {
           <CopyButton what="provider reference" value={providerRef} />
         </Fact>
       ) : null}
+      {withdrawal.attemptLog.map(({ ref }) => (
+        <Fact key={ref} label="Our reference" value={ref}>
+          <CopyButton what="our reference" value={ref} />
+        </Fact>
+      ))}
     </Card>
   );
 }
 
-function outcomeInWords({ status, reason }: WithdrawalDetail): string | undefined {
-  if (status === 'processing') return 'The amount is reserved until the provider answers';
-  if (status !== 'failed') return undefined;
-  return [reason, 'The amount is back in the balance'].filter(Boolean).join(' · ');
+type Step = Omit<HistoryEntry, 'when'> & { at: string };
+
+function payoutStep({ state, reason, at }: AttemptStep): Step {
+  if (state === 'delivered') return { title: 'Paid', tone: 'green', at };
+  const detail = [reason, 'The amount went back to the balance'].filter(Boolean).join(' · ');
+  return { title: state === 'reversed' ? 'Reversed' : 'Failed', detail, tone: 'red', at };
+}
+
+function stepsOf(withdrawal: WithdrawalDetail): Step[] {
+  const { createdAt, decidedAt: at, rejectionReason, payoutSteps, attemptLog } = withdrawal;
+  const steps: Step[] = [{ title: 'Requested', tone: 'grey', at: createdAt }];
+  const by = `by ${withdrawal.decidedByName}`;
+  if (at && rejectionReason) {
+    steps.push({ title: 'Rejected', detail: `${rejectionReason} · ${by}`, tone: 'grey', at });
+  } else if (at) {
+    steps.push({ title: 'Approved', detail: by, tone: 'brand', at });
+  }
+  const [payout] = attemptLog;
+  if (payout?.state === 'open') {
+    const detail = 'The amount is reserved until the provider answers';
+    steps.push({ title: 'Processing', detail, tone: 'blue', at: payout.createdAt });
+  }
+  return [...steps, ...payoutSteps.map(payoutStep)];
 }
 
 export function WithdrawalTimeline({ withdrawal }: Props): ReactElement {
-  const { status, reason, createdAt, decidedAt, decidedByName, attemptLog } = withdrawal;
   const formatMoment = useMomentFormat();
-  const { label: title, tone } = withdrawalStatusLook(status);
-  const entries: HistoryEntry[] = [
-    { title: 'Requested', when: formatMoment(createdAt), tone: 'grey' },
-  ];
-
-  if (decidedAt) {
-    const when = formatMoment(decidedAt);
-    const by = `by ${decidedByName}`;
-    if (status === 'rejected') entries.push({ title, detail: `${reason} · ${by}`, when, tone });
-    else {
-      const settled = formatMoment(attemptLog[0]?.settledAt ?? decidedAt);
-      entries.push(
-        { title: 'Approved', detail: by, when, tone: 'brand' },
-        { title, detail: outcomeInWords(withdrawal), when: settled, tone },
-      );
-    }
-  }
+  const entries = stepsOf(withdrawal).map((step) => ({ ...step, when: formatMoment(step.at) }));
   return (
     <Card caption="Timeline">
       <History entries={entries} />

@@ -9,7 +9,7 @@ import { SettleCard } from '../../features/payments/SettleCard';
 import { withdrawalActions } from '../../features/withdrawals/actions';
 import { withdrawalStatusLook } from '../../features/withdrawals/looks';
 import {
-  BankChangeWarning,
+  OwnerWarnings,
   RequestCard,
   WithdrawalTimeline,
 } from '../../features/withdrawals/WithdrawalParts';
@@ -31,7 +31,7 @@ export function WithdrawalDetail({ route }: ScreenProps<'WithdrawalDetail'>): Re
             title={formatMoney(withdrawal.amount, withdrawal.currency)}
             status={withdrawalStatusLook(withdrawal.status)}
           />
-          <BankChangeWarning withdrawal={withdrawal} />
+          <OwnerWarnings withdrawal={withdrawal} />
           {withdrawal.cases.map((paymentCase) => (
             <CaseRow key={paymentCase.id} paymentCase={paymentCase} />
           ))}
