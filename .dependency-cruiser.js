@@ -1,7 +1,7 @@
 /** Each layer may import only those after it. */
 function downwards(root, layers) {
   return layers.slice(1).map((layer, index) => ({
-    name: `${root.replace('/src/', '')}-${layer}-imports-downwards`.replace(/^-/, ''),
+    name: `${root}${layer}-imports-downwards`.replace('src/', '').replaceAll('/', '-'),
     severity: 'error',
     from: { path: `^${root}${layer}/` },
     to: { path: `^${root}(${layers.slice(0, index + 1).join('|')})/` },
@@ -20,6 +20,16 @@ export default {
       'database',
       'providers',
       'core',
+    ]),
+    ...downwards('backend/src/services/', [
+      'finance',
+      'bill-payments',
+      'withdrawals',
+      'payments',
+      'balances',
+      'riders',
+      'stores',
+      'bank-accounts',
     ]),
     ...downwards('mobile/src/', [
       'navigation',

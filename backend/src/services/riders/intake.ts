@@ -2,7 +2,7 @@ import type { RiderDetail, RiderProfile } from '@delivery-ops/domain';
 import type { Context } from '../../kernel/context';
 import { transact } from '../../kernel/write';
 import { upsertRider } from '../../repositories/riders';
-import { registerBankAccount } from '../payments/bank-accounts';
+import { registerBankAccount } from '../bank-accounts/registration';
 import { emitRiderChanged } from './queries';
 
 export async function saveRider(

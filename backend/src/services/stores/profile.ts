@@ -6,7 +6,7 @@ import type { Context } from '../../kernel/context';
 import { transactAsStaff, transact, type Actor, type Write } from '../../kernel/write';
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
 import { raiseAlert } from '../alerts/episodes';
-import { registerBankAccount, type PayoutAccount } from '../payments/bank-accounts';
+import { registerBankAccount, type PayoutAccount } from '../bank-accounts/registration';
 import { emitStoreChanged, getStore, searchKeysOfName } from './queries';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
