@@ -71,7 +71,8 @@ export function openIdProvider(settings: IdentitySettings, callbackUrl: string):
       const claims = tokens.claims();
       if (!claims) throw new Error('The identity provider sent no ID token');
       const { sub: subject, auth_time: loginTime } = claims;
-      const loggedInMsAgo = loginTime === undefined ? null : Date.now() - loginTime * 1000;
+      // Glewlwyd does not know the time when it makes the token, and sends 0.
+      const loggedInMsAgo = loginTime ? Date.now() - loginTime * 1000 : null;
       let email = emailIn(claims);
       if (!email.verifiedEmail && provider.serverMetadata().userinfo_endpoint) {
         email = emailIn(await oidc.fetchUserInfo(provider, tokens.access_token, subject));
