@@ -3,7 +3,12 @@ import { callerOf } from '../src/demo/simulator/caller';
 import { walkThroughSignIn } from '../src/identity/visit';
 
 /** Signs in as the app does, through every redirect, and gives a caller of routes by name. */
-export async function signInAt(origin, email, redirectUri = `${origin}/signed-in`) {
+export async function signInAt(
+  origin,
+  email,
+  redirectUri = `${origin}/signed-in`,
+  walk = walkThroughSignIn,
+) {
   const codeVerifier = newSecret();
   const query = new URLSearchParams({
     response_type: 'code',
@@ -13,7 +18,7 @@ export async function signInAt(origin, email, redirectUri = `${origin}/signed-in
     code_challenge_method: 'S256',
   });
   const start = `${origin}/api/v1/auth/authorize?${query}`;
-  const code = (await walkThroughSignIn(start, { email }, redirectUri)).searchParams.get('code');
+  const code = (await walk(start, { email }, redirectUri)).searchParams.get('code');
   const anonymous = callerOf(origin, () => 'none');
   const tokens = await anonymous('exchangeCode', { body: { code, codeVerifier, redirectUri } });
   return Object.assign(

@@ -67,13 +67,13 @@ async function startIdlePaymentProvider() {
 }
 
 /** Valid settings for `serve`, with a database and an identity provider that last for this test. */
-export async function settingsFor(databaseUrl) {
+export async function settingsFor(databaseUrl, publicUrl) {
   const provider = createServer().listen(0, '127.0.0.1');
   await once(provider, 'listening');
   onTestFinished(() => void provider.close());
   const DATABASE_URL = databaseUrl ?? (await emptyDatabaseUrl());
   const PORT = String(await choosePort('127.0.0.1'));
-  const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
+  const PUBLIC_URL = publicUrl ?? `http://127.0.0.1:${PORT}`;
   const issuer = `http://127.0.0.1:${provider.address().port}`;
   const { settings, listener } = standInIdentity(issuer, callbackUrlOf(PUBLIC_URL));
   provider.on('request', listener);
