@@ -156,6 +156,17 @@ describe('retry and refund', () => {
     expect([await creditsOf(bill), await alertsOf(bill)]).toEqual([[], []]);
   });
 
+  test.each([
+    ['a refund', (bill) => act('refund', bill)],
+    ['the statement', () => ok(world.finance.post('/reconciliations'))],
+  ])('%s finds a delivered attempt that a restore lost', async (_, look) => {
+    const bill = await billAfter(['fail']);
+    const ref = `${bill.attemptLog[0].ref.slice(0, -1)}3`;
+    await providerSays({ ref }, 'delivered', { amount: bill.amount, notify: false });
+    await look(bill);
+    expect(await read(bill.id)).toMatchObject({ status: 'success', attempts: 3, cases: [] });
+  });
+
   test('nothing moves while the provider cannot be asked', async () => {
     const bill = await billAfter(['fail']);
     await outage(true);
