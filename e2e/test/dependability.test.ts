@@ -86,6 +86,18 @@ describe('actions', () => {
     expect(await page.getByText(`${order.code} accepted`).count()).toBe(0);
   });
 
+  test('a form names a wrong field that is out of sight', async () => {
+    await submitStore(standIn, 'lekki', 'Palm Grill');
+    const page = await app.openAs('partnerManager', '/stores/lekki/edit');
+    await page.getByRole('checkbox', { name: 'Food' }).click();
+    await page.getByRole('textbox', { name: 'Account number' }).scrollIntoViewIfNeeded();
+    await button(page, 'Save').click();
+
+    const { y } = await text(page, /^Verticals: .+/).boundingBox();
+    expect(y).toBeGreaterThan(0);
+    expect(y).toBeLessThan((await button(page, 'Save').boundingBox()).y);
+  });
+
   test('a note typed for one store is not offered for another of the same name', async () => {
     for (const id of ['ikeja', 'yaba']) await submitStore(standIn, id, 'Mama Put');
     const page = await app.openAs('partnerManager', '/stores');

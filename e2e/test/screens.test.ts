@@ -5,7 +5,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { fillEveryScreen, type Visits } from '../../mobile/test/support/every-screen';
 import { ROOT } from '../../mobile/test/support/stand-in';
 import { button, signIn } from './support/browser';
-import { accessFaults, overflows, watchForFaults } from './support/faults';
+import { accessFaults, brokenText, overflows, watchForFaults } from './support/faults';
 import { setUpWebApp } from './support/suite';
 
 // The table imports React Native, which Node cannot load, so its addresses are read as text.
@@ -24,19 +24,25 @@ function goTo(page: Page, address: string): Promise<void> {
   }, address);
 }
 
-test.each(['light', 'dark'] as const)(
-  'every screen passes axe, fits 360 points, logs nothing and calls no other host: %s',
-  async (colorScheme) => {
+const smallPhone = { width: 360, height: 640 };
+
+test.each([
+  ['a small phone', { viewport: smallPhone }, 16],
+  ['a small phone with text at 200%', { viewport: smallPhone }, 32],
+  ['a desk, in the dark', { viewport: { width: 1440, height: 900 }, colorScheme: 'dark' }, 16],
+])(
+  'every screen passes axe, fits, logs nothing and calls no other host: %s',
+  async (_, device, fontSize) => {
     expect(screens.map(([, name]) => name).sort()).toEqual(Object.keys(visits).sort());
-    const page = await app.open('about:blank', {
-      colorScheme,
-      viewport: { width: 360, height: 640 },
-    });
+    const page = await app.open('about:blank', device);
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
     const heard = watchForFaults(page, new URL(app.standIn.url).host);
     async function inspect(name: string): Promise<void> {
       const faults = [
         ...(await accessFaults(page)),
         ...(await overflows(page)),
+        ...(await brokenText(page)),
         ...heard.splice(0),
       ];
       expect.soft(faults, name).toEqual([]);

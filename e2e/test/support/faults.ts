@@ -41,3 +41,23 @@ export function watchForFaults(page: Page, ownHost: string): string[] {
   });
   return faults;
 }
+
+/** Amounts and tab labels that break across lines. */
+export function brokenText(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto]:visible').evaluateAll((texts) =>
+    texts.flatMap((element) => {
+      const unbreakable = element.closest('[role=tab]') ? /.+/g : /\d[\d,]*\.\d\d/g;
+      const nodes = [...element.childNodes].filter((node) => node instanceof Text);
+      return nodes.flatMap((node) =>
+        [...node.data.matchAll(unbreakable)]
+          .filter(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+          })
+          .map(([word]) => `breaks: ${word} in ${element.textContent}`),
+      );
+    }),
+  );
+}

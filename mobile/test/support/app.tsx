@@ -32,6 +32,8 @@ export function setUpApp() {
     ]) {
       store.setState(store.getInitialState(), true);
     }
+    // Emptying the session also writes it to the keychain, which is to stay as it was.
+    await sleep(0);
     device.keychain = kept;
     // Setting this store also writes it to storage, which is to stay as it was.
     const saved = await AsyncStorage.getItem('push-settings');

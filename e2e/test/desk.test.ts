@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { billAfter } from '../../mobile/test/support/bills';
+import { placeOrder } from '../../mobile/test/support/dispatch';
+import { button, text } from './support/browser';
+import { setUpWebApp } from './support/suite';
+
+const app = setUpWebApp();
+const desk = { viewport: { width: 1440, height: 900 } };
+const pathOf = (page) => new URL(page.url()).pathname;
+
+test('a list stays beside the record that it opens, and addresses, reload and Back work', async () => {
+  const first = await placeOrder(app.standIn, { customerName: 'Amaka Nwosu' });
+  const second = await placeOrder(app.standIn, { customerName: 'Bayo Cole' });
+  const page = await app.openAs('opsLead', '/orders', desk);
+  const row = ({ code }) => page.getByRole('button', { name: code });
+
+  await row(first).click();
+  await text(page, 'Amaka Nwosu').waitFor();
+  await row(second).click();
+  await text(page, 'Bayo Cole').waitFor();
+  await expect.poll(() => pathOf(page)).toBe(`/orders/${second.id}`);
+  await page.goBack();
+  await text(page, 'Choose an order').waitFor();
+  await page.goForward();
+
+  await page.reload();
+  const parts = [page.getByRole('tablist'), row(first), text(page, 'Bayo Cole')];
+  await parts[1].waitFor();
+  const [rail, list, record] = await Promise.all(parts.map((part) => part.boundingBox()));
+  expect(rail.x + rail.width).toBeLessThan(list.x);
+  expect(list.x + list.width).toBeLessThan(record.x);
+
+  await row(await placeOrder(app.standIn)).waitFor({ state: 'attached' });
+});
+
+test("a bill's address opens it beside its list", async () => {
+  const bill = await billAfter(app.standIn, ['fail']);
+  const page = await app.openAs('financeLead', `/bill-payments/${bill.id}`, desk);
+  const headings = page.getByRole('heading', { name: /^Bill payments?$/ });
+  await expect
+    .poll(() => headings.allTextContents())
+    .toEqual(expect.arrayContaining(['Bill payments', 'Bill payment']));
+});
+
+test('an order is accepted by keyboard alone, and Escape closes a dialog', async () => {
+  const order = await placeOrder(app.standIn);
+  const page = await app.openAs('opsLead', '/', desk);
+  async function pressByKeyboard(target) {
+    await target.and(page.locator(':not([aria-disabled=true])')).waitFor();
+    const hasFocus = () => target.evaluate((element) => element === document.activeElement);
+    for (let tabs = 0; tabs < 60 && !(await hasFocus()); tabs++) await page.keyboard.press('Tab');
+    expect(await hasFocus()).toBe(true);
+    await page.keyboard.press('Enter');
+  }
+  const dialog = page.getByRole('dialog');
+
+  await pressByKeyboard(page.getByRole('tab', { name: 'Orders' }));
+  await pressByKeyboard(page.getByRole('button', { name: order.code }));
+  await pressByKeyboard(button(page, 'Accept'));
+  await dialog.waitFor();
+  await page.keyboard.press('Escape');
+  await dialog.waitFor({ state: 'detached' });
+  await pressByKeyboard(button(page, 'Accept'));
+  await pressByKeyboard(button(dialog, 'Accept'));
+
+  const status = async () => (await app.standIn.as('opsLead', `GET /orders/${order.id}`)).status;
+  await expect.poll(status).toBe('accepted');
+});
