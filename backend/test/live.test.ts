@@ -6,7 +6,7 @@ import WebSocket from 'ws';
 import { staff } from '../src/database/tables/staff';
 import { LiveBus } from '../src/kernel/live-bus';
 import { transact } from '../src/kernel/write';
-import { assignedOrder, createOrder, onlineRider } from './support/dispatch';
+import { assignedOrder, createOrder, onlineRider, reportPositions } from './support/dispatch';
 import { openLiveSocket } from './support/live';
 import { ok, useWorld } from './support/world';
 
@@ -20,25 +20,33 @@ beforeAll(async () => {
   }
 });
 
-async function listenAs({ token }) {
+async function listenAs({ token }, watch) {
   const socket = openLiveSocket(world.url, token);
   const messages = [];
   socket.on('message', (text) => messages.push(liveMessage.parse(JSON.parse(text))));
   const closed = new Promise((resolve) => socket.on('close', resolve));
   await once(socket, 'open');
   onTestFinished(() => socket.terminate());
+  if (Array.isArray(watch)) {
+    socket.send(JSON.stringify({ watch }));
+    socket.ping();
+    await once(socket, 'pong');
+  }
+  const updatesOf = (read) => messages.flatMap(({ updates }) => updates?.[read] ?? []);
   const changes = () => messages.flatMap((message) => message.changes ?? []);
   return {
     socket,
     messages,
     closed,
+    updatesOf,
+    rowsOf: (list) => updatesOf(list).flatMap(({ reply }) => reply?.items ?? []),
     topics: () => changes().map(({ topic }) => topic),
     heardOf: (topic, id) =>
       changes().some((change) => change.topic === topic && (change.ids?.includes(id) ?? true)),
   };
 }
 
-test('a new order is announced by its id alone', async () => {
+test('a phone that watches nothing is told of a new order by its id alone', async () => {
   const phone = await listenAs(world.ops);
   const order = await createOrder(world);
 
@@ -58,9 +66,81 @@ test('each role hears only of what it may read', async () => {
   await expect.poll(() => analyst.heardOf('orders', order.id)).toBe(true);
   await expect.poll(finance.topics).toContain('dashboard');
 
-  expect(ops.topics()).toContain('positions');
+  await expect.poll(ops.topics, { timeout: 5000 }).toContain('positions');
   expect(new Set(analyst.topics())).toEqual(new Set(['orders', 'dashboard']));
   expect(new Set(finance.topics())).toEqual(new Set(['dashboard']));
+});
+
+test('whatever a role watches, it is sent just what its routes would answer', async () => {
+  const rider = await onlineRider(world, { phone: '+2348077770002' });
+  const order = await assignedOrder(world, rider.id, { customerPhone: '+2348077770001' });
+  const paths = {
+    listOrders: '/orders?limit=1',
+    listRiders: '/riders?limit=1',
+    [`getOrder/${order.id}`]: `/orders/${order.id}`,
+    [`getRider/${rider.id}`]: `/riders/${rider.id}`,
+    getDashboard: '/dashboard',
+  };
+  const unwatchable = ['listStaff', 'listChanges', 'getOrder'];
+  const people = [world.admin, world.ops, world.partners, world.finance, world.analyst];
+  const phones = await Promise.all(
+    people.map((person) => listenAs(person, [...Object.keys(paths), ...unwatchable])),
+  );
+  await ok(world.ops.post(`/orders/${order.id}/transition`, { to: 'cancelled', reason: 'Asked' }));
+
+  for (const [index, phone] of phones.entries()) {
+    for (const [read, path] of Object.entries(paths)) {
+      const { status, body } = await people[index].get(path);
+      const answered = status === 200 ? (body.items?.[0] ?? body) : undefined;
+      const sent = () =>
+        phone.rowsOf(read).at(-1) ?? phone.updatesOf(read).findLast(({ reply }) => reply)?.reply;
+      await expect.poll(sent, { timeout: 5000 }).toEqual(answered);
+    }
+    expect(unwatchable.flatMap(phone.updatesOf)).toEqual([]);
+  }
+  const heardPhoneNumbers = phones.map(({ messages }) =>
+    JSON.stringify(messages).includes('807777'),
+  );
+  expect(heardPhoneNumbers).toEqual([true, true, false, false, false]);
+});
+
+test("a note reaches the order's screen, though its version stays", async () => {
+  const order = await createOrder(world);
+  const phone = await listenAs(world.ops, [`getOrder/${order.id}`]);
+  await ok(world.admin.post(`/orders/${order.id}/notes`, { text: 'Gate code 41' }));
+
+  await expect
+    .poll(() => phone.updatesOf(`getOrder/${order.id}`).at(-1)?.reply)
+    .toMatchObject({ version: order.version, notes: [{ text: 'Gate code 41' }] });
+});
+
+test('positions go only to phones that show riders, and only those that moved', async () => {
+  const [moving] = [await onlineRider(world), await onlineRider(world)];
+  const [map, list] = [
+    await listenAs(world.ops, ['listRiders']),
+    await listenAs(world.ops, ['listOrders']),
+  ];
+  const lastMoves = () => map.updatesOf('listRiders').findLast(({ moves }) => moves)?.moves ?? [];
+  for (const lat of [6.471234, 6.481234]) {
+    await reportPositions(world, { riderId: moving.id, online: true, lat, lng: 3.41 });
+    await expect.poll(() => lastMoves().flat(), { timeout: 5000 }).toContain(lat);
+  }
+
+  expect(lastMoves()).toHaveLength(1);
+  expect(JSON.stringify(list.messages)).not.toContain('6.481234');
+});
+
+test("a sign-in's ninth connection closes its oldest, and no other sign-in's", async () => {
+  const other = await listenAs(world.ops);
+  const person = await world.signIn('ops@example.test');
+  const tabs = [];
+  while (tabs.length < 9) tabs.push(await listenAs(person));
+  await tabs[0].closed;
+
+  const { id } = await createOrder(world);
+  for (const phone of [other, ...tabs.slice(1)]) {
+    await expect.poll(() => phone.heardOf('orders', id)).toBe(true);
+  }
 });
 
 test('a token that is not staff opens no connection', async () => {
@@ -90,11 +170,13 @@ test('a connection that stops reading is dropped, and another misses nothing', a
   const [stalled, reading] = [await listenAs(world.partners), await listenAs(world.partners)];
   stalled.socket.pause();
 
-  const ids = ['x'.repeat(100_000)];
+  const ids = ['x'.repeat(1_000_000)];
   let sent = 0;
   for (; clients.size === 2 && sent < 1000; sent++) {
     world.context.live.emit('notices', [{ area: 'stores', topic: 'stores', ids }]);
-    await once(reading.socket, 'message');
+    while (reading.topics().filter((topic) => topic === 'stores').length <= sent) {
+      await once(reading.socket, 'message');
+    }
   }
   expect(clients.size).toBe(1);
   await expect

@@ -29,7 +29,6 @@ export * from './payments/rules';
 export * from './payments/schemas';
 export * from './permissions';
 export * from './places';
-export * from './refreshing';
 export * from './riders/routes';
 export * from './riders/rules';
 export * from './riders/schemas';

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Topic } from './live';
+import type { Topic } from './live/notices';
 import type { Permission } from './permissions';
 
 /** A staff permission, a platform key, or `open` for a route that checks its own credentials. */
@@ -19,6 +19,8 @@ export interface RouteSpec {
   repliesWith?: 'redirect' | 'csv' | 'socket';
   /** The live topics that outdate a read. With an `id` param, only that record's changes do. */
   refreshOn?: readonly Topic[];
+  /** For a costly read: the least time between the fetches that changes cause. */
+  restMs?: number;
 }
 
 export type RouteTable = Record<string, RouteSpec>;

@@ -18,13 +18,20 @@ export function useZodSchemas(app: FastifyInstance): void {
     return { error: invalidInput(...(problems as Parameters<typeof invalidInput>)) };
   });
 
-  const serializers = new Map<z.ZodType, (reply: unknown) => string>();
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => (reply) => {
-    // Compiled on first use, which keeps start-up short.
-    const serialize = serializers.get(schema) ?? compileSerializer(schema);
-    serializers.set(schema, serialize);
-    return serialize(reply);
-  });
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        serializerOf(schema)(reply),
+  );
+}
+
+const serializers = new Map<z.ZodType, (reply: unknown) => string>();
+
+/** Compiled on first use, which keeps start-up short. */
+export function serializerOf(schema: z.ZodType): (reply: unknown) => string {
+  const serialize = serializers.get(schema) ?? compileSerializer(schema);
+  serializers.set(schema, serialize);
+  return serialize;
 }
 
 function compileSerializer(schema: z.ZodType): (reply: unknown) => string {

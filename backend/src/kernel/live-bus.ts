@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { LIVE_BEAT_MS, type Notice } from '@delivery-ops/domain';
+import { joinNotices, LIVE_BEAT_MS, type Notice } from '@delivery-ops/domain';
 import { sql } from 'drizzle-orm';
 import type { Background } from '../core/background';
 import type { Database } from '../database/database';
@@ -14,8 +14,8 @@ interface Bulletin {
 
 const CHANNEL = 'delivery_ops_live';
 const GATHER_MS = 50;
-/** Keeps a bulletin under NOTIFY's 8,000 bytes. */
-const MAX_IDS = 15;
+/** NOTIFY carries 8,000 bytes. */
+const MAX_NOTICE_BYTES = 7800;
 const SILENT_BEATS = 2;
 
 /**
@@ -25,7 +25,7 @@ const SILENT_BEATS = 2;
  */
 export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: [] }> {
   private readonly node = randomUUID();
-  private readonly gathered = new Map<string, Notice>();
+  private gathered: Notice[] = [];
   private readonly beatsSinceHeard = new Map<string, number>();
   private afterGap = true;
   private gathering?: NodeJS.Timeout;
@@ -57,14 +57,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
   }
 
   notifyStaff({ area, topic, id }: Omit<Notice, 'ids'> & { id?: string }): void {
-    const key = `${area} ${topic}`;
-    const { ids } = this.gathered.get(key) ?? { ids: [] };
-    const isListable = id !== undefined && ids !== undefined && ids.length < MAX_IDS;
-    this.gathered.set(key, {
-      area,
-      topic,
-      ids: isListable ? [...new Set([...ids, id])] : undefined,
-    });
+    this.gathered.push({ area, topic, ids: id === undefined ? undefined : [id] });
     this.gathering ??= setTimeout(() => void this.send(), GATHER_MS);
   }
 
@@ -72,8 +65,8 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
     clearTimeout(this.gathering);
     this.gathering = undefined;
     const { node, afterGap } = this;
-    const bulletin: Bulletin = { node, afterGap, notices: [...this.gathered.values()] };
-    this.gathered.clear();
+    const bulletin: Bulletin = { node, afterGap, notices: fitted(joinNotices(this.gathered)) };
+    this.gathered = [];
     this.afterGap = false;
     return this.background.run('Announcing changes', async () => {
       try {
@@ -105,4 +98,13 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
     void this.send();
     this.emit('beat');
   }
+}
+
+/** Drops the longest lists of ids until the notices fit in a bulletin. */
+function fitted(notices: Notice[]): Notice[] {
+  const bytesOf = (value: object): number => Buffer.byteLength(JSON.stringify(value));
+  for (const longest of notices.toSorted((a, b) => bytesOf(b) - bytesOf(a))) {
+    if (bytesOf(notices) > MAX_NOTICE_BYTES) longest.ids = undefined;
+  }
+  return notices;
 }

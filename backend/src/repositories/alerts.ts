@@ -1,4 +1,4 @@
-import type { AlertCategory, Instant } from '@delivery-ops/domain';
+import type { AlertCategory, ChangedRows, Instant } from '@delivery-ops/domain';
 import { and, eq, getTableColumns, isNull, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
@@ -38,7 +38,7 @@ export const deleteAlert = preparedRowQuery(
       .returning({ groupId: alerts.groupId }),
 );
 
-interface AlertSearch extends PageWindow {
+interface AlertSearch extends PageWindow, ChangedRows {
   categories: AlertCategory[];
 }
 
@@ -70,6 +70,7 @@ export const searchAlertGroups = preparedQuery((db, slots: Slots<AlertSearch>) =
     .where(
       and(
         isAnyOf(alerts.category, slots.categories),
+        slots.ids && isAnyOf(alerts.groupId, slots.ids),
         or(isNull(alerts.groupName), notExists(newer)),
         newest.after(slots),
       ),

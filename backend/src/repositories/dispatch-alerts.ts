@@ -1,43 +1,61 @@
 import type { AlertCategory, Instant } from '@delivery-ops/domain';
-import { and, eq, gt, lt, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { preparedQuery, type Slots } from '../database/prepared-query';
+import { isAnyOf } from '../database/expressions';
+import { preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { alerts } from '../database/tables/alerts';
 import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { isStuckSince } from './orders';
 
-// Each row is locked, so it cannot recover between being found and getting its alert. One that
-// someone else holds is left for the next sweep.
+// `except` hashes or sorts both sides. A join that was planned while there were few alerts would
+// compare every cause with every alert.
 
-type Sweep = Slots<{ threshold: Instant; rowCount: number }>;
+type Sweep = { threshold: Instant };
 
-function lacksAlert(db: Db, category: AlertCategory, id: SQLWrapper): SQL {
-  const isItsAlert = and(eq(alerts.category, category), eq(alerts.causeId, id));
-  return notExists(db.select({ seq: alerts.seq }).from(alerts).where(isItsAlert));
+function alertedOf(db: Db, category: AlertCategory) {
+  return db.select({ id: alerts.causeId }).from(alerts).where(eq(alerts.category, category));
 }
 
-export const lockUnalertedStuckOrders = preparedQuery((db, slots: Sweep) =>
+function isOfflineOnAnOrder(threshold: Slot): SQL | undefined {
+  const offlineSince = sql`coalesce(${riders.offlineSince}, ${riders.lastSeenAt})`;
+  return and(gt(riders.activeOrderCount, 0), lt(offlineSince, threshold));
+}
+
+export const findUnalertedStuckOrders = preparedQuery((db, slots: Slots<Sweep>) =>
   db
-    .select({ id: orders.id, code: orders.code, vertical: orders.vertical })
+    .select({ id: orders.id })
     .from(orders)
-    .where(and(isStuckSince(slots.threshold), lacksAlert(db, 'orderUnassigned', orders.id)))
-    .orderBy(orders.waitingSince, orders.seq)
-    .limit(slots.rowCount)
-    .for('no key update', { skipLocked: true }),
+    .where(isStuckSince(slots.threshold))
+    .except(alertedOf(db, 'orderUnassigned')),
 );
 
-export const lockUnalertedOfflineRiders = preparedQuery((db, slots: Sweep) =>
+export const findUnalertedOfflineRiders = preparedQuery((db, slots: Slots<Sweep>) =>
+  db
+    .select({ id: riders.id })
+    .from(riders)
+    .where(isOfflineOnAnOrder(slots.threshold))
+    .except(alertedOf(db, 'riderOffline')),
+);
+
+// Each row is locked, so it cannot recover between being judged and getting its alert. One that
+// someone else holds is left for the next sweep.
+
+export const lockStuckOrders = preparedQuery(
+  (db, slots: Slots<Sweep & { ids: string[] }>) =>
+    db
+      .select({ id: orders.id, code: orders.code, vertical: orders.vertical })
+      .from(orders)
+      .where(and(isAnyOf(orders.id, slots.ids), isStuckSince(slots.threshold)))
+      .orderBy(orders.waitingSince, orders.seq)
+      .for('no key update', { skipLocked: true }),
+  { replanWith: 'ids' },
+);
+
+export const lockOfflineRiders = preparedQuery((db, slots: Slots<Sweep & { ids: string[] }>) =>
   db
     .select({ id: riders.id, name: riders.name })
     .from(riders)
-    .where(
-      and(
-        gt(riders.activeOrderCount, 0),
-        lt(sql`coalesce(${riders.offlineSince}, ${riders.lastSeenAt})`, slots.threshold),
-        lacksAlert(db, 'riderOffline', riders.id),
-      ),
-    )
-    .limit(slots.rowCount)
+    .where(and(isAnyOf(riders.id, slots.ids), isOfflineOnAnOrder(slots.threshold)))
     .for('no key update', { skipLocked: true }),
 );

@@ -5,6 +5,7 @@ import {
   unstartedOrderStatuses,
   verticals,
   waitingOrderStatuses,
+  type ChangedRows,
   type Instant,
   type OrderEvent,
   type OrderNote,
@@ -71,7 +72,7 @@ function isUpcomingAt(now: Slot): SQL | undefined {
   return and(isOneOf(orders.status, unstartedOrderStatuses), gte(orders.scheduledFor, now));
 }
 
-interface OrderSearch extends TextSearch {
+interface OrderSearch extends ChangedRows, TextSearch {
   vertical?: Vertical;
   statuses?: OrderStatus[];
   /** A kept plan cannot see the statuses, so it is told that it seeks among the few open orders. */
@@ -97,6 +98,7 @@ export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
   });
   const sort = (time === 'createdAt' ? newestFirst : oldestFirst)(orders[time], orders.seq);
   const filters = and(
+    slots.ids && isAnyOf(orders.id, slots.ids),
     slots.vertical && eq(orders.vertical, slots.vertical),
     slots.statuses && isAnyOf(orders.status, slots.statuses),
     slots.onlyOpen && isOneOf(orders.status, openOrderStatuses),

@@ -1,5 +1,5 @@
 import type { Instant, Sighting } from '@delivery-ops/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { isAnyOf } from '../database/expressions';
 import { preparedQuery, type Slots } from '../database/prepared-query';
@@ -55,3 +55,11 @@ export async function saveSightings(
 ): Promise<void> {
   await applySightings(db, { json: JSON.stringify(sightings), silentBefore });
 }
+
+export const findRecentWhereabouts = preparedQuery((db, slots: Slots<Presence>) => {
+  const { id, seq, lat, lng, lastSeenAt, locatedAt } = riders;
+  return db
+    .select({ id, seq, lat, lng, lastSeenAt, locatedAt })
+    .from(riders)
+    .where(gte(lastSeenAt, slots.silentBefore));
+});

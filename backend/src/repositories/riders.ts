@@ -1,5 +1,6 @@
 import {
   activeOrderStatuses,
+  type ChangedRows,
   type Instant,
   type Rider,
   type RiderDetail,
@@ -38,7 +39,7 @@ const riderColumns = {
   rating: riders.rating,
 };
 
-interface RiderSearch extends PageWindow, Presence {
+interface RiderSearch extends ChangedRows, PageWindow, Presence {
   statuses?: Rider['status'][];
   online?: boolean;
   namePattern?: string;
@@ -58,6 +59,7 @@ export const searchRiders = preparedQuery((db, slots: Slots<RiderSearch>) =>
     .from(riders)
     .where(
       and(
+        slots.ids && isAnyOf(riders.id, slots.ids),
         slots.statuses && isAnyOf(riders.status, slots.statuses),
         slots.online && eq(isOnline(slots.silentBefore), slots.online),
         or(

@@ -1,35 +1,56 @@
 import { assigneeNoun, SECOND, silenceThreshold, stuckThreshold } from '@delivery-ops/domain';
+import type { Context } from '../kernel/context';
 import { transact, type Write } from '../kernel/write';
 import {
-  lockUnalertedOfflineRiders,
-  lockUnalertedStuckOrders,
+  findUnalertedOfflineRiders,
+  findUnalertedStuckOrders,
+  lockOfflineRiders,
+  lockStuckOrders,
 } from '../repositories/dispatch-alerts';
-import { raiseAlert } from '../services/alerts/episodes';
+import { raiseAlerts } from '../services/alerts/episodes';
 import type { Worker } from './scheduler';
 
 /** Keeps each transaction short, since staff wait for the rows that it holds. */
-const rowCount = 100;
+const ROWS_PER_BATCH = 1000;
 
-async function alertStuckOrders(write: Write): Promise<number> {
-  const threshold = stuckThreshold(write.now);
-  const stuck = await lockUnalertedStuckOrders(write.db, { threshold, rowCount });
-  for (const { id, code, vertical } of stuck) {
-    const message = `${code} has waited more than 10 minutes for a ${assigneeNoun(vertical)}.`;
-    await raiseAlert(write, { category: 'orderUnassigned', entityId: id, message });
-    write.notifyStaff('orders', { id });
-  }
-  return stuck.length;
+async function alertStuckOrders(write: Write, ids: string[]): Promise<void> {
+  const stuck = await lockStuckOrders(write.db, { ids, threshold: stuckThreshold(write.now) });
+  await raiseAlerts(
+    write,
+    stuck.map(({ id, code, vertical }) => ({
+      category: 'orderUnassigned',
+      entityId: id,
+      message: `${code} has waited more than 10 minutes for a ${assigneeNoun(vertical)}.`,
+    })),
+  );
+  for (const { id } of stuck) write.notifyStaff('orders', { id });
 }
 
-async function alertOfflineRiders(write: Write): Promise<number> {
-  const threshold = silenceThreshold(write.now);
-  const offline = await lockUnalertedOfflineRiders(write.db, { threshold, rowCount });
-  for (const { id, name } of offline) {
-    const message = `${name} has an active order and has been offline for more than 5 minutes.`;
-    await raiseAlert(write, { category: 'riderOffline', entityId: id, message });
-    write.notifyStaff('riders', { id });
+async function alertOfflineRiders(write: Write, ids: string[]): Promise<void> {
+  const offline = await lockOfflineRiders(write.db, {
+    ids,
+    threshold: silenceThreshold(write.now),
+  });
+  await raiseAlerts(
+    write,
+    offline.map(({ id, name }) => ({
+      category: 'riderOffline',
+      entityId: id,
+      message: `${name} has an active order and has been offline for more than 5 minutes.`,
+    })),
+  );
+  for (const { id } of offline) write.notifyStaff('riders', { id });
+}
+
+async function inBatches(
+  context: Context,
+  causes: { id: string }[],
+  alert: (write: Write, ids: string[]) => Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < causes.length; start += ROWS_PER_BATCH) {
+    const ids = causes.slice(start, start + ROWS_PER_BATCH).map(({ id }) => id);
+    await transact(context, (write) => alert(write, ids));
   }
-  return offline.length;
 }
 
 /** Raises the alerts that time alone causes. The write that ends a cause resolves its alert. */
@@ -37,9 +58,10 @@ export const dispatchAlerts: Worker = {
   name: 'Raising order and rider alerts',
   everyMs: 5 * SECOND,
   async run(context) {
-    for (const alertBatch of [alertStuckOrders, alertOfflineRiders]) {
-      let found = rowCount;
-      while (found === rowCount) found = await transact(context, alertBatch);
-    }
+    const [{ db }, now] = [context.database, context.clock.now()];
+    const stuck = await findUnalertedStuckOrders(db, { threshold: stuckThreshold(now) });
+    await inBatches(context, stuck, alertStuckOrders);
+    const offline = await findUnalertedOfflineRiders(db, { threshold: silenceThreshold(now) });
+    await inBatches(context, offline, alertOfflineRiders);
   },
 };

@@ -14,6 +14,7 @@ import {
   searchText,
 } from '../fields';
 import { limits } from '../limits';
+import { rowSequence } from '../live/lists';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
 import { vertical } from '../verticals';
@@ -124,7 +125,7 @@ export const orderRoutes = {
     access: 'orders.read',
     summary: 'Orders, newest first',
     query: orderFilter,
-    output: pageOf(order),
+    output: pageOf(order.extend({ seq: rowSequence })),
     refreshOn: ['orders'],
   },
   getOrder: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { byId, commaList, nothing, queryFlag, searchText } from '../fields';
+import { byId, commaList, instant, nothing, queryFlag, searchText } from '../fields';
 import { limits } from '../limits';
+import { rowSequence } from '../live/lists';
 import { pageOf, pageQuery } from '../paging';
 import { coordinates } from '../places';
 import type { RouteTable } from '../route-spec';
@@ -27,7 +28,7 @@ export const riderRoutes = {
     access: 'riders.manage',
     summary: 'Riders, newest first',
     query: riderFilter,
-    output: pageOf(rider),
+    output: pageOf(rider.extend({ createdAt: instant, seq: rowSequence })),
     refreshOn: ['riders', 'positions'],
   },
   getRider: {

@@ -1,6 +1,6 @@
-import { DAY, SECOND, type RouteName } from '@delivery-ops/domain';
+import { DAY, SECOND, type Page, type RouteName } from '@delivery-ops/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -12,7 +12,7 @@ import { isOnline, useConnectivity } from '../store/connectivity';
 import { useSession } from '../store/session';
 
 /** A query's key: the route, what was sent to it and, for an endless list, a mark. */
-export type ReadKey = readonly [RouteName, { params?: { id?: string } }, 'pages'?];
+export type ReadKey = readonly [RouteName, { params?: { id?: string }; query?: object }, 'list'?];
 
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { staleTime: 30 * SECOND, gcTime: DAY, retry: false } },
@@ -26,20 +26,16 @@ onlineManager.setEventListener((setOnline) => {
 /** Android cannot read back a stored value of more than 2 MB. */
 const SAVED_CHARACTERS = 1_500_000;
 const SAVED_READS = 40;
+const SAVED_ROWS = 100;
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
-export function firstPages(
-  { pages, pageParams }: InfiniteData<unknown>,
-  count: number,
-): InfiniteData<unknown> {
-  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
-}
-
-function firstPageOnly(read: SavedRead): SavedRead {
-  if (read.queryKey[2] !== 'pages') return read;
-  const data = firstPages(read.state.data as InfiniteData<unknown>, 1);
-  return { ...read, state: { ...read.state, data } };
+/** Marked as outdated, since changes go unheard while the app is closed. */
+function asSaved(read: SavedRead): SavedRead {
+  const list = read.state.data as Partial<Page<unknown>>;
+  const data = list.nextCursor ? { ...list, items: list.items?.slice(0, SAVED_ROWS) } : list;
+  const state = { ...read.state, data, isInvalidated: true, error: null };
+  return { ...read, state: { ...state, status: 'success' } };
 }
 
 function serialize({ clientState, ...stamp }: PersistedClient): string {
@@ -55,8 +51,7 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
   const queries = [...reads]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, SAVED_READS)
-    .map(firstPageOnly)
-    .map((read) => ({ ...read, state: { ...read.state, status: 'success', error: null } }))
+    .map(asSaved)
     .filter(takesRoom);
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }

@@ -27,6 +27,9 @@ export function unreachable(): CallFailure {
   return new CallFailure('unreachable', 'The server cannot be reached. Check your connection.');
 }
 
+/** A newer server may have codes of its own, and its message is still fit to show. */
+const anyFailure = failure.extend({ code: failure.shape.code.catch('internal') });
+
 const GATEWAY_STATUSES = [502, 503, 504];
 const UNEXPLAINED = 'Something went wrong. Try again.';
 
@@ -39,7 +42,7 @@ export function failureOf(error: unknown): CallFailure {
   if (!error.response) return unreachable();
 
   const { status } = error.response;
-  const { data: told } = failure.safeParse(error.response.data);
+  const { data: told } = anyFailure.safeParse(error.response.data);
   if (told) return new CallFailure(told.code, told.message, status, told.details);
   // A proxy answers in its own words when the backend behind it is gone.
   if (GATEWAY_STATUSES.includes(status)) return unreachable();

@@ -3,25 +3,38 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import ReconnectingWebSocket from 'partysocket/ws';
 import { AppState } from 'react-native';
 import { API_URL } from '../config/settings';
-import { useConnectivity } from '../store/connectivity';
+import { isOnline, POLL_SECONDS, useConnectivity } from '../store/connectivity';
 import { useSession } from '../store/session';
 import { loadStaff } from './client';
-import { failureOf } from './failure';
-import { refreshReads } from './refresh';
+import { applyChanges, refreshReads } from './refresh';
+import { startWatching } from './watching';
 
 const LIVE_URL = API_URL.replace(/^http/, 'ws') + routes.openLiveChannel.path;
-const DEAD_AFTER_MS = 2.5 * LIVE_BEAT_MS;
+// A network that drops without a word is noticed within the sum of these two.
+const SUSPECT_AFTER_MS = 1.5 * LIVE_BEAT_MS;
+const ANSWER_WITHIN_MS = 5.5 * SECOND;
 
 // partysocket copies each message into a `MessageEvent`, which React Native does not define. The
 // copy goes only to added listeners, and there are none here.
 if (!('MessageEvent' in globalThis)) Object.assign(globalThis, { MessageEvent: Event });
 
-/** Runs before each attempt: it renews the token and finds out whether the server is back. */
-async function credentials(): Promise<string[]> {
-  await loadStaff().catch((error: unknown) => {
-    if (failureOf(error).code === 'timeout') useConnectivity.setState({ serverAnswers: false });
-    throw error;
+/** Finds out whether the server is there, without waiting as long as a request may. */
+async function probe(): Promise<void> {
+  const giveUp = () => useConnectivity.setState({ serverAnswers: false });
+  const deadline = setTimeout(giveUp, ANSWER_WITHIN_MS);
+  // Any other reply that comes meanwhile is as good an answer.
+  const stopListening = useConnectivity.subscribe(({ answeredAt }, before) => {
+    if (answeredAt !== before.answeredAt) clearTimeout(deadline);
   });
+  await loadStaff().finally(() => {
+    clearTimeout(deadline);
+    stopListening();
+  });
+}
+
+/** Runs before each attempt, which so has a fresh token. */
+async function credentials(): Promise<string[]> {
+  await probe();
   return liveProtocols(useSession.getState().tokens?.accessToken ?? '');
 }
 
@@ -39,26 +52,48 @@ export function stayLive(): () => void {
   });
   const isOpen = () => socket.readyState === socket.OPEN;
 
-  let silence: ReturnType<typeof setTimeout> | undefined;
+  const watching = startWatching((json) => isOpen() && socket.send(json));
+
+  let silence: ReturnType<typeof setInterval> | undefined;
   function expectBeat(): void {
-    clearTimeout(silence);
-    silence = setTimeout(() => isOpen() && socket.reconnect(), DEAD_AFTER_MS);
+    let wasSuspect = false;
+    clearInterval(silence);
+    silence = setInterval(() => {
+      if (wasSuspect && isOpen()) socket.reconnect();
+      else probe().catch(() => undefined);
+      wasSuspect = true;
+    }, SUSPECT_AFTER_MS);
   }
+  expectBeat();
+
+  // Looks twice for each poll, and a socket that is merely reconnecting is not seen shut both times.
+  let timesShut = 0;
+  const polling = setInterval(
+    () => {
+      timesShut = isOpen() || !isOnline(useConnectivity.getState()) ? 0 : timesShut + 1;
+      if (timesShut === 0 || timesShut % 2 === 1) return;
+      useConnectivity.setState({ isPolling: true });
+      refreshReads();
+    },
+    (POLL_SECONDS * SECOND) / 2,
+  );
 
   socket.onopen = () => {
-    useConnectivity.setState({ serverAnswers: true });
+    useConnectivity.setState({ serverAnswers: true, isPolling: false });
     expectBeat();
+    watching.review('new');
     refreshReads();
   };
   socket.onmessage = ({ data }) => {
     expectBeat();
     // A message that only a newer server knows is taken to mean that anything may have changed.
     const { data: message } = liveMessage.safeParse(JSON.parse(String(data)));
-    if (message?.type === 'changed') refreshReads(message.changes);
-    else if (message?.type !== 'beat') refreshReads();
+    if (message?.type === 'changed') applyChanges(message);
+    else if (message?.type === 'beat') watching.review();
+    else refreshReads();
   };
 
-  const stopWatching = useConnectivity.subscribe((now, before) => {
+  const stopListening = useConnectivity.subscribe((now, before) => {
     const lostServer = before.serverAnswers && !now.serverAnswers;
     const foundNetwork = !before.hasNetwork && now.hasNetwork;
     if (foundNetwork || (lostServer && isOpen())) socket.reconnect();
@@ -77,10 +112,12 @@ export function stayLive(): () => void {
   checkNetwork();
 
   return () => {
-    stopWatching();
+    stopListening();
     network.remove();
     foreground.remove();
-    clearTimeout(silence);
+    watching.stop();
+    clearInterval(silence);
+    clearInterval(polling);
     socket.close();
   };
 }

@@ -1,27 +1,97 @@
-import { outdates, pacedRefresh, routes, type Notice, type Page } from '@delivery-ops/domain';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import {
+  outdates,
+  pacedRefresh,
+  patchRead,
+  routes,
+  watchNameOf,
+  type ChangeMessage,
+  type HeldRead,
+  type Page,
+} from '@delivery-ops/domain';
+import type { Query, QueryKey } from '@tanstack/react-query';
+import { useConnectivity } from '../store/connectivity';
+import { useSession } from '../store/session';
 import { queryClient, type ReadKey } from './cache';
+import { hasOutgrownReader } from './lists';
 
-type Reply = Partial<Page<unknown>>;
+export function readOf({ queryKey }: Query): HeldRead {
+  const [route, { params, query }] = queryKey as ReadKey;
+  return { route, id: params?.id, query };
+}
+
+export const cachedQueries = (): Query[] => queryClient.getQueryCache().getAll();
+
+export function queryOf(queryKey: QueryKey): Query | undefined {
+  return queryClient.getQueryCache().find({ queryKey });
+}
 
 const refreshers = new WeakMap<Query, () => Promise<void>>();
 
 /** A read that no visible screen uses is only marked as outdated. */
-async function fetchAgain(query: Query): Promise<Reply[]> {
+async function fetchAgain(query: Query): Promise<Partial<Page<unknown>>> {
   // A reply already on its way may have been made before the change.
   if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined);
-  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-  const data = (query.state.data ?? {}) as Reply | InfiniteData<Reply>;
-  return 'pages' in data ? data.pages : [data];
+  await queryClient.invalidateQueries({ predicate: (each) => each === query });
+  return query.state.data ?? {};
 }
 
-/** Refreshes the reads that these changes outdate or, given none, every read. */
-export function refreshReads(changes?: readonly Omit<Notice, 'area'>[]): void {
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const [name, { params }] = query.queryKey as ReadKey;
-    if (changes && !changes.some((change) => outdates(change, routes[name], params?.id))) continue;
-    const refresh = refreshers.get(query) ?? pacedRefresh(() => fetchAgain(query));
-    refreshers.set(query, refresh);
-    void refresh();
+export function refresh(query: Query | undefined): void {
+  if (!query) return;
+  const { route } = readOf(query);
+  const paced = refreshers.get(query) ?? pacedRefresh(routes[route], () => fetchAgain(query));
+  refreshers.set(query, paced);
+  void paced();
+}
+
+export function refreshReads(): void {
+  cachedQueries().forEach(refresh);
+}
+
+/** After a person's own action. The live channel brings its changes to the reads that it serves. */
+export function refreshUnwatchedReads(): void {
+  const { isPolling } = useConnectivity.getState();
+  cachedQueries()
+    .filter((query) => isPolling || !watchNameOf(readOf(query)))
+    .forEach(refresh);
+}
+
+function patched<Data>(query: Query, held: Data, message: ChangeMessage): Data {
+  const timeZone = useSession.getState().staff?.timeZone ?? 'UTC';
+  const { data, isOutdated } = patchRead(readOf(query), held, message, timeZone);
+  if (isOutdated) refresh(query);
+  return data;
+}
+
+/** For each fetch under way, the messages that have come since it began. */
+const heardMeanwhile = new Set<ChangeMessage[]>();
+
+/** A reply can be older than messages that overtook it, so those are applied to it as well. */
+export async function fetchCurrent<Data>(
+  queryKey: QueryKey,
+  fetch: () => Promise<Data>,
+): Promise<Data> {
+  const query = queryOf(queryKey);
+  const messages: ChangeMessage[] = [];
+  heardMeanwhile.add(messages);
+  let data: Data = await fetch().finally(() => heardMeanwhile.delete(messages));
+  if (query) for (const message of messages) data = patched(query, data, message);
+  return data;
+}
+
+/** Brings every cached read up to date with a live message, fetching only where it must. */
+export function applyChanges(message: ChangeMessage): void {
+  for (const messages of heardMeanwhile) messages.push(message);
+  for (const query of cachedQueries()) {
+    const { data: held, isInvalidated, fetchStatus } = query.state;
+    if (held === undefined) {
+      const { route, id } = readOf(query);
+      const isOutdated = message.changes.some((change) => outdates(change, routes[route], id));
+      if (isOutdated && fetchStatus === 'idle') refresh(query);
+    } else if (!isInvalidated || query.isActive()) {
+      const data = patched(query, held, message);
+      // Unlike `setQueryData`, this leaves a read that is outdated or has failed marked as such.
+      if (data !== held) query.setState({ data, dataUpdatedAt: Date.now() });
+      if (hasOutgrownReader(query, held)) refresh(query);
+    }
   }
 }

@@ -42,7 +42,7 @@ export async function exchange<Name extends RouteName>(
       headers,
     });
     setServerTime(String(reply.headers[SERVER_TIME_HEADER]));
-    useConnectivity.setState({ serverAnswers: true });
+    useConnectivity.setState({ serverAnswers: true, answeredAt: Date.now() });
     return reply.data;
   } catch (error) {
     const failure = failureOf(error);

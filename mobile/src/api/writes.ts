@@ -10,7 +10,7 @@ import { queryClient } from './cache';
 import { call } from './client';
 import { failureOf } from './failure';
 import { intentOf } from './intents';
-import { refreshReads } from './refresh';
+import { refreshReads, refreshUnwatchedReads } from './refresh';
 
 export type Write = <Name extends RouteName>(
   name: Name,
@@ -56,9 +56,11 @@ export function createWriter(onMovedOn?: () => void): Write {
         queryClient.setQueryData([read, { params: { id } }], record);
       }
       intent.fulfil();
+      refreshUnwatchedReads();
       return record as RouteReply<Name>;
-    } finally {
+    } catch (error) {
       refreshReads();
+      throw error;
     }
   };
 }

@@ -1,10 +1,18 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** The wire between the app and the stand-in: a test can cut it, and see what went along it. */
 export class Relay {
   /** Each request's method and path, such as `GET /api/v1/orders?stuck=true`. */
   requests: string[] = [];
+  /** A network that drops silently: connections stay open, and nothing gets through. */
+  isSilent = false;
+  blocksWebSockets = false;
+  /** Holds back each reply but the live channel's, so that its messages overtake them. */
+  replyDelayMs = 0;
+  /** In both directions. */
+  bytes = 0;
   private isCut = false;
   private readonly sockets = new Set<Socket>();
   private server?: ReturnType<typeof createServer>;
@@ -14,17 +22,28 @@ export class Relay {
       if (this.isCut) return void app.destroy();
       const backend = connect(Number(new URL(target).port), '127.0.0.1');
       app.on('data', (bytes) => this.requests.push(...(/^[A-Z]+ \/\S*/.exec(String(bytes)) ?? [])));
-      this.join(app, backend);
-      this.join(backend, app);
+      let isLive = false;
+      app.on('data', (bytes) => {
+        isLive ||= /^upgrade: websocket/im.test(String(bytes));
+        if (isLive && this.blocksWebSockets) app.destroy();
+      });
+      this.join(app, backend, () => 0);
+      this.join(backend, app, () => (isLive ? 0 : this.replyDelayMs));
     });
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
     return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
   }
 
-  private join(from: Socket, to: Socket): void {
+  private join(from: Socket, to: Socket, delayMs: () => number): void {
     this.sockets.add(from);
-    from.pipe(to);
-    from.on('error', () => to.destroy()).on('close', () => to.end());
+    let passed: Promise<unknown> = Promise.resolve();
+    from.on('data', (bytes) => {
+      if (this.isSilent) return;
+      this.bytes += bytes.length;
+      const delay = delayMs() && sleep(delayMs());
+      passed = Promise.all([passed, delay]).then(() => to.write(bytes));
+    });
+    from.on('error', () => to.destroy()).on('close', () => void passed.then(() => to.end()));
   }
 
   count(request: string): number {
@@ -38,7 +57,12 @@ export class Relay {
   }
 
   mend(): void {
-    this.isCut = false;
+    Object.assign(this, {
+      isCut: false,
+      isSilent: false,
+      blocksWebSockets: false,
+      replyDelayMs: 0,
+    });
   }
 
   close(): void {

@@ -5,6 +5,7 @@ import {
   type AlertCategory,
   type AlertFilter,
   type AlertGroup,
+  type ChangedRows,
   type Page,
   type StaffAlert,
   type StaffMember,
@@ -29,10 +30,14 @@ type GroupRow = AlertRow & { count: number };
 export async function listAlertGroups(
   { database }: Context,
   reader: StaffMember,
-  filter: AlertFilter,
+  filter: AlertFilter & ChangedRows,
 ): Promise<Page<AlertGroup>> {
   const page = await readPage<'raisedAt', GroupRow>(filter, 'raisedAt', (window) =>
-    searchAlertGroups(database.db, { ...window, categories: categoriesFor(reader, filter) }),
+    searchAlertGroups(database.db, {
+      ...window,
+      ids: filter.ids,
+      categories: categoriesFor(reader, filter),
+    }),
   );
   return { ...page, items: page.items.map((row) => describeGroupTo(reader, row)) };
 }

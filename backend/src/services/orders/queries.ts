@@ -6,6 +6,8 @@ import {
   searchableCode,
   spanOfDay,
   stuckThreshold,
+  type ChangedRows,
+  type ListedRow,
   type Order,
   type OrderDetail,
   type OrderFilter,
@@ -28,8 +30,8 @@ import { findOrderDetail, searchOrders } from '../../repositories/orders';
 
 export function listOrders(
   { database, clock, settings }: Context,
-  filter: OrderFilter,
-): Promise<Page<Order>> {
+  filter: OrderFilter & ChangedRows,
+): Promise<Page<Order & ListedRow>> {
   const now = clock.now();
   const booked = filter.scheduledOn ? spanOfDay(filter.scheduledOn, settings.timeZone) : undefined;
   return readPage(filter, 'sortedBy', (window) =>
@@ -37,6 +39,7 @@ export function listOrders(
       searchOrders(database.db, {
         ...search,
         ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+        ids: filter.ids,
         vertical: filter.vertical,
         statuses: filter.status,
         onlyOpen: filter.status?.every(isOpenOrder) || undefined,

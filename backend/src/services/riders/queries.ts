@@ -1,12 +1,12 @@
 import {
   limits,
   silenceThreshold,
+  type ChangedRows,
   type Coordinates,
   type Instant,
-  type Page,
-  type Rider,
   type RiderDetail,
   type RiderFilter,
+  type RouteReply,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
@@ -23,8 +23,8 @@ export async function listPickupPoints({ database }: Context): Promise<{ items: 
 
 export function listRiders(
   { database, clock }: Context,
-  filter: RiderFilter,
-): Promise<Page<Rider>> {
+  filter: RiderFilter & ChangedRows,
+): Promise<RouteReply<'listRiders'>> {
   const { q, status, online } = filter;
   const page = online ? { ...filter, limit: limits.onlineRiders } : filter;
   // A local number's leading zero is not part of its international form.
@@ -33,6 +33,7 @@ export function listRiders(
     searchRiders(database.db, {
       ...window,
       silentBefore: silenceThreshold(clock.now()),
+      ids: filter.ids,
       statuses: status,
       online,
       namePattern: q ? containing(q) : undefined,

@@ -1,17 +1,21 @@
-import type { AlertGroup } from '@delivery-ops/domain';
+import { SECOND, type AlertGroup } from '@delivery-ops/domain';
 import { useRead } from '../../api/reads';
 import { changePushSetting, pushSettingOf } from '../../store/push-settings';
 import { useCan } from '../../store/session';
 
 /** Past this, the bell says only that there are more. */
 export const MOST_COUNTED = 99;
+const RETRY_AFTER_MS = 5 * SECOND;
 const MOST_REMEMBERED = 1000;
 
 /** The newest open alerts, kept current by the live channel. */
 export function useOpenAlerts(): AlertGroup[] | undefined {
   const enabled = useCan('alerts.receive');
-  return useRead('listAlertGroups', { query: { limit: MOST_COUNTED + 1 } }, { enabled }).data
-    ?.items;
+  return useRead(
+    'listAlertGroups',
+    { query: { limit: MOST_COUNTED + 1 } },
+    { enabled, retryDelay: RETRY_AFTER_MS },
+  ).data?.items;
 }
 
 /** Those that this person has not been told of, oldest first. Each is given out once. */

@@ -2,9 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, useInk } from '../../components/Text';
 import { useClock } from '../../store/clock';
-import { useOnline } from '../../store/connectivity';
+import { useFreshness } from '../../store/connectivity';
 import { useStaff } from '../../store/session';
 import { wallClock } from '../time/format';
+
+const freshnessLooks = {
+  live: { label: 'Live', tone: 'green' },
+  polling: { label: 'Delayed', tone: 'amber' },
+  offline: { label: 'Last known', tone: 'grey' },
+} as const;
 
 function partOfDay(time: string): string {
   if (time < '12:00') return 'morning';
@@ -13,9 +19,9 @@ function partOfDay(time: string): string {
 
 export function Greeting({ summary }: { summary: string }): ReactElement {
   const { displayName, timeZone } = useStaff();
-  const online = useOnline();
+  const { label, tone } = freshnessLooks[useFreshness()];
   const part = useClock((now) => partOfDay(wallClock(now, timeZone).time));
-  const dot = useInk(online ? 'green' : 'grey');
+  const dot = useInk(tone);
   return (
     <View className="gap-1 pb-1">
       <Text variant="title" role="heading">
@@ -24,7 +30,7 @@ export function Greeting({ summary }: { summary: string }): ReactElement {
       <View className="flex-row items-center gap-2">
         <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dot }} />
         <Text variant="small" tone="secondary" className="flex-1">
-          {online ? 'Live' : 'Last known'} · {summary}
+          {label} · {summary}
         </Text>
       </View>
     </View>

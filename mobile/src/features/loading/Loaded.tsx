@@ -67,15 +67,35 @@ export function Loaded<Data>({ read, children }: Props<Data>): ReactElement {
   );
 }
 
+interface PageProps<Data, Row> extends Props<Data> {
+  read: ReadState<Data, Row>;
+  footer?: (data: Data) => ReactNode;
+  /** What to show offline of a record that has only been seen in a list. */
+  summary?: (row: Row) => ReactNode;
+}
+
 /** A whole detail screen: its states, pull to refresh, and a pinned footer for its actions. */
-export function LoadedPage<Data>({
+export function LoadedPage<Data, Row>({
   read,
   footer,
+  summary,
   children,
-}: Props<Data> & { footer?: (data: Data) => ReactNode }): ReactElement {
+}: PageProps<Data, Row>): ReactElement {
+  const { data, savedRow } = read;
   return (
-    <Page onRefresh={useRefresh(read)} footer={read.data !== undefined && footer?.(read.data)}>
-      <Loaded read={read}>{children}</Loaded>
+    <Page onRefresh={useRefresh(read)} footer={data !== undefined && footer?.(data)}>
+      {data === undefined && savedRow && summary ? (
+        <>
+          {summary(savedRow)}
+          <Notice
+            tone="grey"
+            icon="time-outline"
+            message="The rest will load when the connection is back."
+          />
+        </>
+      ) : (
+        <Loaded read={read}>{children}</Loaded>
+      )}
     </Page>
   );
 }

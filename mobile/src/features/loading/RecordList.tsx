@@ -44,7 +44,7 @@ function Rows<Item extends { id: string }>({
   onRefresh,
 }: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
   const online = useOnline();
-  const { waiting, reveal, listProps } = useListPlace(items);
+  const { waiting, reveal, listProps } = useListPlace(items, ranked, list.noteScrolled);
   const hasMore = online && list.loadMore && !list.error;
   return (
     <View className="flex-1">
@@ -58,7 +58,6 @@ function Rows<Item extends { id: string }>({
         renderItem={({ item }) => <View className="px-4 pb-3">{renderRow(item)}</View>}
         ListHeaderComponent={<View className={header ? 'p-4 pb-3' : 'h-3'}>{header}</View>}
         ListFooterComponent={<View className="px-4 pb-1">{hasMore && <Skeleton cards={1} />}</View>}
-        onStartReached={online ? list.forgetFurther : undefined}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: ranked }}

@@ -3,6 +3,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
 const AT_TOP_PX = 8;
+const ROWS_IN_VIEW = 10;
 const HANDS_OFF_MS = 3 * SECOND;
 /** Lets the list finish holding its place before it is moved on purpose. */
 const SETTLE_MS = 150;
@@ -20,9 +21,13 @@ interface ListPlace<Item> {
  * New rows land above the visible ones, so nothing moves under a thumb. They slide into view only
  * when the list is at its top and has been left alone.
  */
-export function useListPlace<Item extends { id: string }>(items: readonly Item[]): ListPlace<Item> {
+export function useListPlace<Item extends { id: string }>(
+  items: readonly Item[],
+  ranked: boolean,
+  noteScrolled?: (isScrolled: boolean) => void,
+): ListPlace<Item> {
   const ref = useRef<FlashListRef<Item>>(null);
-  const view = useRef({ offset: 0, touchedAt: 0 });
+  const view = useRef({ offset: 0, index: 0, touchedAt: 0 });
   const [waiting, setWaiting] = useState(false);
   const [seen, setSeen] = useState({ topId: items[0]?.id, arrivals: 0 });
 
@@ -41,6 +46,24 @@ export function useListPlace<Item extends { id: string }>(items: readonly Item[]
     }, SETTLE_MS);
   }, [seen.arrivals]);
 
+  const shown = useRef(items);
+  useEffect(() => {
+    const [before, list] = [shown.current, ref.current];
+    shown.current = items;
+    if (ranked || !list || view.current.offset < AT_TOP_PX) return;
+    // FlashList loses a row that has left, or that has moved far in a list of the same length.
+    const { index } = view.current;
+    const wereInView = new Set(before.slice(index, index + ROWS_IN_VIEW).map(({ id }) => id));
+    const place = items.findIndex(({ id }) => wereInView.has(id));
+    if (place < 0) return;
+    view.current.index = place;
+    if (Math.abs(place - index) <= 1) return;
+    const settling = setTimeout(() => {
+      if (list.getFirstVisibleIndex() === index) void list.scrollToIndex({ index: place });
+    }, SETTLE_MS);
+    return () => clearTimeout(settling);
+  }, [items, ranked]);
+
   const noteTouch = () => (view.current.touchedAt = Date.now());
   return {
     waiting,
@@ -51,6 +74,8 @@ export function useListPlace<Item extends { id: string }>(items: readonly Item[]
       onPointerMove: noteTouch,
       onScroll: ({ nativeEvent }) => {
         view.current.offset = nativeEvent.contentOffset.y;
+        view.current.index = ref.current?.getFirstVisibleIndex() ?? 0;
+        noteScrolled?.(view.current.offset >= AT_TOP_PX);
         if (view.current.offset < AT_TOP_PX) setWaiting(false);
       },
     },

@@ -20,7 +20,7 @@ const showsPickups = Platform.OS === 'web';
 
 type PlacedRider = Rider & { lat: number; lng: number };
 
-function isPlaced(rider: Rider): rider is PlacedRider {
+function isPlaced<Row extends Rider>(rider: Row): rider is Row & PlacedRider {
   return rider.lat !== null && rider.lng !== null;
 }
 

@@ -1,12 +1,12 @@
-import type { Notice } from './live';
-import type { RouteSpec } from './route-spec';
+import type { RouteSpec } from '../route-spec';
+import type { TopicChange } from './notices';
 
-const REST_PER_PAGE_MS = 200;
+const REST_MS = 200;
 const REST_PER_ROW_MS = 1;
 
 /** Whether a change outdates a reply of this route, which for a single record has that `id`. */
 export function outdates(
-  { topic, ids }: Omit<Notice, 'area'>,
+  { topic, ids }: TopicChange,
   { refreshOn }: RouteSpec,
   id?: string,
 ): boolean {
@@ -19,7 +19,8 @@ export function outdates(
  * come meanwhile become one further run, so a burst of changes costs a bounded number of requests.
  */
 export function pacedRefresh(
-  fetchPages: () => Promise<readonly { items?: readonly unknown[] }[]>,
+  { restMs = REST_MS }: RouteSpec,
+  fetch: () => Promise<{ items?: readonly unknown[] }>,
 ): () => Promise<void> {
   let isOutdated = false;
   let running: Promise<void> | undefined;
@@ -28,10 +29,8 @@ export function pacedRefresh(
     try {
       while (isOutdated) {
         isOutdated = false;
-        const pages = await fetchPages();
-        const rows = pages.reduce((sum, { items }) => sum + (items?.length ?? 0), 0);
-        const restMs = pages.length * REST_PER_PAGE_MS + rows * REST_PER_ROW_MS;
-        await new Promise((resume) => setTimeout(resume, restMs));
+        const { items = [] } = await fetch();
+        await new Promise((resume) => setTimeout(resume, restMs + items.length * REST_PER_ROW_MS));
       }
     } finally {
       running = undefined;

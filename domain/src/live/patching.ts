@@ -1,0 +1,104 @@
+import { withoutBlanks } from '../blank-fields';
+import type { Page } from '../paging';
+import type { RouteSpec } from '../route-spec';
+import { routes } from '../routes';
+import { fitOf, rowOrderOf, type AnyLiveList, type ListedRow, type Moment } from './lists';
+import type { ChangeMessage } from './messages';
+import { afterMoves } from './positions';
+import { liveListOf, watchNameOf, type WatchedRead } from './reads';
+import { outdates } from './refreshing';
+
+const FEW_ROWS = 15;
+
+export interface HeldRead extends WatchedRead {
+  query?: { limit?: number };
+}
+
+/** The rows of a list that have been read so far. */
+export interface HeldList<Row = ListedRow> extends Page<Row> {
+  /** The row that `nextCursor` continues from, which may since have moved or left. */
+  edge?: Row;
+}
+
+export interface Patched<Data> {
+  data: Data;
+  /** The message was not enough: the read must also be fetched again. */
+  isOutdated: boolean;
+}
+
+/** A query as its route's handler gets it. */
+export function filterOf({ route, query }: HeldRead): Record<string, unknown> {
+  const { query: schema }: RouteSpec = routes[route];
+  return (schema?.safeParse(withoutBlanks(schema, query)).data ?? {}) as Record<string, unknown>;
+}
+
+/**
+ * What a read holds once a live message is applied to it. A node reads rows after their commit, one
+ * message at a time, so of two copies with one `version` the later message has the newer.
+ */
+export function patchRead<Data>(
+  read: HeldRead,
+  held: Data,
+  { at, changes, updates }: ChangeMessage,
+  timeZone: string,
+): Patched<Data> {
+  const isConcerned = changes.some((change) => outdates(change, routes[read.route], read.id));
+  const update = isConcerned ? updates[watchNameOf(read) ?? ''] : undefined;
+  if (!update) return { data: held, isOutdated: isConcerned };
+
+  const list = liveListOf(read.route);
+  if (!list) return { data: newerOf(held, (update.reply ?? held) as Data), isOutdated: false };
+
+  let patched: Patched<HeldList> = { data: held as HeldList, isOutdated: false };
+  if (update.reply) {
+    const ids = changes.find(({ topic }) => topic === list.topic)?.ids ?? [];
+    const { items } = update.reply as Page<ListedRow>;
+    patched = patchRows(list, read, patched.data, { ids, items }, { now: at, timeZone });
+  }
+  if (update.moves?.length) {
+    patched.data = { ...patched.data, items: afterMoves(patched.data.items, update.moves, at) };
+  }
+  return patched as Patched<Data>;
+}
+
+/** An action's reply can overtake the message about an earlier change. */
+function newerOf<Row>(held: Row | undefined, heard: Row): Row {
+  const versionOf = (row?: Row): number => (row as Partial<ListedRow> | undefined)?.version ?? 0;
+  return held && versionOf(held) > versionOf(heard) ? held : heard;
+}
+
+/** A changed id that has no row is gone. */
+function patchRows(
+  list: AnyLiveList,
+  read: HeldRead,
+  held: HeldList,
+  changed: { ids: string[]; items: ListedRow[] },
+  moment: Moment,
+): Patched<HeldList> {
+  const filter = filterOf(read);
+  const compare = rowOrderOf(list, filter);
+  const edge = held.nextCursor ? (held.edge ?? held.items.at(-1)) : undefined;
+  const changedIds = new Set(changed.ids);
+  const items: ListedRow[] = [];
+  const taken: ListedRow[] = [];
+  for (const row of held.items) (changedIds.has(row.id) ? taken : items).push(row);
+
+  let isOutdated = false;
+  for (const heard of changed.items) {
+    const before = taken.find(({ id }) => id === heard.id);
+    const row = newerOf(before, heard);
+    // A row beyond the edge comes with a later page.
+    const fit = edge && compare(row, edge) > 0 ? false : fitOf(list, filter, row, moment);
+    isOutdated ||= fit === undefined;
+    if (!(fit ?? before)) continue;
+    const place = items.findIndex((other) => compare(row, other) < 0);
+    items.splice(place < 0 ? items.length : place, 0, row);
+  }
+
+  // A list that has run low must be filled from the next page, and one that is cut needs a new cursor.
+  const limit = read.query?.limit;
+  if (edge && items.length < (limit ?? FEW_ROWS)) isOutdated = true;
+  if (limit && items.length > limit) isOutdated = true;
+  const isUntouched = taken.length === 0 && items.length === held.items.length;
+  return { data: isUntouched ? held : { ...held, items: items.slice(0, limit), edge }, isOutdated };
+}
