@@ -1,4 +1,4 @@
-import { isOpenOrder } from '@delivery-ops/domain';
+import { isOpenOrder, type Order } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useList } from '../../api/reads';
 import { ActionTrigger } from '../../features/actions/ActionBar';
@@ -18,7 +18,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactEleme
   const query = orderQuery(filters);
   const movesWithTime = query.stuck ?? query.late ?? query.upcoming;
   const orders = useList('listOrders', { query }, movesWithTime ? delayPolling : {});
-  const selection = useSelection(orders, ({ status }) => isOpenOrder(status));
+  const selection = useSelection<Order>(orders, ({ status }) => isOpenOrder(status));
   const mayAct = useCan('orders.manage');
 
   if (selection.outcome) {
