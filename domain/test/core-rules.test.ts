@@ -1,9 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import {
   amount,
+  bookingsClash,
   byDistanceFrom,
   distanceKm,
+  firstNameOf,
   formatMoney,
+  isLate,
   isStuck,
   judgeAssignee,
   judgeOrderAction,
@@ -13,6 +16,7 @@ import {
   spanOfDay,
   sumMoney,
   typedAmount,
+  unlistedAmountOf,
 } from '../src';
 
 describe('orders', () => {
@@ -42,6 +46,46 @@ describe('orders', () => {
     expect(stuckAt('pending', '09:10:00.001')).toBe(true);
     expect(stuckAt('accepted', '09:10:00.001')).toBe(true);
     expect(stuckAt('assigned', '12:00:00.000')).toBe(false);
+  });
+
+  test.each([
+    ['pending', 'cleaning', true],
+    ['pickedUp', 'food', true],
+    ['pickedUp', 'cleaning', false],
+    ['completed', 'food', false],
+  ])('past its due time, a %s %s order is late: %s', (status, vertical, expected) => {
+    const order = { status, vertical, dueAt: '2030-03-15T09:00:00.000Z' };
+    expect(isLate(order, order.dueAt)).toBe(false);
+    expect(isLate(order, '2030-03-15T09:00:00.001Z')).toBe(expected);
+  });
+
+  test('bookings clash within two hours, either way', () => {
+    const clashes = (time) => bookingsClash('2030-03-15T09:00:00Z', `2030-03-15T${time}:00Z`);
+    expect(['06:59', '07:00', '11:00', '11:01'].map(clashes)).toEqual([false, true, true, false]);
+  });
+
+  test.each([
+    ['Mrs. Ada Obi', 'Ada'],
+    ['DR. (MRS.) ADA OBI', 'ADA'],
+    ['Mr & Mrs Femi Ojo', 'Femi'],
+    ['Engr.Sani Bello', 'Sani'],
+    ['Drew Mills', 'Drew'],
+    ['Chief', 'Chief'],
+    ['Mrs.', 'Mrs.'],
+  ])('%s is called %s', (name, first) => {
+    expect(firstNameOf(name)).toBe(first);
+  });
+
+  test.each([
+    ['7300.00', '799.70'],
+    ['6500.30', '0.00'],
+    ['6000.00', '-500.30'],
+  ])('a total of %s holds %s beyond its items', (total, unlisted) => {
+    const items = [
+      { qty: 2, price: '3500.15' },
+      { qty: 1, price: '-500.00' },
+    ];
+    expect(unlistedAmountOf({ items, total })).toBe(unlisted);
   });
 
   test('a service is in progress where a delivery is picked up', () => {

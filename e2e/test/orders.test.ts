@@ -113,7 +113,7 @@ test('a cleaning booked for tomorrow shows its time and is not stuck today', asy
   await standIn.control('POST /clock', { advanceSeconds: 11 * 60 });
   const page = await app.openAs('opsLead', `/orders?q=${order.code}`);
 
-  await button(page, /Cleaning · Amaka.*, 10:00$/).waitFor();
+  await button(page, /Amaka · Cleaning.*, 10:00$/).waitFor();
   await page.getByRole('checkbox', { name: 'Stuck' }).click();
   await text(page, 'No orders match these filters').waitFor();
 });

@@ -63,30 +63,31 @@ export function OrderFilters({ filters, onChange, children }: Props): ReactEleme
         ))}
       </View>
       {showsPickers && (
-        <PickerLine>
-          <Picker
-            label="Vertical"
-            choices={[{ value: undefined, label: 'All verticals' }, ...verticalChoices]}
-            value={vertical}
-            onChange={(value) => onChange({ vertical: value })}
-          />
-          <Picker
-            label="Status"
-            choices={[{ value: undefined, label: 'Any status' }, ...statusChoices]}
-            value={pickedStatus}
-            onChange={chooseStatus}
-          />
-        </PickerLine>
-      )}
-      {showsPickers && (
-        <PickerLine>
-          <DayPicker
-            anyLabel="All dates"
-            ahead={status === 'upcoming'}
-            value={date}
-            onChange={(day) => onChange({ date: day })}
-          />
-        </PickerLine>
+        <View className="gap-2">
+          {' '}
+          <PickerLine>
+            <Picker
+              label="Vertical"
+              choices={[{ value: undefined, label: 'All verticals' }, ...verticalChoices]}
+              value={vertical}
+              onChange={(value) => onChange({ vertical: value })}
+            />
+            <Picker
+              label="Status"
+              choices={[{ value: undefined, label: 'Any status' }, ...statusChoices]}
+              value={pickedStatus}
+              onChange={chooseStatus}
+            />
+          </PickerLine>
+          <PickerLine>
+            <DayPicker
+              anyLabel="All dates"
+              ahead={status === 'upcoming'}
+              value={date}
+              onChange={(day) => onChange({ date: day })}
+            />
+          </PickerLine>
+        </View>
       )}
       {(storeId ?? riderId) ? (
         <View className="mx-4 flex-row items-center gap-2 rounded-md bg-muted pl-3">

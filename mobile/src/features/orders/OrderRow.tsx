@@ -31,7 +31,7 @@ export const OrderRow = memo(function OrderRow({ order, choice }: Props): ReactE
     <Card
       checked={choice?.chosen}
       onPress={choice?.toggle ?? (() => navigator.navigate('OrderDetail', { id: order.id }))}
-      className="-mb-1 gap-0.5 px-3 py-2"
+      className="-mb-1 gap-px px-3 py-2"
     >
       <View className="flex-row flex-wrap items-center gap-x-1.5">
         {choice ? (
@@ -43,7 +43,7 @@ export const OrderRow = memo(function OrderRow({ order, choice }: Props): ReactE
           {order.code}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1} className="grow basis-12">
-          {kind.label} · {firstNameOf(order.customerName)}
+          {firstNameOf(order.customerName)} · {kind.label}
         </Text>
         <StatusChip {...orderStatusLook(order)} />
       </View>
@@ -80,7 +80,7 @@ function Assignee({ order }: Props): ReactElement {
       variant="smallLabel"
       tone={riderName ? 'brand' : 'secondary'}
       numberOfLines={1}
-      className="grow basis-20"
+      className={reserved ? 'shrink grow' : 'grow basis-20'}
     >
       {riderName ?? (reserved || `No ${assigneeNoun(order.vertical)}`)}
     </Text>
@@ -95,7 +95,7 @@ function Times({ order }: Props): ReactElement {
   const delay = lateBy ? `Late by ${lateBy}` : stuckFor && `Waiting ${stuckFor}`;
   const waitIsAge = stuckFor && !lateBy && order.waitingSince === order.createdAt;
   return (
-    <>
+    <View className="shrink flex-row flex-wrap gap-x-2">
       {!waitIsAge && (
         <Text variant="small" tone="secondary">
           {age}
@@ -109,6 +109,6 @@ function Times({ order }: Props): ReactElement {
           {delay}
         </Text>
       ) : null}
-    </>
+    </View>
   );
 }
