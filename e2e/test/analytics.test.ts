@@ -36,3 +36,18 @@ test('five charts fit 360 points in each range', async () => {
     }
   }
 });
+
+test("tapping a chart gives that day's value, and the arrows step from it", async () => {
+  const page = await app.openAs('analyst', '/analytics');
+  const tapAt = async (chart, share) => {
+    const { width } = await chart.boundingBox();
+    await chart.click({ position: { x: width * share, y: 60 } });
+  };
+  await tapAt(button(page, 'Gross order value on one day'), 0.95);
+  await text(page, /^\w+ \d+ \w+ · ₦7,000\.00$/).waitFor();
+
+  await tapAt(button(page, 'Completion rate on one day'), 0.8);
+  await text(page, / · None$/).waitFor();
+  await page.getByRole('button', { name: 'Day after' }).last().click();
+  await text(page, / · 100\.0%$/).waitFor();
+});

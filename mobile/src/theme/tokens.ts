@@ -19,14 +19,14 @@ const light = {
     inverse: '#FFFFFF',
     scrim: '#00000073',
   },
-  /** `ink` reaches 4.5:1 on its own `wash` and on a card. `fill` is brighter, for charts. */
+  /** `ink` reaches 4.5:1 on its own `wash` and on a card. `fill`, for charts, reaches 3:1. */
   tones: {
     brand: { ink: '#5B52FF', wash: '#F3EEFF', fill: '#635BFF' },
-    amber: { ink: '#9D6407', wash: '#FEF7EB', fill: '#F59E0B' },
-    cyan: { ink: '#047C91', wash: '#EAF9FB', fill: '#06B6D4' },
-    violet: { ink: '#7E4AF5', wash: '#F5F2FE', fill: '#A78BFA' },
+    amber: { ink: '#9D6407', wash: '#FEF7EB', fill: '#D27F05' },
+    cyan: { ink: '#047C91', wash: '#EAF9FB', fill: '#05A0BB' },
+    violet: { ink: '#7E4AF5', wash: '#F5F2FE', fill: '#9C7BF8' },
     blue: { ink: '#1066F4', wash: '#EFF5FE', fill: '#3B82F6' },
-    green: { ink: '#0B815A', wash: '#EBF9F5', fill: '#10B981' },
+    green: { ink: '#0B815A', wash: '#EBF9F5', fill: '#0EA573' },
     red: { ink: '#DB1313', wash: '#FEF0F0', fill: '#F26464' },
     grey: { ink: '#686F7D', wash: '#F3F3F5', fill: '#8A91A0' },
   },

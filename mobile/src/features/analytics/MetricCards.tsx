@@ -114,8 +114,9 @@ export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactEleme
         <DayChart
           title={GROSS_TITLE}
           shape="bars"
-          days={days.map(({ date, rows }) => ({
+          days={days.map(({ date, rows, grossValue }) => ({
             date,
+            label: formatMoney(grossValue, currency),
             parts: rows.map((row) => ({
               value: Number(row.grossValue),
               tone: verticalLook(row.vertical).tone,
@@ -144,6 +145,7 @@ export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactEleme
             unit={unit}
             days={days.map((day) => ({
               date: day.date,
+              label: day[figure] === null ? 'None' : format(day[figure]),
               parts: [{ value: day[figure] ?? 0, tone }],
             }))}
           />
