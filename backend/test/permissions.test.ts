@@ -1,4 +1,3 @@
-import { can } from '@delivery-ops/domain';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { staff } from '../src/database/tables/staff';
@@ -8,25 +7,24 @@ import { ok, useWorld } from './support/world';
 
 const world = useWorld();
 
-const roleOf = {
-  admin: 'superAdmin',
-  ops: 'opsLead',
-  partners: 'partnerManager',
-  finance: 'financeLead',
-  analyst: 'analyst',
-};
-const everyone = Object.keys(roleOf);
+const everyone = ['admin', 'ops', 'partners', 'finance', 'analyst'];
+const OPEN = 'checks credentials of its own';
 
-/** Written apart from the route table, so that a wrong `access` there is caught. */
+/** Who may call what, by method and path alone. The first match holds, and none is a failure. */
 const policy = [
-  [/^\w+ \/platform\//, ['platform']],
-  [/^GET \/orders/, ['admin', 'ops', 'analyst']],
-  [/^\w+ \/(orders|riders)/, ['admin', 'ops']],
-  [/^\w+ \/stores/, ['admin', 'partners']],
-  [/^\w+ \/(withdrawals|bill-payments|payment-cases)/, ['admin', 'finance']],
-  [/^\w+ \/staff|\/settle$/, ['admin']],
-  [/^GET \/audit$/, ['admin', 'ops', 'partners', 'finance']],
-  [/^GET \/(me|dashboard|metrics|live)$/, everyone],
+  [/^GET \/auth\/(authorize|callback)$/, OPEN],
+  [/^POST \/(auth\/(token|refresh|sign-out)|provider\/callback)$/, OPEN],
+  [/ \/platform\//, ['platform']],
+  [/^GET \/orders(\/:id)?$/, ['admin', 'ops', 'analyst']],
+  [/ \/(orders|bookings|dispatch|riders|pickup-points)(\/|$)/, ['admin', 'ops']],
+  [/ \/(stores|store-duplicates)(\/|$)/, ['admin', 'partners']],
+  [/ \/(withdrawals|bill-payments|billers|bulk-runs)(\/|$)/, ['admin', 'finance']],
+  [/ \/(finance|payment-cases|reconciliations|statement-files)(\/|$)/, ['admin', 'finance']],
+  [/ \/(staff|payment-attempts)(\/|$)/, ['admin']],
+  [/^GET \/audit(\/|$)/, ['admin', 'ops', 'partners', 'finance']],
+  // An analyst's list of alerts is empty.
+  [/^GET \/alerts(\/|$)/, everyone],
+  [/^(GET \/(me|dashboard|metrics|live)|POST \/devices)$/, everyone],
 ];
 
 function policyFor({ method, path }) {
@@ -64,22 +62,22 @@ describe('every route by every caller', () => {
     };
   });
 
-  function expectedOf(route, name) {
-    const allowed =
-      policyFor(route) ?? everyone.filter((person) => can(roleOf[person], route.access));
+  function expectedOf(allowed, name) {
     if (allowed.includes(name)) return 'let in';
-    if (route.access === 'platform') return '401 unauthenticated';
+    if (allowed.includes('platform')) return '401 unauthenticated';
     if (name === 'stranger' || name === 'disabled') return '403 no_admin_access';
-    return name in roleOf ? '403 forbidden' : '401 unauthenticated';
+    return everyone.includes(name) ? '403 forbidden' : '401 unauthenticated';
   }
 
-  const guarded = allRoutes.filter((route) => route.access !== 'open' || policyFor(route));
+  const guarded = allRoutes.filter((route) => policyFor(route) !== OPEN);
   test.each(guarded)('$method $path', async (route) => {
+    const allowed = policyFor(route);
+    expect(allowed, 'The policy above must say who may call it').toBeDefined();
     const actual = {};
     const expected = {};
     for (const [name, caller] of Object.entries(callers)) {
       actual[name] = await outcomeOf(route, caller);
-      expected[name] = expectedOf(route, name);
+      expected[name] = expectedOf(allowed, name);
     }
     expect(actual).toEqual(expected);
   });

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import fastify from 'fastify';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { registerRateLimits } from '../src/api/rate-limits';
 import { newSecret } from '../src/core/secrets';
 import { defaultRateLimits } from '../src/core/settings';
 import { ok, useWorld } from './support/world';
@@ -89,8 +91,22 @@ test("a runaway on one platform route leaves the platform's other routes open", 
   expect(await statusOf(call('/platform/rider-positions', { positions }))).toBe(200);
 });
 
-test('the default lets 2,000 riders report one by one every 5 seconds, twice over', () => {
-  expect(defaultRateLimits.platform).toBeGreaterThanOrEqual(2 * 2000 * (60 / 5));
+test('by default, 2,000 riders can report one by one every 5 seconds', async () => {
+  // The real limits before an empty route, which makes a minute of reports quick to send.
+  const app = fastify();
+  await registerRateLimits(app, defaultRateLimits);
+  const url = '/api/v1/platform/rider-positions';
+  app.post(url, async () => '');
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => vi.useRealTimers());
+
+  const statuses = new Set();
+  for (let second = 0; second < 60; second += 5) {
+    const reports = Array.from({ length: 2000 }, () => app.inject({ method: 'POST', url }));
+    for (const { statusCode } of await Promise.all(reports)) statuses.add(statusCode);
+    vi.advanceTimersByTime(5000);
+  }
+  expect([...statuses]).toEqual([200]);
 });
 
 test('a forwarded address is believed from a trusted proxy, and from nobody else', async () => {
