@@ -84,3 +84,21 @@ test('the last super admin who has signed in stays, also when two step down at o
   const replies = await Promise.all([world.admin, second].map(stepDown));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
+
+test('an invitation can be withdrawn until it is taken up', async () => {
+  await world.database.db.execute(
+    "update staff set role = 'superAdmin', active = true where id = 'superAdmin'",
+  );
+  const admin = await world.signIn('admin@example.test');
+  const invited = (email) => ok(admin.post('/staff', { email, role: 'superAdmin' }));
+  const mistyped = await invited('kemi@exampel.test');
+  await ok(admin.post(`/staff/${mistyped.id}/withdraw`));
+  expect((await admin.get(`/staff/${mistyped.id}`)).status).toBe(404);
+  expect((await (await world.signIn(mistyped.email)).get('/me')).body.code).toBe('no_admin_access');
+  const { items } = await ok(admin.get(`/audit?entityId=${mistyped.id}`));
+  expect(items[0].detail).toBe('Withdrew the invitation of kemi@exampel.test');
+
+  const takenUp = await invited('kemi.ade@example.test');
+  await world.signIn(takenUp.email);
+  expect((await admin.post(`/staff/${takenUp.id}/withdraw`)).status).toBe(409);
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, setUpApp } from './support/app';
 
 const { standIn, openAs } = setUpApp();
@@ -40,4 +40,42 @@ test('a super admin invites a colleague, sets their role and limit, and disables
     withdrawalLimit: '2500.00',
     active: false,
   });
+});
+
+test('a mistyped invitation is withdrawn, and leaves the list', async () => {
+  const invitation = { email: 'kemi@exampel.test', role: 'analyst', displayName: 'Kemi Ade' };
+  await standIn.as('superAdmin', 'POST /staff', invitation);
+  await openAs('superAdmin', 'staff');
+  await press(/Kemi Ade/);
+  await press('Withdraw invitation');
+  await press('Withdraw');
+  await screen.findByText('Invitation withdrawn');
+  await waitFor(() => expect(screen.queryByText('Kemi Ade')).not.toBeOnTheScreen());
+  expect(screen.getByText(/ops@example.test/)).toBeOnTheScreen();
+});
+
+test('demoting yourself comes with a warning', async () => {
+  await openAs('superAdmin', 'staff/superAdmin');
+  await press('Analyst', 'radio');
+  expect(await screen.findByText(/Only another super admin can undo it/)).toBeOnTheScreen();
+  await press('Not now');
+});
+
+test('the audit log is searched, and tells two people of one name apart', async () => {
+  for (const number of [1, 2]) {
+    const email = `bola${number}@example.test`;
+    await standIn.as('superAdmin', 'POST /staff', {
+      email,
+      role: 'superAdmin',
+      displayName: 'Bola',
+    });
+    await standIn.as(email, 'POST /staff', {
+      email: `temp${number}@example.test`,
+      role: 'analyst',
+    });
+  }
+  await openAs('superAdmin', 'audit');
+  fireEvent.changeText(await screen.findByPlaceholderText('Search by code or name'), 'temp2');
+  await screen.findByText(/^Bola \(bola2@example.test\) · Today/);
+  await waitFor(() => expect(screen.queryByText(/temp1/)).not.toBeOnTheScreen());
 });

@@ -14,6 +14,7 @@ import type { Db } from '../database/database';
 import { lookUp } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
+import { auditEntries } from '../database/tables/audit';
 import { staff } from '../database/tables/staff';
 
 export const staffColumns = getTableColumns(staff);
@@ -84,6 +85,19 @@ export async function lockWithSuperAdmins(db: Db, id: string): Promise<StaffMemb
 export async function saveStaffAccess(db: Db, id: string, change: StaffChange): Promise<void> {
   await db.update(staff).set(change).where(eq(staff.id, id));
 }
+
+export const lockStaffMember = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select().from(staff).where(eq(staff.id, slots.id)).for('update'),
+);
+
+/** Gives nothing for someone whom the audit log names as having acted. */
+export const deleteStaffMemberIfUnaudited = preparedRowQuery((db, slots: Slots<{ id: string }>) => {
+  const theirEntries = db.select().from(auditEntries).where(eq(auditEntries.staffId, staff.id));
+  return db
+    .delete(staff)
+    .where(and(eq(staff.id, slots.id), notExists(theirEntries)))
+    .returning({ id: staff.id });
+});
 
 export async function upsertSuperAdmin(
   db: Db,

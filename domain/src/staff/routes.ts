@@ -44,6 +44,15 @@ export const staffRoutes = {
     body: staffChange,
     output: staffMember,
   },
+  withdrawInvitation: {
+    method: 'POST',
+    path: '/staff/:id/withdraw',
+    access: 'staff.manage',
+    summary: 'Remove someone who was invited and has never signed in',
+    params: byId,
+    body: nothing,
+    output: nothing,
+  },
   signOutEverywhere: {
     method: 'POST',
     path: '/staff/:id/sign-out',

@@ -17,6 +17,12 @@ export function judgeStaffChange(
     : allow;
 }
 
+export function judgeInvitationWithdrawal({ displayName, authSubject }: StaffMember): Verdict {
+  return authSubject === null
+    ? allow
+    : refuse('wrong_state', `${displayName} has already signed in. Disable them instead`);
+}
+
 export function invitationText({ email, role }: StaffMember, address: string): string {
   return `You are invited to Delivery Ops as ${roleLabels[role].toLowerCase()}. Open ${address} and sign in with ${email}.`;
 }

@@ -6,6 +6,7 @@ import {
   listStaff,
   signOutEverywhere,
 } from '../../services/staff/members';
+import { withdrawInvitation } from '../../services/staff/invitations';
 import type { HandlersOf } from './types';
 
 export const staffHandlers: HandlersOf<typeof staffRoutes> = {
@@ -14,5 +15,6 @@ export const staffHandlers: HandlersOf<typeof staffRoutes> = {
   inviteStaffMember: (context, { actor, body }) => inviteStaffMember(context, actor, body),
   changeStaffMember: (context, { actor, params, body }) =>
     changeStaffMember(context, actor, params.id, body),
+  withdrawInvitation: (context, { actor, params }) => withdrawInvitation(context, actor, params.id),
   signOutEverywhere: (context, { actor, params }) => signOutEverywhere(context, actor, params.id),
 };

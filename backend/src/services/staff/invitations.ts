@@ -1,13 +1,45 @@
-import { MINUTE, SECOND, shift, type StaffMember } from '@delivery-ops/domain';
+import {
+  judgeInvitationWithdrawal,
+  MINUTE,
+  SECOND,
+  shift,
+  type StaffMember,
+} from '@delivery-ops/domain';
+import { enforce, found, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
-import { transact, type Write } from '../../kernel/write';
+import { transact, transactAsStaff, type Actor, type Write } from '../../kernel/write';
 import { isUnknownRecipient, type Mailer } from '../../providers/mail';
 import {
   deleteUnsentInvitation,
   lockDueInvitation,
   saveUnsentInvitation,
 } from '../../repositories/invitations';
-import { findStaffMember } from '../../repositories/staff';
+import {
+  deleteStaffMemberIfUnaudited,
+  findStaffMember,
+  lockStaffMember,
+} from '../../repositories/staff';
+
+export function withdrawInvitation(
+  context: Context,
+  actor: Actor,
+  id: string,
+): Promise<Record<string, never>> {
+  return transactAsStaff(context, actor, async ({ db, audit }) => {
+    const member = found(await lockStaffMember(db, { id }), 'staff member');
+    enforce(judgeInvitationWithdrawal(member));
+    await deleteUnsentInvitation(db, { staffId: id });
+    if (!(await deleteStaffMemberIfUnaudited(db, { id }))) {
+      throw new Refusal(
+        'blocked',
+        `${member.displayName} is in the audit log. Disable them instead`,
+      );
+    }
+    const detail = `Withdrew the invitation of ${member.email}`;
+    await audit({ action: 'staff.withdraw', entityType: 'staff', entityId: id, detail });
+    return {};
+  });
+}
 
 /** About two days' worth. */
 const MAX_TRIES = 200;

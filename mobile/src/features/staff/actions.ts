@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  judgeInvitationWithdrawal,
   roleLabels,
   typedAmount,
   type Role,
@@ -22,12 +23,20 @@ function askToChange(
   });
 }
 
-export function askForRole(member: StaffMember, role: Role): void {
+export function askForRole(member: StaffMember, role: Role, ownId: string): void {
   if (role === member.role) return;
-  const message = `${member.displayName} goes from ${roleLabels[member.role]} to ${roleLabels[role]} at once.`;
-  askToChange(member, { title: 'Change the role?', message, label: 'Change role' }, () => ({
-    role,
-  }));
+  const wording =
+    member.id === ownId
+      ? {
+          title: 'Give up your own role?',
+          message: `You become ${roleLabels[role]} at once, and can no longer manage staff. Only another super admin can undo it.`,
+          destructive: true,
+        }
+      : {
+          title: 'Change the role?',
+          message: `${member.displayName} goes from ${roleLabels[member.role]} to ${roleLabels[role]} at once.`,
+        };
+  askToChange(member, { ...wording, label: 'Change role' }, () => ({ role }));
 }
 
 export function askForLimit(member: StaffMember, currency: string): void {
@@ -76,6 +85,26 @@ export function signOutAction({ id, displayName }: StaffMember): Action {
         send: async (write) => {
           await write('signOutEverywhere', { params: { id }, body: {} });
           return `${displayName} signed out`;
+        },
+      }),
+  };
+}
+
+export function withdrawAction(member: StaffMember, onWithdrawn: () => void): Action {
+  return {
+    label: 'Withdraw invitation',
+    destructive: true,
+    verdict: judgeInvitationWithdrawal(member),
+    onPress: () =>
+      askToConfirm({
+        title: 'Withdraw the invitation?',
+        message: `${member.email} leaves the staff list, and cannot sign in.`,
+        label: 'Withdraw',
+        destructive: true,
+        send: async (write) => {
+          await write('withdrawInvitation', { params: { id: member.id }, body: {} });
+          onWithdrawn();
+          return 'Invitation withdrawn';
         },
       }),
   };

@@ -10,7 +10,13 @@ import { RecordHeading } from '../../components/RecordHeading';
 import { SERVER_ORIGIN } from '../../config/settings';
 import { ActionBar } from '../../features/actions/ActionBar';
 import { LoadedPage } from '../../features/loading/Loaded';
-import { accessAction, askForLimit, askForRole, signOutAction } from '../../features/staff/actions';
+import {
+  accessAction,
+  askForLimit,
+  askForRole,
+  signOutAction,
+  withdrawAction,
+} from '../../features/staff/actions';
 import { staffLook } from '../../features/staff/looks';
 import { RoleChoice } from '../../features/staff/RoleChoice';
 import { useOnline } from '../../store/connectivity';
@@ -22,7 +28,7 @@ const whyNoMail = { none: 'no mail server is set up', failed: 'the mail server d
 const isAwaited = ({ active, authSubject }: StaffMember): boolean => active && authSubject === null;
 const canSignIn = ({ active, authSubject }: StaffMember): boolean => active && authSubject !== null;
 
-export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement {
+export function StaffDetail({ route, navigation }: ScreenProps<'StaffDetail'>): ReactElement {
   const { id, mail } = route.params;
   const { currency, id: ownId } = useStaff();
   const online = useOnline();
@@ -33,6 +39,7 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
       footer={(member) => (
         <ActionBar
           actions={[
+            withdrawAction(member, () => navigation.popTo('Staff')),
             accessAction(member, ownId),
             ...(canSignIn(member) ? [signOutAction(member)] : []),
           ]}
@@ -56,7 +63,7 @@ export function StaffDetail({ route }: ScreenProps<'StaffDetail'>): ReactElement
             <RoleChoice
               disabled={!online}
               value={member.role}
-              onChange={(role) => askForRole(member, role)}
+              onChange={(role) => askForRole(member, role, ownId)}
             />
             {member.role === 'financeLead' && (
               <Fact label="Withdrawal limit" value={formatMoney(member.withdrawalLimit, currency)}>
