@@ -27,6 +27,14 @@ export type FailureCode = keyof typeof statusOfError;
 export const failure = z.object({
   code: z.enum(Object.keys(statusOfError) as FailureCode[]),
   message: z.string().describe('Fit to show to a person'),
-  details: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+  details: z
+    .array(
+      z.object({
+        field: z.string(),
+        message: z.string(),
+        choices: z.array(z.string()).optional().describe('The values to pick from'),
+      }),
+    )
+    .optional(),
 });
 export type Failure = z.infer<typeof failure>;

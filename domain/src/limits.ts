@@ -1,5 +1,7 @@
+export const MEGABYTE = 1024 * 1024;
+
 export const limits = {
-  bodyBytes: 1024 * 1024,
+  bodyBytes: MEGABYTE,
   itemsPerOrder: 200,
   noteCharacters: 2000,
   positionsPerBatch: 1000,
@@ -7,4 +9,7 @@ export const limits = {
   rowsPerPage: 200,
   pickupPoints: 2000,
   onlineRiders: 5000,
+  statementFileMegabytes: 20,
+  statementUnpackedMegabytes: 200,
+  statementRows: 500_000,
 } as const;

@@ -13,7 +13,7 @@ function amountLike(pattern: RegExp): z.ZodString {
       error: 'Use an amount such as 120.00, with at most 12 digits and two decimals',
       abort: true,
     })
-    .overwrite((value) => new Decimal(value).toFixed(2))
+    .overwrite(roundMoney)
     .meta({ example: '120.00' });
 }
 
@@ -24,8 +24,17 @@ export const amount = amountOrZero.refine((value) => value !== '0.00', 'Must be 
 
 export const currencyCode = z.string().regex(/^[A-Z]{3}$/, 'Use a code such as NGN');
 
+/** From a plain decimal of any precision. */
+export function roundMoney(figure: string): Money {
+  return new Decimal(figure).toFixed(2);
+}
+
 export function sumMoney(amounts: readonly Money[]): Money {
   return amounts.reduce((sum, value) => sum.plus(value), new Decimal(0)).toFixed(2);
+}
+
+export function subtractMoney(value: Money, less: Money): Money {
+  return new Decimal(value).minus(less).toFixed(2);
 }
 
 export function multiplyMoney(value: Money, quantity: number): Money {

@@ -4,6 +4,7 @@ import { auditRoutes } from './audit/routes';
 import { billPaymentRoutes } from './bill-payments/routes';
 import { changeFeedRoutes } from './change-feed/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { financeRoutes } from './finance/routes';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
 import { riderRoutes } from './riders/routes';
@@ -12,6 +13,10 @@ import { sessionRoutes, signInRoutes } from './sign-in/routes';
 import { staffRoutes } from './staff/routes';
 import { storeRoutes } from './stores/routes';
 import { withdrawalRoutes } from './withdrawals/routes';
+
+export * from './finance/routes';
+export * from './finance/rules';
+export * from './finance/schemas';
 
 /** The whole API. The server registers from it, OpenAPI is made from it, the app is typed by it. */
 export const routes = {
@@ -25,6 +30,7 @@ export const routes = {
   ...billPaymentRoutes,
   ...paymentRoutes,
   ...withdrawalRoutes,
+  ...financeRoutes,
   ...alertRoutes,
   ...auditRoutes,
   ...staffRoutes,

@@ -1,4 +1,4 @@
-import { statusOfError, type Failure } from '@delivery-ops/domain';
+import { MEGABYTE, statusOfError, type Failure } from '@delivery-ops/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../core/errors';
 import { databaseTroubleOf } from '../database/failures';
@@ -8,7 +8,7 @@ export function replyWithFailure(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const failure = failureOf(error);
+  const failure = failureOf(error, request);
   if (failure.code === 'internal')
     request.log.error({ req: request, err: error }, 'Request failed');
   if (failure.code === 'unavailable')
@@ -16,12 +16,15 @@ export function replyWithFailure(
   void reply.code(statusOfError[failure.code]).type('application/json').send(failure);
 }
 
-function failureOf(error: FastifyError | Refusal): Failure {
+function failureOf(error: FastifyError | Refusal, request: FastifyRequest): Failure {
   if (error instanceof Refusal) {
     return { code: error.code, message: error.message, details: error.details };
   }
   const status = error.statusCode ?? 500;
-  if (status === 413) return { code: 'too_large', message: 'The body may be at most 1 MB' };
+  if (status === 413) {
+    const megabytes = request.routeOptions.bodyLimit / MEGABYTE;
+    return { code: 'too_large', message: `The body may be at most ${megabytes} MB` };
+  }
   if (status === 429) return { code: 'rate_limited', message: error.message };
   if (status < 500) return { code: 'invalid_input', message: error.message };
   const trouble = databaseTroubleOf(error);

@@ -1,18 +1,27 @@
 import {
   API_PREFIX,
   failure,
+  fileBody,
   IDEMPOTENCY_HEADER,
   routes,
   type RouteSpec,
 } from '@delivery-ops/domain';
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+  RouteOptions,
+} from 'fastify';
 import { z } from 'zod';
+import { digestOf } from '../core/secrets';
 import { sharedReads } from '../core/shared-reads';
 import type { Context } from '../kernel/context';
 import { requestKeyOf, withReplay } from '../kernel/idempotency';
+import type { CsvFile } from '../services/finance/exports';
 import { guardOf } from './access';
+import { addFileRoute } from './file-body';
 import { handlers } from './handlers';
-import type { CsvFile } from './handlers/types';
 import { liveChannel } from './live';
 import { keepRawBodies } from './raw-body';
 
@@ -34,7 +43,7 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   for (const [name, route] of Object.entries<RouteSpec>(routes)) {
     const handler = handlers[name as keyof typeof handlers] as AnyHandler;
     const respond: Responder = (request, reply) => answer(context, route, handler, request, reply);
-    app.route({
+    const options: RouteOptions = {
       method: route.method,
       url: API_PREFIX + route.path,
       schema: schemaOf(name, route),
@@ -42,7 +51,9 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
       ...(route.repliesWith === 'socket'
         ? liveChannel(context)
         : { handler: crowdedRoutes.includes(route) ? sharedByRole(respond) : respond }),
-    });
+    };
+    if (route.body === fileBody) addFileRoute(app, options);
+    else app.route(options);
   }
 }
 
@@ -66,9 +77,10 @@ async function answer(
 ): Promise<unknown> {
   const { params, query, body } = request;
   const key = isStaffAction(route) ? request.headers[IDEMPOTENCY_HEADER] : undefined;
+  const sent = Buffer.isBuffer(body) ? [query, digestOf(body)] : body;
   const requestKey =
     request.actor && typeof key === 'string'
-      ? requestKeyOf(request.actor.staff.id, key, [route.method, route.path, params, body])
+      ? requestKeyOf(request.actor.staff.id, key, [route.method, route.path, params, sent])
       : undefined;
   const actor = request.actor && { ...request.actor, requestKey };
 
@@ -102,6 +114,7 @@ function schemaOf(name: string, route: RouteSpec): FastifySchema {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(body === fileBody && { consumes: ['application/octet-stream'] }),
     ...(isStaffAction(route) && { headers: actionHeaders }),
     response: { [route.repliesWith === 'redirect' ? 302 : 200]: route.output, default: failure },
   };

@@ -4,6 +4,6 @@ export function newSecret(): string {
   return randomBytes(32).toString('base64url');
 }
 
-export function digestOf(text: string): string {
-  return hash('sha256', text, 'base64url');
+export function digestOf(content: string | Buffer): string {
+  return hash('sha256', content, 'base64url');
 }

@@ -1,8 +1,9 @@
-import { and, isNotNull, max, min, sql } from 'drizzle-orm';
+import { and, isNotNull, eq, max, min, sql } from 'drizzle-orm';
 import { isOneOf } from '../database/expressions';
 import { preparedRowQuery } from '../database/prepared-query';
 import { changes, webhookRelay } from '../database/tables/change-feed';
-import { paymentAttempts as attempts, reconciliations } from '../database/tables/payments';
+import { reconciliations } from '../database/tables/finance';
+import { paymentAttempts as attempts } from '../database/tables/payments';
 import { isUnplaced } from './change-feed';
 import { oldestUnrelayedAt } from './webhook-relay';
 
@@ -27,5 +28,8 @@ export const findOldestOpenAttempt = preparedRowQuery((db) =>
 );
 
 export const findLastReconciliation = preparedRowQuery((db) =>
-  db.select({ at: max(reconciliations.ranAt) }).from(reconciliations),
+  db
+    .select({ at: max(reconciliations.ranAt) })
+    .from(reconciliations)
+    .where(eq(reconciliations.done, true)),
 );

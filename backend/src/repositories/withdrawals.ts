@@ -1,5 +1,5 @@
-import type { Instant, Money, WithdrawalStatus } from '@delivery-ops/domain';
-import { and, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
+import type { DaySpan, Instant, Money, WithdrawalStatus } from '@delivery-ops/domain';
+import { and, eq, exists, getTableColumns, gte, isNull, lt, sql } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { drizzleOptions } from '../database/database';
 import { isAnyOf, isOneOf, isoTime, lookUp, tally } from '../database/expressions';
@@ -55,7 +55,7 @@ const listedColumns = {
   providerRef: lookUp(paymentAttempts.providerRef, isAttemptOf('withdrawal', withdrawals.id)),
 };
 
-interface WithdrawalSearch extends PageWindow {
+interface WithdrawalSearch extends PageWindow, Partial<DaySpan> {
   /** One status is kept apart from a list, because only then does its index give the order. */
   status?: WithdrawalStatus;
   statuses?: WithdrawalStatus[];
@@ -73,6 +73,8 @@ export const searchWithdrawals = preparedQuery((db, slots: Slots<WithdrawalSearc
     .where(
       and(
         slots.status && eq(withdrawals.status, slots.status),
+        slots.from && gte(withdrawals.createdAt, slots.from),
+        slots.until && lt(withdrawals.createdAt, slots.until),
         slots.statuses && isAnyOf(withdrawals.status, slots.statuses),
         sort.after(slots),
       ),

@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@delivery-ops/domain';
+import { reconcileNightly } from '../services/finance/reconciliation';
 import { checkDueAttempts, renewLeases } from '../services/payments/attempts';
 import { closeExplainedCases } from '../services/payments/cases';
 import { recomputeOutdatedPayments } from '../services/payments/recompute';
-import { reconcileNightly } from '../services/payments/reconciliation';
 import type { Worker } from './scheduler';
 
 export const paymentWorkers: Worker[] = [

@@ -38,6 +38,21 @@ export function paymentSteps(world) {
     },
     providerSays: ({ ref }, state, rest) =>
       ok(world.switches.post(`/provider/operations/${ref}`, { state, notify: true, ...rest })),
+    async checkFile(body, query = {}, headers = {}) {
+      const reply = await fetch(
+        `${world.url}/api/v1/statement-files?${new URLSearchParams(query)}`,
+        {
+          method: 'POST',
+          body,
+          headers: {
+            authorization: `Bearer ${world.finance.token}`,
+            'content-type': 'application/octet-stream',
+            ...headers,
+          },
+        },
+      );
+      return { status: reply.status, body: await reply.json() };
+    },
     outage: (down) => ok(world.switches.post('/provider/outage', { down })),
     alertsOf: async (bill) => (await about('/alerts?limit=200', bill)).map((one) => one.category),
     auditOf: async (bill) =>

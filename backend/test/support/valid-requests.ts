@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { APP_CLIENT_ID, fillPath, routes } from '@delivery-ops/domain';
+import { APP_CLIENT_ID, fileBody, fillPath, routes } from '@delivery-ops/domain';
 import { z } from 'zod';
 import { digestOf } from '../../src/core/secrets';
 import { insertCode, insertPendingSignIn } from '../../src/repositories/sign-in';
@@ -46,7 +46,7 @@ function exampleOf(schema, known, field) {
 
 /** Gives `(route) => { params, query, body }`: a request that the records, made for it, allow. */
 export function validRequests(world) {
-  const { billAfter, providerSays, read, act } = paymentSteps(world);
+  const { billAfter, providerSays, read, act, checkFile } = paymentSteps(world);
   const { db } = world.database;
   const expiresAt = '2031-01-01T00:00:00.000Z';
   const failedBill = () => billAfter(['fail']);
@@ -69,6 +69,7 @@ export function validRequests(world) {
     await providerSays(bill.attemptLog[0], 'delivered');
     return (await read(bill.id)).cases[0];
   };
+  const statement = async () => `${(await billAfter(['deliver'])).providerRef},120.00`;
   const idOf = async (record) => {
     const { id, version } = await record;
     return { id, version };
@@ -148,6 +149,9 @@ export function validRequests(world) {
       return { ref };
     },
     receiveProviderCallback: async () => (await failedBill()).attemptLog[0],
+    exportLedger: payee,
+    checkStatementFile: async () => ({ file: await statement() }),
+    getStatementFile: async () => ok(checkFile(await statement())),
     receiveEarning: payee,
     receiveWithdrawal: payee,
   };
@@ -158,6 +162,8 @@ export function validRequests(world) {
     const resource = /([\w-]+)\/:id/.exec(route.path)?.[1];
     const fields = await (fieldsByRoute[route.name] ?? fieldsByResource[resource])?.();
     const known = { ...valuesByField(), ...fields };
+    if (route.body === fileBody)
+      return { query: exampleOf(jsonSchemaOf(route.query), known), text: known.file };
     const parts = ['params', 'query', 'body'].filter((part) => route[part]);
     return Object.fromEntries(
       parts.map((part) => [part, exampleOf(jsonSchemaOf(route[part]), known)]),

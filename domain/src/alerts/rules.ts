@@ -37,6 +37,7 @@ export const alertKinds: Record<AlertCategory, AlertKind> = {
     entityType: 'billPayment',
     title: 'Bill payment case opened',
   },
+  reconciliationFailed: { area: 'billPayments', title: 'Reconciliation failed' },
 };
 
 export function alertCategoriesOf(holder: Role): AlertCategory[] {

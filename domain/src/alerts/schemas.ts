@@ -13,6 +13,7 @@ export const alertCategories = [
   'billPaymentFailed',
   'billPaymentPending',
   'billPaymentCase',
+  'reconciliationFailed',
 ] as const;
 export type AlertCategory = (typeof alertCategories)[number];
 

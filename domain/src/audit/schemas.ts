@@ -10,6 +10,7 @@ export const entityTypes = [
   'billPayment',
   'paymentCase',
   'reconciliation',
+  'statementFile',
   'staff',
 ] as const;
 export const entityType = z.enum(entityTypes);
@@ -23,6 +24,7 @@ export const areaOfEntity: Record<EntityType, Area> = {
   billPayment: 'billPayments',
   paymentCase: 'billPayments',
   reconciliation: 'billPayments',
+  statementFile: 'billPayments',
   staff: 'staff',
 };
 

@@ -11,6 +11,7 @@ import {
   recordVersion,
   searchText,
 } from '../fields';
+import { periodQuery } from '../finance/routes';
 import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
@@ -94,7 +95,7 @@ export const billPaymentRoutes = {
     ...read,
     path: '/bill-payments/export.csv',
     summary: 'Every bill that the filters select, for a spreadsheet',
-    query: billSelection,
+    query: billSelection.extend(periodQuery.shape),
     output: z.string(),
     repliesWith: 'csv',
   },

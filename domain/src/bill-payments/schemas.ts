@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { customerId, instant, nameText, phoneNumber, recordId, requiredText } from '../fields';
+import { reconciliation } from '../finance/schemas';
 import { amount, money } from '../money';
-import { paymentAttempt, paymentCase, reconciliation } from '../payments/schemas';
+import { paymentAttempt, paymentCase } from '../payments/schemas';
 
 export const billCategories = ['airtime', 'data', 'electricity', 'tv', 'water'] as const;
 export const billCategory = z.enum(billCategories);

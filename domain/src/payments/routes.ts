@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { byId, noteText, nothing, recordId } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
-import { caseOutcome, paymentAttempt, paymentCase, reconciliation } from './schemas';
+import { caseOutcome, paymentAttempt, paymentCase } from './schemas';
 
 const settlement = z.object({
   state: z.enum(['failed', 'delivered']),
@@ -52,14 +52,6 @@ export const paymentRoutes = {
     params: z.object({ ref: recordId }),
     body: settlement,
     output: paymentAttempt,
-  },
-  reconcilePayments: {
-    method: 'POST',
-    path: '/reconciliations',
-    access: 'billPayments.manage',
-    summary: "Compare the provider's last seven days of statements with our attempts",
-    body: nothing,
-    output: reconciliation,
   },
   receiveProviderCallback: {
     method: 'POST',

@@ -9,7 +9,6 @@ import {
   type PaymentAttempt,
 } from './schemas';
 
-export const RECONCILED_DAYS = 7;
 export const LONG_PENDING_MS = 15 * MINUTE;
 
 export function outranks(reported: AttemptState, held: AttemptState): boolean {

@@ -79,11 +79,3 @@ export const paymentCase = z.object({
   note: z.string().nullable(),
 });
 export type PaymentCase = z.infer<typeof paymentCase>;
-
-export const reconciliation = z.object({
-  ranAt: instant,
-  operations: z.int().describe("How many the provider's statements listed"),
-  corrected: z.int().describe('Attempts that the statements moved on'),
-  mismatches: z.int().describe('Operations that disagree with ours. Each has a case'),
-});
-export type Reconciliation = z.infer<typeof reconciliation>;

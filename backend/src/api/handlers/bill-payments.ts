@@ -1,7 +1,6 @@
 import type { billPaymentRoutes } from '@delivery-ops/domain';
 import { actOnBill, checkBill, revealToken } from '../../services/bill-payments/actions';
 import { actOnBills } from '../../services/bill-payments/bulk';
-import { exportBills } from '../../services/bill-payments/export';
 import { receiveBill } from '../../services/bill-payments/intake';
 import { listBills, readBill } from '../../services/bill-payments/queries';
 import {
@@ -9,6 +8,7 @@ import {
   readAttention,
   readTotals,
 } from '../../services/bill-payments/summaries';
+import { exportBills } from '../../services/finance/exports';
 import type { HandlersOf } from './types';
 
 export const billPaymentHandlers: HandlersOf<typeof billPaymentRoutes> = {
@@ -16,10 +16,7 @@ export const billPaymentHandlers: HandlersOf<typeof billPaymentRoutes> = {
   getBillAttention: (context) => readAttention(context),
   getBillTotals: (context, { query }) => readTotals(context, query.date),
   listBillerHealth: async (context) => ({ items: await listBillerHealth(context) }),
-  exportBillPayments: (context, { query }) => ({
-    fileName: query.date ? `bill-payments-${query.date}.csv` : 'bill-payments.csv',
-    content: exportBills(context, query),
-  }),
+  exportBillPayments: (context, { query }) => exportBills(context, query),
   getBillPayment: ({ database }, { params }) => readBill(database.db, params.id),
   retryBillPayment: (context, { actor, params, body }) =>
     actOnBill(context, actor, 'retry', { ...params, ...body }),

@@ -5,6 +5,7 @@ import { auditHandlers } from './audit';
 import { billPaymentHandlers } from './bill-payments';
 import { changeFeedHandlers } from './change-feed';
 import { dashboardHandlers } from './dashboard';
+import { financeHandlers } from './finance';
 import { orderHandlers } from './orders';
 import { paymentHandlers } from './payments';
 import { riderHandlers } from './riders';
@@ -26,6 +27,7 @@ export const handlers: HandlersOf<Routes> = {
   ...billPaymentHandlers,
   ...paymentHandlers,
   ...withdrawalHandlers,
+  ...financeHandlers,
   ...alertHandlers,
   ...auditHandlers,
   ...staffHandlers,

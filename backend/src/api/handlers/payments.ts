@@ -2,7 +2,6 @@ import type { paymentRoutes } from '@delivery-ops/domain';
 import { closeCase, settleAttempt } from '../../services/payments/actions';
 import { hearCallback } from '../../services/payments/callbacks';
 import { listCases, readCase } from '../../services/payments/cases';
-import { reconcileOnDemand } from '../../services/payments/reconciliation';
 import type { HandlersOf } from './types';
 
 export const paymentHandlers: HandlersOf<typeof paymentRoutes> = {
@@ -12,7 +11,6 @@ export const paymentHandlers: HandlersOf<typeof paymentRoutes> = {
     closeCase(context, actor, params.id, body),
   settlePaymentAttempt: (context, { actor, params, body }) =>
     settleAttempt(context, actor, params.ref, body),
-  reconcilePayments: (context, { actor }) => reconcileOnDemand(context, actor),
   async receiveProviderCallback(context, { body, request }) {
     const headers = request.headers as Record<string, string>;
     await hearCallback(context, body.ref, { body: request.rawBody, headers });

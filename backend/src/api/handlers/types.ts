@@ -1,19 +1,14 @@
-import type { Readable } from 'node:stream';
 import type { ParsedBy, Permission, ReplyOf, RouteSpec, RouteTable } from '@delivery-ops/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../kernel/context';
 import type { Actor } from '../../kernel/write';
+import type { CsvFile } from '../../services/finance/exports';
 
 type Call<Route extends RouteSpec> = ParsedBy<Route> &
   (Route['access'] extends Permission ? { actor: Actor } : unknown) & {
     request: FastifyRequest;
     reply: FastifyReply;
   };
-
-export interface CsvFile {
-  fileName: string;
-  content: Readable;
-}
 
 type Reply<Route extends RouteSpec> = Route['repliesWith'] extends 'csv' ? CsvFile : ReplyOf<Route>;
 

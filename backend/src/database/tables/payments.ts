@@ -51,6 +51,9 @@ export const paymentAttempts = pgTable(
   (table) => [
     unique('payment_attempts_in_turn').on(table.entityType, table.entityId, table.number),
     index('payment_attempts_newest').on(table.createdAt),
+    index('payment_attempts_by_provider_ref')
+      .on(table.providerRef)
+      .where(isNotNull(table.providerRef)),
     index('payment_attempts_due').on(table.nextCheckAt).where(isNotNull(table.nextCheckAt)),
     check('payment_attempts_limit', between(table.number, 1, MAX_BILL_ATTEMPTS).inlineParams()),
   ],
@@ -119,18 +122,7 @@ export const ledgerEntries = pgTable(
       .on(table.kind, table.entityId)
       .where(isOneOf(table.kind, ['collection', 'refund', 'earning', 'reserve'])),
     index('ledger_entries_by_entity').on(table.entityId),
-    index('ledger_entries_by_owner').on(table.ownerType, table.ownerId),
+    index('ledger_entries_by_owner').on(table.ownerType, table.ownerId, table.at, table.seq),
+    index('ledger_entries_in_order').on(table.at, table.seq),
   ],
-);
-
-export const reconciliations = pgTable(
-  'reconciliations',
-  {
-    seq: sequence().primaryKey(),
-    ranAt: instant().notNull(),
-    operations: integer().notNull(),
-    corrected: integer().notNull(),
-    mismatches: integer().notNull(),
-  },
-  (table) => [index('reconciliations_newest').on(table.ranAt)],
 );

@@ -19,6 +19,7 @@ type Bill = BillRow & BillPaymentDetail;
 export function listBills(
   { database, clock, settings }: Context,
   filter: BillFilter,
+  createdIn = filter.date ? spanOfDay(filter.date, settings.timeZone) : undefined,
 ): Promise<Page<BillPayment>> {
   const typed = searchable(filter.q ?? '');
   const wanted = typed ? keyStartingWith(typed) : undefined;
@@ -26,7 +27,7 @@ export function listBills(
     const rows = await searchPage(wanted, window, (search) =>
       searchBills(database.db, {
         ...search,
-        ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+        ...createdIn,
         category: filter.category,
         statuses: filter.status,
         billerName: filter.billerName,

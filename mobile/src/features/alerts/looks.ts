@@ -12,6 +12,7 @@ export const alertMarks = markTable<AlertCategory>({
   withdrawalCase: { icon: 'warning-outline', tone: 'violet' },
   billPaymentFailed: { icon: 'flash-off-outline', tone: 'red' },
   billPaymentPending: { icon: 'time-outline', tone: 'amber' },
+  reconciliationFailed: { icon: 'git-compare-outline', tone: 'red' },
   billPaymentCase: { icon: 'warning-outline', tone: 'violet' },
 });
 

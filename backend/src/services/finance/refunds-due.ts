@@ -1,0 +1,13 @@
+import type { Page, PageQuery, RefundDue, Tally } from '@delivery-ops/domain';
+import { found } from '../../core/errors';
+import { readPage } from '../../database/paging';
+import type { Context } from '../../kernel/context';
+import { searchRefundsDue, tallyRefundsDue } from '../../repositories/finance';
+
+export function listRefundsDue({ database }: Context, query: PageQuery): Promise<Page<RefundDue>> {
+  return readPage(query, 'since', (window) => searchRefundsDue(database.db, window));
+}
+
+export async function readRefundsDueTotal({ database }: Context): Promise<Tally> {
+  return found(await tallyRefundsDue(database.db, {}), 'tally');
+}

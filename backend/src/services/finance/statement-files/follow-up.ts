@@ -1,0 +1,115 @@
+import {
+  formatMoney,
+  recordId,
+  sumMoney,
+  type CaseCause,
+  type DifferenceKind,
+  type StatementDifference,
+} from '@delivery-ops/domain';
+import { found } from '../../../core/errors';
+import { digestOf } from '../../../core/secrets';
+import type { Context } from '../../../kernel/context';
+import { transact } from '../../../kernel/write';
+import { findCaseAbout } from '../../../repositories/statements';
+import { openCase } from '../../payments/cases';
+import { askAbout } from '../../payments/questions';
+import { lockPayment, recomputePayment } from '../../payments/recompute';
+import { findAttemptUnder } from '../../payments/refs';
+import { askInTurn } from '../questions';
+import { differenceIn } from './comparison';
+import { findOurs, type Mismatch, type Mismatches } from './matching';
+
+/** More differences of one kind than this have one cause, such as a commission, and so get one case. */
+const MOST_CASES_OF_A_KIND = 100;
+
+const kinds: Record<DifferenceKind, { sameAs: CaseCause; ofMany: string }> = {
+  state: { sameAs: 'failedAfterDelivery', ofMany: "are in another state in the vendor's file" },
+  amount: { sameAs: 'amountDiffers', ofMany: "have another amount in the vendor's file" },
+  notInFile: {
+    sameAs: 'forgottenByProvider',
+    ofMany: "were delivered, but are not in the vendor's file",
+  },
+  notOurs: { sameAs: 'unknownOperation', ofMany: "in the vendor's file were never sent by us" },
+};
+
+/** A file settles nothing by itself. The provider is asked, and what it says is kept as always. */
+export function askProvider(context: Context, mismatches: Mismatch[]): Promise<Mismatch[]> {
+  return askInTurn(mismatches, async (mismatch) => {
+    const { reference, legs, difference } = mismatch;
+    // A reference that we do not know may be the unused ref of an attempt that a restore lost.
+    const ref = mismatch.ours?.ref ?? recordId.safeParse(reference.toLowerCase()).data;
+    const attempt = ref && (await findAttemptUnder(context, ref));
+    if (!attempt) return mismatch;
+    await askAbout(context, attempt);
+
+    const pairing = { reference, legs, ours: (await findOurs(context, [ref])).get(ref) };
+    const summary = `${difference.summary} The provider was asked, and our records now agree.`;
+    const corrected = { ...difference, summary, needsCase: false };
+    return {
+      ...pairing,
+      difference: differenceIn(pairing, context.settings.currency) ?? corrected,
+    };
+  });
+}
+
+/** Gives each difference that is left its case. One that is already open or closed for it will do. */
+export async function openCases(
+  context: Context,
+  kind: DifferenceKind,
+  { listed, unlisted }: Mismatches,
+): Promise<StatementDifference[]> {
+  const left = listed.filter(({ difference }) => difference.needsCase);
+  const isSystematic = left.length > MOST_CASES_OF_A_KIND || unlisted.amount !== '0.00';
+  const sharedId = isSystematic
+    ? await caseFor(context, together(context, kind, { listed: left, unlisted }))
+    : undefined;
+
+  const differences: StatementDifference[] = [];
+  for (const mismatch of listed) {
+    const { reference, ours } = mismatch;
+    const { needsCase, ...difference } = mismatch.difference;
+    const caseId = needsCase ? (sharedId ?? (await caseFor(context, mismatch))) : undefined;
+    differences.push({
+      ...difference,
+      reference,
+      entityType: ours?.entityType,
+      entityId: ours?.entityId,
+      caseId,
+    });
+  }
+  return differences;
+}
+
+/** Many differences as one, under a reference that the same ones always give. */
+function together(
+  { settings }: Context,
+  kind: DifferenceKind,
+  { listed, unlisted }: Mismatches,
+): Mismatch {
+  const count = (listed.length + unlisted.count).toLocaleString('en');
+  const amount = sumMoney([unlisted.amount, ...listed.map(({ difference }) => difference.amount)]);
+  const summary = `${count} operations ${kinds[kind].ofMany}, which comes to ${formatMoney(amount, settings.currency)}.`;
+  const digest = digestOf(
+    JSON.stringify([summary, listed.map(({ reference }) => reference).sort()]),
+  );
+  return {
+    reference: `statement-${digest.slice(0, 16)}`,
+    difference: { kind, summary, amount, needsCase: true },
+  };
+}
+
+function caseFor(context: Context, { reference, ours, difference }: Mismatch): Promise<string> {
+  const { kind, summary, amount } = difference;
+  const cause: CaseCause = kind === 'notOurs' ? 'unknownOperation' : 'statementDiffers';
+  const subject = ours ?? { ref: reference };
+  const sought = { ref: subject.ref, causes: [cause, kinds[kind].sameAs] };
+
+  return transact(context, async (write) => {
+    const record = ours && (await lockPayment(context, write, ours));
+    const known = await findCaseAbout(write.db, sought);
+    if (known) return known.id;
+    await openCase(write, subject, { cause, summary, amount });
+    if (record) await recomputePayment(write, record);
+    return found(await findCaseAbout(write.db, sought), 'case').id;
+  });
+}

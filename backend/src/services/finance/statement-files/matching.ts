@@ -1,0 +1,115 @@
+import {
+  differenceKinds,
+  shift,
+  sumMoney,
+  type DifferenceKind,
+  type Instant,
+  type Tally,
+} from '@delivery-ops/domain';
+import { inBatches } from '../../../core/batches';
+import type { Context } from '../../../kernel/context';
+import {
+  findOperationsByReference,
+  walkAcknowledgedOperations,
+  type OurOperation,
+} from '../../../repositories/statements';
+import { noteUnread } from '../unread-rows';
+import { differenceIn, isUndone, type Difference, type Pairing } from './comparison';
+import type { FileContents } from './operations';
+
+const LISTED_OF_A_KIND = 1000;
+
+export interface Mismatch extends Pairing {
+  difference: Difference;
+}
+
+/** The differences of one kind. Those past the first thousand are only counted. */
+export interface Mismatches {
+  listed: Mismatch[];
+  unlisted: Tally;
+}
+
+export interface Matching {
+  matched: number;
+  firstOperationAt: Instant;
+  lastOperationAt: Instant;
+  mismatches: Record<DifferenceKind, Mismatches>;
+}
+
+/** Our operations, under those of the references that are our refs or the provider's. */
+export async function findOurs(
+  { database }: Context,
+  references: string[],
+): Promise<Map<string, OurOperation>> {
+  const refs = [...new Set([...references, ...references.map((one) => one.toLowerCase())])];
+  const found = await findOperationsByReference(database.db, { refs, providerRefs: references });
+  const byRef = new Map(found.map((operation) => [operation.ref, operation]));
+  // Where a provider gave several attempts one reference, the file is about the one that was delivered.
+  const deliveredLast = [...found, ...found.filter(({ state }) => state === 'delivered')];
+  const byProviderRef = new Map(
+    deliveredLast.map((operation) => [operation.providerRef, operation]),
+  );
+
+  const ours = new Map<string, OurOperation>();
+  for (const reference of references) {
+    const operation =
+      byRef.get(reference) ?? byRef.get(reference.toLowerCase()) ?? byProviderRef.get(reference);
+    if (operation) ours.set(reference, operation);
+  }
+  return ours;
+}
+
+/**
+ * Compares a file with our records, and changes nothing. The file is taken to cover the time from its
+ * first operation of ours to its last, and only the kinds of payment that it has.
+ */
+export async function matchOperations(context: Context, contents: FileContents): Promise<Matching> {
+  const mismatches = Object.fromEntries(
+    differenceKinds.map((kind): [string, Mismatches] => [
+      kind,
+      { listed: [], unlisted: { count: 0, amount: '0.00' } },
+    ]),
+  ) as Matching['mismatches'];
+
+  function compare(pairing: Pairing): void {
+    const difference = differenceIn(pairing, context.settings.currency);
+    if (!difference) return;
+    const { listed, unlisted } = mismatches[difference.kind];
+    if (listed.length < LISTED_OF_A_KIND) return void listed.push({ ...pairing, difference });
+    unlisted.count += 1;
+    if (difference.needsCase) unlisted.amount = sumMoney([unlisted.amount, difference.amount]);
+  }
+
+  const inFile = new Set<string>();
+  const categories = new Set<OurOperation['category']>();
+  let [first, last] = ['', ''];
+  for await (const batch of inBatches(contents.operations)) {
+    const found = await findOurs(
+      context,
+      batch.map(([reference]) => reference),
+    );
+    for (const [reference, legs] of batch) {
+      const ours = found.get(reference);
+      compare({ reference, legs, ours });
+      if (!ours) continue;
+      inFile.add(ours.ref);
+      categories.add(ours.category);
+      if (!first || ours.createdAt < first) first = ours.createdAt;
+      if (ours.createdAt > last) last = ours.createdAt;
+      if (!isUndone(ours.state) && legs.every(({ amount }) => amount === '')) {
+        noteUnread(contents, 'An operation has no amount', reference);
+      }
+    }
+  }
+
+  for await (const page of walkAcknowledgedOperations(context.database.db, {
+    from: first,
+    until: shift(last, 1),
+  })) {
+    for (const ours of page) {
+      if (!inFile.has(ours.ref) && categories.has(ours.category))
+        compare({ reference: ours.ref, ours });
+    }
+  }
+  return { matched: inFile.size, firstOperationAt: first, lastOperationAt: last, mismatches };
+}

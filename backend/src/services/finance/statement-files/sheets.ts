@@ -1,0 +1,129 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import type { CellValue } from '@cj-tech-master/excelts';
+import { limits, MEGABYTE, visibleText } from '@delivery-ops/domain';
+import { CsvError, parse } from 'csv-parse';
+import { fromBufferPromise as openZip } from 'yauzl';
+import { Refusal } from '../../../core/errors';
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+export type Sheet = AsyncIterable<Row>;
+
+const MOST_COLUMNS = 100;
+const CHUNK_BYTES = 64 * 1024;
+
+const XLSX_SIGNATURE = '504b0304';
+const otherFormats: Partial<Record<string, string>> = {
+  d0cf11e0: 'an .xls workbook, or one with a password',
+  '25504446': 'a PDF',
+};
+
+export function unreadable(message: string): Refusal {
+  return new Refusal('invalid_input', message);
+}
+
+/** Streams a CSV or XLSX file. Read each sheet to its end before taking the next. */
+export async function* sheetsOf(file: Buffer): AsyncGenerator<Sheet> {
+  const signature = file.toString('hex', 0, 4);
+  const other = otherFormats[signature];
+  if (other) throw unreadable(`This is ${other}. Save the statement as CSV or XLSX`);
+  if (file.length === 0) throw unreadable('The file is empty');
+  if (signature === XLSX_SIGNATURE) yield* workbookSheets(file);
+  else yield csvRows(file);
+}
+
+function rowOf(number: number, cells: string[]): Row {
+  const kept = cells.slice(0, MOST_COLUMNS);
+  return { number, cells: kept.map((cell) => visibleText(cell.replaceAll('\0', ''))) };
+}
+
+async function* csvRows(file: Buffer): Sheet {
+  const chunks = Array.from({ length: Math.ceil(file.length / CHUNK_BYTES) }, (_, place) =>
+    file.subarray(place * CHUNK_BYTES, (place + 1) * CHUNK_BYTES),
+  );
+  const records: AsyncIterable<string[]> = Readable.from(chunks).pipe(
+    parse({
+      bom: true,
+      delimiter: separatorOf(file),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_column_count: true,
+      relax_quotes: true,
+    }),
+  );
+  let number = 0;
+  try {
+    for await (const cells of records) yield rowOf(++number, cells);
+  } catch (error) {
+    throw error instanceof CsvError
+      ? unreadable(`The file is not valid CSV. ${error.message}`)
+      : error;
+  }
+}
+
+/** The commonest one outside quotes. The library's own guess fails on title lines and on `₦`. */
+function separatorOf(file: Buffer): string {
+  const start = file.toString('latin1', 0, CHUNK_BYTES).replace(/"[^"]*"/g, '');
+  const uses = (separator: string): number => start.split(separator).length;
+  return ['\t', ';', ',', '|'].reduce((best, other) => (uses(other) > uses(best) ? other : best));
+}
+
+async function* workbookSheets(file: Buffer): AsyncGenerator<Sheet> {
+  // Loaded on first use, which keeps start-up short.
+  const { WorkbookReader } = await import('@cj-tech-master/excelts');
+  await measureUnpacked(file).catch(refuseDamaged);
+  for await (const sheet of unlessDamaged(new WorkbookReader(file))) yield workbookRows(sheet);
+}
+
+async function* workbookRows(sheet: AsyncIterable<{ number: number; values: unknown }>): Sheet {
+  for await (const { number, values } of unlessDamaged(sheet)) {
+    yield rowOf(number, Array.from((values as CellValue[]).slice(1, MOST_COLUMNS + 1), textOf));
+  }
+}
+
+function textOf(value: CellValue): string {
+  // A spreadsheet keeps 15 digits, so a longer number is written as the rounded one that it is.
+  if (typeof value === 'number') {
+    if (Math.abs(value) >= 1e15) return value.toExponential();
+    return value.toFixed(Number.isInteger(value) ? 0 : 2);
+  }
+  if (typeof value !== 'object' || value === null) return String(value ?? '');
+  if ('richText' in value) return value.richText.map(({ text }) => text).join('');
+  if ('error' in value) return value.error;
+  return 'result' in value ? textOf(value.result) : '';
+}
+
+/** Unpacks each part to nowhere, which fails as soon as one outgrows the size that it states. */
+async function measureUnpacked(file: Buffer): Promise<void> {
+  const most = limits.statementUnpackedMegabytes;
+  const zip = await openZip(file);
+  let bytes = 0;
+  for await (const entry of zip.eachEntry()) {
+    bytes += entry.uncompressedSize;
+    if (bytes > most * MEGABYTE) {
+      throw new Refusal(
+        'too_large',
+        `A workbook may be at most ${most} MB unpacked. Check a shorter period`,
+      );
+    }
+    await finished((await zip.openReadStreamPromise(entry)).resume());
+  }
+}
+
+async function* unlessDamaged<Item>(items: AsyncIterable<Item>): AsyncGenerator<Item> {
+  try {
+    yield* items;
+  } catch (error) {
+    refuseDamaged(error);
+  }
+}
+
+function refuseDamaged(error: unknown): never {
+  throw error instanceof Refusal
+    ? error
+    : unreadable('The workbook is damaged. Download it again, or save it as CSV');
+}
