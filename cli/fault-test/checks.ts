@@ -1,3 +1,5 @@
+import { UNPLACED } from '@delivery-ops/backend/database/tables/change-feed';
+import { expect } from 'vitest';
 import { findViolations } from '../../backend/test/simulation/invariants';
 import { contradictions } from '../../backend/test/support/contradictions';
 
@@ -25,17 +27,45 @@ const doubledAlerts = `
       ) steps where status = 'failed' and was <> 'failed')
     else 1 end`;
 
-function unevenIds(expected, found) {
-  const surplus = new Map();
-  for (const id of found) surplus.set(id, (surplus.get(id) ?? 0) + 1);
-  for (const id of expected) surplus.set(id, (surplus.get(id) ?? 0) - 1);
-  return [...surplus].filter(([, count]) => count !== 0).map(([id]) => id);
+/** What is left of `ids` once each of `others` has been taken out. */
+function without(ids, others) {
+  const counts = new Map();
+  const add = (id, change) => counts.set(id, (counts.get(id) ?? 0) + change).get(id);
+  for (const id of others) add(id, -1);
+  return ids.filter((id) => add(id, 1) > 0);
+}
+
+const unevenIds = (some, others) => [...without(some, others), ...without(others, some)];
+const idsFrom = async (query, text) => (await query(text)).map(({ id }) => id);
+
+export const feedIds = ({ query }) =>
+  idsFrom(query, 'select id from changes order by position, seq');
+
+/**
+ * A restore must keep all that was acknowledged before its backup. What it lost is no longer
+ * expected, except for the records, which the platform sends again.
+ */
+export async function forgetWhatWasLost({ query, traffic, reader, receiver }, backedUp) {
+  for (const [kind, trace] of Object.entries(traces)) {
+    const kept = await idsFrom(query, trace);
+    expect(without(backedUp[kind], kept), `${kind} lost`).toEqual([]);
+    expect(without(kept, traffic.acknowledged[kind]), `${kind} doubled`).toEqual([]);
+    if (kind !== 'created') traffic.acknowledged[kind] = kept;
+  }
+  const placed = new Set(
+    await idsFrom(query, `select id from changes where position < ${UNPLACED}`),
+  );
+  expect(placed.has(reader.ids.at(-1)), 'the reader is not ahead of the restored feed').toBe(false);
+  reader.ids = reader.ids.filter((id) => placed.has(id));
+  receiver.taken = receiver.taken.filter(({ id }) => placed.has(id));
 }
 
 /** Once all is quiet, holds the database against what the clients were told. */
-export async function inspect(deployment, { acknowledged, earnings }, reader) {
-  const idsOf = async (text) => (await deployment.query(text)).map(({ id }) => id);
-  const { violations, counts } = await findViolations({ node: deployment, earnings });
+export async function inspect(run) {
+  const { traffic, reader, receiver, beforeRestore } = run;
+  const idsOf = (text) => idsFrom(run.query, text);
+  const { earnings, acknowledged } = traffic;
+  const { violations, counts } = await findViolations({ node: run, earnings, beforeRestore });
   const report = (rule, ids) => violations.push(...ids.map((id) => `${id}: ${rule}`));
 
   for (const [kind, trace] of Object.entries(traces)) {
@@ -48,9 +78,13 @@ export async function inspect(deployment, { acknowledged, earnings }, reader) {
     report(rule, await idsOf(`select 'dispatch' as id from ${from}`));
   }
   report('no alert is doubled', await idsOf(doubledAlerts));
-  const feed = await idsOf("select position || '-' || seq as id from changes");
+  const feed = await feedIds(run);
   report('the feed gives each change once', unevenIds(feed, reader.ids));
-  return { violations, counts: { ...counts, changes: feed.length } };
+  const relayed = [...new Set(receiver.taken.map(({ id }) => id))];
+  const misplaced = feed.filter((id, place) => relayed[place] !== id);
+  report('webhooks bring each change in order', misplaced.slice(0, 1));
+  const repeatedWebhooks = receiver.taken.length - relayed.length;
+  return { violations, counts: { ...counts, changes: feed.length, repeatedWebhooks } };
 }
 
 /** The changes since a moment, as a phone would hear of them. */

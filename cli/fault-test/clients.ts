@@ -42,15 +42,21 @@ export function callersOf({ nodes, session, platformKey }) {
 
 /** Follows the change feed through either node, as the platform does. */
 export function feedReader({ platform }) {
-  const ids = [];
+  const reader = { ids: [], credits: new Map(), catchUp };
   let after = '';
   async function catchUp() {
     const { items, nextCursor } = await platform('GET', `/platform/changes?limit=200${after}`);
-    ids.push(...items.map(({ id }) => id));
+    for (const { id, type, entityId } of items) {
+      reader.ids.push(id);
+      if (type !== 'wallet.credited') continue;
+      if ((reader.credits.get(entityId) ?? id) !== id)
+        throw new Error(`${entityId}: credited twice`);
+      reader.credits.set(entityId, id);
+    }
     after = `&cursor=${nextCursor}`;
     if (items.length > 0) await catchUp();
   }
-  return { ids, catchUp };
+  return reader;
 }
 
 /** Listens on one node as the app does, and knows when it was last told to fetch each record. */

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chanceFrom } from '@delivery-ops/sandbox/demo/chance';
 import { expect, onTestFinished, test } from 'vitest';
-import { changesSince, inspect } from './checks';
+import { newMemory } from '../../backend/test/simulation/invariants';
+import { changesSince, feedIds, inspect } from './checks';
 import { callersOf, eventually, feedReader, phoneOn } from './clients';
 import { startDeployment } from './deployment';
 import { faults } from './faults';
@@ -25,13 +26,16 @@ const sabotage = {
   'the balance is the sum of its entries': 'update riders set balance = balance + 1',
   "a rider's count is their active orders": 'update riders set active_order_count = 1',
   'no alert is doubled': "update changes set entity_id = 'one' where type = 'alert.raised'",
-  'the feed gives each change once': 'update changes set position = position - 1',
+  'the feed gives each change once':
+    "update changes set id = default where type = 'wallet.credited'",
+  'webhooks bring each change in order':
+    "update changes set position = 1 where type = 'order.changed'",
 };
 
 test(`${count} faults lose nothing`, { timeout: 240_000 + count * 30_000 }, async () => {
   const mood = chanceFrom(`${seed} provider`);
   const deployment = await startDeployment(() => mood.weighted({ deliver: 1, fail: 1 }));
-  const { nodes, session, query } = deployment;
+  const { nodes, session, query, receiver } = deployment;
   const callers = callersOf(deployment);
   const reader = feedReader(callers);
   const phones = nodes.map((node) => phoneOn(node, session));
@@ -42,6 +46,7 @@ test(`${count} faults lose nothing`, { timeout: 240_000 + count * 30_000 }, asyn
   );
   const running = keepDoing([...stories, reader.catchUp]);
   onTestFinished(running.stop);
+  const run = { ...deployment, traffic, running, reader, beforeRestore: newMemory() };
 
   async function recover(since) {
     for (const { origin } of nodes) {
@@ -62,7 +67,7 @@ test(`${count} faults lose nothing`, { timeout: 240_000 + count * 30_000 }, asyn
   for (const kind of schedule(chance)) {
     await sleep(chance.between(0, 500));
     const began = Date.now();
-    const refusalMs = await faults[kind](deployment, chance);
+    const refusalMs = await faults[kind](run, chance);
     if (refusalMs) slowest[kind] = Math.max(slowest[kind] ?? 0, refusalMs);
     await recover(began - 1000);
     console.info(`${kind}: all current ${Date.now() - began} ms after it began`);
@@ -80,15 +85,15 @@ test(`${count} faults lose nothing`, { timeout: 240_000 + count * 30_000 }, asyn
     isNone(`orders where waiting_since < now() - interval '50 minutes'
       and id not in (select cause_id from alerts)`),
   );
-  await eventually('the feed is read to its end', async () => {
+  await eventually('the feed is read and relayed to its end', async () => {
     await reader.catchUp();
-    return isNone(
-      `changes where position >= pg_snapshot_xmin(pg_current_snapshot())::text::bigint`,
-    )();
+    const last = (await feedIds(run)).at(-1);
+    return reader.ids.at(-1) === last && receiver.taken.at(-1)?.id === last;
   });
-  await reader.catchUp();
+  // Their workers would go on raising alerts under the inspection.
+  await Promise.all(nodes.map((node) => node.process.stop('SIGKILL')));
 
-  const { violations, counts } = await inspect(deployment, traffic, reader);
+  const { violations, counts } = await inspect(run);
   const writes = Object.entries(traffic.acknowledged).map(([kind, ids]) => [kind, ids.length]);
   console.info(`Seed ${seed}:`, {
     requests: callers.tally,
@@ -100,6 +105,6 @@ test(`${count} faults lose nothing`, { timeout: 240_000 + count * 30_000 }, asyn
   expect(Math.min(counts.retries, counts.refunds, ...writes.map(([, n]) => n))).toBeGreaterThan(0);
 
   for (const harm of Object.values(sabotage)) await query(harm);
-  const caught = (await inspect(deployment, traffic, reader)).violations.join();
+  const caught = (await inspect(run)).violations.join();
   for (const rule of Object.keys(sabotage)) expect(caught).toContain(rule);
 });

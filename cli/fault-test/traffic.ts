@@ -3,20 +3,39 @@ import { orderBody } from '../../backend/test/support/dispatch';
 import { newBill } from '../../backend/test/support/payments';
 import { eventually } from './clients';
 
-const RIDERS = ['rider-a', 'rider-b', 'rider-c'];
+export const RIDERS = ['rider-a', 'rider-b', 'rider-c'];
 const PAUSE_MS = 100;
 
 /** Stories of orders, bills and withdrawals, and a record of every write that was acknowledged. */
 export async function prepareTraffic({ provider, query }, { platform, staff }) {
   const acknowledged = { created: [], staffActions: [], steps: [], notes: [] };
   const earnings = new Map();
+  const sentSinceRestore = [];
   let made = 0;
 
-  async function create(kind, body) {
+  async function send(kind, body) {
     if (!(await platform('POST', `/platform/${kind}`, body)))
       throw new Error(`${body.id} was refused`);
+  }
+
+  async function create(kind, body) {
+    await send(kind, body);
+    sentSinceRestore.push({ kind, body });
     acknowledged.created.push(body.id);
     return body.id;
+  }
+
+  /** What the guide asks for after a restore. Gives the ids that were sent again. */
+  async function sendAgain(credits) {
+    const records = sentSinceRestore.splice(0);
+    for (const { kind, body } of records) {
+      await send(kind, credits.has(body.id) ? { ...body, refunded: true } : body);
+    }
+    await eventually(
+      'payments are reconciled',
+      async () => (await staff('POST', '/reconciliations', {})).done !== false,
+    );
+    return records.map(({ body }) => body.id);
   }
 
   async function act(kind, id, action, body = {}) {
@@ -100,18 +119,22 @@ export async function prepareTraffic({ provider, query }, { platform, staff }) {
     });
   }
   const stories = [order, order, bill, bill, withdrawal, withdrawal];
-  return { acknowledged, earnings, stories };
+  return { acknowledged, earnings, stories, sendAgain };
 }
 
 /** Repeats each job side by side. `stop` lets them finish, and `failures` collects their errors. */
 export function keepDoing(jobs) {
   const failures = [];
-  let isStopped = false;
-  const loops = jobs.map(async (job) => {
-    while (!isStopped) {
-      await job().catch((error) => failures.push(error.message));
-      await sleep(PAUSE_MS);
-    }
-  });
-  return { failures, stop: () => ((isStopped = true), Promise.all(loops)) };
+  let [isStopped, loops] = [false, []];
+  function start() {
+    isStopped = false;
+    loops = jobs.map(async (job) => {
+      while (!isStopped) {
+        await job().catch((error) => failures.push(error.message));
+        await sleep(PAUSE_MS);
+      }
+    });
+  }
+  start();
+  return { failures, start, stop: () => ((isStopped = true), Promise.all(loops)) };
 }
