@@ -1,4 +1,5 @@
 import { exceeds, formatMoney, type Money } from '../money';
+import { labelTable } from '../newer-values';
 import { can } from '../permissions';
 import type { StaffMember } from '../staff/schemas';
 import { DAY, shift, type Instant } from '../time';
@@ -9,13 +10,13 @@ type Approver = Pick<StaffMember, 'role' | 'withdrawalLimit'>;
 
 export const NEEDS_SUPER_ADMIN = 'Needs super admin';
 
-export const withdrawalStatusLabels: Record<WithdrawalStatus, string> = {
+export const withdrawalStatusLabels = labelTable<WithdrawalStatus>({
   pending: 'Pending',
   processing: 'Processing',
   paid: 'Paid',
   failed: 'Failed',
   rejected: 'Rejected',
-};
+});
 
 export function isOverLimit(amount: Money, { role, withdrawalLimit }: Approver): boolean {
   return role !== 'superAdmin' && exceeds(amount, withdrawalLimit);

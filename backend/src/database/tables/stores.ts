@@ -1,6 +1,5 @@
 import { reviewStatuses, verticals, type Place, type Store } from '@delivery-ops/domain';
-import { sql } from 'drizzle-orm';
-import { check, index, jsonb, numeric, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, numeric, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, payeeColumns, sequence } from '../columns';
 import { searchKeys } from '../text-search';
 

@@ -4,7 +4,7 @@ import { derivePayment } from '@delivery-ops/domain/payments/derivation';
 import { found } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { transact, type Write } from '../../kernel/write';
-import { updateAttempt, type PayableKey } from '../../repositories/payment-attempts';
+import { updateAttempt } from '../../repositories/payment-attempts';
 import {
   findHistoryOf,
   findOutdatedPayables,

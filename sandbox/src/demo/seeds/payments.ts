@@ -31,11 +31,10 @@ export class PastPayment {
     await recomputePayment(write, record);
   }
 
-  attempt(at: Instant, number: number, staffId: string | null): Promise<void> {
+  async attempt(at: Instant, number: number, staffId: string | null): Promise<void> {
+    const { record } = await this.open(at);
     const started = { staffId, createdAt: at, nextCheckAt: at };
-    return this.change(at, ({ db }, record) =>
-      insertAttemptIfNew(db, { ...attemptOf(record, number), ...started }),
-    );
+    await insertAttemptIfNew(this.db, { ...attemptOf(record, number), ...started });
   }
 
   async hear(

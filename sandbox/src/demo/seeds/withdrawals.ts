@@ -78,6 +78,7 @@ async function seedWithdrawal(
 
   const providerRef = `PV-${chance.digits(8)}`;
   await past.attempt(decidedAt, 1, staffId);
+  await past.change(decidedAt);
   if (ending === 'reversed') await past.hear(shift(decidedAt, MINUTE), 1, { state: 'delivered' });
   const endedAt = shift(decidedAt, ending === 'reversed' ? 5 * HOUR : MINUTE);
   await past.hear(endedAt, 1, { state: ending, providerRef, reason });
