@@ -102,6 +102,10 @@ const serveSettings = databaseEnvironment.extend({
   METRICS_PORT: wholeNumber(1, 65_535).optional(),
   TRUSTED_PROXIES: networkList.default([]),
   APP_SCHEME,
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'Use a version such as 0.2.0')
+    .optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
   STAFF_RATE_LIMIT: requestsPerMinute.default(defaultRateLimits.staff),
   PLATFORM_RATE_LIMIT: requestsPerMinute.default(defaultRateLimits.platform),

@@ -1,16 +1,17 @@
 import { z } from 'zod';
+import { labelTable } from './newer-values';
 
 export const roles = ['superAdmin', 'opsLead', 'partnerManager', 'financeLead', 'analyst'] as const;
 export const role = z.enum(roles);
 export type Role = z.infer<typeof role>;
 
-export const roleLabels: Record<Role, string> = {
+export const roleLabels = labelTable<Role>({
   superAdmin: 'Super admin',
   opsLead: 'Operations lead',
   partnerManager: 'Partner manager',
   financeLead: 'Finance lead',
   analyst: 'Analyst',
-};
+});
 
 export const areas = [
   'orders',

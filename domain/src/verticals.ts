@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { labelTable } from './newer-values';
 
 export const verticals = ['food', 'store', 'errand', 'cleaning', 'mealPrep', 'skincare'] as const;
 export const vertical = z.enum(verticals);
@@ -9,14 +10,14 @@ export const verticalList = z
   .max(100, 'At most 100 entries')
   .overwrite((list) => [...new Set(list)]);
 
-export const verticalLabels: Record<Vertical, string> = {
+export const verticalLabels = labelTable<Vertical>({
   food: 'Food',
   store: 'Store',
   errand: 'Errand',
   cleaning: 'Cleaning',
   mealPrep: 'Meal prep',
   skincare: 'Skincare',
-};
+});
 
 /** Services are carried out at the customer's address rather than delivered to it. */
 export function isService(kind: Vertical): boolean {

@@ -6,7 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { keepSendingSignOuts } from './api/sign-outs';
 import { Boundary } from './components/Boundary';
 import { Toasts } from './components/Toasts';
+import { needsNewerApp } from './features/sign-in/app-version';
 import { SignIn } from './screens/sign-in/SignIn';
+import { UpdateNeeded } from './screens/sign-in/UpdateNeeded';
 import { restoreSession, useSession } from './store/session';
 import { fontAssets } from './theme/fonts';
 import { useIsWide } from './theme/use-is-wide';
@@ -19,11 +21,13 @@ export function App(): ReactElement {
   const restored = useSession((session) => session.restored);
   // Another person, or another role, gets a shell that holds nothing of the last one's.
   const owner = useSession(({ staff }) => staff && `${staff.id} ${staff.role}`);
+  const isTooOld = useSession(({ staff }) => staff && needsNewerApp(staff));
   const isWide = useIsWide();
   useEffect(() => void restoreSession(), []);
   useEffect(() => (restored ? keepSendingSignOuts() : undefined), [restored]);
 
   const ready = restored && (fontsLoaded || fontError !== null);
+  const signedIn = owner && (isTooOld ? <UpdateNeeded /> : <Shell key={owner} owner={owner} />);
   return (
     <SafeAreaProvider>
       <StatusBar style="auto" />
@@ -31,7 +35,7 @@ export function App(): ReactElement {
         <View
           className={`w-full flex-1 ${owner && isWide ? '' : 'max-w-column border-line sm:border-x'}`}
         >
-          <Boundary>{ready && (owner ? <Shell key={owner} owner={owner} /> : <SignIn />)}</Boundary>
+          <Boundary>{ready && (signedIn ?? <SignIn />)}</Boundary>
           <Toasts key={owner} />
         </View>
       </View>

@@ -15,6 +15,8 @@ export interface Settings {
   webDir?: string;
   /** Without them, the browser's maps have no streets and contact no other server. */
   mapTiles?: MapTiles;
+  /** An app below this version asks for an update in place of its screens. */
+  minAppVersion?: string;
   /** For the demo, which serves its own store documents without TLS. */
   allowsHttpDocuments?: boolean;
   /** Without them, nobody is limited. */

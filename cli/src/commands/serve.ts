@@ -55,6 +55,7 @@ export const serveCommand = new Command('serve')
           platform: env.PLATFORM_RATE_LIMIT,
           anonymous: env.ANONYMOUS_RATE_LIMIT,
         },
+        minAppVersion: env.MIN_APP_VERSION,
         mapTiles: env.MAP_TILES_URL
           ? { url: env.MAP_TILES_URL, credit: env.MAP_TILES_CREDIT }
           : undefined,

@@ -1,3 +1,4 @@
+import { labelTable } from '../newer-values';
 import type { AttemptState } from '../payments/schemas';
 import { can, type Role } from '../permissions';
 import type { Instant } from '../time';
@@ -9,20 +10,20 @@ export const MAX_BILL_ATTEMPTS = 3;
 export const billActions = ['retry', 'refund'] as const;
 export type BillAction = (typeof billActions)[number];
 
-export const billStatusLabels: Record<BillStatus, string> = {
+export const billStatusLabels = labelTable<BillStatus>({
   pending: 'Pending',
   success: 'Success',
   failed: 'Failed',
   refunded: 'Refunded',
-};
+});
 
-export const billCategoryLabels: Record<BillCategory, string> = {
+export const billCategoryLabels = labelTable<BillCategory>({
   airtime: 'Airtime',
   data: 'Data',
   electricity: 'Electricity',
   tv: 'TV',
   water: 'Water',
-};
+});
 
 export function billStatusOf(attempts: readonly AttemptState[], isRefunded: boolean): BillStatus {
   if (isRefunded) return 'refunded';
@@ -30,11 +31,11 @@ export function billStatusOf(attempts: readonly AttemptState[], isRefunded: bool
   return attempts.includes('open') ? 'pending' : 'failed';
 }
 
-const whyNotFailed: Record<Exclude<BillStatus, 'failed'>, string> = {
+const whyNotFailed = labelTable<Exclude<BillStatus, 'failed'>>({
   pending: 'This bill is still pending with the provider',
   success: 'The provider has delivered this bill',
   refunded: 'This bill is already refunded',
-};
+});
 
 export function judgeBillAction(
   action: BillAction,

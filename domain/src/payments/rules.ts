@@ -1,3 +1,4 @@
+import { labelTable } from '../newer-values';
 import { can, type Role } from '../permissions';
 import { DAY, MINUTE, SECOND, shift, type Instant } from '../time';
 import { allow, refuse, roleForbids, type Verdict } from '../verdict';
@@ -38,7 +39,7 @@ export function correctsDelivery({ cause }: { cause: CaseCause }): boolean {
   return cause === 'failedAfterDelivery';
 }
 
-export const caseCauseLabels: Record<CaseCause, string> = {
+export const caseCauseLabels = labelTable<CaseCause>({
   deliveredAfterRefund: 'Delivered after a refund',
   deliveredTwice: 'Delivered more than once',
   deliveredAfterRelease: 'Paid after the amount was returned',
@@ -49,10 +50,10 @@ export const caseCauseLabels: Record<CaseCause, string> = {
   forgottenByProvider: 'Missing at the provider',
   unknownOperation: 'Operation that we never sent',
   statementDiffers: 'Differs from the statement file',
-};
+});
 
-export const caseOutcomeLabels: Record<CaseOutcome, string> = {
+export const caseOutcomeLabels = labelTable<CaseOutcome>({
   recovered: 'Recovered',
   writtenOff: 'Written off',
   corrected: 'Corrected',
-};
+});

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { bankAccount } from '../bank';
 import { instant, instantInput, nameText, phoneNumber, recordId } from '../fields';
 import { money } from '../money';
+import { labelTable } from '../newer-values';
 import { order } from '../orders/schemas';
 import { latitude, longitude } from '../places';
 import { vertical, verticalList } from '../verticals';
@@ -9,12 +10,12 @@ import { vertical, verticalList } from '../verticals';
 export const vehicles = ['bike', 'motorbike', 'car', 'none'] as const;
 export type Vehicle = (typeof vehicles)[number];
 
-export const vehicleLabels: Record<Vehicle, string> = {
+export const vehicleLabels = labelTable<Vehicle>({
   bike: 'Bike',
   motorbike: 'Motorbike',
   car: 'Car',
   none: 'No vehicle',
-};
+});
 
 export const riderStatuses = ['active', 'suspended'] as const;
 export const riderStatus = z.enum(riderStatuses);

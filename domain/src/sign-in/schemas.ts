@@ -13,6 +13,7 @@ export type SessionTokens = z.infer<typeof sessionTokens>;
 export const signedInStaff = staffMember.extend({
   currency: z.string().describe("The business's one currency"),
   timeZone: z.string().describe('The zone in which business days are counted'),
+  minAppVersion: z.string().optional().describe('An older app asks for an update'),
   mapTiles: mapTiles.optional().describe("The operator's streets for the browser's maps"),
 });
 export type SignedInStaff = z.infer<typeof signedInStaff>;

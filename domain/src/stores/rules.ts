@@ -1,13 +1,14 @@
+import { labelTable } from '../newer-values';
 import { allow, refuse, type Verdict } from '../verdict';
 import type { ReviewStatus, Store } from './schemas';
 
-export const reviewStatusLabels: Record<ReviewStatus, string> = {
+export const reviewStatusLabels = labelTable<ReviewStatus>({
   pendingReview: 'Pending review',
   changesRequested: 'Changes requested',
   active: 'Active',
   rejected: 'Rejected',
   suspended: 'Suspended',
-};
+});
 
 export const statusesUnderReview: readonly ReviewStatus[] = ['pendingReview', 'changesRequested'];
 

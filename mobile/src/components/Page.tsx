@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { usePalette } from '../theme/use-palette';
 import { FieldErrors } from './FieldErrors';
@@ -27,9 +27,21 @@ export function usePullToRefresh(
   );
 }
 
+/** Told the height of a screen's pinned bar, so that what floats can keep clear of it. */
+export const NotePinnedHeight = createContext<(height: number) => void>(() => undefined);
+
 /** Stays at the bottom of a screen, in reach of a thumb and above the keyboard. */
 export function PinnedBar({ children }: { children: ReactNode }): ReactElement {
-  return <View className="gap-2 border-t border-line bg-card px-4 py-3">{children}</View>;
+  const noteHeight = use(NotePinnedHeight);
+  useEffect(() => () => noteHeight(0), [noteHeight]);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => noteHeight(nativeEvent.layout.height)}
+      className="gap-2 border-t border-line bg-card px-4 py-3"
+    >
+      {children}
+    </View>
+  );
 }
 
 interface Props {

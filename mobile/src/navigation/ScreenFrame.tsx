@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { use, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { ScreenIsFocused } from '../api/reads';
 import { Boundary } from '../components/Boundary';
+import { NotePinnedHeight } from '../components/Page';
 import { AlertBanner } from '../features/alerts/AlertBanner';
 import { OfflineBanner } from '../features/loading/OfflineBanner';
 import { StaysInSight } from './Panes';
@@ -20,6 +21,7 @@ export function ScreenFrame({ topBar, children }: Props): ReactElement {
   const isFocused = useIsFocused();
   const isInSight = use(StaysInSight) || isFocused;
   const hasOpened = useDeferredValue(true, false);
+  const [pinnedHeight, setPinnedHeight] = useState(0);
   // A browser only covers the other tabs, so the Tab key would still reach their buttons.
   const hiding = isInSight ? '' : 'web:[content-visibility:hidden]';
   return (
@@ -27,8 +29,10 @@ export function ScreenFrame({ topBar, children }: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" className={`flex-1 ${hiding}`}>
         {topBar}
         <OfflineBanner />
-        {isFocused && <AlertBanner />}
-        {hasOpened && <Boundary>{children}</Boundary>}
+        <NotePinnedHeight value={setPinnedHeight}>
+          {hasOpened && <Boundary>{children}</Boundary>}
+        </NotePinnedHeight>
+        {isFocused && <AlertBanner above={pinnedHeight} />}
       </KeyboardAvoidingView>
     </ScreenIsFocused>
   );

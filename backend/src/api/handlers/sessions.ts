@@ -18,10 +18,11 @@ export const sessionHandlers: HandlersOf<typeof sessionRoutes> = {
     await endSession(context, digest);
     return {};
   },
-  getMe: ({ settings: { currency, timeZone, mapTiles } }, { actor }) => ({
+  getMe: ({ settings: { currency, timeZone, mapTiles, minAppVersion } }, { actor }) => ({
     ...actor.staff,
     currency,
     timeZone,
     mapTiles,
+    minAppVersion,
   }),
 };

@@ -10,8 +10,8 @@ import { closeBanner, useBanner } from '../../services/push/banner';
 
 const SHOWN_FOR_MS = 8 * SECOND;
 
-/** A browser's notification. It has a row of its own under the top bar, so it covers nothing. */
-export function AlertBanner(): ReactElement | null {
+/** A browser's notification. It floats at the foot of the screen, clear of any pinned actions. */
+export function AlertBanner({ above }: { above: number }): ReactElement | null {
   const isToasting = useIsToasting();
   const item = useBanner(({ queue }) => queue[0]);
   const id = item?.id;
@@ -23,7 +23,12 @@ export function AlertBanner(): ReactElement | null {
   if (!item) return null;
 
   return (
-    <View role="status" aria-label="New alert" className="px-4 pb-1.5 pt-2">
+    <View
+      role="status"
+      aria-label="New alert"
+      className="absolute left-2 right-2 mb-2"
+      style={{ bottom: above }}
+    >
       <Card floating className="flex-row items-center">
         <Pressable
           role="link"

@@ -24,7 +24,7 @@ export function Bell(): ReactElement | null {
           pointerEvents="none"
           className="absolute right-0 top-1 min-w-[18px] items-center rounded-full bg-danger px-1 py-px"
         >
-          <Text variant="micro" tone="inverse">
+          <Text variant="micro" tone="inverse" maxFontSizeMultiplier={1.2}>
             {figure}
           </Text>
         </View>

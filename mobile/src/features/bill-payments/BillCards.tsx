@@ -1,4 +1,10 @@
-import type { AttemptState, BillPaymentDetail } from '@delivery-ops/domain';
+import {
+  inPlainWords,
+  withFallback,
+  type AttemptState,
+  type BillPayment,
+  type BillPaymentDetail,
+} from '@delivery-ops/domain';
 import { useState, type ReactElement } from 'react';
 import { Card, Hairline } from '../../components/Card';
 import { Columns } from '../../components/Columns';
@@ -29,7 +35,11 @@ export function BillNotice({ bill }: Props): ReactElement | null {
   return <Notice icon="time-outline" message={`${wait} The outcome appears here by itself.`} />;
 }
 
-export function BillFacts({ bill }: Props): ReactElement {
+export function BillFacts({
+  bill,
+}: {
+  bill: BillPayment & Partial<BillPaymentDetail>;
+}): ReactElement {
   const refLabel = customerRefLabels[bill.category];
   return (
     <Card>
@@ -69,12 +79,15 @@ function PrepaidToken({ billId }: { billId: string }): ReactElement {
   );
 }
 
-const attemptOutcomes: Record<AttemptState, { words: string; tone: Tone }> = {
-  open: { words: 'is with the provider', tone: 'amber' },
-  failed: { words: 'failed', tone: 'red' },
-  delivered: { words: 'delivered', tone: 'green' },
-  reversed: { words: 'reversed', tone: 'red' },
-};
+const attemptOutcomes = withFallback<AttemptState, { words: string; tone: Tone }>(
+  {
+    open: { words: 'is with the provider', tone: 'amber' },
+    failed: { words: 'failed', tone: 'red' },
+    delivered: { words: 'delivered', tone: 'green' },
+    reversed: { words: 'reversed', tone: 'red' },
+  },
+  (state) => ({ words: inPlainWords(state).toLowerCase(), tone: 'grey' }),
+);
 
 export function BillHistory({ bill }: Props): ReactElement {
   const formatMoment = useMomentFormat();

@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ListState } from '../../api/reads';
 import { Button } from '../../components/Button';
+import { IsCurrentRow } from '../../components/Card';
 import { MessageCard, type MessageCardProps } from '../../components/MessageCard';
 import { Page, usePullToRefresh } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
 import { Loaded, Outdated, useRefresh } from './Loaded';
+import { OpenRecordId } from './open-record';
 import { useListPlace } from './use-list-place';
 
 interface Props<Item> {
@@ -45,6 +47,7 @@ function Rows<Item extends { id: string }>({
 }: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
   const online = useOnline();
   const { waiting, reveal, listProps } = useListPlace(items, ranked, list.noteScrolled);
+  const openId = use(OpenRecordId);
   const hasMore = online && list.loadMore && !list.error;
   return (
     <View className="flex-1">
@@ -55,7 +58,11 @@ function Rows<Item extends { id: string }>({
         {...listProps}
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <View className="px-4 pb-3">{renderRow(item)}</View>}
+        renderItem={({ item }) => (
+          <View className="px-4 pb-3">
+            <IsCurrentRow value={item.id === openId}>{renderRow(item)}</IsCurrentRow>
+          </View>
+        )}
         ListHeaderComponent={<View className={header ? 'p-4 pb-3' : 'h-3'}>{header}</View>}
         ListFooterComponent={<View className="px-4 pb-1">{hasMore && <Skeleton cards={1} />}</View>}
         onEndReached={list.loadMore}

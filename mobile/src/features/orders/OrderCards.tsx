@@ -3,7 +3,7 @@ import {
   isService,
   multiplyMoney,
   unlistedAmountOf,
-  type OrderDetail,
+  type Order,
 } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { useMomentFormat } from '../time/hooks';
 import { paymentLooks } from './looks';
 
 interface Props {
-  order: OrderDetail;
+  order: Order;
 }
 
 function Stop(props: { icon: Glyph; tone: Tone; label: string; value: string }): ReactElement {

@@ -1,6 +1,7 @@
 import {
   MAX_ACTIVE_ORDERS,
   verticalLabels,
+  withFallback,
   type AssigneeObstacle,
   type MapState,
   type Rider,
@@ -8,16 +9,24 @@ import {
   type Vertical,
 } from '@delivery-ops/domain';
 import type { Glyph, Look } from '../../components/Icon';
+import { lookTable } from '../../components/looks';
 
-export const vehicleIcons: Record<Vehicle, Glyph> = {
-  bike: 'bicycle-outline',
-  motorbike: 'speedometer-outline',
-  car: 'car-outline',
-  none: 'walk-outline',
-};
+export const vehicleIcons = withFallback<Vehicle, Glyph>(
+  {
+    bike: 'bicycle-outline',
+    motorbike: 'speedometer-outline',
+    car: 'car-outline',
+    none: 'walk-outline',
+  },
+  () => 'navigate-outline',
+);
+
+const inactiveLooks = lookTable({
+  suspended: { label: 'Suspended', icon: 'ban-outline', tone: 'red' },
+});
 
 export function riderLook({ status, online }: Rider): Look {
-  if (status === 'suspended') return { label: 'Suspended', icon: 'ban-outline', tone: 'red' };
+  if (status !== 'active') return inactiveLooks[status];
   return online
     ? { label: 'Online', icon: 'radio-outline', tone: 'green' }
     : { label: 'Offline', icon: 'moon-outline', tone: 'grey' };

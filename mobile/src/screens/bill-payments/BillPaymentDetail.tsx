@@ -1,4 +1,4 @@
-import { billCategoryLabels } from '@delivery-ops/domain';
+import { billCategoryLabels, type BillPayment } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { RecordHeading } from '../../components/RecordHeading';
@@ -11,18 +11,33 @@ import { SettleCard } from '../../features/payments/SettleCard';
 import { useMoneyFormat } from '../../features/payments/wording';
 import type { ScreenProps } from '../../types/screens';
 
-export function BillPaymentDetail({ route }: ScreenProps<'BillPaymentDetail'>): ReactElement {
+function BillHeading({ bill }: { bill: BillPayment }): ReactElement {
   const money = useMoneyFormat();
+  return (
+    <RecordHeading
+      caption={`${billCategoryLabels[bill.category]} bill`}
+      title={money(bill.amount)}
+      status={billStatusLook(bill.status)}
+    />
+  );
+}
+
+export function BillPaymentDetail({ route }: ScreenProps<'BillPaymentDetail'>): ReactElement {
   const read = useRead('getBillPayment', { params: { id: route.params.id } });
   return (
-    <LoadedPage read={read} footer={(bill) => <BillActions bill={bill} />}>
+    <LoadedPage
+      read={read}
+      summary={(bill) => (
+        <>
+          <BillHeading bill={bill} />
+          <BillFacts bill={bill} />
+        </>
+      )}
+      footer={(bill) => <BillActions bill={bill} />}
+    >
       {(bill) => (
         <>
-          <RecordHeading
-            caption={`${billCategoryLabels[bill.category]} bill`}
-            title={money(bill.amount)}
-            status={billStatusLook(bill.status)}
-          />
+          <BillHeading bill={bill} />
           <BillNotice bill={bill} />
           {bill.cases.map((paymentCase) => (
             <CaseRow key={paymentCase.id} paymentCase={paymentCase} />

@@ -1,4 +1,4 @@
-import { formatMoney, verticalLabels } from '@delivery-ops/domain';
+import { formatMoney, verticalLabels, type Money, type Rider } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { CallButton } from '../../components/CallButton';
@@ -16,31 +16,46 @@ import { ActiveOrders, Whereabouts } from '../../features/riders/RiderFacts';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
-export function RiderDetail({ route, navigation }: ScreenProps<'RiderDetail'>): ReactElement {
+function RiderSummary({ rider }: { rider: Rider & { balance?: Money } }): ReactElement {
   const { currency } = useStaff();
+  return (
+    <>
+      {' '}
+      <RecordHeading caption="Rider" title={rider.name} status={riderLook(rider)} />
+      <Card className="gap-3 p-4">
+        <Fact label="Phone" value={rider.phone}>
+          <CallButton name={rider.name} phone={rider.phone} />
+        </Fact>
+        <Whereabouts rider={rider} />
+        <Columns>
+          <Fact label="Completed" value={String(rider.completedCount)} />
+          <Fact label="Rating" value={formatRating(rider.rating)} />
+          <Fact
+            label="Serves"
+            value={
+              rider.verticals.map((kind) => verticalLabels[kind]).join(', ') || 'All verticals'
+            }
+          />
+          {rider.balance !== undefined && (
+            <Fact label="Balance" value={formatMoney(rider.balance, currency)} />
+          )}
+        </Columns>
+      </Card>
+    </>
+  );
+}
+
+export function RiderDetail({ route, navigation }: ScreenProps<'RiderDetail'>): ReactElement {
   const read = useRead('getRider', { params: { id: route.params.id } }, presencePolling);
   return (
-    <LoadedPage read={read} footer={(rider) => <ActionBar actions={riderActions(rider)} />}>
+    <LoadedPage
+      read={read}
+      summary={(rider) => <RiderSummary rider={rider} />}
+      footer={(rider) => <ActionBar actions={riderActions(rider)} />}
+    >
       {(rider) => (
         <>
-          <RecordHeading caption="Rider" title={rider.name} status={riderLook(rider)} />
-          <Card className="gap-3 p-4">
-            <Fact label="Phone" value={rider.phone}>
-              <CallButton name={rider.name} phone={rider.phone} />
-            </Fact>
-            <Whereabouts rider={rider} />
-            <Columns>
-              <Fact label="Completed" value={String(rider.completedCount)} />
-              <Fact label="Rating" value={formatRating(rider.rating)} />
-              <Fact
-                label="Serves"
-                value={
-                  rider.verticals.map((kind) => verticalLabels[kind]).join(', ') || 'All verticals'
-                }
-              />
-              <Fact label="Balance" value={formatMoney(rider.balance, currency)} />
-            </Columns>
-          </Card>
+          <RiderSummary rider={rider} />
           <ActiveOrders
             orders={rider.activeOrders}
             onOpen={(id) => navigation.push('OrderDetail', { id })}
