@@ -7,6 +7,7 @@ import { backUp } from './backups';
 import { findUnfoundedFailures, findViolations, newMemory, remember } from './invariants';
 import { billLife, ownerLife } from './lives';
 import { misbehave, newRewrites } from './provider';
+import { FiledReports } from './reports';
 
 /** In each cycle a node dies, the database is backed up, and some rounds later it is restored. */
 const ROUNDS_A_CYCLE = 10;
@@ -31,6 +32,9 @@ export async function simulate({ rounds, bills = 20, owners = 4, seed, tamper })
     run.node = await startStandIn({ database, books, startAt });
     tamper?.(run.node);
   };
+  // Ten minutes before the business's midnight.
+  await start('2030-03-15T22:50:00.000Z');
+  const reports = new FiledReports(run);
   const begin = (life, id) => life(run, id, chanceFrom(`${seed}/${id}`));
 
   async function play(arriving, older = []) {
@@ -51,14 +55,13 @@ export async function simulate({ rounds, bills = 20, owners = 4, seed, tamper })
     await run.node.close();
     await remember(run.beforeRestore, database, backup.rounds.flat());
     await backup.putBack();
+    reports.discardSince(backup.at);
     await start();
     for (const lives of backup.rounds) await play(lives);
     backup = undefined;
     restores += 1;
   }
 
-  // Ten minutes before the business's midnight.
-  await start('2030-03-15T22:50:00.000Z');
   try {
     for (let round = 0; round < rounds; round += 1) {
       const many = (life, kind, length) =>
@@ -67,23 +70,26 @@ export async function simulate({ rounds, bills = 20, owners = 4, seed, tamper })
       await play(lives, backup?.rounds.length === 1 ? backup.rounds[0] : []);
       backup?.rounds.push(lives);
 
+      run.node.provider.isDown = chance.happens(0.25);
+      await passTime(run, round === 0 ? 1000 : chance.pick([11, 60, 1000]));
+      run.node.provider.isDown = false;
+      for (const ref of run.lateCallbacks.splice(0).reverse()) await run.node.provider.notify(ref);
+      await reports.fileEndedDays();
+
       const isLast = round === rounds - 1;
       if (backup && (isLast || backup.rounds.length > 3 || chance.happens(0.5))) await restore();
       if (round % ROUNDS_A_CYCLE === 0 && !isLast) {
         const cutShort = [begin(billLife, `unsent-${round}`), begin(ownerLife, `unpaid-${round}`)];
         await dieBeforeSending(run, ...cutShort);
-        backup = { putBack: await backUp(database), rounds: [[...lives, ...cutShort]] };
+        const at = run.node.context.clock.now();
+        backup = { at, putBack: await backUp(database), rounds: [[...lives, ...cutShort]] };
         await start();
       }
       if (round % ROUNDS_A_CYCLE === ROUNDS_A_CYCLE - 1) await deliverAllHeld(run.node.provider);
-
-      run.node.provider.isDown = chance.happens(0.25);
-      await passTime(run, round === 0 ? 1000 : chance.pick([11, 60, 1000]));
-      run.node.provider.isDown = false;
-      for (const ref of run.lateCallbacks.splice(0).reverse()) await run.node.provider.notify(ref);
     }
 
     await calmDown(run);
+    run.violations.push(...(await reports.findViolations()));
     const { violations, counts } = await findViolations(run);
     return { violations: [...run.violations, ...violations], counts: { ...counts, restores } };
   } finally {
