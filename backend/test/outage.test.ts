@@ -6,16 +6,19 @@ import { openPostgres } from '../src/database/postgres';
 import { openTestDatabase } from './support/database';
 import { orderBody } from './support/dispatch';
 import { openLinkTo } from './support/link';
-import { clientFor, ok } from './support/world';
+import { clientFor, ok, useWorld } from './support/world';
 
 describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
+  const settings = { logLevel: 'silent' };
+  const world = useWorld({ settings });
+
   test.for(['refuse', 'swallow'])(
     'a network that will %s gives 503 until mended',
     async (fault) => {
       const direct = await openTestDatabase();
       const link = await openLinkTo(direct.url);
       const database = openPostgres(link.url);
-      const { url, context, close } = await startStandIn({ database });
+      const { url, context, close } = await startStandIn({ database, settings });
       onTestFinished(async () => {
         await close();
         await database.close();
@@ -49,12 +52,28 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     },
   );
 
+  test.for([
+    ['disk_full', "The database's disk is full"],
+    ['query_canceled', 'The database took too long'],
+    ['read_only_sql_transaction', 'The database is read-only'],
+  ])('%s is named, and the write can be repeated', async ([condition, message]) => {
+    const { platform, database } = world;
+    const order = orderBody();
+    await database.db.execute(`
+      create function fail() returns trigger language plpgsql as 'begin raise ${condition}; end';
+      create trigger fail before insert on changes execute function fail()`);
+    const { status, body } = await platform.post('/platform/orders', order);
+    await database.db.execute('drop function fail cascade');
+
+    expect([status, body.message]).toEqual([503, expect.stringContaining(message)]);
+    expect((await platform.get(`/platform/orders/${order.id}`)).status).toBe(404);
+    await ok(platform.post('/platform/orders', order));
+  });
+
   test('a crowd behind one held record is refused, and holds up no other request', async () => {
-    const database = await openTestDatabase();
-    const { url, close } = await startStandIn({ database, settings: { logLevel: 'silent' } });
+    const { platform, database } = world;
     const holder = new pg.Client(database.url);
-    onTestFinished(() => holder.end().then(close).then(database.close));
-    const platform = clientFor(`${url}/api/v1`, STAND_IN_KEY);
+    onTestFinished(() => holder.end());
     const { id } = await ok(platform.post('/platform/orders', orderBody()));
     const accept = () => platform.post(`/platform/orders/${id}/transition`, { to: 'accepted' });
     const waiters = async () =>

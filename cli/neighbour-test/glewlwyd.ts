@@ -59,6 +59,7 @@ async function configure(origin, publicUrl, accounts) {
       'jwt-key-size': '256',
       key: readFileSync(inject('tls').key, 'utf8'),
       cert: readFileSync(inject('tls').certificate, 'utf8'),
+      'access-token-duration': 3600,
       'auth-type-code-enabled': true,
       'pkce-allowed': true,
       'pkce-required': true,

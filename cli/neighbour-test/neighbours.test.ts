@@ -41,15 +41,16 @@ test('Glewlwyd signs in invited people whose address is verified, and nobody els
     { email: 'stranger@example.test', verified: 'yes' },
   ]);
   const { ada, signIn, invite } = await serveWithAdmin({ ...env, ...settings }, walk);
-  const recordOf = async (email) => (await signIn(email))('getMe', {});
+  const recordOf = async (email) =>
+    (await clientFor(env.PUBLIC_URL, (await signIn(email)).accessToken).get('/api/v1/me')).body;
 
   const me = await ada('getMe', {});
   expect(me).toMatchObject({ email: ADA, role: 'superAdmin' });
   expect(await recordOf(ADA)).toMatchObject({ id: me.id });
 
   await invite('unverified@example.test');
-  await expect(recordOf('unverified@example.test')).rejects.toThrow('403');
-  await expect(recordOf('stranger@example.test')).rejects.toThrow('403');
+  expect((await recordOf('unverified@example.test')).code).toBe('no_admin_access');
+  expect((await recordOf('stranger@example.test')).code).toBe('no_admin_access');
 });
 
 test("nginx with the guide's configuration carries sign-in, live changes and large bodies", async () => {
