@@ -64,6 +64,32 @@ test('an order says when its rider goes offline, until it is reassigned', async 
   await waitFor(() => expect(screen.queryByText(/is offline/)).not.toBeOnTheScreen());
 });
 
+test('a picked-up order is handed over, and then closed as not delivered', async () => {
+  const first = await onlineRider(standIn, { name: 'Femi Lawal', km: 9 });
+  const second = await onlineRider(standIn, { name: 'Grace Udo', km: 9.4 });
+  const order = await assignedOrder(standIn, first.id);
+  await standIn.platform(`POST /orders/${order.id}/transition`, { to: 'pickedUp' });
+  await openAs('opsLead', `orders/${order.id}`);
+
+  await press('More actions');
+  await press('Hand over');
+  await press(/Grace Udo/);
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Flat tyre');
+  await press('Hand over');
+  await screen.findByText('Handed over from Femi Lawal to Grace Udo: Flat tyre');
+  await press('More actions');
+  await press('Not delivered');
+  await press('Damaged', 'radio');
+  await press('Not delivered');
+  await screen.findByText('Not delivered: Damaged');
+
+  expect(await standIn.as('opsLead', `GET /orders/${order.id}`)).toMatchObject({
+    riderId: second.id,
+    undeliveredReason: 'damaged',
+    paymentState: 'refundDue',
+  });
+});
+
 test('a second tap sends nothing more, and a lost reply is sent again harmlessly', async () => {
   const order = await placeOrder(standIn);
   const path = `/api/v1/orders/${order.id}/transition`;
@@ -72,6 +98,7 @@ test('a second tap sends nothing more, and a lost reply is sent again harmlessly
 
   await press('Accept');
   const confirm = screen.getAllByRole('button', { name: 'Accept' }).at(-1);
+  await waitFor(() => expect(confirm).toBeEnabled());
   fireEvent.press(confirm);
   fireEvent.press(confirm);
 

@@ -85,6 +85,10 @@ export function setUpApp() {
 
 /** Presses the button of that name once it can be pressed. In a dialog, that is the dialog's. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  const button = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
+  const button = await waitFor(() => {
+    const last = screen.getAllByRole(role, { name }).at(-1);
+    expect(last).toBeEnabled();
+    return last;
+  });
   fireEvent.press(button);
 }
