@@ -13,6 +13,8 @@ export * from './bulk';
 export * from './blank-fields';
 export * from './change-feed/routes';
 export * from './dashboard/routes';
+export * from './dispatch/routes';
+export * from './dispatch/schemas';
 export * from './errors';
 export * from './fields';
 export * from './limits';

@@ -9,6 +9,7 @@ export const limits = {
   rowsPerPage: 200,
   pickupPoints: 2000,
   onlineRiders: 5000,
+  plannedOrders: 5000,
   statementFileMegabytes: 20,
   statementUnpackedMegabytes: 200,
   statementRows: 500_000,

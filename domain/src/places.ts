@@ -16,8 +16,8 @@ export const mapTiles = z.object({
 });
 export type MapTiles = z.infer<typeof mapTiles>;
 
-const EARTH_RADIUS_KM = 6371;
-const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+export const EARTH_RADIUS_KM = 6371;
+export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** Great-circle distance by the haversine formula, rounded to 0.1 km. */
 export function distanceKm(from: Coordinates, to: Coordinates): number {

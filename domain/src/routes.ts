@@ -4,6 +4,7 @@ import { auditRoutes } from './audit/routes';
 import { billPaymentRoutes } from './bill-payments/routes';
 import { changeFeedRoutes } from './change-feed/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { dispatchRoutes } from './dispatch/routes';
 import { financeRoutes } from './finance/routes';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
@@ -25,6 +26,7 @@ export const routes = {
   ...dashboardRoutes,
   ...analyticsRoutes,
   ...orderRoutes,
+  ...dispatchRoutes,
   ...riderRoutes,
   ...storeRoutes,
   ...billPaymentRoutes,

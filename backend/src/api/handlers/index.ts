@@ -5,6 +5,7 @@ import { auditHandlers } from './audit';
 import { billPaymentHandlers } from './bill-payments';
 import { changeFeedHandlers } from './change-feed';
 import { dashboardHandlers } from './dashboard';
+import { dispatchHandlers } from './dispatch';
 import { financeHandlers } from './finance';
 import { orderHandlers } from './orders';
 import { paymentHandlers } from './payments';
@@ -22,6 +23,7 @@ export const handlers: HandlersOf<Routes> = {
   ...dashboardHandlers,
   ...analyticsHandlers,
   ...orderHandlers,
+  ...dispatchHandlers,
   ...riderHandlers,
   ...storeHandlers,
   ...billPaymentHandlers,
