@@ -68,8 +68,8 @@ describe('the orders list', () => {
   });
 
   test("search takes quotes and the index's own signs as text", async () => {
-    const { id } = await createOrder(world, { code: "O'K\\&|:*!🛵1" });
-    for (const typed of ["o'k", 'k\\&|:*', '!🛵1']) {
+    const { id } = await createOrder(world, { code: "O'KZ\\&|:*!🛵1" });
+    for (const typed of ["o'kz", 'kz\\&|:*', 'z!🛵1']) {
       expect(await listed(`/orders?q=${encodeURIComponent(typed)}`)).toEqual([id]);
     }
   });

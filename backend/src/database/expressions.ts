@@ -12,15 +12,6 @@ export function isOneOf(column: SQLWrapper, constants: readonly string[]): SQL {
   return sql`${column} in (${sql.raw(constants.map((value) => `'${value}'`).join(', '))})`;
 }
 
-/** A LIKE pattern that matches the text and nothing else, whatever characters it has. */
-export function literally(text: string): string {
-  return text.replace(/[\\%_]/g, '\\$&');
-}
-
-export function containing(text: string): string {
-  return `%${literally(text)}%`;
-}
-
 /** How many rows there are, and what their amounts add up to. */
 export function tally(amount: SQLWrapper): { count: SQL<number>; amount: SQL<Money> } {
   return { count: count(), amount: sql`coalesce(sum(${amount}), 0.00)` };

@@ -28,16 +28,16 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, lookUp } from '../database/expressions';
-import { newestFirst, oldestFirst } from '../database/paging';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
-import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
+import { searchedList, searchStatement, type TextSearch } from '../database/search';
 import { staffNameOf } from './staff';
 
 const {
-  searchKeys: _keys,
+  searchText: _searchText,
   intakeDigest: _digest,
   pickedUpAt: _pickedUpAt,
   completedAt: _completedAt,
@@ -72,7 +72,7 @@ function isUpcomingAt(now: Slot): SQL | undefined {
   return and(isOneOf(orders.status, unstartedOrderStatuses), gte(orders.scheduledFor, now));
 }
 
-interface OrderSearch extends ChangedRows, TextSearch {
+interface OrderSearch extends ChangedRows, PageWindow, TextSearch {
   vertical?: Vertical;
   statuses?: OrderStatus[];
   /** A kept plan cannot see the statuses, so it is told that it seeks among the few open orders. */

@@ -6,11 +6,12 @@ import {
   type RiderDetail,
   type RiderProfile,
 } from '@delivery-ops/domain';
-import { and, count, eq, ilike, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { isAnyOf, isOneOf, jsonList } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
+import { isFound, type TextSearch } from '../database/search';
 import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 
@@ -39,11 +40,9 @@ const riderColumns = {
   rating: riders.rating,
 };
 
-interface RiderSearch extends ChangedRows, PageWindow, Presence {
+interface RiderSearch extends ChangedRows, PageWindow, Presence, TextSearch {
   statuses?: Rider['status'][];
   online?: boolean;
-  namePattern?: string;
-  phonePattern?: string;
 }
 
 const newest = newestFirst(riders.createdAt, riders.seq);
@@ -62,10 +61,7 @@ export const searchRiders = preparedQuery((db, slots: Slots<RiderSearch>) =>
         slots.ids && isAnyOf(riders.id, slots.ids),
         slots.statuses && isAnyOf(riders.status, slots.statuses),
         slots.online && eq(isOnline(slots.silentBefore), slots.online),
-        or(
-          slots.namePattern && ilike(riders.name, slots.namePattern),
-          slots.phonePattern && ilike(riders.phone, slots.phonePattern),
-        ),
+        isFound(riders, slots),
         newest.after(slots),
       ),
     )

@@ -34,7 +34,11 @@ const orderFilter = pageQuery.extend({
   vertical: vertical.optional(),
   status: commaList(orderStatus).optional(),
   date: businessDay.optional().describe('The business day of creation'),
-  q: searchText.optional().describe('Any part of a code, from 3 characters'),
+  q: searchText
+    .optional()
+    .describe(
+      "Any part of the code or the customer's name, from 3 characters, or their phone number. An analyst's search ignores phones",
+    ),
   stuck: queryFlag.optional().describe('Only orders waiting over 10 minutes, longest first'),
   late: queryFlag.optional().describe('Only open orders past their dueAt, longest overdue first'),
   upcoming: queryFlag.optional().describe('Only bookings still to start, soonest first'),

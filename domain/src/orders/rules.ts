@@ -176,8 +176,3 @@ export function judgeAmendment(order: OrderState): Verdict {
 
 /** A shorter search finds only a code that it spells in full. */
 export const MIN_CODE_SEARCH = 3;
-
-/** The form in which codes and searches for them are compared. */
-export function searchableCode(typed: string): string {
-  return typed.replace(/\s/g, '').replace(/^#/, '').toLowerCase();
-}

@@ -18,7 +18,7 @@ import {
 import type { HandlersOf } from './types';
 
 export const orderHandlers: HandlersOf<typeof orderRoutes> = {
-  listOrders: (context, { query }) => listOrders(context, query),
+  listOrders: (context, { actor, query }) => listOrders(context, actor.staff.role, query),
   getOrder: (context, { actor, params }) => getOrder(context, actor.staff.role, params.id),
   transitionOrder: (context, { actor, params, body }) =>
     transitionOrder(context, actor, params.id, body),

@@ -22,7 +22,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, money, sequence } from '../columns';
 import { isOneOf } from '../expressions';
-import { searchKeys } from '../text-search';
+import { searchIndex, searchText } from '../search';
 import { riders } from './riders';
 import { stores } from './stores';
 
@@ -32,7 +32,10 @@ export const orders = pgTable(
     id: text().primaryKey(),
     seq: sequence(),
     code: text().notNull(),
-    searchKeys: searchKeys().notNull(),
+    searchText: searchText({
+      words: ["replace(code, ' ', '')", 'customer_name'],
+      numbers: 'customer_phone',
+    }),
     vertical: text({ enum: verticals }).notNull(),
     status: text({ enum: orderStatuses }).notNull().default('pending'),
     version: integer().notNull().default(1),
@@ -83,7 +86,10 @@ export const orders = pgTable(
     index('orders_to_follow_up')
       .on(table.createdAt, table.seq)
       .where(isNotNull(table.followUpNote)),
-    index('orders_by_code').using('gin', table.searchKeys).with({ fastupdate: false }),
+    // Without the open orders, whose every step would write all their keys again.
+    searchIndex('orders_by_text', { words: table.searchText, time: table.createdAt }).where(
+      isOneOf(table.status, ['completed', 'cancelled']),
+    ),
     index('orders_waiting')
       .on(table.waitingSince, table.seq)
       .where(isOneOf(table.status, waitingOrderStatuses)),

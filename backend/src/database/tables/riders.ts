@@ -10,6 +10,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { instant, payeeColumns, sequence } from '../columns';
+import { searchText } from '../search';
 
 export const riders = pgTable(
   'riders',
@@ -18,6 +19,7 @@ export const riders = pgTable(
     seq: sequence(),
     name: text().notNull(),
     phone: text().notNull(),
+    searchText: searchText({ words: ['name'], numbers: 'phone' }),
     vehicle: text({ enum: vehicles }).notNull(),
     verticals: text({ enum: verticals }).array().notNull().default([]),
     status: text({ enum: riderStatuses }).notNull().default('active'),

@@ -1,12 +1,19 @@
-import { dueTimeOf, waitStart, type NewOrder, type OrderDetail } from '@delivery-ops/domain';
+import {
+  dueTimeOf,
+  newOrder,
+  waitStart,
+  type NewOrder,
+  type OrderDetail,
+} from '@delivery-ops/domain';
 import { invalidInput, Refusal } from '../../core/errors';
 import { digestOf } from '../../core/secrets';
 import type { Context } from '../../kernel/context';
 import { requireOwnCurrency } from '../../kernel/currency';
+import { isStoredAs } from '../../kernel/repeats';
 import { transact } from '../../kernel/write';
 import { findIntakeDigest, insertOrderIfNew, insertOrderNote } from '../../repositories/orders';
 import { findStoreStanding } from '../../repositories/stores';
-import { emitOrderChanged, readOrder, searchKeysOfCode } from './queries';
+import { emitOrderChanged, readOrder } from './queries';
 
 export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
   const { note, ...fields } = order;
@@ -22,15 +29,15 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
     const isNew = await insertOrderIfNew(db, {
       ...fields,
       intakeDigest,
-      searchKeys: searchKeysOfCode(order.code),
       dueAt: dueTimeOf({ ...order, createdAt: now }),
       waitingSince: waitStart(now, order.scheduledFor ?? null),
       createdAt: now,
       updatedAt: now,
     });
     if (!isNew) {
-      if ((await findIntakeDigest(db, { id }))?.intakeDigest === intakeDigest)
-        return readOrder(db, id);
+      const held = await readOrder(db, id);
+      const first = await findIntakeDigest(db, { id });
+      if (first?.intakeDigest === intakeDigest || saysNothingNew(order, held)) return held;
       throw new Refusal('id_taken', `Another order already has the id ${id}`);
     }
 
@@ -41,4 +48,13 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
     if (note) await insertOrderNote(db, { orderId: id, text: note, at: now });
     return emitOrderChanged(write, id);
   });
+}
+
+/** For an order whose digest was taken of other spellings, such as a null for an absent field. */
+function saysNothingNew(sent: NewOrder, held: OrderDetail): boolean {
+  const note = held.notes.find(
+    ({ staffId, at }) => staffId === null && at === held.createdAt,
+  )?.text;
+  const paymentState = held.paymentState === 'unpaid' ? 'unpaid' : sent.paymentState;
+  return isStoredAs(newOrder, sent, { ...held, note, paymentState });
 }

@@ -3,7 +3,6 @@ import {
   isOpenOrder,
   MIN_CODE_SEARCH,
   order as orderSchema,
-  searchableCode,
   spanOfDay,
   stuckThreshold,
   type ChangedRows,
@@ -17,54 +16,43 @@ import {
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
-import {
-  endingsOf,
-  keyEqualTo,
-  keysOf,
-  keyStartingWith,
-  searchPage,
-} from '../../database/text-search';
+import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
 import { findOrderDetail, searchOrders } from '../../repositories/orders';
 
 export function listOrders(
   { database, clock, settings }: Context,
+  role: Role,
   filter: OrderFilter & ChangedRows,
 ): Promise<Page<Order & ListedRow>> {
   const now = clock.now();
   const booked = filter.scheduledOn ? spanOfDay(filter.scheduledOn, settings.timeZone) : undefined;
+  const search = textSearchOf(filter.q, {
+    shortestPart: MIN_CODE_SEARCH,
+    // A match would give the number away to those who may not read it.
+    shortestNumber: can(role, 'orders.manage') ? undefined : Infinity,
+  });
   return readPage(filter, 'sortedBy', (window) =>
-    searchPage(wantedKeyOf(filter.q ?? ''), window, (search) =>
-      searchOrders(database.db, {
-        ...search,
-        ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
-        ids: filter.ids,
-        vertical: filter.vertical,
-        statuses: filter.status,
-        onlyOpen: filter.status?.every(isOpenOrder) || undefined,
-        scheduledFrom: booked?.from,
-        scheduledUntil: booked?.until,
-        stuckThreshold: filter.stuck ? stuckThreshold(now) : undefined,
-        lateAt: filter.late ? now : undefined,
-        upcomingAt: filter.upcoming ? now : undefined,
-        followUp: filter.followUp || undefined,
-        storeId: filter.storeId,
-        riderId: filter.riderId,
-        paymentState: filter.paymentState,
-      }),
-    ),
+    searchOrders(database.db, {
+      ...window,
+      ...search,
+      ...(filter.date && spanOfDay(filter.date, settings.timeZone)),
+      ids: filter.ids,
+      vertical: filter.vertical,
+      statuses: filter.status,
+      onlyOpen: filter.status?.every(isOpenOrder) || undefined,
+      scheduledFrom: booked?.from,
+      scheduledUntil: booked?.until,
+      stuckThreshold: filter.stuck ? stuckThreshold(now) : undefined,
+      lateAt: filter.late ? now : undefined,
+      upcomingAt: filter.upcoming ? now : undefined,
+      followUp: filter.followUp || undefined,
+      storeId: filter.storeId,
+      riderId: filter.riderId,
+      paymentState: filter.paymentState,
+    }),
   );
-}
-
-export function searchKeysOfCode(code: string): string {
-  return keysOf(endingsOf(searchableCode(code), MIN_CODE_SEARCH));
-}
-
-function wantedKeyOf(typed: string): string | undefined {
-  const code = searchableCode(typed);
-  if (code === '') return undefined;
-  return code.length < MIN_CODE_SEARCH ? keyEqualTo(code) : keyStartingWith(code);
 }
 
 export async function getOrder(context: Context, role: Role, id: string): Promise<OrderDetail> {

@@ -10,8 +10,8 @@ import {
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
-import { containing } from '../../database/expressions';
 import { readPage } from '../../database/paging';
+import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
 import { findPickupPoints } from '../../repositories/pickup-points';
@@ -27,8 +27,6 @@ export function listRiders(
 ): Promise<RouteReply<'listRiders'>> {
   const { q, status, online } = filter;
   const page = online ? { ...filter, limit: limits.onlineRiders } : filter;
-  // A local number's leading zero is not part of its international form.
-  const digits = q?.replace(/[\s().-]/g, '').replace(/^0/, '');
   return readPage(page, 'createdAt', (window) =>
     searchRiders(database.db, {
       ...window,
@@ -36,8 +34,7 @@ export function listRiders(
       ids: filter.ids,
       statuses: status,
       online,
-      namePattern: q ? containing(q) : undefined,
-      phonePattern: digits ? containing(digits) : undefined,
+      ...textSearchOf(q, { shortestNumber: 1 }),
     }),
   );
 }

@@ -5,7 +5,6 @@ import {
   describeAssignment,
   describeTransition,
 } from '@delivery-ops/backend/services/orders/audit';
-import { searchKeysOfCode } from '@delivery-ops/backend/services/orders/queries';
 import {
   dueTimeOf,
   orderSteps,
@@ -74,7 +73,6 @@ export function rowsOf({
   return {
     order: {
       ...order,
-      searchKeys: searchKeysOfCode(order.code),
       status,
       version: 1 + steps.length,
       paymentState: !wasPaid ? 'unpaid' : hasFailed ? 'refunded' : 'paid',
