@@ -12,8 +12,8 @@ DECLARE
 BEGIN
   IF octet_length(form) > length(form) THEN
     form := replace(translate(normalize(form, NFKD),
-      'ƁɓƊɗƉɖĐđÐðƐɛƎǝƏəƘƙŁłŊŋƆɔØøƳƴıςÆŒÞΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЄІ',
-      'bbddddddddeeeeeekkllnnooooyyiσæœþαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяєі'), 'ß', 'ss');
+      'ƁɓƊɗƉɖĐđÐðƐɛƎǝƏəƘƙŁłŊŋƆɔØøƳƴıςĦħŦŧÆŒÞΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЄІ',
+      'bbddddddddeeeeeekkllnnooooyyiσhhttæœþαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяєі'), 'ß', 'ss');
   END IF;
   form := regexp_replace(lower(form),
     '[\u0300-\u036f\u064b-\u065f\ufe00-\ufe0f!-/:-@[-`{-\u00bf\u02b0-\u02ff\u2000-\u2bff\ufeff\U0001f000-\U0001faff]', '', 'g');
@@ -53,6 +53,11 @@ BEGIN
       UNION ALL
       SELECT ctid FROM orders
       WHERE status IN ('pending', 'accepted', 'assigned', 'pickedUp') AND created_at >= begins AND created_at < ends);
+    WHEN 'bill_payments' THEN RETURN ARRAY(
+      SELECT ctid FROM bill_payments
+      WHERE status <> 'pending' AND search_keys(search_period(created_at)::text, search_text) @@ sought
+      UNION ALL
+      SELECT ctid FROM bill_payments WHERE status = 'pending' AND created_at >= begins AND created_at < ends);
   END CASE;
 END $$;
 --> statement-breakpoint
@@ -80,3 +85,20 @@ UPDATE riders SET phone = '+234' || substr(phone, 6) WHERE phone ~ '^\+2340[1-9]
 UPDATE riders SET bank_code = '…' || right(bank_code, 4) WHERE bank_code ~ '([0-9][A-Z]*){10}';
 --> statement-breakpoint
 ALTER TABLE riders ADD COLUMN search_text text GENERATED ALWAYS AS (' ' || search_form(name) || ' | ' || search_form(phone)) STORED;
+--> statement-breakpoint
+ALTER TABLE bill_payments DROP COLUMN search_keys, ADD COLUMN attempt_refs text DEFAULT '' NOT NULL;
+--> statement-breakpoint
+UPDATE bill_payments SET attempt_refs = refs
+FROM (
+  SELECT entity_id, string_agg(concat_ws(' ', ref, provider_ref), ' ' ORDER BY number) AS refs
+  FROM payment_attempts WHERE entity_type = 'billPayment' GROUP BY entity_id
+) attempts
+WHERE id = entity_id;
+--> statement-breakpoint
+ALTER TABLE bill_payments ADD COLUMN search_text text GENERATED ALWAYS AS (
+  ' ' || search_form(id) || ' ' || search_form(customer_name) || ' ' || search_form(customer_ref)
+  || ' ' || search_form(provider_ref) || ' | ' || search_form(attempt_refs || coalesce(customer_phone, ''))) STORED;
+--> statement-breakpoint
+CREATE INDEX bill_payments_by_text ON bill_payments
+USING gin (search_keys(search_period(created_at)::text, search_text)) WITH (fastupdate = false)
+WHERE status <> 'pending';

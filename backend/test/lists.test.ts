@@ -64,7 +64,7 @@ describe('the orders list', () => {
     const search = (typed) => listed(`/orders?q=${encodeURIComponent(typed)}`);
     for (const typed of ['GR-7Q4K', '7q4', ' #gr-7 q4k '])
       expect(await search(typed)).toEqual([id]);
-    for (const typed of ['7q', '%%%', 'GR_7']) expect(await search(typed)).toEqual([]);
+    for (const typed of ['7q', '%%%', 'G_-7']) expect(await search(typed)).toEqual([]);
   });
 
   test("search takes quotes and the index's own signs as text", async () => {

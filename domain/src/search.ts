@@ -4,8 +4,8 @@ import { dialledNumber, visibleText } from './pasted-text';
 const IGNORED =
   /[\u0300-\u036f\u064b-\u065f\ufe00-\ufe0f]|[!-/:-@[-`{-\u00bf\u02b0-\u02ff\u2000-\u2bff\ufeff\u{1f000}-\u{1faff}]/gu;
 /** Letters with a hook or stroke, which Unicode does not take apart, and what people type for them. */
-const SPECIAL_LETTERS = 'ɓɗɖđðɛǝəƙłŋɔøƴıς';
-const PLAIN_LETTERS = 'bddddeeeklnooyiσ';
+const SPECIAL_LETTERS = 'ɓɗɖđðɛǝəƙłŋɔøƴıςħŧ';
+const PLAIN_LETTERS = 'bddddeeeklnooyiσht';
 
 /**
  * The form in which texts are compared. A number is joined to what precedes it, so `LG 1001` and

@@ -8,23 +8,23 @@ import type {
 } from '@delivery-ops/domain';
 import { and, eq, getTableColumns, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
-import { newestFirst, oldestFirst } from '../database/paging';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
-import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
+import { searchedList, searchStatement, type TextSearch } from '../database/search';
 import { attemptLogOf, isAttemptOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
 
 export type BillRow = typeof bills.$inferSelect;
 
-const { searchKeys: _keys, ...listedColumns } = getTableColumns(bills);
+const { searchText: _searchText, attemptRefs: _refs, ...listedColumns } = getTableColumns(bills);
 
 const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
 const isFailed = isOneOf(bills.status, ['failed']);
 
-interface BillSearch extends TextSearch, Partial<DaySpan> {
+interface BillSearch extends PageWindow, TextSearch, Partial<DaySpan> {
   category?: BillCategory;
   statuses?: BillStatus[];
   billerName?: string;

@@ -2,7 +2,7 @@ import { billCategories, billStatuses } from '@delivery-ops/domain';
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, money, payableColumns, sequence } from '../columns';
-import { searchKeys } from '../text-search';
+import { searchIndex, searchText } from '../search';
 
 export const billPayments = pgTable(
   'bill_payments',
@@ -29,14 +29,22 @@ export const billPayments = pgTable(
     hasOpenCase: boolean().notNull().default(false),
     waitingSince: instant(),
     attentionSince: instant(),
-    searchKeys: searchKeys().notNull().default(''),
+    /** Our refs and the provider's, of every attempt. */
+    attemptRefs: text().notNull().default(''),
+    searchText: searchText({
+      words: ['id', 'customer_name', 'customer_ref', 'provider_ref'],
+      numbers: "attempt_refs || coalesce(customer_phone, '')",
+    }),
   },
   (table) => [
     index('bill_payments_newest').on(table.createdAt, table.seq),
     index('bill_payments_by_status').on(table.status, table.createdAt, table.seq),
     index('bill_payments_by_category').on(table.category, table.createdAt, table.seq),
     index('bill_payments_by_biller').on(table.billerName, table.createdAt, table.seq),
-    index('bill_payments_by_text').using('gin', table.searchKeys).with({ fastupdate: false }),
+    // Without the pending bills, whose every change would write all their keys again.
+    searchIndex('bill_payments_by_text', { words: table.searchText, time: table.createdAt }).where(
+      sql`${table.status} <> 'pending'`,
+    ),
     index('bill_payments_waiting')
       .on(table.waitingSince, table.seq)
       .where(isNotNull(table.attentionSince)),

@@ -1,6 +1,7 @@
-import type { BillPaymentDetail, NewBillPayment } from '@delivery-ops/domain';
+import { newBillPayment, type BillPaymentDetail, type NewBillPayment } from '@delivery-ops/domain';
 import { Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
+import { isStoredAs } from '../../kernel/repeats';
 import { transact } from '../../kernel/write';
 import { insertBillIfNew } from '../../repositories/bill-payments';
 import { startAttempt } from '../payments/attempts';
@@ -19,7 +20,8 @@ export function receiveBill(
     const bill = await lockPayment(context, write, key);
     const fields = Object.keys(sent) as (keyof typeof sent)[];
     // An optional field that we did not keep the first time makes no other bill of it.
-    if (fields.some((field) => bill[field] !== null && bill[field] !== sent[field])) {
+    const held = Object.fromEntries(fields.map((field) => [field, bill[field] ?? sent[field]]));
+    if (!isStoredAs(newBillPayment, sent, held)) {
       throw new Refusal('id_taken', `Another bill payment already has the id ${sent.id}`);
     }
 

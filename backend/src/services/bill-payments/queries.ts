@@ -9,10 +9,9 @@ import {
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
-import { keyStartingWith, searchPage } from '../../database/text-search';
+import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import { findBillDetail, searchBills, type BillRow } from '../../repositories/bill-payments';
-import { searchable } from '../payments/search-keys';
 
 type Bill = BillRow & BillPaymentDetail;
 
@@ -21,19 +20,16 @@ export function listBills(
   filter: BillFilter,
   createdIn = filter.date ? spanOfDay(filter.date, settings.timeZone) : undefined,
 ): Promise<Page<BillPayment>> {
-  const typed = searchable(filter.q ?? '');
-  const wanted = typed ? keyStartingWith(typed) : undefined;
   return readPage(filter, 'sortedBy', async (window) => {
-    const rows = await searchPage(wanted, window, (search) =>
-      searchBills(database.db, {
-        ...search,
-        ...createdIn,
-        category: filter.category,
-        statuses: filter.status,
-        billerName: filter.billerName,
-        attentionBy: filter.attention ? clock.now() : undefined,
-      }),
-    );
+    const rows = await searchBills(database.db, {
+      ...window,
+      ...textSearchOf(filter.q),
+      ...createdIn,
+      category: filter.category,
+      statuses: filter.status,
+      billerName: filter.billerName,
+      attentionBy: filter.attention ? clock.now() : undefined,
+    });
     const sortTime = (row: (typeof rows)[number]): Instant =>
       (filter.attention && row.waitingSince) || row.createdAt;
     return rows.map((row) => Object.assign(row, { sortedBy: sortTime(row) }));

@@ -24,7 +24,6 @@ import {
   type WithdrawalRow,
 } from '../../repositories/withdrawals';
 import { moveBalance } from '../balances/movements';
-import { searchKeysOf } from './search-keys';
 
 export interface Payables {
   billPayment: PayableBill & BillRow;
@@ -93,7 +92,7 @@ export async function savePayable(
       version,
       providerRef,
       hasOpenCase,
-      searchKeys: searchKeysOf(record, attemptLog),
+      attemptRefs: attemptLog.flatMap((attempt) => [attempt.ref, attempt.providerRef]).join(' '),
     });
   }
 }
