@@ -31,7 +31,12 @@ type AnyHandler = (context: Context, call: object) => Promise<unknown>;
 type Responder = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
 
 /** Every phone asks for these after the same live message, and they differ by role alone. */
-const crowdedRoutes: RouteSpec[] = [routes.listOrders, routes.listRiders, routes.getDashboard];
+const crowdedRoutes: RouteSpec[] = [
+  routes.listOrders,
+  routes.listRiders,
+  routes.getDashboard,
+  routes.getDispatchPlan,
+];
 
 const actionHeaders = z.looseObject({
   [IDEMPOTENCY_HEADER]: z.string().min(1).max(255).optional(),

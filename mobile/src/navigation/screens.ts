@@ -1,10 +1,12 @@
 import type { Permission } from '@delivery-ops/domain';
 import { lazy, type ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
+import { DispatchIcon } from '../features/dispatch/DispatchButtons';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
 import { AuditEntries } from '../screens/audit/AuditEntries';
 import { Dashboard } from '../screens/dashboard/Dashboard';
+import { Dispatch } from '../screens/dispatch/Dispatch';
 import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
 import { Billers } from '../screens/bill-payments/Billers';
@@ -71,6 +73,7 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Orders',
     needs: 'orders.read',
     component: Orders,
+    topRight: DispatchIcon,
   },
   OrderDetail: {
     title: 'Order',
@@ -85,6 +88,13 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Orders',
     needs: 'orders.manage',
     component: AssignRider,
+  },
+  Dispatch: {
+    title: 'Dispatch',
+    path: 'dispatch',
+    tab: 'Orders',
+    needs: 'orders.manage',
+    component: Dispatch,
   },
 
   Riders: {

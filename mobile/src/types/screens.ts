@@ -13,6 +13,7 @@ export type ScreenParams = {
     | undefined;
   OrderDetail: { id: string };
   AssignRider: { id: string; replaces?: string; to?: string };
+  Dispatch: undefined;
 
   Riders: { status?: string; q?: string } | undefined;
   RidersMap: undefined;

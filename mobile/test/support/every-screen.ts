@@ -64,6 +64,7 @@ export async function fillEveryScreen(standIn: StandIn): Promise<Visits> {
     Orders: [/FD-7777/],
     OrderDetail: [/Jollof rice/, ids.order],
     AssignRider: [/Musa Bello/, ids.order],
+    Dispatch: [/Musa Bello/],
     Riders: [/Musa Bello/],
     RidersMap: [/Idle · 1/],
     RiderDetail: [/Musa Bello/, ids.rider],

@@ -44,7 +44,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: 'google' };
+  return {
+    __esModule: true,
+    default: View,
+    Marker: View,
+    Polyline: View,
+    PROVIDER_GOOGLE: 'google',
+  };
 });
 
 // Nothing has a size under Jest, and a list draws only the rows that fit.

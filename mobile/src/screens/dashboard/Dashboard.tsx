@@ -5,6 +5,7 @@ import { Greeting } from '../../features/dashboard/Greeting';
 import { NextSteps } from '../../features/dashboard/NextSteps';
 import { OrdersByVertical } from '../../features/dashboard/OrdersByVertical';
 import { TileGrid } from '../../features/dashboard/TileGrid';
+import { DispatchButton } from '../../features/dispatch/DispatchButtons';
 import { LoadedPage } from '../../features/loading/Loaded';
 import { delayPolling } from '../../features/orders/filters';
 import { useCan } from '../../store/session';
@@ -20,6 +21,7 @@ export function Dashboard(): ReactElement {
         return (
           <>
             <Greeting summary={`${total} ${total === 1 ? 'order' : 'orders'} today`} />
+            <DispatchButton />
             {readsOrders && <NextSteps {...counts} />}
             <TileGrid counts={{ ...counts, ordersToday: total }} />
             <AnalyticsRow />
