@@ -6,7 +6,7 @@ import {
   type PaymentState,
   type Vertical,
 } from '@delivery-ops/domain';
-import type { Look, Mark } from '../../components/Icon';
+import type { Look } from '../../components/Icon';
 import { lookTable, markTable } from '../../components/looks';
 
 const verticalMarks = markTable<Vertical>({
