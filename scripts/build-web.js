@@ -1,5 +1,6 @@
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { npm, root } from './npm.js';
 
 const NOT_SOURCE = /^(node_modules|dist|subsets|test|\..*|.*\.tsbuildinfo)$/;
@@ -30,4 +31,14 @@ const changed = Math.max(
 if (!built || built.mtimeMs < changed) {
   console.log('Building the web app. The first time, this takes a minute or two.');
   npm(['run', '--silent', '--workspace=mobile', 'build:web'], { quiet: true });
+}
+
+// The server sends these copies. They take seconds to make, so they are kept with the build.
+const web = join(root, 'mobile/dist');
+const files = readdirSync(web, { recursive: true });
+for (const file of files) {
+  if (!/\.(js|css|ttf)$/.test(file) || files.includes(`${file}.br`)) continue;
+  const content = readFileSync(join(web, file));
+  writeFileSync(join(web, `${file}.gz`), gzipSync(content));
+  writeFileSync(join(web, `${file}.br`), brotliCompressSync(content));
 }

@@ -1,8 +1,6 @@
 // Makes dist/, which is all that the installed package holds.
-import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { root } from './npm.js';
 
@@ -38,15 +36,3 @@ const copies = {
 for (const [to, from] of Object.entries(copies)) {
   await cp(join(root, from), join(dist, to), { recursive: true });
 }
-
-// Compressed once and hard, where the server could only afford to do it lightly.
-const web = join(dist, 'mobile/dist');
-const files = await readdir(web, { recursive: true });
-const compressible = files.filter((file) => /\.(js|css|ttf)$/.test(file));
-await Promise.all(
-  compressible.map(async (file) => {
-    const content = await readFile(join(web, file));
-    await writeFile(join(web, `${file}.gz`), await promisify(gzip)(content));
-    await writeFile(join(web, `${file}.br`), await promisify(brotliCompress)(content));
-  }),
-);
