@@ -102,3 +102,31 @@ ALTER TABLE bill_payments ADD COLUMN search_text text GENERATED ALWAYS AS (
 CREATE INDEX bill_payments_by_text ON bill_payments
 USING gin (search_keys(search_period(created_at)::text, search_text)) WITH (fastupdate = false)
 WHERE status <> 'pending';
+--> statement-breakpoint
+UPDATE stores SET phone = '+234' || substr(phone, 6) WHERE phone ~ '^\+2340[1-9][0-9]{9}$';
+--> statement-breakpoint
+-- Of an account number that was typed as the bank code, only the last four digits stay.
+UPDATE stores SET bank_code = '…' || right(bank_code, 4) WHERE bank_code ~ '([0-9][A-Z]*){10}';
+--> statement-breakpoint
+ALTER TABLE stores
+  DROP COLUMN search_keys,
+  ADD COLUMN search_text text GENERATED ALWAYS AS (' ' || search_form(name) || ' | ' || search_form(phone)) STORED,
+  ADD COLUMN version integer DEFAULT 1 NOT NULL,
+  ADD COLUMN history jsonb DEFAULT '[]'::jsonb NOT NULL,
+  ADD COLUMN last_submission jsonb DEFAULT '{}'::jsonb NOT NULL;
+--> statement-breakpoint
+-- The platform's last submission is in the feed: the latest change that no staff member made.
+UPDATE stores SET last_submission = submitted.data::jsonb - '{id,reviewStatus,reviewNote,balance,createdAt}'::text[]
+FROM (
+  SELECT DISTINCT ON (entity_id) entity_id, data FROM changes
+  WHERE type = 'store.changed' AND NOT EXISTS (
+    SELECT FROM audit_entries audit
+    WHERE (audit.entity_type, audit.entity_id, audit.at) = ('store', changes.entity_id, changes.at))
+  ORDER BY entity_id, seq DESC
+) submitted
+WHERE stores.id = submitted.entity_id;
+--> statement-breakpoint
+UPDATE stored_replies SET reply = (reply::jsonb || '{"version": 1, "history": []}')::json
+WHERE reply ->> 'reviewStatus' IS NOT NULL;
+--> statement-breakpoint
+CREATE INDEX withdrawals_by_owner ON withdrawals (owner_id);

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createOrder, orderBody } from './support/dispatch';
 import { ok, useWorld } from './support/world';
 
@@ -114,7 +114,8 @@ describe('profile', () => {
   test('an edit keeps the fields that it leaves out', async () => {
     const store = await submit();
     const edited = await ok(world.partners.patch(`/stores/${store.id}`, { commissionPct: 8.29 }));
-    expect(edited).toEqual({ ...store, commissionPct: 8.29 });
+    const history = [expect.objectContaining({ change: 'Commission from 12.5% to 8.29%' })];
+    expect(edited).toEqual({ ...store, commissionPct: 8.29, version: 2, history });
   });
 
   test('an approved store keeps its verticals and hours, whoever edits it', async () => {
@@ -131,9 +132,93 @@ describe('profile', () => {
           'An approved store must keep: at least one vertical, opening hours',
         ]);
       }
-      expect((await world.partners.patch(`/stores/${id}`, { bank: null })).status).toBe(400);
+      await ok(world.partners.patch(`/stores/${id}`, { bank: null }));
       expect(await ok(world.partners.get(`/stores/${id}`))).toEqual(store);
     }
     expect(await itemsOf(`/audit?entityId=${id}`)).toHaveLength(2);
   });
+});
+
+describe('changes by two hands', () => {
+  const edit = (id, fields) => world.partners.patch(`/stores/${id}`, fields);
+  const staffBank = { bankCode: '044', accountNumber: '5550001111' };
+
+  test('of two edits of one version, the second is refused', async () => {
+    const { id, version } = await submit();
+    const replies = await Promise.all(
+      [9, 11].map((commissionPct) => edit(id, { commissionPct, version })),
+    );
+    const [saved, refused] = replies.sort((one, other) => one.status - other.status);
+    expect([saved.status, refused.status, refused.body.code]).toEqual([200, 409, 'stale_version']);
+    expect(await ok(world.partners.get(`/stores/${id}`))).toEqual(saved.body);
+  });
+
+  test('a resubmission that the manager has not seen cannot be approved', async () => {
+    const { id, version: seen } = await submit();
+    expect((await ok(resubmit(id))).version).toBe(seen);
+    const resubmitted = await ok(resubmit(id, { commissionPct: 1 }));
+    const approve = (version) =>
+      world.partners.post(`/stores/${id}/review`, { decision: 'approve', version });
+    expect((await approve(seen)).body.code).toBe('stale_version');
+    expect((await ok(approve(resubmitted.version))).reviewStatus).toBe('active');
+  });
+
+  test("a resubmission keeps staff's edits, until it says something new", async () => {
+    const { id } = await submit();
+    await ok(edit(id, { commissionPct: 20, bank: staffBank }));
+    expect(await ok(resubmit(id, { name: 'Ofada Place' }))).toMatchObject({
+      name: 'Ofada Place',
+      commissionPct: 20,
+      bankCode: '044',
+      accountLast4: '1111',
+    });
+
+    const newTerms = { commissionPct: 15, bank: { ...bank, accountNumber: '0123452222' } };
+    const { history, ...store } = await ok(resubmit(id, newTerms));
+    expect(store).toMatchObject({ commissionPct: 15, bankCode: '058', accountLast4: '2222' });
+    expect(history.map(({ by, change }) => `${by}: ${change}`)).toEqual([
+      'staff: Commission from 12.5% to 20%',
+      'staff: Account from •••• 6789 to •••• 1111',
+      'platform: Commission from 20% to 15%',
+      'platform: Account from •••• 1111 to •••• 2222',
+    ]);
+  });
+
+  test("a provider's second reference for the old account does not displace staff's", async () => {
+    const { id } = await submit();
+    await ok(edit(id, { bank: staffBank }));
+    const provider = vi.spyOn(world.context.payments, 'createRecipient').mockResolvedValue('anew');
+    onTestFinished(() => provider.mockRestore());
+    expect((await ok(resubmit(id))).accountLast4).toBe('1111');
+  });
+});
+
+test.each([
+  [['1 08:00 14:00', '1 12:00 18:00'], 'Monday 12:00–18:00 overlaps Monday 08:00–14:00'],
+  [['1 10:00 11:00', '1 08:00 18:00'], 'Monday 08:00–18:00 overlaps Monday 10:00–11:00'],
+  [['6 18:00 02:00', '0 01:00 09:00'], 'Sunday 01:00–09:00 overlaps Saturday 18:00–02:00'],
+  [['2 09:00 09:00', '3 08:59 12:00'], 'Wednesday 08:59–12:00 overlaps Tuesday 09:00–09:00'],
+  [['1 08:00 12:00', '1 12:00 18:00'], undefined],
+  [['6 00:00 00:00', '0 00:00 00:00'], undefined],
+])('the hours %j: %s', async (periods, overlap) => {
+  const hours = periods
+    .map((period) => period.split(' '))
+    .map(([day, open, close]) => ({ day: Number(day), open, close }));
+  const { status, body } = await world.partners.post('/stores', profile({ hours }));
+  expect([status, body.details?.[0].message]).toEqual([overlap ? 400 : 200, overlap]);
+});
+
+test('a likely duplicate has the same phone, or the same name at the same place', async () => {
+  const address = { lat: 9.06, lng: 7.49, text: '1 Kola Close' };
+  const { id } = await submit({ name: 'Ìyá Bọ́sẹ̀’s Kitchen', phone: '+2348035550199', address });
+  const likenessTo = async (fields) => {
+    const query = { name: 'Zobo Yard', phone: '07035550199', lat: 9.061, lng: 7.49, ...fields };
+    const items = await itemsOf(`/store-duplicates?${new URLSearchParams(query)}`);
+    return items.map((item) => [item.id, item.likeness]);
+  };
+  expect(await likenessTo({ phone: '0803 555 0199' })).toEqual([[id, 'phone']]);
+  expect(await likenessTo({ name: "iya bose's kitchen" })).toEqual([[id, 'nameAndPlace']]);
+  expect(await likenessTo({ name: "iya bose's kitchen", lat: 9.1 })).toEqual([]);
+  expect(await likenessTo({ name: 'Kitchen' })).toEqual([]);
+  expect(await likenessTo({ phone: '08035550199', exceptId: id })).toEqual([]);
 });

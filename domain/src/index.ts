@@ -43,6 +43,7 @@ export * from './sign-in/schemas';
 export * from './staff/routes';
 export * from './staff/rules';
 export * from './staff/schemas';
+export * from './stores/hours';
 export * from './stores/routes';
 export * from './stores/rules';
 export * from './stores/schemas';

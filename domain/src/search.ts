@@ -30,7 +30,7 @@ const INTERNATIONAL = /^(?:\+|00|(?=\d{12}))(?=[1-9]\d{9})/;
 const COUNTRY_CODE = /^(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 
 /** What the local and the international way of writing a phone number share. */
-function nationalPart(number: string): string {
+export function nationalPart(number: string): string {
   const local = INTERNATIONAL.test(number)
     ? number.replace(INTERNATIONAL, '').replace(COUNTRY_CODE, '')
     : number;

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, ScrollView, TextInput } from 'react-native';
@@ -65,6 +65,58 @@ test('creating a store again after its reply was lost makes one store', async ()
 
   await screen.findByText('Created Zobo Yard');
   expect((await standIn.as('partnerManager', 'GET /stores?q=Zobo')).items).toHaveLength(1);
+});
+
+const suyaYard = {
+  name: 'Suya Yard',
+  verticals: ['food'],
+  address: { lat: 6.6, lng: 3.3, text: '2 Kola Close' },
+  phone: '+2348035550101',
+  commissionPct: 15,
+  hours: [{ day: 1, open: '08:00', close: '14:00' }],
+};
+
+test('pasted coordinates fill both fields, and a known phone number brings a warning', async () => {
+  await standIn.platform('PUT /stores/suya', suyaYard);
+  await openAs('partnerManager', 'new-store');
+  const typed = {
+    Name: 'Suya Place',
+    Phone: '\u202a0803 555 0101\u202c',
+    'Commission %': '10',
+    'Street address': '9 Kola Close',
+    Latitude: '6.5095, 3.3771',
+  };
+  for (const [label, text] of Object.entries(typed)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+  await waitFor(() => expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('3.3771'));
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('6.5095');
+  await press('Create store');
+  await screen.findByText(/Suya Yard \(Pending review\) has the same phone number/);
+  await press('Create');
+  await screen.findByText('Created Suya Place');
+});
+
+test("an editor is told of overlapping hours, and before replacing someone else's change", async () => {
+  await standIn.platform('PUT /stores/suya', suyaYard);
+  await openAs('partnerManager', 'stores/suya');
+  await press('Edit');
+  fireEvent.changeText(await screen.findByLabelText('Commission %'), '18');
+  await standIn.as('superAdmin', 'PATCH /stores/suya', { commissionPct: 20, name: 'Suya Court' });
+
+  await press('Add hours');
+  fireEvent.press(screen.getAllByRole('checkbox', { name: 'Mon' })[1]);
+  fireEvent.changeText(screen.getAllByLabelText('Opens')[1], '13:00');
+  fireEvent.changeText(screen.getAllByLabelText('Closes')[1], '20:00');
+  await press('Save');
+  await screen.findByText('Monday 13:00–20:00 overlaps Monday 08:00–14:00');
+  fireEvent.changeText(screen.getAllByLabelText('Opens')[1], '14:00');
+
+  await press('Save');
+  await screen.findByText(/Someone else has just changed the commission\./);
+  await press('Save');
+  await screen.findByText('Saved Suya Court');
+  await screen.findByText('Commission from 20% to 18%');
 });
 
 test('on iOS, a page that the keyboard shortens scrolls to the focused field', () => {

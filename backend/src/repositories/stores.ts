@@ -1,10 +1,10 @@
 import { statusesUnderReview, type ReviewStatus } from '@delivery-ops/domain';
-import { count, eq } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { isAnyOf, isOneOf } from '../database/expressions';
-import { newestFirst } from '../database/paging';
-import { preparedRowQuery, type Slots } from '../database/prepared-query';
+import { newestFirst, type PageWindow } from '../database/paging';
+import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
+import { isFound, type TextSearch } from '../database/search';
 import { stores } from '../database/tables/stores';
-import { searchedList, searchStatement, type TextSearch } from '../database/text-search';
 
 export type StoreRow = typeof stores.$inferSelect;
 
@@ -15,21 +15,37 @@ export const findStoreStanding = preparedRowQuery((db, slots: Slots<{ id: string
     .where(eq(stores.id, slots.id)),
 );
 
-interface StoreSearch extends TextSearch {
+interface StoreSearch extends PageWindow, TextSearch {
   statuses?: ReviewStatus[];
 }
 
-export const searchStores = searchStatement((db, slots: Slots<StoreSearch>) => {
-  const sort = newestFirst(stores.createdAt, stores.seq);
-  const filter = slots.statuses && isAnyOf(stores.reviewStatus, slots.statuses);
-  const { where, orderBy } = searchedList(stores, filter, sort, slots);
-  return db
+const newest = newestFirst(stores.createdAt, stores.seq);
+
+export const searchStores = preparedQuery((db, slots: Slots<StoreSearch>) =>
+  db
     .select()
     .from(stores)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(slots.rowCount);
-});
+    .where(
+      and(
+        slots.statuses && isAnyOf(stores.reviewStatus, slots.statuses),
+        isFound(stores, slots),
+        newest.after(slots),
+      ),
+    )
+    .orderBy(...newest.orderBy)
+    .limit(slots.rowCount),
+);
+
+export const findStoresByNameOrPhone = preparedQuery(
+  (db, slots: Slots<{ namePatterns: string[]; phoneEnding: string }>) =>
+    db
+      .select()
+      .from(stores)
+      .where(
+        sql`${isFound(stores, { patterns: slots.namePatterns })} or ${stores.phone} like '%' || ${slots.phoneEnding}`,
+      )
+      .orderBy(...newest.orderBy),
+);
 
 export const countStoresUnderReview = preparedRowQuery((db) =>
   db

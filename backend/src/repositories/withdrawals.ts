@@ -5,6 +5,7 @@ import { drizzleOptions } from '../database/database';
 import { isAnyOf, isOneOf, isoTime, lookUp, tally } from '../database/expressions';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
+import { isFound, searchStatement, type TextSearch } from '../database/search';
 import { paymentAttempts, paymentCases } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
@@ -55,14 +56,19 @@ const listedColumns = {
   providerRef: lookUp(paymentAttempts.providerRef, isAttemptOf('withdrawal', withdrawals.id)),
 };
 
-interface WithdrawalSearch extends PageWindow, Partial<DaySpan> {
+interface WithdrawalSearch extends TextSearch, PageWindow, Partial<DaySpan> {
   /** One status is kept apart from a list, because only then does its index give the order. */
   status?: WithdrawalStatus;
   statuses?: WithdrawalStatus[];
   oldestFirst?: true;
 }
 
-export const searchWithdrawals = preparedQuery((db, slots: Slots<WithdrawalSearch>) => {
+const hasFoundOwner = (slots: Slots<TextSearch>) => sql`
+  (${withdrawals.ownerType}, ${withdrawals.ownerId}) in (
+    select 'store', ${stores.id} from ${stores} where ${isFound(stores, slots)}
+    union all select 'rider', ${riders.id} from ${riders} where ${isFound(riders, slots)})`;
+
+export const searchWithdrawals = searchStatement((db, slots: Slots<WithdrawalSearch>) => {
   const sort = (slots.oldestFirst ? oldestFirst : newestFirst)(
     withdrawals.createdAt,
     withdrawals.seq,
@@ -76,6 +82,7 @@ export const searchWithdrawals = preparedQuery((db, slots: Slots<WithdrawalSearc
         slots.from && gte(withdrawals.createdAt, slots.from),
         slots.until && lt(withdrawals.createdAt, slots.until),
         slots.statuses && isAnyOf(withdrawals.status, slots.statuses),
+        slots.patterns && hasFoundOwner(slots),
         sort.after(slots),
       ),
     )

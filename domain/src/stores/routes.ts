@@ -1,24 +1,38 @@
 import { z } from 'zod';
-import { byId, commaList, freeText, searchText } from '../fields';
+import { byId, commaList, freeText, recordId, recordVersion, searchText } from '../fields';
 import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
+import { latitude, longitude } from '../places';
 import type { RouteTable } from '../route-spec';
-import { reviewDecisions, reviewSteps } from './rules';
+import { likenesses, reviewDecisions, reviewSteps } from './rules';
 import { reviewStatus, store, storeProfile } from './schemas';
 
 const storeFilter = pageQuery.extend({
   reviewStatus: commaList(reviewStatus).optional(),
-  q: searchText.optional().describe('Any part of a name'),
+  q: searchText.optional().describe('Any part of a name or phone number'),
 });
 export type StoreFilter = z.output<typeof storeFilter>;
 
 const review = z
-  .object({ decision: z.enum(reviewDecisions), note: freeText(limits.noteCharacters).nullish() })
+  .object({
+    decision: z.enum(reviewDecisions),
+    note: freeText(limits.noteCharacters).optional(),
+    version: recordVersion.optional(),
+  })
   .refine(({ decision, note }) => !reviewSteps[decision].needsNote || Boolean(note), {
     path: ['note'],
     error: 'Note required',
   });
 export type StoreReview = z.output<typeof review>;
+
+const storeEdit = storeProfile.extend({ version: recordVersion }).partial();
+export type StoreEdit = z.output<typeof storeEdit>;
+
+const duplicateQuery = storeProfile.pick({ name: true, phone: true }).extend({
+  lat: z.coerce.number<number>().pipe(latitude),
+  lng: z.coerce.number<number>().pipe(longitude),
+  exceptId: recordId.optional().describe("The store's own id, if it has one"),
+});
 
 export const storeRoutes = {
   listStores: {
@@ -28,6 +42,21 @@ export const storeRoutes = {
     summary: 'Stores, newest first',
     query: storeFilter,
     output: pageOf(store),
+    refreshOn: ['stores'],
+  },
+  listLikelyDuplicateStores: {
+    method: 'GET',
+    path: '/store-duplicates',
+    access: 'stores.manage',
+    summary: 'Up to three stores with this phone number, or with this name at this place',
+    query: duplicateQuery,
+    output: z.object({
+      items: z.array(
+        store
+          .pick({ id: true, name: true, reviewStatus: true })
+          .extend({ likeness: z.enum(likenesses) }),
+      ),
+    }),
     refreshOn: ['stores'],
   },
   getStore: {
@@ -53,7 +82,7 @@ export const storeRoutes = {
     access: 'stores.manage',
     summary: 'Change the given fields of a store',
     params: byId,
-    body: storeProfile.partial(),
+    body: storeEdit,
     output: store,
   },
   reviewStore: {

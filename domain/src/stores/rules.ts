@@ -1,6 +1,8 @@
 import { labelTable } from '../newer-values';
+import { distanceKm, type Coordinates } from '../places';
+import { nationalPart, searchTermsOf } from '../search';
 import { allow, refuse, type Verdict } from '../verdict';
-import type { ReviewStatus, Store } from './schemas';
+import type { ReviewStatus, Store, StoreProfile } from './schemas';
 
 export const reviewStatusLabels = labelTable<ReviewStatus>({
   pendingReview: 'Pending review',
@@ -71,4 +73,43 @@ function judgeComplete(store: Essentials, refusal: string): Verdict {
   if (missing.length === 0) return allow;
   const list = missing.map(({ message }) => message).join(', ');
   return refuse('blocked', `${refusal}: ${list}`, missing);
+}
+
+export function judgeStoreVersion({ name, version }: Store, seen: number | undefined): Verdict {
+  return seen === undefined || seen === version
+    ? allow
+    : refuse('stale_version', `${name} has changed since you opened it. Look again`);
+}
+
+export const storeFieldLabels: Record<keyof StoreProfile, string> = {
+  name: 'name',
+  verticals: 'verticals',
+  address: 'address',
+  phone: 'phone',
+  commissionPct: 'commission',
+  hours: 'opening hours',
+  documents: 'documents',
+  bank: 'bank details',
+};
+
+export type StoreIdentity = Pick<Store, 'name' | 'phone'> & Coordinates;
+export const likenesses = ['phone', 'nameAndPlace'] as const;
+export type Likeness = (typeof likenesses)[number];
+
+/** Two people's pins for one door differ by less, and two branches of a chain by more. */
+const SAME_PLACE_KM = 0.2;
+
+function wordsOf(name: string): string {
+  return searchTermsOf(name)
+    .map(({ text }) => text)
+    .sort()
+    .join();
+}
+
+/** What makes two stores likely to be one, if anything does. */
+export function likenessOf(one: StoreIdentity, other: StoreIdentity): Likeness | undefined {
+  if (nationalPart(one.phone) === nationalPart(other.phone)) return 'phone';
+  const isSame =
+    wordsOf(one.name) === wordsOf(other.name) && distanceKm(one, other) <= SAME_PLACE_KM;
+  return isSame ? 'nameAndPlace' : undefined;
 }

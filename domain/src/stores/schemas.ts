@@ -4,6 +4,7 @@ import { instant, nameText, phoneNumber, requiredText } from '../fields';
 import { money } from '../money';
 import { place } from '../places';
 import { vertical, verticalList } from '../verticals';
+import { openingHours, openingPeriod } from './hours';
 
 export const reviewStatuses = [
   'pendingReview',
@@ -14,15 +15,6 @@ export const reviewStatuses = [
 ] as const;
 export const reviewStatus = z.enum(reviewStatuses);
 export type ReviewStatus = z.infer<typeof reviewStatus>;
-
-export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 08:30');
-
-const openingPeriod = z.object({
-  day: z.int().min(0).max(6).describe('0 is Sunday'),
-  open: timeOfDay,
-  close: timeOfDay.describe('On the next day, unless it is later than `open`'),
-});
-export type OpeningPeriod = z.infer<typeof openingPeriod>;
 
 const storeDocument = z.object({
   kind: requiredText(100),
@@ -43,7 +35,7 @@ export const storeProfile = z.object({
     .min(0, COMMISSION_RANGE)
     .max(100, COMMISSION_RANGE)
     .multipleOf(0.01, 'Use at most two decimals'),
-  hours: z.array(openingPeriod).max(28, 'At most 28 opening periods').optional(),
+  hours: openingHours.optional(),
   documents: z.array(storeDocument).max(20, 'At most 20 documents').optional(),
   bank: bankAccount.optional(),
 });
@@ -64,6 +56,10 @@ export const store = z.object({
   accountLast4: z.string().nullable(),
   payoutRecipientRef: z.string().nullable(),
   balance: money,
+  version: z.int().describe('Moves with the profile and the review, not with the balance'),
+  history: z
+    .array(z.object({ change: z.string(), by: z.enum(['staff', 'platform']), at: instant }))
+    .describe('The last 20 changes of commission or account, oldest first'),
   createdAt: instant,
 });
 export type Store = z.infer<typeof store>;

@@ -1,7 +1,7 @@
 import { reviewStatuses, verticals, type Place, type Store } from '@delivery-ops/domain';
-import { index, jsonb, numeric, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, numeric, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, payeeColumns, sequence } from '../columns';
-import { searchKeys } from '../text-search';
+import { searchText } from '../search';
 
 export const stores = pgTable(
   'stores',
@@ -9,7 +9,7 @@ export const stores = pgTable(
     id: text().primaryKey(),
     seq: sequence(),
     name: text().notNull(),
-    searchKeys: searchKeys().notNull(),
+    searchText: searchText({ words: ['name'], numbers: 'phone' }),
     verticals: text({ enum: verticals }).array().notNull(),
     address: jsonb().$type<Place>().notNull(),
     phone: text().notNull(),
@@ -18,12 +18,15 @@ export const stores = pgTable(
     commissionPct: numeric({ precision: 5, scale: 2, mode: 'number' }).notNull(),
     reviewStatus: text({ enum: reviewStatuses }).notNull(),
     reviewNote: text(),
+    version: integer().notNull().default(1),
+    history: jsonb().$type<Store['history']>().notNull().default([]),
+    /** The platform's own latest value of each field, which staff may since have changed. */
+    lastSubmission: jsonb().$type<Partial<Store>>().notNull().default({}),
     ...payeeColumns,
     createdAt: instant().notNull(),
   },
   (table) => [
     index('stores_by_status').on(table.reviewStatus, table.createdAt, table.seq),
     index('stores_newest').on(table.createdAt, table.seq),
-    index('stores_by_name').using('gin', table.searchKeys).with({ fastupdate: false }),
   ],
 );

@@ -28,6 +28,7 @@ export const withdrawals = pgTable(
   (table) => [
     index('withdrawals_newest').on(table.createdAt, table.seq),
     index('withdrawals_by_status').on(table.status, table.createdAt, table.seq),
+    index('withdrawals_by_owner').on(table.ownerId),
     index('withdrawals_by_ref').on(table.refStem),
     index('withdrawals_outdated').on(table.recomputeAt).where(isNotNull(table.recomputeAt)),
   ],

@@ -1,5 +1,6 @@
 import {
   dueTimeOf,
+  nationalPart,
   newOrder,
   waitStart,
   type NewOrder,
@@ -56,5 +57,8 @@ function saysNothingNew(sent: NewOrder, held: OrderDetail): boolean {
     ({ staffId, at }) => staffId === null && at === held.createdAt,
   )?.text;
   const paymentState = held.paymentState === 'unpaid' ? 'unpaid' : sent.paymentState;
-  return isStoredAs(newOrder, sent, { ...held, note, paymentState });
+  const hasSamePhone =
+    nationalPart(held.customerPhone ?? '') === nationalPart(sent.customerPhone ?? '');
+  const { customerPhone } = hasSamePhone ? sent : held;
+  return isStoredAs(newOrder, sent, { ...held, note, paymentState, customerPhone });
 }

@@ -1,28 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { judgeEditedStore, type Store, type StoreProfile } from '@delivery-ops/domain';
+import {
+  judgeStoreVersion,
+  storeFieldLabels,
+  type Store,
+  type StoreEdit,
+  type StoreProfile,
+} from '@delivery-ops/domain';
 import { enforce, found, invalidInput, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, transact, type Actor, type Write } from '../../kernel/write';
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
 import { raiseAlert } from '../alerts/episodes';
 import { registerBankAccount, type PayoutAccount } from '../bank-accounts/registration';
-import { emitStoreChanged, getStore, searchKeysOfName } from './queries';
+import { changedFields, newsIn, saveChanges } from './changes';
+import { emitStoreChanged, getStore } from './queries';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
-
-/** The columns that an edit can change, in the audit log's words. */
-const editable = {
-  name: 'name',
-  verticals: 'verticals',
-  address: 'address',
-  phone: 'phone',
-  commissionPct: 'commission',
-  hours: 'opening hours',
-  documents: 'documents',
-  payoutRecipientRef: 'bank details',
-};
-type Editable = keyof typeof editable;
 
 export async function createStore(
   context: Context,
@@ -43,18 +36,19 @@ export async function editStore(
   context: Context,
   actor: Actor,
   id: string,
-  edits: Partial<StoreProfile>,
+  { version, ...edits }: StoreEdit,
 ): Promise<Store> {
   const name = edits.name ?? (await getStore(context, id)).name;
   const fields = await storableOf(context, edits, name);
   return transactAsStaff(context, actor, async (write) => {
     const store = found(await lockStore(write.db, { id }), 'store');
-    const changed = changedColumns(store, fields);
+    enforce(judgeStoreVersion(store, version));
+    const changed = changedFields(store, fields);
     if (changed.length === 0) return store;
 
-    const detail = `Edited ${store.name}: ${changed.map((column) => editable[column]).join(', ')}`;
+    const detail = `Edited ${store.name}: ${changed.map((field) => storeFieldLabels[field]).join(', ')}`;
     await write.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
-    return saveChanges(write, store, fields);
+    return saveChanges(write, store, fields, 'staff');
   });
 }
 
@@ -65,18 +59,21 @@ export async function submitStore(
 ): Promise<Store> {
   const fields = await storableOf(context, profile, profile.name);
   return transact(context, async (write) => {
-    const added = await addForReview(write, id, fields);
+    const added = await addForReview(write, id, { ...fields, lastSubmission: fields });
     if (added) return emitStoreChanged(write, added);
 
     const store = found(await lockStore(write.db, { id }), 'store');
     if (store.reviewStatus === 'rejected') {
       throw new Refusal('wrong_state', `${store.name} was rejected and cannot be submitted again`);
     }
+    const news = newsIn(fields, store);
+    await updateStore(write.db, { id, lastSubmission: { ...store.lastSubmission, ...fields } });
     if (store.reviewStatus === 'changesRequested') {
-      await alertReviewers(write, id, fields.name);
-      return saveChanges(write, store, { ...fields, reviewStatus: 'pendingReview' });
+      await alertReviewers(write, id, news.name ?? store.name);
+      return saveChanges(write, store, { ...news, reviewStatus: 'pendingReview' }, 'platform');
     }
-    return changedColumns(store, fields).length === 0 ? store : saveChanges(write, store, fields);
+    if (changedFields(store, news).length === 0) return store;
+    return saveChanges(write, store, news, 'platform');
   });
 }
 
@@ -97,12 +94,11 @@ async function storableOf<Profile extends Partial<StoreProfile>>(
 async function addForReview(
   write: Write,
   id: string,
-  fields: Storable<StoreProfile>,
+  fields: Storable<StoreProfile> & { lastSubmission?: Partial<Store> },
 ): Promise<StoreRow | undefined> {
   const row = await insertStoreIfNew(write.db, {
     ...fields,
     id,
-    searchKeys: searchKeysOfName(fields.name),
     reviewStatus: 'pendingReview',
     createdAt: write.now,
   });
@@ -113,23 +109,4 @@ async function addForReview(
 async function alertReviewers(write: Write, entityId: string, name: string): Promise<void> {
   const message = `${name} is waiting for review.`;
   await raiseAlert(write, { category: 'storeSubmitted', entityId, message });
-}
-
-function changedColumns(store: StoreRow, fields: Partial<StoreRow>): Editable[] {
-  return (Object.keys(editable) as Editable[]).filter(
-    (column) => fields[column] !== undefined && !isDeepStrictEqual(fields[column], store[column]),
-  );
-}
-
-async function saveChanges(
-  write: Write,
-  store: StoreRow,
-  fields: Partial<StoreRow>,
-): Promise<Store> {
-  enforce(judgeEditedStore({ ...store, ...fields }));
-  const hasNewAccount = changedColumns(store, fields).includes('payoutRecipientRef');
-  const bankChangedAt = hasNewAccount && store.payoutRecipientRef ? write.now : undefined;
-  const searchKeys = searchKeysOfName(fields.name ?? store.name);
-  const row = await updateStore(write.db, { ...fields, id: store.id, searchKeys, bankChangedAt });
-  return emitStoreChanged(write, row);
 }

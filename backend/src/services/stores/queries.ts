@@ -1,27 +1,47 @@
 import {
+  likenessOf,
+  nationalPart,
   store as storeSchema,
+  type RouteReply,
+  type StoreIdentity,
   type Page,
   type Store,
   type StoreFilter,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
 import { readPage } from '../../database/paging';
-import { endingsOf, keysOf, keyStartingWith, searchPage } from '../../database/text-search';
+import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
-import { findStore, searchStores, type StoreRow } from '../../repositories/stores';
+import {
+  findStore,
+  findStoresByNameOrPhone,
+  searchStores,
+  type StoreRow,
+} from '../../repositories/stores';
 
 export function listStores({ database }: Context, filter: StoreFilter): Promise<Page<Store>> {
-  const wanted = filter.q ? keyStartingWith(filter.q.toLowerCase()) : undefined;
+  const search = textSearchOf(filter.q, { shortestNumber: 4 });
   return readPage(filter, 'createdAt', (window) =>
-    searchPage(wanted, window, (search) =>
-      searchStores(database.db, { ...search, statuses: filter.reviewStatus }),
-    ),
+    searchStores(database.db, { ...window, ...search, statuses: filter.reviewStatus }),
   );
 }
 
-export function searchKeysOfName(name: string): string {
-  return keysOf(endingsOf(name.toLowerCase()));
+const DUPLICATES_SHOWN = 3;
+
+export async function listLikelyDuplicates(
+  { database }: Context,
+  { exceptId, ...sought }: StoreIdentity & { exceptId?: string },
+): Promise<RouteReply<'listLikelyDuplicateStores'>> {
+  const candidates = await findStoresByNameOrPhone(database.db, {
+    namePatterns: textSearchOf(sought.name).patterns ?? [],
+    phoneEnding: nationalPart(sought.phone),
+  });
+  const items = candidates.flatMap((store) => {
+    const likeness = likenessOf(sought, { ...store, ...store.address });
+    return likeness && store.id !== exceptId ? { ...store, likeness } : [];
+  });
+  return { items: items.slice(0, DUPLICATES_SHOWN) };
 }
 
 export async function getStore({ database }: Context, id: string): Promise<Store> {

@@ -1,4 +1,10 @@
-import { judgeReview, reviewSteps, type Store, type StoreReview } from '@delivery-ops/domain';
+import {
+  judgeReview,
+  judgeStoreVersion,
+  reviewSteps,
+  type Store,
+  type StoreReview,
+} from '@delivery-ops/domain';
 import { enforce, found } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor, type AuditedAction } from '../../kernel/write';
@@ -10,14 +16,20 @@ export function reviewStore(
   context: Context,
   actor: Actor,
   id: string,
-  { decision, note }: StoreReview,
+  { decision, note, version }: StoreReview,
 ): Promise<Store> {
   return transactAsStaff(context, actor, async (write) => {
     const store = found(await lockStore(write.db, { id }), 'store');
     enforce(judgeReview(decision, store));
+    enforce(judgeStoreVersion(store, version));
 
     const { to } = reviewSteps[decision];
-    const row = await updateStore(write.db, { id, reviewStatus: to, reviewNote: note || null });
+    const row = await updateStore(write.db, {
+      id,
+      reviewStatus: to,
+      reviewNote: note ?? null,
+      version: store.version + 1,
+    });
     await resolveAlert(write, 'storeSubmitted', id);
     await write.audit(reviewAudit(store, { decision, note }));
     // Its orders show whether it is suspended.

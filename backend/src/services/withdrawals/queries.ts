@@ -10,6 +10,7 @@ import { stepsOf } from '@delivery-ops/domain/payments/observations';
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
+import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import {
   countPendingWithdrawals,
@@ -27,6 +28,7 @@ export function listWithdrawals(
     searchWithdrawals(database.db, {
       ...window,
       ...chosen,
+      ...textSearchOf(filter.q),
       oldestFirst: filter.oldestFirst || undefined,
     }),
   );

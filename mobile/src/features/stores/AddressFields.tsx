@@ -1,18 +1,18 @@
 import type { Coordinates } from '@delivery-ops/domain';
 import { useMemo, type ReactElement } from 'react';
-import { useWatch, type UseFormSetValue } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { useFormState, useWatch, type UseFormSetValue } from 'react-hook-form';
+import { Platform, type TextInputProps } from 'react-native';
 import { useList } from '../../api/reads';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { FormField, Labelled } from '../../components/TextField';
 import { AddressMap } from './AddressMap';
-import { typedCoordinates, type StoreControl, type StoreDraft } from './form';
+import { splitCoordinates, typedCoordinates, type StoreControl, type StoreDraft } from './form';
 
 /** Six decimals are about a tenth of a metre. */
 const DECIMALS = 6;
 
-const hint = `Tap the map to place it, or type the coordinates.${Platform.OS === 'web' ? ' Rings mark active stores.' : ''}`;
+const hint = `Tap the map to place it, or paste the coordinates.${Platform.OS === 'web' ? ' Rings mark active stores.' : ''}`;
 
 interface Props {
   control: StoreControl;
@@ -21,16 +21,36 @@ interface Props {
 
 export function AddressFields({ control, setValue }: Props): ReactElement {
   const [lat, lng] = useWatch({ control, name: ['address.lat', 'address.lng'] });
+  const { isSubmitted } = useFormState({ control });
   const { data: stores } = useList('listStores', { query: { reviewStatus: 'active' } });
   const neighbours = useMemo(() => stores?.map(({ address }) => address), [stores]);
 
-  function placePin(place: Coordinates): void {
+  function fill(typed: Record<keyof Coordinates, string>): void {
     for (const axis of ['lat', 'lng'] as const) {
-      setValue(`address.${axis}`, place[axis].toFixed(DECIMALS), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
+      setValue(`address.${axis}`, typed[axis], { shouldDirty: true, shouldValidate: true });
     }
+  }
+
+  function placePin(place: Coordinates): void {
+    fill({ lat: place.lat.toFixed(DECIMALS), lng: place.lng.toFixed(DECIMALS) });
+  }
+
+  /** A pasted pair fills both fields at once. One that is being typed waits until it is left. */
+  function takingPairs(axis: keyof Coordinates): TextInputProps {
+    const before = { lat, lng }[axis];
+    return {
+      keyboardType: 'numbers-and-punctuation',
+      onChangeText(typed) {
+        const isKeystroke = typed.slice(0, -1) === before || before.slice(0, -1) === typed;
+        const pair = !isKeystroke && splitCoordinates(typed);
+        if (pair) fill(pair);
+        else setValue(`address.${axis}`, typed, { shouldDirty: true, shouldValidate: isSubmitted });
+      },
+      onBlur() {
+        const pair = splitCoordinates(before);
+        if (pair) fill(pair);
+      },
+    };
   }
 
   return (
@@ -47,18 +67,8 @@ export function AddressFields({ control, setValue }: Props): ReactElement {
         />
       </Labelled>
       <Columns>
-        <FormField
-          control={control}
-          name="address.lat"
-          label="Latitude"
-          keyboardType="numbers-and-punctuation"
-        />
-        <FormField
-          control={control}
-          name="address.lng"
-          label="Longitude"
-          keyboardType="numbers-and-punctuation"
-        />
+        <FormField control={control} name="address.lat" label="Latitude" {...takingPairs('lat')} />
+        <FormField control={control} name="address.lng" label="Longitude" {...takingPairs('lng')} />
       </Columns>
     </Card>
   );

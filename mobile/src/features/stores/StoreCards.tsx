@@ -6,10 +6,12 @@ import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Fact } from '../../components/Fact';
+import { History } from '../../components/History';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { useStaff } from '../../store/session';
+import { useMomentFormat } from '../time/hooks';
 import { AddressMap } from './AddressMap';
 import { hoursOn, weekdays } from './hours';
 import { verticalsOf } from './looks';
@@ -73,6 +75,23 @@ export function BankCard({ store: { bankCode, accountLast4 } }: Props): ReactEle
         <Fact label="Bank code" value={bankCode} />
         <Fact label="Account" value={`•••• ${accountLast4}`} />
       </Columns>
+    </Card>
+  );
+}
+
+export function HistoryCard({ store: { history } }: Props): ReactElement | null {
+  const formatMoment = useMomentFormat();
+  if (history.length === 0) return null;
+  return (
+    <Card caption="History">
+      <History
+        entries={history.map(({ change, by, at }) => ({
+          title: change,
+          detail: by === 'staff' ? 'By staff' : 'From the platform',
+          when: formatMoment(at),
+          tone: by === 'staff' ? 'grey' : 'amber',
+        }))}
+      />
     </Card>
   );
 }

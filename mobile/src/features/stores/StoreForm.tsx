@@ -6,6 +6,7 @@ import { useForm, type Path } from 'react-hook-form';
 import { failureOf } from '../../api/failure';
 import { createWriter } from '../../api/writes';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { Page, PinnedBar } from '../../components/Page';
 import { FormField } from '../../components/TextField';
 import { toast } from '../../components/Toasts';
@@ -14,8 +15,9 @@ import { askToConfirm } from '../actions/action';
 import { ActionTrigger } from '../actions/ActionBar';
 import { LeaveGuard } from '../actions/LeaveGuard';
 import { AddressFields } from './AddressFields';
-import { draftOf, editsIn, storeForm, type StoreDraft } from './form';
+import { clashesOf, draftOf, editsIn, storeForm, type StoreDraft } from './form';
 import { ChoicesField, DocumentFields, HoursFields } from './FormParts';
+import { LikelyDuplicates } from './LikelyDuplicates';
 
 const verticalChoices = verticals.map((value) => ({ value, label: verticalLabels[value] }));
 
@@ -48,16 +50,33 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
   }
 
   function askToSave(profile: StoreProfile): void {
+    const edits = opened ? editsIn(profile, opened) : profile;
+    const clashes = opened && store ? clashesOf(edits, opened, store) : [];
     askToConfirm({
       title: `${opened ? 'Save' : 'Create'} ${profile.name}?`,
       message: opened
         ? profile.bank && 'New withdrawals will be paid to the new account.'
         : 'It starts in Pending review.',
+      body: (
+        <>
+          {clashes.length > 0 && (
+            <Notice
+              message={`Someone else has just changed the ${clashes.join(' and ')}. Saving replaces their change.`}
+            />
+          )}
+          {(edits.name ?? edits.phone ?? edits.address) !== undefined && (
+            <LikelyDuplicates store={{ ...profile, id: opened?.id }} />
+          )}
+        </>
+      ),
       label: opened ? 'Save' : 'Create',
       send: async () => {
         const saved = await (
           opened
-            ? write('editStore', { params: { id: opened.id }, body: editsIn(profile, opened) })
+            ? write('editStore', {
+                params: { id: opened.id },
+                body: { ...edits, version: store?.version },
+              })
             : write('createStore', { body: profile })
         ).catch(showBesideField);
         setSavedId(saved?.id);

@@ -27,7 +27,10 @@ function reviewAction(decision: ReviewDecision, store: Store): Action {
         message: effect,
         text: needsNote ? { label: 'Note', whenEmpty: 'Note required' } : undefined,
         send: async (write, note) => {
-          await write('reviewStore', { params: { id: store.id }, body: { decision, note } });
+          await write('reviewStore', {
+            params: { id: store.id },
+            body: { decision, note, version: store.version },
+          });
           return `${done} ${store.name}`;
         },
       }),

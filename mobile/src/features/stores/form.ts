@@ -1,8 +1,11 @@
 import {
   bankAccount,
+  firstOverlap,
   place,
+  storeFieldLabels,
   storeProfile,
   timeOfDay,
+  visibleText,
   type Store,
   type StoreProfile,
 } from '@delivery-ops/domain';
@@ -12,7 +15,10 @@ import { asTimeOfDay, groupByTimes } from './hours';
 
 /** Takes a decimal comma too: no number on this form is large enough to be grouped. */
 function asNumber(typed: string): number {
-  const plain = typed.replace(/[\s%°]/g, '').replace(',', '.');
+  const plain = visibleText(typed)
+    .replace(/[\s%°]/g, '')
+    .replace(',', '.')
+    .replace('−', '-');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
@@ -24,6 +30,13 @@ export const typedCoordinates = z.object({
   lng: typedNumber.pipe(place.shape.lng),
 });
 
+/** `6.5095, 3.3771`, as a map copies a place. `6,5095` is one number with a decimal comma. */
+export function splitCoordinates(typed: string): { lat: string; lng: string } | undefined {
+  const [, lat, lng] =
+    /^\(?([−+-]?\d+[.,]\d+)°?[\s,;]+([−+-]?\d+[.,]\d+)°?\)?$/.exec(visibleText(typed)) ?? [];
+  return lat && lng ? { lat, lng } : undefined;
+}
+
 const sharedHours = z.object({
   days: z.array(z.number()).min(1, 'Choose at least one day'),
   open: typedTime,
@@ -34,11 +47,15 @@ const sharedHours = z.object({
 export const storeForm = storeProfile.extend({
   address: place.extend(typedCoordinates.shape),
   commissionPct: typedNumber.pipe(storeProfile.shape.commissionPct),
-  hours: z
-    .array(sharedHours)
-    .transform((groups) =>
-      groups.flatMap(({ days, ...times }) => days.map((day) => ({ day, ...times }))),
-    ),
+  hours: z.array(sharedHours).transform((groups, context) => {
+    const periods = groups.flatMap(({ days, ...times }) => days.map((day) => ({ day, ...times })));
+    const overlap = firstOverlap(periods);
+    if (overlap) {
+      const group = groups.flatMap(({ days }, index) => days.map(() => index))[overlap.index] ?? 0;
+      context.addIssue({ code: 'custom', path: [group, 'days'], message: overlap.message });
+    }
+    return periods;
+  }),
   documents: storeProfile.shape.documents.unwrap(),
   bank: z
     .object({ bankCode: z.string(), accountNumber: z.string() })
@@ -74,4 +91,13 @@ export function editsIn(profile: StoreProfile, opened: Store): Partial<StoreProf
       ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field]),
     ),
   );
+}
+
+/** The edited fields that someone else has changed too since the form was opened, in words. */
+export function clashesOf(edits: Partial<StoreProfile>, opened: Store, current: Store): string[] {
+  const valueIn = (store: Store, field: keyof StoreProfile): string =>
+    JSON.stringify(store[field === 'bank' ? 'payoutRecipientRef' : field]);
+  return (Object.keys(edits) as (keyof StoreProfile)[])
+    .filter((field) => valueIn(opened, field) !== valueIn(current, field))
+    .map((field) => storeFieldLabels[field]);
 }

@@ -1,3 +1,4 @@
+import { statusesUnderReview } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { Notice } from '../../components/Notice';
@@ -5,11 +6,13 @@ import { RecordHeading } from '../../components/RecordHeading';
 import { ActionBar } from '../../features/actions/ActionBar';
 import { LoadedPage } from '../../features/loading/Loaded';
 import { storeActions } from '../../features/stores/actions';
+import { LikelyDuplicates } from '../../features/stores/LikelyDuplicates';
 import { reviewStatusLook } from '../../features/stores/looks';
 import {
   AddressCard,
   BankCard,
   DocumentsCard,
+  HistoryCard,
   HoursCard,
   ProfileCard,
 } from '../../features/stores/StoreCards';
@@ -33,11 +36,13 @@ export function StoreDetail({ route, navigation }: ScreenProps<'StoreDetail'>): 
                 message={`Review note: ${store.reviewNote}`}
               />
             ) : null}
+            {statusesUnderReview.includes(store.reviewStatus) && <LikelyDuplicates store={store} />}
             <ProfileCard store={store} />
             <AddressCard store={store} />
             <HoursCard store={store} />
             <BankCard store={store} />
             <DocumentsCard store={store} />
+            <HistoryCard store={store} />
           </>
         );
       }}

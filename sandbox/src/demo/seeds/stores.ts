@@ -1,7 +1,6 @@
 import { alerts } from '@delivery-ops/backend/database/tables/alerts';
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
-import { searchKeysOfName } from '@delivery-ops/backend/services/stores/queries';
 import { reviewAudit } from '@delivery-ops/backend/services/stores/review';
 import { DAY, HOUR, MINUTE, reviewDecisions, reviewSteps, shift } from '@delivery-ops/domain';
 import { addressIn, allDistricts } from '../city/districts';
@@ -23,7 +22,6 @@ export const seedActiveStores: Seed = ({ db, now, chance }) =>
       phone,
       hours: openAllWeek,
       documents: madeUpDocuments,
-      searchKeys: searchKeysOfName(name),
       commissionPct: chance.pick([10, 12.5, 15, 18]),
       reviewStatus: 'active' as const,
       bankCode: chance.pick(['011', '044', '057', '058']),
@@ -83,7 +81,6 @@ export const seedStoreReviews: Seed = async ({ db, now, chance }) => {
     accountLast4: chance.digits(4),
     payoutRecipientRef: `recipient-applicant-${index + 1}`,
     createdAt: shift(now, -25 * MINUTE - index * DAY),
-    searchKeys: searchKeysOfName(applicant.name),
     ...applicant,
   }));
   await insertAll(db, stores, rows);
