@@ -40,7 +40,7 @@ export const vitals: Vital[] = [
   {
     name: 'stuck_orders',
     help: 'Orders that have waited too long for a rider',
-    async read({ database, clock }) {
+    async read({ database, clock }: Context): Promise<number> {
       const stuck = await countStuckOrders(database.db, { threshold: stuckThreshold(clock.now()) });
       return stuck?.count ?? 0;
     },
@@ -48,7 +48,7 @@ export const vitals: Vital[] = [
   {
     name: 'last_reconciliation_timestamp_seconds',
     help: 'When payments were last reconciled, or 0 if never',
-    async read({ database }) {
+    async read({ database }: Context): Promise<number> {
       const last = await findLastReconciliation(database.db, {});
       return last?.at ? Date.parse(last.at) / SECOND : 0;
     },
