@@ -115,16 +115,20 @@ ALTER TABLE stores
   ADD COLUMN history jsonb DEFAULT '[]'::jsonb NOT NULL,
   ADD COLUMN last_submission jsonb DEFAULT '{}'::jsonb NOT NULL;
 --> statement-breakpoint
--- The platform's last submission is in the feed: the latest change that no staff member made.
-UPDATE stores SET last_submission = submitted.data::jsonb - '{id,reviewStatus,reviewNote,balance,createdAt}'::text[]
-FROM (
-  SELECT DISTINCT ON (entity_id) entity_id, data FROM changes
-  WHERE type = 'store.changed' AND NOT EXISTS (
+-- The platform's last submission is in the feed: the latest change of profile that no staff member made.
+WITH profiles AS (
+  SELECT entity_id, seq, at, data::jsonb - '{id,reviewStatus,reviewNote,balance,createdAt}'::text[] AS profile
+  FROM changes WHERE type = 'store.changed'
+), steps AS (
+  SELECT *, lag(profile) OVER (PARTITION BY entity_id ORDER BY seq) AS earlier FROM profiles
+), submissions AS (
+  SELECT DISTINCT ON (entity_id) entity_id, profile FROM steps
+  WHERE profile IS DISTINCT FROM earlier AND NOT EXISTS (
     SELECT FROM audit_entries audit
-    WHERE (audit.entity_type, audit.entity_id, audit.at) = ('store', changes.entity_id, changes.at))
+    WHERE (audit.action, audit.entity_id, audit.at) = ('store.edit', steps.entity_id, steps.at))
   ORDER BY entity_id, seq DESC
-) submitted
-WHERE stores.id = submitted.entity_id;
+)
+UPDATE stores SET last_submission = profile FROM submissions WHERE id = entity_id;
 --> statement-breakpoint
 UPDATE stored_replies SET reply = (reply::jsonb || '{"version": 1, "history": []}')::json
 WHERE reply ->> 'reviewStatus' IS NOT NULL;
