@@ -46,6 +46,7 @@ test.each([
   ['?1,200.00', '1200.00'],
   ['12,34,567.00', '1234567.00'],
   ['1.2E+03', '1200.00'],
+  ['3.550e+01', '35.50'],
   ['0.500', '0.50'],
   ['(₦1,200.00)', '-1200.00'],
   ['-₦35.5', '-35.50'],
@@ -136,9 +137,10 @@ describe('what a file finds', () => {
     const [, first] = await delivered('10.00', '20.00');
     await billAfter(['deliver'], { category: 'airtime' });
     await billAfter(['fail']);
+    const free = await billAfter(['fail']);
     const [last] = await delivered('30.00', '40.00');
-    const file = csv([refOf(first), '20'], [refOf(last), '30']);
-    expect(await ok(checkFile(file))).toMatchObject({ matched: 2, differences: [] });
+    const file = csv([refOf(first), '20'], [refOf(free), '0'], [refOf(last), '30']);
+    expect(await ok(checkFile(file))).toMatchObject({ matched: 3, differences: [] });
   });
 
   test('over a hundred differences of one kind share one case', async () => {
@@ -190,7 +192,7 @@ describe('files as vendors write them', () => {
       '',
       'Date;Transaction ID;Narration;Fee;Debit;Balance;Status',
       `15.03.2030;${one.providerRef};Ìkẹjà Electric;0,00;(₦1.200,00);98.800,00;SUCCESSFUL`,
-      `15.03.2030;${one.providerRef};Service fee;0,00;(₦10,75);98.789,25;SUCCESSFUL`,
+      `15.03.2030;${one.providerRef},0;Service fee;0,00;(₦10,75);98.789,25;SUCCESSFUL`,
       `15.03.2030;="${other.providerRef}";"Eko; prepaid";0,00;(₦15.000,50);83.788,75;SUCCESSFUL`,
       `15.03.2030;'${failed.providerRef};Eko;0,00;(₦700,00);83.788,75;DECLINED`,
       `15.03.2030;'${failed.providerRef};Service fee;0,00;(₦10,75);83.778,00;SUCCESSFUL`,
@@ -277,6 +279,7 @@ describe('a file that is refused changes nothing', () => {
     ['nothing', '', 400, /empty/],
     ['a PDF', '%PDF-1.7', 400, /PDF. Save the statement as CSV or XLSX/],
     ['an open quote', 'Ref,"Amount', 400, /not valid CSV/],
+    ['an endless line', ','.repeat(2_000_000), 400, /not valid CSV/],
     ['over 20 MB', 'x'.repeat(20 * 1024 * 1024 + 1), 413, /at most 20 MB/],
   ])('%s', (_, file, status, words) => expectRefused(file, status, words));
 

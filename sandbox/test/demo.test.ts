@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DAY, totalsOf, verticals } from '@delivery-ops/domain';
+import { DAY, totalsOf, unexplainedIn, verticals } from '@delivery-ops/domain';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { contradictions } from '../../backend/test/support/contradictions';
 import { cli, root, startCli } from '../../cli/test/support/serve';
@@ -104,6 +104,24 @@ async function letHalfAnHourPass() {
     for (const actor of actors) if (elapsed % actor.everyMs === 0) await demo.simulator.play(actor);
   }
 }
+
+test('the sample statement has one difference of each kind, and the months add up', async () => {
+  const finance = await signInAt(demo.origin, 'finance@example.test');
+  const body = await (await fetch(demo.sampleStatementUrl)).blob();
+  const headers = { authorization: `Bearer ${finance.accessToken}` };
+  const reply = await fetch(`${demo.origin}/api/v1/statement-files`, {
+    method: 'POST',
+    headers,
+    body,
+  });
+  expect(await reply.json()).toMatchObject({
+    unread: 0,
+    differences: ['state', 'amount', 'notInFile', 'notOurs'].map((kind) => ({ kind })),
+  });
+
+  const { days } = await finance('getPeriodReport', { query: { from: '2029-12-01' } });
+  expect(new Set(days.map(unexplainedIn))).toEqual(new Set(['0.00']));
+});
 
 test('left alone for half an hour, orders complete and neither pile up nor run out', async () => {
   const completedBefore = await count("orders where status = 'completed'");

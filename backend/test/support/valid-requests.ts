@@ -26,6 +26,7 @@ const valuesByField = () => ({
     promisedAt: '2030-03-16T09:30:00Z',
     scheduledOn: '2030-03-16',
   },
+  ...{ from: '2030-03-15', to: '2030-03-15' },
   ...{ open: '08:00', close: '20:00', url: 'https://example.test/permit.pdf' },
   ...{ cursor: undefined },
 });

@@ -54,6 +54,7 @@ export const statementFile = z.object({
   lastOperationAt: instant,
   matched: z.int().describe('The operations in it that are ours'),
   differenceCount: z.int(),
+  unread: unreadRows.shape.unread,
 });
 export type StatementFile = z.infer<typeof statementFile>;
 

@@ -11,6 +11,7 @@ import { CITY_CURRENCY, CITY_TIME_ZONE } from './city/districts';
 import { openCity, tidy } from './data-folder';
 import { lockFolder } from './folder-lock';
 import { DEMO_FLOAT, demoOutcomeOf } from './provider-mood';
+import { serveSampleStatement } from './sample-statement';
 import { startSimulator, type Simulator } from './simulator/simulator';
 import { serveDocuments } from './store-documents';
 
@@ -32,6 +33,7 @@ interface DemoOptions {
 
 interface Demo extends Server {
   origin: string;
+  sampleStatementUrl: string;
   simulator: Simulator;
   close(): Promise<void>;
 }
@@ -77,6 +79,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
   const { app, context } = server;
   mountOn(app);
   await serveDocuments(server, origin);
+  const sampleStatementUrl = serveSampleStatement(server, origin);
   await app.listen({ host, port });
 
   const simulator = await startSimulator(context, origin);
@@ -94,5 +97,5 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     await database.close();
     await unlock();
   }
-  return { ...server, origin, simulator, close };
+  return { ...server, origin, sampleStatementUrl, simulator, close };
 }

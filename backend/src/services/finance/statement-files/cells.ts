@@ -1,8 +1,11 @@
 import { roundMoney, type AttemptState, type Money } from '@delivery-ops/domain';
 
+/** A long id in a spreadsheet's format for numbers: grouped, or with `.0` after it. */
+const FORMATTED_ID = /^(\d{1,3}(?:[., ]\d{3}){3,}|\d{6,})(?:[.,]00?)?$/;
+
 /** Without the `'…` or `="…"` that keeps a spreadsheet from taking it for a number. */
 export function readReference(cell = ''): string {
-  return cell.replace(/^'|^="(.*)"$/, '$1');
+  return FORMATTED_ID.exec(cell)?.[1]?.replace(/\D/g, '') ?? cell.replace(/^'|^="(.*)"$/, '$1');
 }
 
 /** What is left of a long id that a spreadsheet did take for a number. */
@@ -19,7 +22,8 @@ export interface AmountStyle {
 /** `N`, `?` and `�` are what becomes of `₦` in a file saved without Unicode. */
 const CURRENCY_SIGN = /\p{Sc}|[?\ufffd]|N(?=\s*[-(]?\d)/gu;
 const NEGATIVE = /^\((.*)\)$|^[-−–](.*)$|^(.*)(?:-|DR)$/;
-const FIGURE = /^([1-9]\d{0,2}([., '’])(?:\d{2,3}\2)*\d{3}|\d+)(?:[.,](\d+))?(E[+-]?\d\d?)?$/;
+const FIGURE = /^([1-9]\d{0,2}([., '’])(?:\d{2,3}\2)*\d{3}|\d+)(?:[.,](\d+))?$/;
+const SCIENTIFIC = /^(\d+)()(?:[.,](\d+))?(E[+-]?\d\d?)$/;
 const THREE_DECIMALS = /^(\d+)()[.,](\d{3})$/;
 
 /** Signed. Null for anything that is not plainly an amount. */
@@ -33,7 +37,8 @@ export function readAmount(cell = '', { currency, hasThreeDecimals }: AmountStyl
   const unsigned = text.replace(NEGATIVE, '$1$2$3');
   const figure = unsigned.replace(/^\+|CR$/, '').trim();
   const [, whole, , decimals = '0', exponent = ''] =
-    (hasThreeDecimals && THREE_DECIMALS.exec(figure)) || (FIGURE.exec(figure) ?? []);
+    (hasThreeDecimals && THREE_DECIMALS.exec(figure)) ||
+    (FIGURE.exec(figure) ?? SCIENTIFIC.exec(figure) ?? []);
   if (!whole) return null;
   const size = roundMoney(`${whole.replace(/\D/g, '')}.${decimals}${exponent}`);
   if (!/^\d{1,12}\./.test(size)) return null;

@@ -63,7 +63,7 @@ export function differenceIn(
   if (state && state !== 'open' && state !== ours.state) {
     return differs('state', `is ${state} in the vendor's file, and ${ours.state} in our records`);
   }
-  if (!amount || amount === ours.amount) return undefined;
+  if (!amount || amount === ours.amount || isUndone(ours.state)) return undefined;
   return differs(
     'amount',
     `is ${shown(amount)} in the vendor's file`,

@@ -15,7 +15,7 @@ import {
 } from '../../../repositories/statements';
 import { noteUnread } from '../unread-rows';
 import { differenceIn, isUndone, type Difference, type Pairing } from './comparison';
-import type { FileContents } from './operations';
+import { noneOfOurs, type FileContents } from './operations';
 
 const LISTED_OF_A_KIND = 1000;
 
@@ -101,6 +101,7 @@ export async function matchOperations(context: Context, contents: FileContents):
       }
     }
   }
+  if (inFile.size === 0) throw noneOfOurs();
 
   for await (const page of walkAcknowledgedOperations(context.database.db, {
     from: first,

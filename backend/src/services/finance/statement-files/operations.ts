@@ -76,8 +76,14 @@ export async function readOperations(file: Buffer, help: Help): Promise<FileCont
   }
 
   if (contents.operations.size > 0) return contents;
+  if (rowCount === 0)
+    throw unreadable('No rows could be read in this file. Download the statement as CSV');
   if (withRoundedId) throw roundedId(withRoundedId);
-  throw unreadable(
+  throw noneOfOurs();
+}
+
+export function noneOfOurs(): Refusal {
+  return unreadable(
     "The file has none of our references, nor any of the provider's that we know. Is it the right statement?",
   );
 }
@@ -95,6 +101,8 @@ function addRow(contents: FileContents, layout: Layout, row: Row): void {
     noteUnread(contents, `Row ${number} ${problem}`, cells.filter(Boolean).join(' · '));
 
   if (isHeading(row, layout) || saysTotal(reference) || saysTotal(cells.find(Boolean))) return;
+  // Words alone are a footnote, or a line of units.
+  if (!amount && !/\d/.test(reference)) return;
   if (isRoundedId(reference)) throw roundedId({ number, cells: [reference] });
   if (!reference) {
     // A figure alone, or with one label, is a total.

@@ -50,6 +50,8 @@ async function* csvRows(file: Buffer): Sheet {
       bom: true,
       delimiter: separatorOf(file),
       record_delimiter: ['\r\n', '\n', '\r'],
+      ignore_last_delimiters: MOST_COLUMNS + 1,
+      max_record_size: MEGABYTE,
       ltrim: true,
       relax_column_count: true,
       relax_quotes: true,
