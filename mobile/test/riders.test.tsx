@@ -52,6 +52,8 @@ test('a marker is drawn anew when two silent minutes pass, and opens its rider',
   setServerTime(new Date(Date.parse(serverNow()) + 125_000).toISOString());
   const grey = await screen.findByLabelText('Ada Obi: Silent over 2 min');
   expect(grey === fresh).toBe(false);
+  // A view that the phone may flatten would be cropped.
+  expect(grey.findAll(({ type }) => type === 'View')[1].props.collapsable).toBe(false);
 
   fireEvent.press(grey);
   await screen.findByText('No active orders');

@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { byId, recordId } from '../fields';
 import type { RouteTable } from '../route-spec';
-import { busyRider, dispatchPlan, roundStop } from './schemas';
+import { SECOND } from '../time';
+import {
+  busyRider,
+  dispatchPlan,
+  landmark,
+  MOST_LANDMARKS,
+  pickupPoint,
+  roundStop,
+} from './schemas';
 
-// Every position and every minute changes these a little, so they name no `refreshOn`.
+/** In a rush some order is always changing, and these replies cannot be patched. */
+const afterOrderChanges = { refreshOn: ['orders'], restMs: 10 * SECOND } as const;
+
 export const dispatchRoutes = {
   getDispatchPlan: {
     method: 'GET',
@@ -14,6 +24,7 @@ export const dispatchRoutes = {
       orderId: recordId.optional().describe("Only this order's part of the plan"),
     }),
     output: dispatchPlan,
+    ...afterOrderChanges,
   },
   listBusyRiders: {
     method: 'GET',
@@ -29,5 +40,21 @@ export const dispatchRoutes = {
     summary: "The stops of a rider's active orders, in the order that delivers them soonest",
     params: byId,
     output: z.object({ stops: z.array(roundStop) }),
+    refreshOn: ['riders'],
+  },
+  listPickupPoints: {
+    method: 'GET',
+    path: '/pickup-points',
+    access: 'riders.manage',
+    summary: 'Where open orders are picked up: each place once, up to 2,000',
+    output: z.object({ items: z.array(pickupPoint) }),
+    ...afterOrderChanges,
+  },
+  listLandmarks: {
+    method: 'GET',
+    path: '/landmarks',
+    access: 'riders.manage',
+    summary: `Up to ${MOST_LANDMARKS} active stores, which give a map with no streets its bearings`,
+    output: z.object({ items: z.array(landmark) }),
   },
 } as const satisfies RouteTable;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instant } from '../fields';
 import { order } from '../orders/schemas';
-import { place } from '../places';
+import { coordinates, place } from '../places';
 
 const plannedOrder = order.pick({ version: true, code: true, vertical: true }).extend({
   orderId: z.string(),
@@ -49,3 +49,15 @@ export const busyRider = z.object({
   freeAt: instant.describe('When their last order is expected to be done'),
 });
 export type BusyRider = z.infer<typeof busyRider>;
+
+export const landmark = coordinates.extend({ name: z.string() });
+export type Landmark = z.infer<typeof landmark>;
+export const MOST_LANDMARKS = 300;
+
+export const pickupPoint = landmark.extend({
+  waiting: z.int().describe('How many orders there wait for a rider'),
+  longestWaiting: z
+    .array(order.pick({ id: true, code: true, vertical: true, status: true }))
+    .describe('Up to five of them'),
+});
+export type PickupPoint = z.infer<typeof pickupPoint>;

@@ -3,7 +3,6 @@ import { byId, commaList, instant, nothing, queryFlag, searchText } from '../fie
 import { limits } from '../limits';
 import { rowSequence } from '../live/lists';
 import { pageOf, pageQuery } from '../paging';
-import { coordinates } from '../places';
 import type { RouteTable } from '../route-spec';
 import {
   positionReceipt,
@@ -39,13 +38,6 @@ export const riderRoutes = {
     params: byId,
     output: riderDetail,
     refreshOn: ['riders', 'positions'],
-  },
-  listPickupPoints: {
-    method: 'GET',
-    path: '/pickup-points',
-    access: 'riders.manage',
-    summary: 'Where open orders are picked up: each place once, up to 2,000',
-    output: z.object({ items: z.array(coordinates) }),
   },
   suspendRider: {
     method: 'POST',

@@ -42,6 +42,12 @@ export function judgeAssignee(rider: Assignee & Pick<Rider, 'name'>, order: Assi
   return refuse('blocked', `${rider.name} ${why[obstacle]}`);
 }
 
+export function hasPosition<Row extends Pick<Rider, 'lat' | 'lng'>>(
+  rider: Row,
+): rider is Row & Coordinates {
+  return rider.lat !== null && rider.lng !== null;
+}
+
 export interface RiderAtDistance {
   rider: Rider;
   km: number | null;
@@ -51,10 +57,7 @@ export interface RiderAtDistance {
 export function byDistanceFrom(pickup: Coordinates, riders: readonly Rider[]): RiderAtDistance[] {
   const rank = ({ km }: RiderAtDistance): number => km ?? Number.MAX_VALUE;
   return riders
-    .map((rider) => {
-      const { lat, lng } = rider;
-      return { rider, km: lat === null || lng === null ? null : distanceKm(pickup, { lat, lng }) };
-    })
+    .map((rider) => ({ rider, km: hasPosition(rider) ? distanceKm(pickup, rider) : null }))
     .sort((a, b) => rank(a) - rank(b) || a.rider.activeOrderCount - b.rider.activeOrderCount);
 }
 

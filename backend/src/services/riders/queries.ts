@@ -2,7 +2,6 @@ import {
   limits,
   silenceThreshold,
   type ChangedRows,
-  type Coordinates,
   type Instant,
   type RiderDetail,
   type RiderFilter,
@@ -14,12 +13,7 @@ import { readPage } from '../../database/paging';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
-import { findPickupPoints } from '../../repositories/pickup-points';
 import { findRiderDetail, searchRiders } from '../../repositories/riders';
-
-export async function listPickupPoints({ database }: Context): Promise<{ items: Coordinates[] }> {
-  return { items: await findPickupPoints(database.db, {}) };
-}
 
 export function listRiders(
   { database, clock }: Context,

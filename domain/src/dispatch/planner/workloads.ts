@@ -1,6 +1,7 @@
 import { occupiesRider } from '../../orders/rules';
 import type { Order, OrderDetail } from '../../orders/schemas';
 import type { Coordinates } from '../../places';
+import { hasPosition } from '../../riders/rules';
 import type { Rider } from '../../riders/schemas';
 import { MINUTE, shift, type Instant } from '../../time';
 import { isService } from '../../verticals';
@@ -96,18 +97,16 @@ export function jobOf(order: OpenOrder, { now, timings }: Fleet): Job {
 export function workloadsOf(fleet: Fleet): Workload[] {
   const active = fleet.orders.filter(({ status }) => occupiesRider(status));
   const ordersOf = groupBy(active, ({ riderId }) => riderId);
-  return fleet.riders
-    .filter((rider): rider is Workload['rider'] => rider.lat !== null && rider.lng !== null)
-    .map((rider) => {
-      const pace = fleet.timings.paces[rider.vehicle];
-      const jobs = (ordersOf.get(rider.id) ?? []).map((order) => jobOf(order, fleet));
-      const walksOut = jobs.map(({ order: { pickedUpAt } }) =>
-        pickedUpAt ? minutesBetween(fleet.now, pickedUpAt) + pace.stopMinutes / 2 : 0,
-      );
-      const start = { place: pointOf(rider), time: Math.max(0, ...walksOut) };
-      const { place, time } = bestRound({ start, pace }, jobs).last ?? start;
-      return { rider, pace, start, jobs, free: { place, time }, bookings: [] };
-    });
+  return fleet.riders.filter(hasPosition).map((rider) => {
+    const pace = fleet.timings.paces[rider.vehicle];
+    const jobs = (ordersOf.get(rider.id) ?? []).map((order) => jobOf(order, fleet));
+    const walksOut = jobs.map(({ order: { pickedUpAt } }) =>
+      pickedUpAt ? minutesBetween(fleet.now, pickedUpAt) + pace.stopMinutes / 2 : 0,
+    );
+    const start = { place: pointOf(rider), time: Math.max(0, ...walksOut) };
+    const { place, time } = bestRound({ start, pace }, jobs).last ?? start;
+    return { rider, pace, start, jobs, free: { place, time }, bookings: [] };
+  });
 }
 
 /** A round as people are told it: with each order ready when it is likely to be. */

@@ -1,5 +1,4 @@
 import type { Coordinates } from '@delivery-ops/domain';
-import Constants from 'expo-constants';
 import {
   memo,
   useEffect,
@@ -10,15 +9,25 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { Platform, useColorScheme, useWindowDimensions, View } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { useColorScheme, View } from 'react-native';
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { usePalette } from '../../theme/use-palette';
 import { Notice } from '../Notice';
-import { GROUP_ZOOM_STEP, STREET_ZOOM, TILE_POINTS, type MarkerMapProps } from './markers';
+import {
+  canDrawMaps,
+  GROUP_ZOOM_STEP,
+  keyOfPlaces,
+  STREET_ZOOM,
+  TILE_POINTS,
+  type MarkerMapProps,
+} from './markers';
 import { SpotFace } from './SpotFace';
 import { isSamePin, pictureOf, spotsIn, type PinProps, type Viewport } from './spots';
 
 const NARROWEST_DEGREES = 360 / 2 ** STREET_ZOOM;
 const MARGIN = 1.3;
+/** Until the map has been measured. */
+const USUAL_WIDTH = 390;
 const WORLD: Region = { latitude: 0, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
 
 function span(values: number[]): [middle: number, width: number] {
@@ -26,10 +35,12 @@ function span(values: number[]): [middle: number, width: number] {
   return [(low + high) / 2, Math.max(NARROWEST_DEGREES, (high - low) * MARGIN)];
 }
 
-function regionAround(places: readonly Coordinates[]): Region {
+function regionAround(places: readonly Coordinates[], coveredShare = 0): Region {
   if (places.length === 0) return WORLD;
-  const [latitude, latitudeDelta] = span(places.map(({ lat }) => lat));
+  const [middle, height] = span(places.map(({ lat }) => lat));
   const [longitude, longitudeDelta] = span(places.map(({ lng }) => lng));
+  const latitudeDelta = height / (1 - coveredShare);
+  const latitude = middle - (latitudeDelta - height) / 2;
   return { latitude, longitude, latitudeDelta, longitudeDelta };
 }
 
@@ -40,12 +51,6 @@ function viewportOf(region: Region, width: number): Viewport {
     bounds: [longitude - wide, latitude - high, longitude + wide, latitude + high],
     zoom: Math.log2((360 / longitudeDelta) * (width / TILE_POINTS)),
   };
-}
-
-/** Google's map ends the app when it is drawn without a key. */
-function hasMapsKey(): boolean {
-  const keyed = Constants.expoConfig?.extra?.mapsKeyed as Record<string, boolean> | undefined;
-  return keyed?.[Platform.OS] ?? false;
 }
 
 const Pin = memo(function Pin({
@@ -74,9 +79,19 @@ const Pin = memo(function Pin({
 }, isSamePin);
 
 export function MapSurface(props: MarkerMapProps): ReactElement {
-  const { label, markers, landmarks = [], followed, onPress, onPressGround } = props;
+  const {
+    label,
+    markers,
+    landmarks = [],
+    route = [],
+    followed = [],
+    onPress,
+    onPressGround,
+  } = props;
+  const { coveredShare = 0, still = false } = props;
+  const { tones } = usePalette();
   const map = useRef<MapView>(null);
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(USUAL_WIDTH);
   const [initialRegion] = useState(() => regionAround(markers.length > 0 ? markers : landmarks));
   const [region, setRegion] = useState(initialRegion);
   const [hasTiles, setHasTiles] = useState(false);
@@ -86,15 +101,17 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
   );
 
   const follow = useEffectEvent(() => {
-    if (!followed) return;
-    const [west, south, east, north] = viewportOf(region, width).bounds;
-    const { lat, lng } = followed;
-    const isInView = lat > south && lat < north && lng > west && lng < east;
-    if (!isInView) map.current?.animateToRegion(regionAround([followed]));
+    const [west, bottom, east, north] = viewportOf(region, width).bounds;
+    const south = bottom + (north - bottom) * coveredShare;
+    if (followed.every(({ lat, lng }) => lat > south && lat < north && lng > west && lng < east)) {
+      return;
+    }
+    map.current?.animateToRegion(regionAround([...followed, ...route], coveredShare));
   });
-  useEffect(() => follow(), [followed?.lat, followed?.lng]);
+  const followedKey = keyOfPlaces(followed);
+  useEffect(() => follow(), [followedKey]);
 
-  if (!hasMapsKey()) {
+  if (!canDrawMaps()) {
     return (
       <View className="flex-1 justify-center p-4">
         <Notice
@@ -105,7 +122,11 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
     );
   }
   return (
-    <View className="flex-1">
+    <View
+      className="flex-1"
+      pointerEvents={still ? 'none' : 'auto'}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || USUAL_WIDTH)}
+    >
       <MapView
         ref={map}
         aria-label={label}
@@ -122,11 +143,18 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
         }
         style={{ flex: 1 }}
       >
+        {route.length > 1 && (
+          <Polyline
+            coordinates={route.map(({ lat, lng }) => ({ latitude: lat, longitude: lng }))}
+            strokeColor={tones.brand.ink}
+            strokeWidth={3}
+          />
+        )}
         {spots.map((spot) => (
           <Pin key={spot.id} spot={spot} map={map} onPress={onPress} />
         ))}
       </MapView>
-      {!hasTiles && (
+      {!hasTiles && !still && (
         <View pointerEvents="none" className="absolute left-4 right-4 top-3">
           <Notice icon="map-outline" message="Waiting for Google Maps to send the streets." />
         </View>

@@ -1,13 +1,5 @@
 import type { Coordinates } from '@delivery-ops/domain';
-import {
-  circleMarker,
-  control,
-  latLngBounds,
-  layerGroup,
-  Map,
-  tileLayer,
-  type LeafletMouseEvent,
-} from 'leaflet';
+import { control, latLngBounds, Map, type LeafletMouseEvent } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import {
   useCallback,
@@ -18,18 +10,32 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import { useStaff } from '../../store/session';
 import { usePalette } from '../../theme/use-palette';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
 import './controls.css';
+import { Landmarks, Route, Streets } from './LeafletGround';
 import { LeafletPin } from './LeafletPin';
-import { GROUP_ZOOM_STEP, MARKER_POINTS, STREET_ZOOM, type MarkerMapProps } from './markers';
+import {
+  CLOSEST_ZOOM,
+  GROUP_ZOOM_STEP,
+  keyOfPlaces,
+  MARKER_POINTS,
+  STREET_ZOOM,
+  type MarkerMapProps,
+} from './markers';
 import { spotsIn, type Spot, type Viewport } from './spots';
 
-function frame(map: Map, places: readonly Coordinates[]): void {
-  if (places.length === 0) map.fitWorld();
-  else map.fitBounds(latLngBounds([...places]), { padding: [72, 32], maxZoom: STREET_ZOOM });
+function frame(map: Map, places: readonly Coordinates[], coveredShare = 0): void {
+  if (places.length === 0) return void map.fitWorld();
+  map.fitBounds(latLngBounds([...places]), {
+    paddingTopLeft: [72, 32],
+    paddingBottomRight: [72, 32 + map.getSize().y * coveredShare],
+    maxZoom: STREET_ZOOM,
+  });
+}
+
+function isInView(map: Map, place: Coordinates, coveredShare: number): boolean {
+  const isCovered = map.latLngToContainerPoint(place).y > map.getSize().y * (1 - coveredShare);
+  return map.getBounds().contains(place) && !isCovered;
 }
 
 function viewportOf(map: Map): Viewport {
@@ -52,39 +58,10 @@ function spotPressed(map: Map, click: MouseEvent, spots: readonly Spot[]): Spot 
     .sort((a, b) => a.away - b.away)[0]?.spot;
 }
 
-/** The operator's own streets. Without that setting, no tile is ever asked for. */
-function Streets({ map }: { map: Map }): ReactElement {
-  const { url, credit } = useStaff().mapTiles ?? {};
-  const [failed, setFailed] = useState(false);
-  useEffect(() => {
-    if (!url) return;
-    // Tile servers commonly admit a site by its origin.
-    const tiles = tileLayer(url, { referrerPolicy: 'strict-origin' })
-      .on({ loading: () => setFailed(false), tileerror: () => setFailed(true) })
-      .addTo(map);
-    return () => void tiles.remove();
-  }, [map, url]);
-  return (
-    <>
-      {failed && (
-        <View pointerEvents="none" className="absolute left-4 right-16 top-3">
-          <Notice icon="map-outline" message="The map's tile server did not send the streets." />
-        </View>
-      )}
-      {credit ? (
-        <View className="absolute bottom-0 right-0 max-w-[65%] bg-card px-1.5">
-          <Text variant="micro" tone="secondary">
-            {credit}
-          </Text>
-        </View>
-      ) : null}
-    </>
-  );
-}
-
 export function MapSurface(props: MarkerMapProps): ReactElement {
-  const { label, markers, landmarks, followed, inPage, onPress, onPressGround } = props;
-  const { colors, tones } = usePalette();
+  const { label, markers, landmarks, route = [], followed = [], onPress, onPressGround } = props;
+  const { coveredShare = 0, inPage, still } = props;
+  const { colors } = usePalette();
   const [opening] = useState(markers.length > 0 ? markers : landmarks);
   const [view, setView] = useState<{ map: Map; viewport: Viewport }>();
   const map = view?.map;
@@ -99,9 +76,10 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
         zoomAnimation: false,
         scrollWheelZoom: !inPage,
         zoomSnap: 0.25,
-        maxZoom: 18,
+        keyboard: !still,
+        maxZoom: CLOSEST_ZOOM,
       });
-      control.zoom({ position: 'topright' }).addTo(made);
+      if (!still) control.zoom({ position: 'topright' }).addTo(made);
       control.scale({ imperial: false }).addTo(made);
       made.on('moveend', () => setView({ map: made, viewport: viewportOf(made) }));
       frame(made, opening ?? []);
@@ -113,7 +91,7 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
         made.remove();
       };
     },
-    [opening, inPage],
+    [opening, inPage, still],
   );
 
   const press = useEffectEvent((pressed: Map, event: LeafletMouseEvent) => {
@@ -125,16 +103,11 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
   useEffect(() => void map?.on('click', (event) => press(map, event)), [map]);
 
   const follow = useEffectEvent(() => {
-    if (map && followed && !map.getBounds().contains(followed)) frame(map, [followed]);
+    if (!map || followed.every((place) => isInView(map, place, coveredShare))) return;
+    frame(map, [...followed, ...route], coveredShare);
   });
-  useEffect(() => follow(), [followed?.lat, followed?.lng]);
-
-  useEffect(() => {
-    if (!map || !landmarks) return;
-    const look = { radius: 4, weight: 2, color: tones.amber.ink, interactive: false };
-    const layer = layerGroup(landmarks.map((place) => circleMarker(place, look))).addTo(map);
-    return () => void layer.remove();
-  }, [map, landmarks, tones]);
+  const followedKey = keyOfPlaces(followed);
+  useEffect(() => follow(), [followedKey]);
 
   return (
     <View className="flex-1">
@@ -145,10 +118,13 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
         style={{
           flex: 1,
           zIndex: 0,
+          pointerEvents: still ? 'none' : undefined,
           background: `radial-gradient(${colors.line} 1.5px, ${colors.muted} 1.5px) 0 0 / 24px 24px`,
         }}
       />
       {map && <Streets map={map} />}
+      {map && landmarks && <Landmarks map={map} places={landmarks} />}
+      {map && route.length > 1 && <Route map={map} places={route} />}
       {map &&
         spots.map((spot) => <LeafletPin key={spot.id} spot={spot} map={map} onPress={onPress} />)}
     </View>

@@ -37,3 +37,12 @@
 .leaflet-marker-icon button:active {
   scale: 1.3;
 }
+
+.landmark-name div {
+  overflow: hidden;
+  color: var(--secondary);
+  font: 11px/14px Inter-SemiBold;
+  text-align: center;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}

@@ -1,6 +1,7 @@
+import { radians } from '@delivery-ops/domain';
 import Supercluster from 'supercluster';
 import type { Tone } from '../../theme/tokens';
-import { TILE_POINTS, type MapMarker } from './markers';
+import { CLOSEST_ZOOM, TILE_POINTS, type MapMarker } from './markers';
 
 export interface Viewport {
   bounds: [west: number, south: number, east: number, north: number];
@@ -20,6 +21,10 @@ export interface Spot extends MapMarker {
 const MOST_SINGLES = 100;
 const GROUP_RADIUS = 48;
 const MIX_PARTS = 4;
+/** About 15 metres, which the closest zoom still draws as one place. */
+const ONE_PLACE_DEGREES = 0.00014;
+const FAN_POINTS = 22;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 interface Tally {
   /** The first member names a group, which so keeps its marker while others come and go. */
@@ -40,11 +45,37 @@ function describe({ tones }: Tally, size: number): Required<Spot>['group'] {
   };
 }
 
+/** What to draw. Places and people are never grouped with each other. */
+export function spotsIn(viewport: Viewport, markers: readonly MapMarker[]): Spot[] {
+  const places = markers.filter(({ badge }) => badge);
+  const people = markers.filter(({ badge }) => !badge);
+  return fannedOut([...grouped(viewport, places), ...grouped(viewport, people)], viewport.zoom);
+}
+
+/** Markers on one place spiral out from the first, so that each can be seen and tapped. */
+function fannedOut(spots: Spot[], zoom: number): Spot[] {
+  const degreesAPoint = 360 / (TILE_POINTS * 2 ** zoom);
+  const fans: { lat: number; lng: number; size: number }[] = [];
+  return spots.map((spot) => {
+    const { lat, lng } = spot;
+    const fan = fans.find((each) => Math.hypot(each.lat - lat, each.lng - lng) < ONE_PLACE_DEGREES);
+    if (!fan) {
+      fans.push({ lat, lng, size: 0 });
+      return spot;
+    }
+    fan.size += 1;
+    const angle = fan.size * GOLDEN_ANGLE;
+    const reach = FAN_POINTS * Math.sqrt(fan.size + 1.5) * degreesAPoint;
+    return {
+      ...spot,
+      lat: fan.lat + reach * Math.sin(angle) * Math.cos(radians(lat)),
+      lng: fan.lng + reach * Math.cos(angle),
+    };
+  });
+}
+
 /** The markers in view and a little beyond, grouped when there are too many to draw or to tap. */
-export function spotsIn(
-  { bounds, zoom }: Viewport,
-  markers: readonly MapMarker[],
-): readonly Spot[] {
+function grouped({ bounds, zoom }: Viewport, markers: readonly MapMarker[]): readonly Spot[] {
   if (markers.length <= MOST_SINGLES) return markers;
   const level = Math.max(0, Math.floor(zoom));
   const index = new Supercluster<MapMarker, Tally>({
@@ -68,7 +99,8 @@ export function spotsIn(
   const [wide, high] = [(east - west) / 8, (north - south) / 8];
   const near: Viewport['bounds'] = [west - wide, south - high, east + wide, north + high];
   const singles = index.getClusters(near, level + 1);
-  const drawn = singles.length <= MOST_SINGLES ? singles : index.getClusters(near, level);
+  const isRoomy = singles.length <= MOST_SINGLES || zoom >= CLOSEST_ZOOM;
+  const drawn = isRoomy ? singles : index.getClusters(near, level);
   return drawn.map(({ properties, geometry }) => {
     if (!('cluster' in properties)) return properties;
     const [lng = 0, lat = 0] = geometry.coordinates;
@@ -79,8 +111,8 @@ export function spotsIn(
 }
 
 /** Changes exactly when a spot looks different. */
-export function pictureOf({ tone, group }: Spot): string {
-  return group ? `${group.count} ${group.mix.join()}` : tone;
+export function pictureOf({ tone, group, badge = '' }: Spot): string {
+  return group ? `${group.count} ${group.mix.join()}` : tone + badge;
 }
 
 export interface PinProps {

@@ -7,6 +7,8 @@ import { useOnline } from '../../store/connectivity';
 interface Props {
   name: string;
   detail: string;
+  /** What they have ahead of them. */
+  outlook?: string;
   /** Why they cannot be chosen. */
   obstacle?: string;
   /** Why it may be unwise to choose them. */
@@ -20,6 +22,7 @@ interface Props {
 export function CandidateRow({
   name,
   detail,
+  outlook,
   obstacle,
   warning,
   onPress,
@@ -42,6 +45,11 @@ export function CandidateRow({
         <Text variant="small" tone="secondary">
           {detail}
         </Text>
+        {outlook ? (
+          <Text variant="small" tone="secondary" numberOfLines={2}>
+            {outlook}
+          </Text>
+        ) : null}
         {caution ? (
           <Text variant="smallLabel" tone="amber">
             {caution}

@@ -3,19 +3,26 @@ import {
   assigneeObstacle,
   byDistanceFrom,
   MAX_ACTIVE_ORDERS,
+  MINUTE,
+  shift,
+  staleAt,
   vehicleLabels,
+  type BusyRider,
   type OrderDetail,
   type Place,
   type Rider,
   type RiderAtDistance,
 } from '@delivery-ops/domain';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useList } from '../../api/reads';
+import { useList, useRead } from '../../api/reads';
 import { Text } from '../../components/Text';
+import { useClock } from '../../store/clock';
 import { RecordList } from '../loading/RecordList';
 import { counted } from '../payments/wording';
 import { obstacleLabel } from '../riders/looks';
+import { presencePolling } from '../riders/presence';
+import { formatDuration } from '../time/format';
 import { CandidateRow } from './CandidateRow';
 import { PickerHeading } from './PickerHeading';
 
@@ -24,11 +31,14 @@ interface Props {
   /** Where the chosen rider must go first. */
   from: Place;
   onChoose: (rider: Rider) => void;
+  /** Shown above the list. */
+  children?: ReactNode;
 }
 
 /** The riders who are online, nearest first. */
-export function NearestRiders({ order, from, onChoose }: Props): ReactElement {
+export function NearestRiders({ order, from, onChoose, children }: Props): ReactElement {
   const riders = useList('listRiders', { query: { online: true } });
+  const busy = useRead('listBusyRiders', {}, presencePolling).data?.items;
   const { lat, lng } = from;
   const candidates = useMemo(
     () =>
@@ -40,9 +50,19 @@ export function NearestRiders({ order, from, onChoose }: Props): ReactElement {
     <RecordList
       ranked
       list={{ ...riders, data: candidates }}
-      header={<PickerHeading order={order} hint={`Nearest first to ${from.text}`} />}
+      header={
+        <PickerHeading order={order} hint={`Nearest first to ${from.text}`}>
+          {children}
+        </PickerHeading>
+      }
       renderRow={({ rider, km }) => (
-        <NearRider rider={rider} km={km} order={order} onChoose={onChoose} />
+        <NearRider
+          rider={rider}
+          km={km}
+          round={busy?.find(({ riderId }) => riderId === rider.id)}
+          order={order}
+          onChoose={onChoose}
+        />
       )}
       empty={{
         icon: 'bicycle-outline',
@@ -56,18 +76,31 @@ export function NearestRiders({ order, from, onChoose }: Props): ReactElement {
 function NearRider({
   rider,
   km,
+  round,
   order,
   onChoose,
-}: RiderAtDistance & Omit<Props, 'from'>): ReactElement {
+}: RiderAtDistance & Omit<Props, 'from'> & { round?: BusyRider }): ReactElement {
   const obstacle = assigneeObstacle(rider, order);
   const load = rider.activeOrderCount;
   const reservation = rider.id === order.reservedRiderId ? ' · Reserved for it' : '';
+  const outlook = useClock((now) => {
+    if (!round || load === 0) return '';
+    const isSoon = round.freeAt < shift(now, MINUTE);
+    const free = isSoon ? 'any minute' : `in ${formatDuration(now, round.freeAt)}`;
+    return `Free ${free} · heading to ${round.headingTo}`;
+  });
+  const staleness = useClock((now) =>
+    rider.locatedAt && staleAt(now)(rider)
+      ? `Position is ${formatDuration(rider.locatedAt, now)} old`
+      : undefined,
+  );
   return (
     <CandidateRow
       name={rider.name}
       detail={`${vehicleLabels[rider.vehicle]} · ${counted(load, 'active order')}${reservation}`}
+      outlook={outlook}
       obstacle={obstacle ? obstacleLabel(obstacle, order.vertical) : undefined}
-      warning={order.declinedRiderIds.includes(rider.id) ? 'Declined this order' : undefined}
+      warning={order.declinedRiderIds.includes(rider.id) ? 'Declined this order' : staleness}
       onPress={() => onChoose(rider)}
     >
       <View className="items-end gap-2">

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import type { Tone } from '../../theme/tokens';
 import { useMomentFormat } from '../time/hooks';
 import { paymentLooks } from './looks';
+import { OrderMap } from './OrderMap';
 
 interface Props {
   order: Order;
@@ -38,6 +39,7 @@ export function PlacesCard({ order }: Props): ReactElement {
     : ['Pickup', 'Drop-off'];
   return (
     <Card>
+      <OrderMap order={order} />
       {order.scheduledFor ? (
         <Stop
           icon="calendar-outline"

@@ -17,6 +17,7 @@ import type { RowChoice } from '../selection/use-selection';
 import { useAge, useMomentFormat } from '../time/hooks';
 import { useLateBy, useStuckFor } from './delays';
 import { orderStatusLook, verticalLook } from './looks';
+import { TripLine } from './TripLine';
 
 interface Props {
   order: Order;
@@ -47,17 +48,7 @@ export const OrderRow = memo(function OrderRow({ order, choice }: Props): ReactE
         </Text>
         <StatusChip {...orderStatusLook(order)} />
       </View>
-      <View className="flex-row items-center gap-1">
-        <View className="max-w-[45%]">
-          <Text variant="small" numberOfLines={1}>
-            {order.storeName ?? order.pickup.text}
-          </Text>
-        </View>
-        <Icon name="arrow-forward" size={13} />
-        <Text variant="small" numberOfLines={1} className="flex-1">
-          {order.dropoff.text}
-        </Text>
-      </View>
+      <TripLine from={order.storeName ?? order.pickup.text} to={order.dropoff.text} />
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Assignee order={order} />
         <Times order={order} />

@@ -1,10 +1,12 @@
 import {
+  labelTable,
   MAX_ACTIVE_ORDERS,
   verticalLabels,
   withFallback,
   type AssigneeObstacle,
   type MapState,
   type Rider,
+  type RoundStop,
   type Vehicle,
   type Vertical,
 } from '@delivery-ops/domain';
@@ -38,6 +40,8 @@ export const mapStateLooks: Record<MapState, Look> = {
   stale: { label: 'Silent over 2 min', icon: 'ellipse', tone: 'grey' },
   suspended: { label: 'Suspended', icon: 'ellipse', tone: 'red' },
 };
+
+export const stopLabels = labelTable<RoundStop['kind']>({ pickup: 'Pickup', dropoff: 'Drop-off' });
 
 /** Why a rider cannot be chosen, for a row that shows their name already. */
 export function obstacleLabel(obstacle: AssigneeObstacle, vertical: Vertical): string {

@@ -14,7 +14,7 @@ export function AddressMap({ pin, ...map }: Props): ReactElement {
       <MarkerMap
         {...map}
         inPage
-        followed={pin}
+        followed={pin && [pin]}
         markers={pin ? [{ ...pin, id: 'store', label: "The store's pin", tone: 'brand' }] : []}
       />
     </View>

@@ -4,11 +4,14 @@ import {
   judgeReplacement,
   judgeReservation,
   type OrderDetail,
+  type Rider,
 } from '@delivery-ops/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
+import { changeRiderInPlan } from '../../features/dispatch/plan-edits';
+import { SuggestedRider } from '../../features/dispatch/SuggestedRider';
 import { Missing } from '../../features/loading/Loaded';
 import { NearestRiders } from '../../features/orders/NearestRiders';
 import { ReservableRiders } from '../../features/orders/ReservableRiders';
@@ -30,7 +33,8 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   const { role } = useStaff();
   const read = useRead('getOrder', { params: { id } });
   const order = read.data;
-  const title = `${verbs[purpose]} ${order ? assigneeNoun(order.vertical) : 'rider'}`;
+  const verb = to === 'plan' ? 'Change' : verbs[purpose];
+  const title = `${verb} ${order ? assigneeNoun(order.vertical) : 'rider'}`;
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -67,12 +71,19 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   if (purpose === 'handOver' && replaces) {
     return <HandOver order={order} holderId={replaces} onDone={navigation.goBack} />;
   }
+  if (to === 'plan') {
+    const putInPlan = (rider: Rider): void => {
+      changeRiderInPlan(id, rider);
+      navigation.goBack();
+    };
+    return <NearestRiders order={order} from={order.pickup} onChoose={putInPlan} />;
+  }
+  const assign = (rider: Pick<Rider, 'id' | 'name'>) =>
+    askToAssign(order, rider, navigation.goBack);
   return (
-    <NearestRiders
-      order={order}
-      from={order.pickup}
-      onChoose={(rider) => askToAssign(order, rider, navigation.goBack)}
-    />
+    <NearestRiders order={order} from={order.pickup} onChoose={assign}>
+      {purpose === 'assign' && <SuggestedRider order={order} onChoose={assign} />}
+    </NearestRiders>
   );
 }
 

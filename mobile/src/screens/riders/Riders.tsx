@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useList } from '../../api/reads';
+import { Button } from '../../components/Button';
 import { FilterBar } from '../../components/FilterBar';
 import { FilterPills } from '../../components/FilterPills';
-import { Row, RowGroup } from '../../components/RowGroup';
 import { SearchField } from '../../components/SearchField';
 import { RecordList } from '../../features/loading/RecordList';
 import { presencePolling } from '../../features/riders/presence';
@@ -11,7 +12,7 @@ import type { ScreenProps } from '../../types/screens';
 
 const views = [
   { value: undefined, label: 'All', query: {} },
-  { value: 'online', label: 'Online', query: { online: true } },
+  { value: 'online', label: 'Online', query: { online: true, status: 'active' } },
   { value: 'active', label: 'Active', query: { status: 'active' } },
   { value: 'suspended', label: 'Suspended', query: { status: 'suspended' } },
 ];
@@ -25,11 +26,23 @@ export function Riders({ route, navigation }: ScreenProps<'Riders'>): ReactEleme
   return (
     <>
       <FilterBar>
-        <SearchField
-          placeholder="Search by name or phone"
-          value={q}
-          onSearch={(text) => navigation.setParams({ q: text })}
-        />
+        <View className="flex-row items-center pr-4">
+          <View className="-mr-2 flex-1">
+            <SearchField
+              placeholder="Search by name or phone"
+              value={q}
+              onSearch={(text) => navigation.setParams({ q: text })}
+            />
+          </View>
+          <Button
+            compact
+            kind="soft"
+            icon="map-outline"
+            label="Map"
+            spokenLabel="Live map"
+            onPress={() => navigation.navigate('RidersMap')}
+          />
+        </View>
         <FilterPills
           label="Status"
           choices={views}
@@ -39,16 +52,6 @@ export function Riders({ route, navigation }: ScreenProps<'Riders'>): ReactEleme
       </FilterBar>
       <RecordList
         list={riders}
-        header={
-          <RowGroup>
-            <Row
-              icon="map-outline"
-              label="Live map"
-              detail="Where online riders are now"
-              onPress={() => navigation.navigate('RidersMap')}
-            />
-          </RowGroup>
-        }
         renderRow={(rider) => <RiderRow rider={rider} />}
         empty={{
           icon: 'bicycle-outline',
