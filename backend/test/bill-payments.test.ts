@@ -191,25 +191,6 @@ describe('retry and refund', () => {
     expect(await read(lost.id)).toMatchObject({ status: 'success', attempts: 1 });
   });
 
-  test('a bulk call names each refusal, and its repeat gets the same answer', async () => {
-    const bills = [await billAfter(['fail']), await billAfter(['deliver']), { id: 'none' }];
-    const bulk = (action) =>
-      world.finance.post(
-        '/bill-payments/bulk',
-        { action, items: bills.map(({ id }) => ({ id })) },
-        { 'idempotency-key': 'bulk' },
-      );
-    const { results } = await ok(bulk('retry'));
-    expect(results).toMatchObject([
-      { ok: true },
-      { ok: false, message: 'The provider has delivered this bill' },
-      { ok: false, message: 'No such bill payment' },
-    ]);
-    expect((await read(bills[0].id)).status).toBe('success');
-    expect(await ok(bulk('retry'))).toEqual({ results });
-    expect((await bulk('refund')).body.code).toBe('key_reused');
-  });
-
   test.each(['ledger_entries', 'audit_entries', 'payment_observations'])(
     '%s cannot be rewritten',
     async (table) => {

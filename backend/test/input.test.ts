@@ -84,7 +84,7 @@ test('each stated limit is allowed in full, and refused by name past it', async 
       items: Array.from({ length }, (_, index) => ({ id: `bill-${index}` })),
     });
   await ok(retry(20));
-  expectRefusal(await retry(21), 'items', '20 records');
+  expectRefusal(await retry(5001), 'items', '5,000 bills');
 
   const items = Array(200).fill({ name: 'Rice', qty: 1, price: '0' });
   await createOrder(world, { items, note: 'x'.repeat(2000), total: '999999999999.99' });

@@ -6,6 +6,7 @@ export const limits = {
   noteCharacters: 2000,
   positionsPerBatch: 1000,
   recordsPerBulkCall: 200,
+  billsPerBulkRun: 5000,
   rowsPerPage: 200,
   pickupPoints: 2000,
   onlineRiders: 5000,

@@ -2,12 +2,15 @@ import { alertRoutes } from './alerts/routes';
 import { analyticsRoutes } from './analytics/routes';
 import { auditRoutes } from './audit/routes';
 import { billPaymentRoutes } from './bill-payments/routes';
+import { billerRoutes } from './billers/routes';
+import { bulkRunRoutes } from './bulk-runs/routes';
 import { changeFeedRoutes } from './change-feed/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { dispatchRoutes } from './dispatch/routes';
 import { financeRoutes } from './finance/routes';
 import { orderRoutes } from './orders/routes';
 import { paymentRoutes } from './payments/routes';
+import { providerHealthRoutes } from './provider-health/routes';
 import { riderRoutes } from './riders/routes';
 import type { ReplyOf, SentTo } from './route-spec';
 import { sessionRoutes, signInRoutes } from './sign-in/routes';
@@ -30,6 +33,9 @@ export const routes = {
   ...riderRoutes,
   ...storeRoutes,
   ...billPaymentRoutes,
+  ...billerRoutes,
+  ...bulkRunRoutes,
+  ...providerHealthRoutes,
   ...paymentRoutes,
   ...withdrawalRoutes,
   ...financeRoutes,

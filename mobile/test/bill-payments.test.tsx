@@ -6,13 +6,12 @@ import { requestWithdrawal } from './support/partners';
 
 const { standIn, relay, openAs, quit } = setUpApp();
 const EXPORT = '/api/v1/bill-payments/export.csv';
-const BULK = '/api/v1/bill-payments/bulk';
 
 test('a bill that failed three times is found from Finance, and refunded', async () => {
   const bill = await billAfter(standIn, ['fail', 'fail', 'fail']);
   await openAs('financeLead');
   await press('Finance', 'tab');
-  await press(/Needs attention · 1 bill/);
+  await press(/Resolve 1 bill/);
   await screen.findByText('₦5,000.00 at stake in 1 bill');
   await press(/Ngozi Eze/);
 
@@ -32,7 +31,7 @@ test("Finance leads on to its lists when its figures don't load", async () => {
   await openAs('financeLead', 'finance');
   await screen.findByText('This did not load');
 
-  await press(/Stores and riders/).finally(() => failing(0));
+  await press('Withdrawals').finally(() => failing(0));
 
   expect(await screen.findByText('No pending withdrawals')).toBeOnTheScreen();
 });
@@ -56,22 +55,24 @@ test('an export outlives its token, reaches the share sheet as a file, and goes 
   expect(device.files.size).toBe(0);
 });
 
-test('Back ends a selection first, and a run keeps its results when the list is left', async () => {
+test('Back ends a selection first, and a run outlasts the app', async () => {
   await billAfter(standIn, ['fail']);
   await openAs('financeLead', 'bill-payments');
   await press('Select');
-  await screen.findByText('Tap the failed bills to act on');
+  await screen.findByText('0 selected');
   device.pressBack();
 
   await press('Select all failed');
   await press('Refund 1');
-  await standIn.control('POST /faults', { path: BULK, delayMs: 2000, times: 1 });
+  await standIn.control('POST /provider/delay', { ms: 2000 });
   await press('Refund');
-  await screen.findByText('Refunding: 0 of 1 done');
-  device.pressBack();
-  await screen.findByText('Refunded 1 of 1 bill. The results are in Bill payments.');
-  await press(/Search, retry and refund/);
-  expect(await screen.findByText('Refunded 1 of 1 bill')).toBeOnTheScreen();
+  await screen.findByText('Refunding: 0 of 1 bill');
+  await standIn.control('POST /provider/delay', { ms: 0 });
+  await quit();
+
+  await openAs('financeLead', 'finance');
+  await press('Refunded 1 of 1 bill');
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeEnabled();
 });
 
 test("a payout's case is counted in Finance as soon as it opens", async () => {
@@ -79,13 +80,13 @@ test("a payout's case is counted in Finance as soon as it opens", async () => {
   await scriptProvider(standIn, 'fail');
   const { attemptLog } = await standIn.as('financeLead', 'POST /withdrawals/late-payout/approve');
   await openAs('financeLead', 'finance');
-  await screen.findByText('None open');
+  await screen.findByText('Cases');
   await waitFor(() => expect(relay.count('GET /api/v1/live')).toBe(1));
 
   const late = { state: 'delivered', notify: true };
   await standIn.control(`POST /provider/operations/${attemptLog[0].ref}`, late);
 
-  expect(await screen.findByText('1 open · ₦120.00 at risk')).toBeOnTheScreen();
+  expect(await screen.findByText('₦120.00 at risk')).toBeOnTheScreen();
 });
 
 test('an unsent reason stays with its withdrawal, not with another of the same amount', async () => {

@@ -17,6 +17,10 @@ export function tally(amount: SQLWrapper): { count: SQL<number>; amount: SQL<Mon
   return { count: count(), amount: sql`coalesce(sum(${amount}), 0.00)` };
 }
 
+export function countWhere(condition: SQLWrapper | undefined): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
 /** One value from another table. Unlike a join, it is fetched only for the rows that are returned. */
 export function lookUp(column: PgColumn, where: SQL | undefined): SQL<string | null> {
   // Nested, as in `jsonList`.

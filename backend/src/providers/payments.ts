@@ -73,6 +73,7 @@ export interface PaymentProvider {
   hasSigned(body: string, headers: Record<string, string>): boolean;
   /** For shutdown: gives up the calls that no person waits for. Their attempts stay open. */
   close(): void;
+  isClosed(): boolean;
 }
 
 export interface PaymentProviderSettings extends Partial<typeof defaultPace> {
@@ -183,6 +184,7 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
         return false;
       }
     },
+    isClosed: () => isClosed,
     close() {
       isClosed = true;
       for (const ending of unattended) ending.abort(shuttingDown());

@@ -1,12 +1,11 @@
 import type {
-  AttemptState,
   BillCategory,
   BillPaymentDetail,
   BillStatus,
   DaySpan,
   Instant,
 } from '@delivery-ops/domain';
-import { and, eq, getTableColumns, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
@@ -21,7 +20,7 @@ export type BillRow = typeof bills.$inferSelect;
 
 const { searchText: _searchText, attemptRefs: _refs, ...listedColumns } = getTableColumns(bills);
 
-const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
+export const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
 const isFailed = isOneOf(bills.status, ['failed']);
 
 interface BillSearch extends PageWindow, TextSearch, Partial<DaySpan> {
@@ -114,32 +113,4 @@ export const tallyBillsByStatus = preparedQuery((db, slots: Slots<DaySpan>) =>
     .from(bills)
     .where(and(gte(bills.createdAt, slots.from), lt(bills.createdAt, slots.until)))
     .groupBy(bills.status),
-);
-
-const biller = { billerName: bills.billerName, category: bills.category };
-
-export const tallyFailedByBiller = preparedQuery((db) =>
-  db
-    .select({ ...biller, ...tally(bills.amount) })
-    .from(bills)
-    .where(isFailed)
-    .groupBy(bills.billerName, bills.category),
-);
-
-function countIn(...states: AttemptState[]): SQL<number> {
-  return sql`count(*) filter (where ${isOneOf(attempts.state, states)})`.mapWith(Number);
-}
-
-export const countAttemptsByBiller = preparedQuery((db, slots: Slots<{ since: Instant }>) =>
-  db
-    .select({
-      ...biller,
-      delivered: countIn('delivered'),
-      failed: countIn('failed', 'reversed'),
-      open: countIn('open'),
-    })
-    .from(attempts)
-    .innerJoin(bills, isAttemptOfBill)
-    .where(gte(attempts.createdAt, slots.since))
-    .groupBy(bills.billerName, bills.category),
 );

@@ -20,6 +20,8 @@ export const alertKinds: Record<AlertCategory, AlertKind> = {
   payoutFailed: { area: 'withdrawals', entityType: 'withdrawal', title: 'Payout failed' },
   payoutPending: { area: 'withdrawals', entityType: 'withdrawal', title: 'Payout still pending' },
   withdrawalCase: { area: 'withdrawals', entityType: 'withdrawal', title: 'Payout case opened' },
+  providerDown: { area: 'billPayments', title: 'Payment provider not answering' },
+  floatLow: { area: 'billPayments', title: 'Float running low' },
   billPaymentFailed: {
     area: 'billPayments',
     entityType: 'billPayment',

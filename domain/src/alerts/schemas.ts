@@ -13,6 +13,8 @@ export const alertCategories = [
   'billPaymentFailed',
   'billPaymentPending',
   'billPaymentCase',
+  'providerDown',
+  'floatLow',
   'reconciliationFailed',
 ] as const;
 export type AlertCategory = (typeof alertCategories)[number];

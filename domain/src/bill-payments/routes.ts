@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { bulkResult } from '../bulk';
 import {
   businessDay,
   byId,
@@ -7,19 +6,15 @@ import {
   nameText,
   nothing,
   queryFlag,
-  recordId,
   recordVersion,
   searchText,
 } from '../fields';
 import { periodQuery } from '../finance/routes';
-import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
-import { billActions } from './rules';
 import {
   billAttention,
   billCategory,
-  billerHealth,
   billPayment,
   billPaymentDetail,
   billStatus,
@@ -43,15 +38,6 @@ const billFilter = billSelection.extend(pageQuery.shape);
 export type BillFilter = z.output<typeof billFilter>;
 
 const seenVersion = z.object({ version: recordVersion.optional() });
-
-const bulkBillAction = z.object({
-  action: z.enum(billActions),
-  items: z
-    .array(seenVersion.extend({ id: recordId }))
-    .min(1, 'Choose at least one bill')
-    .max(limits.recordsPerBulkCall, `At most ${limits.recordsPerBulkCall} records a bulk call`),
-});
-export type BulkBillAction = z.output<typeof bulkBillAction>;
 
 const read = { method: 'GET', access: 'billPayments.manage', refreshOn: ['billPayments'] } as const;
 
@@ -84,12 +70,6 @@ export const billPaymentRoutes = {
     summary: "Where the money of one day's bills stands. Today if no date is given",
     query: billSelection.pick({ date: true }),
     output: billTotals,
-  },
-  listBillerHealth: {
-    ...read,
-    path: '/bill-payments/billers',
-    summary: 'Billers with attempts in the last hour or with failed bills, worst first',
-    output: z.object({ items: z.array(billerHealth) }),
   },
   exportBillPayments: {
     ...read,
@@ -129,13 +109,19 @@ export const billPaymentRoutes = {
     body: nothing,
     output: z.object({ token: z.string() }),
   },
-  actOnBillPayments: {
-    method: 'POST',
-    path: '/bill-payments/bulk',
-    access: 'billPayments.manage',
-    summary: 'Retry or refund several bills, each on its own',
-    body: bulkBillAction,
-    output: z.object({ results: z.array(bulkResult) }),
+  sendBillToken: {
+    ...actionOnBill,
+    path: '/bill-payments/:id/send-token',
+    summary: 'Ask the platform to send the customer their prepaid token again',
+    body: nothing,
+  },
+  getPlatformBillPayment: {
+    method: 'GET',
+    path: '/platform/bill-payments/:id',
+    access: 'platform',
+    summary: 'A bill, with its prepaid token once it is delivered',
+    params: byId,
+    output: billPaymentDetail.extend({ token: z.string().nullable() }),
   },
   receiveBillPayment: {
     method: 'POST',

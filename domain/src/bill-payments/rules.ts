@@ -3,7 +3,7 @@ import type { AttemptState } from '../payments/schemas';
 import { can, type Role } from '../permissions';
 import type { Instant } from '../time';
 import { allow, refuse, roleForbids, type Verdict } from '../verdict';
-import type { BillCategory, BillPayment, BillStatus } from './schemas';
+import type { BillCategory, BillPayment, BillPaymentDetail, BillStatus } from './schemas';
 
 export const MAX_BILL_ATTEMPTS = 3;
 
@@ -49,6 +49,11 @@ export function judgeBillAction(
     return refuse('blocked', `All ${MAX_BILL_ATTEMPTS} attempts are used. Refund it instead`);
   }
   return allow;
+}
+
+export function judgeTokenSending(bill: Pick<BillPaymentDetail, 'status' | 'hasToken'>): Verdict {
+  if (bill.status === 'success' && bill.hasToken) return allow;
+  return refuse('wrong_state', 'Only a delivered prepaid bill has a token to send');
 }
 
 export function needsAttention(bill: Pick<BillPayment, 'attentionSince'>, now: Instant): boolean {

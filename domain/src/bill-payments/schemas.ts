@@ -54,6 +54,8 @@ export const billPayment = z.object({
 export type BillPayment = z.infer<typeof billPayment>;
 
 export const billPaymentDetail = billPayment.extend({
+  productCode: z.string().nullish(),
+  customerPhone: z.string().nullish(),
   attemptLog: z.array(paymentAttempt).describe('Oldest first'),
   refund: z.object({ amount: money, staffName: z.string().nullable(), at: instant }).optional(),
   cases: z.array(paymentCase).describe('Open and closed, oldest first'),
@@ -79,15 +81,3 @@ export const billAttention = z.object({
   amountInCases: money,
 });
 export type BillAttention = z.infer<typeof billAttention>;
-
-export const billerHealth = z.object({
-  billerName: z.string(),
-  category: billCategory,
-  delivered: z.int().describe('Attempts started in the last hour, like `failed` and `open`'),
-  failed: z.int(),
-  open: z.int(),
-  successRate: z.number().nullable().describe('From 0 to 1, of the attempts that have settled'),
-  owedCount: z.int().describe('Bills of any age that are failed now'),
-  owedAmount: money,
-});
-export type BillerHealth = z.infer<typeof billerHealth>;

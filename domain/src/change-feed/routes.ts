@@ -9,6 +9,8 @@ export const changeTypes = [
   'store.changed',
   'withdrawal.changed',
   'billPayment.changed',
+  'billPayment.tokenRequested',
+  'biller.changed',
   'wallet.credited',
   'alert.raised',
 ] as const;

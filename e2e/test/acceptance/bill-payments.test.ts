@@ -40,6 +40,11 @@ describe('Bill payments', () => {
     await button(page, 'Show token').click();
     await text(page, token).waitFor();
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(token);
+
+    await button(page, 'Send token again').click();
+    await confirm(page, 'Send');
+    await text(page, 'The platform was asked to send the token').waitFor();
+    await text(page, bill.attemptLog[0].ref).waitFor();
   });
 
   test('a refund names its amount and customer, and a late delivery becomes a case', async () => {
@@ -68,12 +73,17 @@ describe('Bill payments', () => {
     const failed = (...outcomes: string[]) => billAfter(standIn, outcomes, { billerName });
     const bills = [await failed('fail', 'fail', 'fail')];
     while (bills.length < 7) bills.push(await failed('fail'));
+    await billAfter(standIn, ['fail'], { billerName, category: 'tv', amount: '300.00' });
     await providerDelivers(bills[1], false);
     await scriptProvider(standIn, 'fail');
 
     const page = await app.openAs('financeLead', '/billers');
     await text(page, billerName).click();
+    await button(page, 'Pause Baobab TV (Electricity)').click();
+    await confirm(page, 'Pause');
+    await text(page, 'Electricity is paused').waitFor();
     await button(page, 'Select all failed').click();
+    await text(page, '7 selected · ₦35,000.00').waitFor();
     await button(page, 'Retry 6').click();
     await text(page, 'Retry 6 bills for ₦30,000.00?').waitFor();
     await text(page, /^1 bill left out: All 3 attempts/).waitFor();
@@ -82,15 +92,40 @@ describe('Bill payments', () => {
     await text(page, 'Retried 5 of 6 bills').waitFor();
     await text(page, 'The provider has delivered this bill').waitFor();
     await text(page, /^Failed again/).waitFor();
+    const runAddress = page.url();
     await button(page, 'Done').click();
 
     await button(page, 'Select').click();
     await expect.poll(() => page.getByRole('checkbox').count(), { timeout: 20_000 }).toBe(2);
-    await page.getByRole('checkbox', { name: /Attempt 3 of 3/ }).click();
+    await button(page, 'Select all').click();
+    await button(page, 'Refund 2').waitFor();
+    await standIn.as('superAdmin', `POST /bill-payments/${bills[0].id}/refund`);
     await button(page, 'Refund 1').click();
     await confirm(page, 'Refund');
     await text(page, 'Refunded 1 of 1 bill').waitFor();
-    expect((await settledBill(standIn, bills[0].id)).status).toBe('refunded');
+
+    await page.goto(runAddress);
+    await text(page, 'Retried 5 of 6 bills').waitFor();
+    await text(page, /4\s*Delivered\W*1\s*Failed again\W*0\s*Pending\W*1\s*Refused$/).waitFor();
+  });
+
+  test('Finance shows a float that runs low, and an outage for as long as it lasts', async () => {
+    const pass = (advanceSeconds: number) => standIn.control('POST /clock', { advanceSeconds });
+    await standIn.control('POST /provider/balance', { amount: '9000.00' });
+    await billAfter(standIn, ['deliver']);
+    const page = await app.openAs('financeLead', '/finance');
+    await text(page, '₦4,000.00').waitFor();
+    await text(page, 'Top up before bills start to fail').waitFor();
+
+    await standIn.control('POST /provider/outage', { down: true });
+    await billAfter(standIn, ['deliver']);
+    await pass(300);
+    await text(page, 'Provider not answering').waitFor();
+    await text(page, '₦5,000.00 waiting in 1 bill').waitFor();
+
+    await standIn.control('POST /provider/outage', { down: false });
+    await pass(300);
+    await text(page, 'Provider not answering').waitFor({ state: 'detached' });
   });
 
   test('a meter number finds its bill, and the day reconciles and exports', async () => {

@@ -9,7 +9,8 @@ import { Dashboard } from '../screens/dashboard/Dashboard';
 import { Dispatch } from '../screens/dispatch/Dispatch';
 import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
-import { Billers } from '../screens/bill-payments/Billers';
+import { Billers } from '../screens/billers/Billers';
+import { BulkRunDetail } from '../screens/bulk-runs/BulkRunDetail';
 import { BillTotals } from '../screens/bill-payments/BillTotals';
 import { PaymentCases } from '../screens/payments/PaymentCases';
 import { PaymentCaseDetail } from '../screens/payments/PaymentCaseDetail';
@@ -141,6 +142,13 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     tab: 'Finance',
     needs: 'billPayments.manage',
     component: BillPaymentDetail,
+  },
+  BulkRunDetail: {
+    title: 'Bulk run',
+    path: 'bulk-runs/:id',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: BulkRunDetail,
   },
   Billers: {
     title: 'Biller health',

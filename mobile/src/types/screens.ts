@@ -24,6 +24,7 @@ export type ScreenParams = {
     | { status?: string; category?: string; date?: string; billerName?: string; q?: string }
     | undefined;
   BillPaymentDetail: { id: string };
+  BulkRunDetail: { id: string };
   Billers: undefined;
   BillTotals: { date?: string } | undefined;
   PaymentCases: undefined;
@@ -57,6 +58,7 @@ export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   withdrawal: 'WithdrawalDetail',
   store: 'StoreDetail',
   billPayment: 'BillPaymentDetail',
+  biller: 'Billers',
   paymentCase: 'PaymentCaseDetail',
   reconciliation: 'BillTotals',
 };

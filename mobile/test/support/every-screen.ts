@@ -41,7 +41,8 @@ export async function fillEveryScreen(standIn: StandIn): Promise<Visits> {
   const names = { customerName: long('Ngozi Eze'), billerName: long('Lagoon Power') };
   ids.bill = (await billAfter(standIn, ['fail'], { ...names, amount: LARGEST })).id;
   const disputed = await billAfter(standIn, ['fail']);
-  await admin(`POST /bill-payments/${disputed.id}/refund`);
+  const items = [{ id: disputed.id }, { id: 'no-such-bill' }];
+  ids.run = (await admin('POST /bill-payments/bulk', { action: 'refund', items })).id;
   await standIn.control(`POST /provider/operations/${disputed.attemptLog[0].ref}`, {
     state: 'delivered',
     notify: true,
@@ -68,9 +69,10 @@ export async function fillEveryScreen(standIn: StandIn): Promise<Visits> {
     Riders: [/Musa Bello/],
     RidersMap: [/Idle · 1/],
     RiderDetail: [/Musa Bello/, ids.rider],
-    Finance: [/Lagoon Power/],
+    Finance: [/Resolve 2 bills/],
     BillPayments: [/Ngozi Eze/],
     BillPaymentDetail: [/Attempt 1 failed/, ids.bill],
+    BulkRunDetail: [/Refunded 1 of 2 bills/, ids.run],
     Billers: [/Lagoon Power/],
     BillTotals: [/999,999\.99/],
     PaymentCases: [/Delivered after a refund/],

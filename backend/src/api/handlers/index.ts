@@ -3,12 +3,15 @@ import { alertHandlers } from './alerts';
 import { analyticsHandlers } from './analytics';
 import { auditHandlers } from './audit';
 import { billPaymentHandlers } from './bill-payments';
+import { billerHandlers } from './billers';
+import { bulkRunHandlers } from './bulk-runs';
 import { changeFeedHandlers } from './change-feed';
 import { dashboardHandlers } from './dashboard';
 import { dispatchHandlers } from './dispatch';
 import { financeHandlers } from './finance';
 import { orderHandlers } from './orders';
 import { paymentHandlers } from './payments';
+import { providerHealthHandlers } from './provider-health';
 import { riderHandlers } from './riders';
 import { sessionHandlers } from './sessions';
 import { signInHandlers } from './sign-in';
@@ -27,6 +30,9 @@ export const handlers: HandlersOf<Routes> = {
   ...riderHandlers,
   ...storeHandlers,
   ...billPaymentHandlers,
+  ...billerHandlers,
+  ...bulkRunHandlers,
+  ...providerHealthHandlers,
   ...paymentHandlers,
   ...withdrawalHandlers,
   ...financeHandlers,

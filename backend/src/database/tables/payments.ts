@@ -55,6 +55,9 @@ export const paymentAttempts = pgTable(
       .on(table.providerRef)
       .where(isNotNull(table.providerRef)),
     index('payment_attempts_due').on(table.nextCheckAt).where(isNotNull(table.nextCheckAt)),
+    index('payment_attempts_open')
+      .on(table.createdAt)
+      .where(isOneOf(table.state, ['open'])),
     check('payment_attempts_limit', between(table.number, 1, MAX_BILL_ATTEMPTS).inlineParams()),
   ],
 );

@@ -1,9 +1,8 @@
 import { judgeBillAction, type BillAction, type BillPaymentDetail } from '@delivery-ops/domain';
-import { enforce, found, Refusal } from '../../core/errors';
+import { enforce, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write';
 import { ProviderUnreachable } from '../../providers/payments';
-import { findBillDetail } from '../../repositories/bill-payments';
 import { sendAgain, startAttempt } from '../payments/attempts';
 import { askAboutPayment, type Answer } from '../payments/questions';
 import { lockPayment, recomputePayment } from '../payments/recompute';
@@ -96,18 +95,5 @@ export async function checkBill(
       billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),
     );
     return { ...bill, finding: describeFinding(before, bill, answers) };
-  });
-}
-
-export function revealToken(
-  context: Context,
-  actor: Actor,
-  id: string,
-): Promise<{ token: string }> {
-  return transactAsStaff(context, actor, async (write) => {
-    const { token, customerName } = found(await findBillDetail(write.db, { id }), 'bill payment');
-    if (token === null) throw new Refusal('wrong_state', 'This bill has no prepaid token');
-    await write.audit(billAudit(id, 'revealToken', `Looked at ${customerName}'s prepaid token`));
-    return { token };
   });
 }

@@ -1,25 +1,17 @@
 import {
   businessDayOf,
-  HOUR,
   RECONCILED_DAYS,
-  shift,
   shiftDay,
   spanOfDay,
   sumMoney,
   type BillAttention,
-  type BillerHealth,
   type BillStatus,
   type BillTotals,
   type BusinessDay,
   type Money,
 } from '@delivery-ops/domain';
 import type { Context } from '../../kernel/context';
-import {
-  countAttemptsByBiller,
-  tallyBillsByStatus,
-  tallyBillsNeedingAttention,
-  tallyFailedByBiller,
-} from '../../repositories/bill-payments';
+import { tallyBillsByStatus, tallyBillsNeedingAttention } from '../../repositories/bill-payments';
 import { tallyOpenCases } from '../../repositories/payment-cases';
 import { findLatestReconciliation } from '../../repositories/reconciliations';
 
@@ -49,35 +41,4 @@ export async function readTotals(
     owed: amountIn('failed'),
     reconciliation: (await findLatestReconciliation(db, { from: day.from, until })) ?? null,
   };
-}
-
-export async function listBillerHealth({ database, clock }: Context): Promise<BillerHealth[]> {
-  const recent = await countAttemptsByBiller(database.db, { since: shift(clock.now(), -HOUR) });
-  const owed = await tallyFailedByBiller(database.db, {});
-  const billers = new Map<string, BillerHealth>();
-  const idle = { delivered: 0, failed: 0, open: 0, successRate: null };
-
-  for (const { count, amount, ...biller } of owed) {
-    billers.set(keyOf(biller), { ...biller, ...idle, owedCount: count, owedAmount: amount });
-  }
-  for (const row of recent) {
-    const settled = row.delivered + row.failed;
-    const successRate = settled > 0 ? row.delivered / settled : null;
-    const { owedCount = 0, owedAmount = '0.00' } = billers.get(keyOf(row)) ?? {};
-    billers.set(keyOf(row), { ...row, successRate, owedCount, owedAmount });
-  }
-  return [...billers.values()].sort(worstFirst);
-}
-
-function keyOf(biller: Pick<BillerHealth, 'category' | 'billerName'>): string {
-  return `${biller.category}/${biller.billerName}`;
-}
-
-function worstFirst(one: BillerHealth, other: BillerHealth): number {
-  return (
-    (one.successRate ?? 1) - (other.successRate ?? 1) ||
-    other.failed - one.failed ||
-    other.open + other.owedCount - (one.open + one.owedCount) ||
-    keyOf(one).localeCompare(keyOf(other))
-  );
 }

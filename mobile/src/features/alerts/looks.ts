@@ -10,6 +10,8 @@ export const alertMarks = markTable<AlertCategory>({
   payoutFailed: { icon: 'wallet-outline', tone: 'red' },
   payoutPending: { icon: 'time-outline', tone: 'amber' },
   withdrawalCase: { icon: 'warning-outline', tone: 'violet' },
+  providerDown: { icon: 'cloud-offline-outline', tone: 'red' },
+  floatLow: { icon: 'battery-dead-outline', tone: 'red' },
   billPaymentFailed: { icon: 'flash-off-outline', tone: 'red' },
   billPaymentPending: { icon: 'time-outline', tone: 'amber' },
   reconciliationFailed: { icon: 'git-compare-outline', tone: 'red' },

@@ -10,6 +10,8 @@ type Destination = { [Name in ScreenName]: [Name, ScreenParams[Name]?] }[ScreenN
 const destinations: Partial<Record<AlertCategory, (group?: string) => Destination>> = {
   billPaymentFailed: (billerName) => ['BillPayments', { status: 'failed', billerName }],
   billPaymentPending: (billerName) => ['BillPayments', { status: 'pending', billerName }],
+  providerDown: () => ['Finance'],
+  floatLow: () => ['Finance'],
   billPaymentCase: () => ['PaymentCases'],
 };
 

@@ -1,4 +1,4 @@
-import { billStatusLabels, judgeBillAction, type BillPaymentDetail } from '@delivery-ops/domain';
+import { judgeBillAction, judgeTokenSending, type BillPaymentDetail } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { askToConfirm } from '../actions/action';
 import { ActionBar } from '../actions/ActionBar';
@@ -37,12 +37,19 @@ export function BillActions({ bill }: { bill: BillPaymentDetail }): ReactElement
       },
     });
 
-  const check = () =>
-    send(async (write) => {
-      const { status } = await write('checkBillPayment', { params, body: {} });
-      const change = status === bill.status ? 'still' : 'now';
-      return `Checked with the provider: ${change} ${billStatusLabels[status].toLowerCase()}`;
+  const sendToken = () =>
+    askToConfirm({
+      title: `Send ${bill.customerName} the token again?`,
+      message: 'The platform sends the same token. Nothing is paid again.',
+      label: 'Send',
+      send: async (write) => {
+        await write('sendBillToken', { params, body: {} });
+        return 'The platform was asked to send the token';
+      },
     });
+
+  const check = () =>
+    send(async (write) => (await write('checkBillPayment', { params, body: {} })).finding);
 
   return (
     <ActionBar
@@ -58,6 +65,12 @@ export function BillActions({ bill }: { bill: BillPaymentDetail }): ReactElement
           icon: 'wallet-outline',
           verdict: judgeBillAction('refund', bill, role),
           onPress: refund,
+        },
+        {
+          label: 'Send token again',
+          icon: 'paper-plane-outline',
+          verdict: judgeTokenSending(bill),
+          onPress: sendToken,
         },
         { label: 'Check now', icon: 'sync-outline', busy, onPress: check },
       ]}

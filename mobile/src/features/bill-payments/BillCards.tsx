@@ -50,6 +50,12 @@ export function BillFacts({
       <Fact label={refLabel} value={bill.customerRef}>
         <CopyButton what={refLabel.toLowerCase()} value={bill.customerRef} />
       </Fact>
+      {(bill.productCode || bill.customerPhone) && (
+        <Columns>
+          {bill.productCode && <Fact label="Product" value={bill.productCode} />}
+          {bill.customerPhone && <Fact label="Customer's phone" value={bill.customerPhone} />}
+        </Columns>
+      )}
       <Hairline />
       <Fact label="Provider reference" value={bill.providerRef ?? 'None yet'}>
         {bill.providerRef && <CopyButton what="provider reference" value={bill.providerRef} />}
@@ -120,6 +126,12 @@ export function BillHistory({ bill }: Props): ReactElement {
   return (
     <Card caption={attemptCount(bill.attempts)}>
       <History entries={[paid, ...entries]} />
+      {bill.attemptLog.length > 0 && <Hairline />}
+      {bill.attemptLog.map(({ ref, number }) => (
+        <Fact key={ref} label={`Our reference, attempt ${number}`} value={ref}>
+          <CopyButton what={`reference of attempt ${number}`} value={ref} />
+        </Fact>
+      ))}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { RecordCard, Remark } from '../../components/RecordCard';
 import { useNavigator } from '../../services/navigation';
 import { useClock } from '../../store/clock';
 import { useMoneyFormat } from '../payments/wording';
+import type { RowChoice } from '../selection/use-selection';
 import { formatDuration } from '../time/format';
 import { useAge } from '../time/hooks';
 import { billCategoryLook, billStatusLook } from './looks';
@@ -23,8 +24,7 @@ export function attemptCount(number: number): string {
 
 interface Props {
   bill: BillPayment;
-  /** Makes the row a checkbox. */
-  choice?: { chosen: boolean; toggle: () => void };
+  choice?: RowChoice;
 }
 
 export function BillRow({ bill, choice }: Props): ReactElement {

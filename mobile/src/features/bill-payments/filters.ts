@@ -2,11 +2,11 @@ import {
   billCategories,
   billCategory,
   billCategoryLabels,
-  billStatuses,
   billStatusLabels,
   businessDay,
   SECOND,
   type BillCategory,
+  type BillStatus,
   type RouteInput,
 } from '@delivery-ops/domain';
 import type { ScreenParams } from '../../types/screens';
@@ -14,10 +14,14 @@ import type { ScreenParams } from '../../types/screens';
 /** Time alone makes a bill long pending, and moves an attempt out of the last hour. */
 export const agePolling = { refetchInterval: 30 * SECOND };
 
+const statusChoice = (value: BillStatus) => ({ value, label: billStatusLabels[value] });
+
+/** What finance acts on comes first, to be in sight on a narrow phone. */
 export const billStatusChoices = [
   { value: undefined, label: 'All' },
+  statusChoice('failed'),
   { value: 'attention', label: 'Needs attention' },
-  ...billStatuses.map((value) => ({ value, label: billStatusLabels[value] })),
+  ...(['pending', 'success', 'refunded'] as const).map(statusChoice),
 ];
 
 export const categoryChoices = [
