@@ -18,10 +18,6 @@ import { staffRoutes } from './staff/routes';
 import { storeRoutes } from './stores/routes';
 import { withdrawalRoutes } from './withdrawals/routes';
 
-export * from './finance/routes';
-export * from './finance/rules';
-export * from './finance/schemas';
-
 /** The whole API. The server registers from it, OpenAPI is made from it, the app is typed by it. */
 export const routes = {
   ...signInRoutes,

@@ -128,7 +128,7 @@ describe('Bill payments', () => {
     await text(page, 'Provider not answering').waitFor({ state: 'detached' });
   });
 
-  test('a meter number finds its bill, and the day reconciles and exports', async () => {
+  test('a meter number finds its bill, which can be exported', async () => {
     await billAfter(standIn, ['deliver'], {
       customerName: 'Sadé Coker',
       customerRef: '7788990011',
@@ -138,10 +138,6 @@ describe('Bill payments', () => {
     await text(page, /Ngozi Eze/).waitFor({ state: 'detached' });
     await text(page, /Sadé Coker/).waitFor();
 
-    await page.goto('/bill-totals');
-    await text(page, 'The four parts add up').waitFor();
-    await button(page, 'Reconcile now').click();
-    await text(page, /^Compared \d+ operations?$/).waitFor();
     const [download] = await Promise.all([
       page.waitForEvent('download'),
       button(page, 'Export CSV').click(),

@@ -1,5 +1,6 @@
 import {
   fillPath,
+  MINUTE,
   routes,
   SERVER_TIME_HEADER,
   type RouteInput,
@@ -18,6 +19,9 @@ const http = create({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
+
+/** A large file takes a while to send, and then to be read. */
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE;
 
 interface Parts {
   params?: Record<string, string>;
@@ -40,6 +44,7 @@ export async function exchange<Name extends RouteName>(
       params: query,
       data: method === 'GET' ? undefined : (body ?? {}),
       headers,
+      ...(body instanceof Uint8Array && { timeout: UPLOAD_TIMEOUT_MS }),
     });
     setServerTime(String(reply.headers[SERVER_TIME_HEADER]));
     useConnectivity.setState({ serverAnswers: true, answeredAt: Date.now() });

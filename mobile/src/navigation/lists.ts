@@ -12,6 +12,7 @@ export const lists: Partial<Record<ScreenName, Companion>> = {
   Stores: { hint: 'Choose a store' },
   BillPayments: { hint: 'Choose a bill' },
   PaymentCases: { hint: 'Choose a case' },
+  Statements: { hint: 'Choose a file' },
   Withdrawals: { hint: 'Choose a withdrawal' },
   Staff: { hint: 'Choose a colleague' },
   AuditEntries: { hint: 'Choose an entry' },

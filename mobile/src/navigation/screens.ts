@@ -11,7 +11,6 @@ import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
 import { Billers } from '../screens/billers/Billers';
 import { BulkRunDetail } from '../screens/bulk-runs/BulkRunDetail';
-import { BillTotals } from '../screens/bill-payments/BillTotals';
 import { PaymentCases } from '../screens/payments/PaymentCases';
 import { PaymentCaseDetail } from '../screens/payments/PaymentCaseDetail';
 import { Finance } from '../screens/finance/Finance';
@@ -42,6 +41,8 @@ interface ScreenEntry<Name extends ScreenName> {
   /** The right-hand slot of its top bar. */
   topRight?: ComponentType;
 }
+
+const monthEnd = () => import('../screens/finance/month-end');
 
 export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
   Dashboard: {
@@ -157,12 +158,33 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     needs: 'billPayments.manage',
     component: Billers,
   },
-  BillTotals: {
-    title: 'Daily totals',
-    path: 'bill-totals',
+  Report: {
+    title: 'Report',
+    path: 'report',
     tab: 'Finance',
     needs: 'billPayments.manage',
-    component: BillTotals,
+    component: lazy(async () => ({ default: (await monthEnd()).Report })),
+  },
+  Statements: {
+    title: 'Statements',
+    path: 'statements',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: lazy(async () => ({ default: (await monthEnd()).Statements })),
+  },
+  StatementFile: {
+    title: 'Statement',
+    path: 'statements/:id',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: lazy(async () => ({ default: (await monthEnd()).StatementFile })),
+  },
+  RefundsDue: {
+    title: 'Refunds due',
+    path: 'refunds-due',
+    tab: 'Finance',
+    needs: 'billPayments.manage',
+    component: lazy(async () => ({ default: (await monthEnd()).RefundsDue })),
   },
   PaymentCases: {
     title: 'Cases',

@@ -19,7 +19,6 @@ export function useNavigator(): Navigator {
 /** Opens a record over whatever is showing. It works outside screens too. */
 export function openRecord(type: EntityType, id: string): void {
   const screen = recordScreens[type];
-  // A reconciliation goes by the day on which it ran.
-  const params = type === 'reconciliation' ? { date: id } : { id };
+  const params = type === 'reconciliation' ? undefined : { id };
   if (screen) navigationRef.dispatch(StackActions.push(screen, params));
 }

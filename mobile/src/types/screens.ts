@@ -26,8 +26,11 @@ export type ScreenParams = {
   BillPaymentDetail: { id: string };
   BulkRunDetail: { id: string };
   Billers: undefined;
-  BillTotals: { date?: string } | undefined;
-  PaymentCases: undefined;
+  Report: { from?: string; to?: string; by?: string } | undefined;
+  Statements: undefined;
+  StatementFile: { id: string };
+  RefundsDue: undefined;
+  PaymentCases: { status?: string } | undefined;
   PaymentCaseDetail: { id: string };
 
   Stores: { status?: string; q?: string } | undefined;
@@ -60,5 +63,6 @@ export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   billPayment: 'BillPaymentDetail',
   biller: 'Billers',
   paymentCase: 'PaymentCaseDetail',
-  reconciliation: 'BillTotals',
+  reconciliation: 'Statements',
+  statementFile: 'StatementFile',
 };

@@ -18,6 +18,15 @@ export async function fillEveryScreen(standIn: StandIn): Promise<Visits> {
   const admin = (route: string, body?: object) => standIn.as('superAdmin', route, body);
   const ids: Record<string, string> = {};
   await placeOrder(standIn);
+  const unwanted = await placeOrder(standIn, {
+    code: 'FD-8888',
+    paymentState: 'paid',
+    total: LARGEST,
+  });
+  await standIn.platform(`POST /orders/${unwanted.id}/transition`, {
+    to: 'cancelled',
+    reason: 'Unwanted',
+  });
   await standIn.control('POST /clock', { advanceSeconds: 86_400 });
   ids.order = (
     await acceptedOrder(standIn, {
@@ -49,6 +58,13 @@ export async function fillEveryScreen(standIn: StandIn): Promise<Visits> {
   });
   await standIn.control('POST /clock', { advanceSeconds: 0 });
   ids.case = (await admin(`GET /bill-payments/${disputed.id}`)).cases[0].id;
+  const statement = `${disputed.attemptLog[0].ref},${disputed.amount}\n${LONG_WORD}1,${LARGEST}`;
+  ids.file = (
+    await admin(
+      `POST /statement-files?name=${encodeURIComponent(long('March'))}`,
+      Buffer.from(statement),
+    )
+  ).id;
   await standIn.control('POST /clock', { advanceSeconds: 30 });
   ids.staff = (
     await admin('POST /staff', {
@@ -74,7 +90,10 @@ export async function fillEveryScreen(standIn: StandIn): Promise<Visits> {
     BillPaymentDetail: [/Attempt 1 failed/, ids.bill],
     BulkRunDetail: [/Refunded 1 of 2 bills/, ids.run],
     Billers: [/Lagoon Power/],
-    BillTotals: [/999,999\.99/],
+    Report: [/999,999\.99|1,000,000,000,/],
+    Statements: [/^March /],
+    StatementFile: [/which we never sent/, ids.file],
+    RefundsDue: [/FD-8888/],
     PaymentCases: [/Delivered after a refund/],
     PaymentCaseDetail: [/Delivered after a refund/, ids.case],
     Stores: [/Palm & Pantry/],

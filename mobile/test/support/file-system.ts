@@ -8,8 +8,8 @@ export const Paths = { cache: { uri: 'file:///cache' } };
 class Entry {
   readonly uri: string;
 
-  constructor(parent: { uri: string }, name: string) {
-    this.uri = `${parent.uri}/${name}`;
+  constructor(parent: { uri: string } | string, name?: string) {
+    this.uri = typeof parent === 'string' ? parent : `${parent.uri}/${name}`;
   }
 }
 
@@ -20,6 +20,9 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  arrayBuffer = async () => Uint8Array.from(Buffer.from(device.files.get(this.uri))).buffer;
+  delete = () => device.files.delete(this.uri);
+
   static async downloadFileAsync(url: string, file: File, { headers }): Promise<void> {
     const { status, data } = await axios.get(url, {
       headers,

@@ -12,6 +12,7 @@ const destinations: Partial<Record<AlertCategory, (group?: string) => Destinatio
   billPaymentPending: (billerName) => ['BillPayments', { status: 'pending', billerName }],
   providerDown: () => ['Finance'],
   floatLow: () => ['Finance'],
+  reconciliationFailed: () => ['Statements'],
   billPaymentCase: () => ['PaymentCases'],
 };
 

@@ -10,7 +10,9 @@ const shortcuts = [
   { screen: 'Billers', label: 'Billers', icon: 'pulse-outline', tone: 'cyan' },
   { screen: 'Withdrawals', label: 'Withdrawals', icon: 'wallet-outline', tone: 'blue' },
   { screen: 'PaymentCases', label: 'Cases', icon: 'flag-outline', tone: 'violet' },
-  { screen: 'BillTotals', label: 'Daily totals', icon: 'calculator-outline', tone: 'green' },
+  { screen: 'Report', label: 'Report', icon: 'calculator-outline', tone: 'green' },
+  { screen: 'Statements', label: 'Statements', icon: 'git-compare-outline', tone: 'brand' },
+  { screen: 'RefundsDue', label: 'Refunds due', icon: 'return-down-back-outline', tone: 'amber' },
 ] as const;
 
 export function Shortcuts(): ReactElement {

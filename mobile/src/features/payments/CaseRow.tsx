@@ -15,7 +15,7 @@ export function caseLook({ outcome }: PaymentCase): Look {
 export function CaseRow({ paymentCase }: { paymentCase: PaymentCase }): ReactElement {
   const navigator = useNavigator();
   const money = useMoneyFormat();
-  const age = useAge(paymentCase.openedAt);
+  const age = useAge(paymentCase.closedAt ?? paymentCase.openedAt);
   const look = caseLook(paymentCase);
   return (
     <RecordCard

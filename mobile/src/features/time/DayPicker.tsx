@@ -4,8 +4,6 @@ import { Picker } from '../../components/Picker';
 import { nameDay } from './format';
 import { useToday } from './hooks';
 
-const DAYS_OFFERED = 90;
-
 interface Props {
   label?: string;
   value: BusinessDay | undefined;
@@ -14,6 +12,7 @@ interface Props {
   anyLabel?: string;
   /** Offers the coming days instead of the past ones. */
   ahead?: boolean;
+  daysOffered?: number;
 }
 
 export function DayPicker({
@@ -22,10 +21,11 @@ export function DayPicker({
   onChange,
   anyLabel,
   ahead,
+  daysOffered = 90,
 }: Props): ReactElement {
   const today = useToday();
   const choices = useMemo(() => {
-    const near = Array.from({ length: DAYS_OFFERED }, (_, days) =>
+    const near = Array.from({ length: daysOffered }, (_, days) =>
       shiftDay(today, ahead ? days : -days),
     );
     const days = value && !near.includes(value) ? [...near, value] : near;
@@ -33,7 +33,7 @@ export function DayPicker({
       ...(anyLabel ? [{ value: undefined, label: anyLabel }] : []),
       ...days.map((day) => ({ value: day, label: nameDay(day, today) })),
     ];
-  }, [today, value, anyLabel, ahead]);
+  }, [today, value, anyLabel, ahead, daysOffered]);
   return (
     <Picker
       label={label}

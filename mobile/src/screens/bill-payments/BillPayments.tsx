@@ -7,7 +7,6 @@ import { ActionTrigger } from '../../features/actions/ActionBar';
 import { useToastedSend } from '../../features/actions/use-send';
 import { AtStake } from '../../features/bill-payments/AtStake';
 import { BillRow } from '../../features/bill-payments/BillRow';
-import { exportBills } from '../../features/bill-payments/export';
 import {
   agePolling,
   billQuery,
@@ -17,6 +16,7 @@ import {
 } from '../../features/bill-payments/filters';
 import { BillerSales } from '../../features/billers/BillerSales';
 import { BillSelectionBar } from '../../features/bulk-runs/BillSelectionBar';
+import { saveExport } from '../../features/finance/exports';
 import { ListFilters } from '../../features/loading/ListFilters';
 import { RecordList } from '../../features/loading/RecordList';
 import { useSelection } from '../../features/selection/use-selection';
@@ -73,7 +73,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
                 label="CSV"
                 spokenLabel="Export CSV"
                 busy={exporting.busy}
-                onPress={() => exporting.send(() => exportBills(query, today))}
+                onPress={() => exporting.send(() => saveExport('exportBillPayments', query, today))}
               />
             </View>
             {filters.billerName && (

@@ -2,7 +2,9 @@ import {
   caseCauseLabels,
   caseOutcomeLabels,
   caseOutcomes,
+  correctsDelivery,
   type CaseOutcome,
+  type PaymentCase,
 } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
@@ -21,7 +23,16 @@ import { useMomentFormat } from '../../features/time/hooks';
 import { openRecord } from '../../services/navigation';
 import type { ScreenProps } from '../../types/screens';
 
-function closing(id: string, amount: string, outcome: CaseOutcome): Action {
+function effectOf(paymentCase: PaymentCase, outcome: CaseOutcome): string {
+  if (outcome !== 'corrected' || !correctsDelivery(paymentCase))
+    return 'This records the outcome. It moves no money.';
+  return paymentCase.entityType === 'withdrawal'
+    ? 'The payout then counts as failed, and its amount returns to the balance.'
+    : 'The delivery then no longer counts, so the bill can be retried or refunded.';
+}
+
+function closing(paymentCase: PaymentCase, amount: string, outcome: CaseOutcome): Action {
+  const { id } = paymentCase;
   const words = caseOutcomeLabels[outcome].toLowerCase();
   return {
     label: `Mark ${words}`,
@@ -30,7 +41,7 @@ function closing(id: string, amount: string, outcome: CaseOutcome): Action {
       askToConfirm({
         title: `Close ${amount} as ${words}?`,
         about: id,
-        message: 'This records the outcome. It moves no money.',
+        message: effectOf(paymentCase, outcome),
         label: 'Close case',
         text: { label: 'Note', whenEmpty: 'Say how the case ended' },
         send: async (write, note) => {
@@ -48,9 +59,11 @@ export function PaymentCaseDetail({ route }: ScreenProps<'PaymentCaseDetail'>): 
   return (
     <LoadedPage
       read={read}
-      footer={({ id, amount, closedAt }) =>
-        !closedAt && (
-          <ActionBar actions={caseOutcomes.map((outcome) => closing(id, money(amount), outcome))} />
+      footer={(found) =>
+        !found.closedAt && (
+          <ActionBar
+            actions={caseOutcomes.map((outcome) => closing(found, money(found.amount), outcome))}
+          />
         )
       }
     >

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { RecordHeading } from '../../components/RecordHeading';
 import { ActionBar } from '../../features/actions/ActionBar';
+import { useLedgerExport } from '../../features/finance/exports';
 import { LoadedPage } from '../../features/loading/Loaded';
 import { CaseRow } from '../../features/payments/CaseRow';
 import { SettleCard } from '../../features/payments/SettleCard';
@@ -18,11 +19,14 @@ import type { ScreenProps } from '../../types/screens';
 
 export function WithdrawalDetail({ route }: ScreenProps<'WithdrawalDetail'>): ReactElement {
   const staff = useStaff();
+  const ledgerExport = useLedgerExport();
   const read = useRead('getWithdrawal', { params: { id: route.params.id } });
   return (
     <LoadedPage
       read={read}
-      footer={(withdrawal) => <ActionBar actions={withdrawalActions(withdrawal, staff)} />}
+      footer={(withdrawal) => (
+        <ActionBar actions={[...withdrawalActions(withdrawal, staff), ledgerExport(withdrawal)]} />
+      )}
     >
       {(withdrawal) => (
         <>
