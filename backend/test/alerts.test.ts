@@ -8,6 +8,7 @@ import {
   onlineRider,
   reportPositions,
 } from './support/dispatch';
+import { paymentSteps } from './support/payments';
 import { ok, useWorld } from './support/world';
 
 const world = useWorld();
@@ -124,6 +125,25 @@ describe('A rider on an order', () => {
     }
     expect(await alertsAbout(rider)).toEqual([]);
   });
+});
+
+test("one biller's failures are one row, which shrinks to its last bill", async () => {
+  const { billAfter, act } = paymentSteps(world);
+  const bills = [];
+  for (const billerName of ['Lagoon Power', 'Lagoon Power', 'Kite TV', 'Lagoon Power']) {
+    bills.push(await billAfter(['fail'], { billerName }));
+  }
+  const rows = async (query = '') => (await ok(world.finance.get(`/alerts/groups${query}`))).items;
+  expect(await rows()).toMatchObject([
+    { group: 'Lagoon Power', entityId: null, message: '3 payments to Lagoon Power failed.' },
+    { entityId: bills[2].id, count: 1 },
+  ]);
+  expect((await ok(world.finance.get('/alerts'))).items).toHaveLength(4);
+  expect(await rows('?category=withdrawalRequested')).toEqual([]);
+  expect(await rows('?category=orderUnassigned')).toEqual([]);
+
+  for (const bill of [bills[1], bills[3]]) await ok(act('refund', bill));
+  expect(await rows()).toMatchObject([{ entityId: bills[2].id }, { entityId: bills[0].id }]);
 });
 
 test('a device token belongs to its latest sign-in, and ends with it', async () => {

@@ -153,6 +153,33 @@ test('Back returns to the same search, filters and place, pages down the list', 
   await expect.poll(() => topOf(page, 'SRCH-5')).toBe(before);
 });
 
+test.each([
+  ['patched', 'PTC', ''],
+  ['fetched again', 'FTC', '?q=8015550101'],
+])(
+  'Back keeps the place after 30 orders have arrived, in a list that is %s',
+  async (_, prefix, search) => {
+    await placeOrders(prefix, 55);
+    const page = await app.openAs('opsLead', `/orders${search}`);
+    await text(page, `${prefix}-55`).waitFor();
+    const before = await scrollTo(page, `${prefix}-30`);
+
+    await text(page, `${prefix}-30`).click();
+    await text(page, 'Timeline').waitFor();
+    const lists = [];
+    page.on(
+      'request',
+      (request) => request.url().includes('/api/v1/orders') && lists.push(request.url()),
+    );
+    await placeOrders(`${prefix}N`, 30);
+    await button(page, 'Back').click();
+
+    await button(page, 'New above').waitFor();
+    await expect.poll(() => topOf(page, `${prefix}-30`)).toBe(before);
+    expect(lists.length > 0).toBe(search !== '');
+  },
+);
+
 test('a call that never answers shows a skeleton, then Retry', async () => {
   const order = await placeOrder(standIn);
   const page = await app.openAs('opsLead', '/orders');

@@ -6,6 +6,7 @@ import { fillEveryScreen, type Visits } from '../../mobile/test/support/every-sc
 import { ROOT } from '../../mobile/test/support/stand-in';
 import { button, signIn } from './support/browser';
 import { accessFaults, brokenText, overflows, watchForFaults } from './support/faults';
+import { answerAsNewerServer } from './support/newer-server';
 import { setUpWebApp } from './support/suite';
 
 // The table imports React Native, which Node cannot load, so its addresses are read as text.
@@ -70,3 +71,29 @@ test.each([
   },
   180_000,
 );
+
+test("every screen shows a newer server's statuses and categories plainly", async () => {
+  const page = await app.openAs('superAdmin', '/more');
+  await answerAsNewerServer(page);
+  const showingOne = [];
+  for (const [, name, , path] of screens) {
+    await goTo(page, `/${path.replace(':id', visits[name][1])}`);
+    await page.waitForTimeout(200);
+    await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    const shown = (await page.locator('[dir=auto]:visible').allInnerTexts()).join(' | ');
+    expect.soft(shown, name).not.toMatch(/did not (load|open)|undefined|NaN|somethingNew/);
+    if (/something new/i.test(shown)) showingOne.push(name);
+  }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  expect(showingOne).toEqual(
+    expect.arrayContaining([
+      'Orders',
+      'OrderDetail',
+      'Riders',
+      'Stores',
+      'BillPayments',
+      'Withdrawals',
+      'Staff',
+    ]),
+  );
+}, 180_000);

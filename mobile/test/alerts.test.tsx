@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, setUpApp } from './support/app';
+import { billAfter } from './support/bills';
 import { device } from './support/device';
 import { acceptedOrder, placeOrder } from './support/dispatch';
 import { notificationsModule, systemTray } from './support/notifications';
@@ -95,6 +96,66 @@ test('fifty alerts within a minute leave one summary, which opens the list', asy
   await press('Back');
   systemTray.tap(summary);
   expect(await screen.findByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
+});
+
+test('a steady rush sounds one summary a minute, and a lone alert afterwards shows by itself', async () => {
+  const { raiseLocally } = require('../src/services/push/local-channel');
+  jest.useFakeTimers();
+  const stop = require('../src/features/alerts/notifier').startNotifying('opsLead');
+  async function raise(id: string, thenWaitMs: number) {
+    raiseLocally([{ id, category: 'orderUnassigned', title: 'Order unassigned', message: id }]);
+    await jest.advanceTimersByTimeAsync(thenWaitMs);
+  }
+  try {
+    const soundsByMinute = [];
+    for (let minute = 0; minute < 5; minute++) {
+      systemTray.sounds = 0;
+      for (let each = 0; each < 6; each++) await raise(`${minute}.${each}`, 10_000);
+      soundsByMinute.push(systemTray.sounds);
+    }
+    expect(soundsByMinute).toEqual([4, 1, 1, 1, 1]);
+    expect(systemTray.shown.size).toBe(1);
+
+    await jest.advanceTimersByTimeAsync(120_000);
+    await raise('alone', 0);
+    expect(systemTray.find('alone')).toBeDefined();
+  } finally {
+    stop();
+    jest.useRealTimers();
+  }
+});
+
+test("the bell tries again after a failed read, is on every tab, and a biller's row opens its failed bills", async () => {
+  const bills = [await billAfter(standIn, ['fail']), await billAfter(standIn, ['fail'])];
+  await standIn.control('POST /faults', { path: '/api/v1/alerts/groups', status: 500, times: 2 });
+  await openAs('financeLead');
+  for (const tab of ['Dashboard', 'Finance', 'More']) {
+    await press(tab, 'tab');
+    await screen.findByRole('heading', { name: tab });
+    await screen.findByRole('button', { name: 'Alerts, 1 open' });
+  }
+
+  await press('Alerts, 1 open');
+  await press(/2 payments to Lagoon Power failed/);
+  await waitFor(() =>
+    expect(relay.requests.join(' ')).toMatch(
+      /bill-payments\?(?=\S*status=failed)\S*billerName=Lagoon/,
+    ),
+  );
+  for (const { id } of bills) await standIn.as('financeLead', `POST /bill-payments/${id}/refund`);
+});
+
+test('switches saved by 0.1.0 stay with those who had used the phone, and the next person has their own', async () => {
+  const state = { categories: { orderUnassigned: false }, told: { opsLead: [] } };
+  await AsyncStorage.setItem('push-settings', JSON.stringify({ state, version: 0 }));
+  await openAs('opsLead', 'more/notifications');
+  await screen.findByRole('switch', { name: 'Order unassigned', checked: false });
+  await quit();
+
+  const order = await acceptedOrder(standIn);
+  await waitElevenMinutes();
+  await openAs('superAdmin');
+  await notificationSaying(order.code);
 });
 
 test('a category that is off stays off after a restart, and shows only under the bell', async () => {

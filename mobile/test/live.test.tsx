@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { renderHook, screen, waitFor } from '@testing-library/react-native';
 import { chanceFrom } from '../../sandbox/src/demo/chance';
 import { setUpApp } from './support/app';
 import { onlineRider, placeOrder } from './support/dispatch';
 
-const { standIn, relay } = setUpApp();
-let stopListening: () => void;
-afterEach(() => stopListening());
+const { standIn, relay, openAs } = setUpApp();
+const hangUps: (() => void)[] = [];
+afterEach(() => hangUps.pop()?.());
 
 const paths = { listOrders: 'orders', listRiders: 'riders', listAlertGroups: 'alerts/groups' };
 
@@ -23,7 +23,7 @@ async function showLists(lists: [string, object][]) {
     { wrapper: (props) => <QueryClientProvider client={queryClient} {...props} /> },
   );
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  stopListening = require('../src/api/live').stayLive();
+  hangUps.push(require('../src/api/live').stayLive());
   await waitFor(() => expect(relay.count('GET /api/v1/live')).toBe(1));
   await waitFor(() => expect(result.current.every(({ data }) => data)).toBe(true));
   return result;
@@ -109,4 +109,22 @@ test('after any run of changes, drops and reconnects, a patched list equals a fr
       });
     }
   }
+});
+
+test("an action's slow reply does not undo a colleague's later change", async () => {
+  const { id } = await placeOrder(standIn);
+  await openAs('opsLead', `orders/${id}`);
+  await screen.findByRole('button', { name: 'Accept' });
+  relay.replyDelayMs = 2000;
+  const write = require('../src/api/writes').createWriter();
+  const accepting = write('transitionOrder', { params: { id }, body: { to: 'accepted' } });
+  await waitFor(async () =>
+    expect(await admin(`GET /orders/${id}`)).toHaveProperty('status', 'accepted'),
+  );
+  relay.replyDelayMs = 0;
+  await admin(`POST /orders/${id}/transition`, { to: 'cancelled', reason: 'The shop is shut' });
+
+  await accepting;
+  await sleep(200);
+  expect(await screen.findAllByText(/The shop is shut/)).not.toHaveLength(0);
 });

@@ -30,7 +30,7 @@ type AnyHandler = (context: Context, call: object) => Promise<unknown>;
 
 type Responder = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
 
-/** Every phone asks for these after the same live message, and they differ by role alone. */
+/** Every phone asks for these after the same restart or gap, and they differ by role alone. */
 const crowdedRoutes: RouteSpec[] = [
   routes.listOrders,
   routes.listRiders,

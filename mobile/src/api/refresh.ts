@@ -1,9 +1,9 @@
 import {
+  liveListOf,
   outdates,
   pacedRefresh,
   patchRead,
   routes,
-  watchNameOf,
   type ChangeMessage,
   type HeldRead,
   type Page,
@@ -47,11 +47,11 @@ export function refreshReads(): void {
   cachedQueries().forEach(refresh);
 }
 
-/** After a person's own action. The live channel brings its changes to the reads that it serves. */
-export function refreshUnwatchedReads(): void {
+/** Live lists hear of it anyway. A record is fetched, since the action's reply may be old by now. */
+export function refreshAfterAction(): void {
   const { isPolling } = useConnectivity.getState();
   cachedQueries()
-    .filter((query) => isPolling || !watchNameOf(readOf(query)))
+    .filter((query) => isPolling || !liveListOf(readOf(query).route))
     .forEach(refresh);
 }
 

@@ -10,7 +10,7 @@ import { queryClient } from './cache';
 import { call } from './client';
 import { failureOf } from './failure';
 import { intentOf } from './intents';
-import { refreshReads, refreshUnwatchedReads } from './refresh';
+import { refreshAfterAction, refreshReads } from './refresh';
 
 export type Write = <Name extends RouteName>(
   name: Name,
@@ -56,7 +56,7 @@ export function createWriter(onMovedOn?: () => void): Write {
         queryClient.setQueryData([read, { params: { id } }], record);
       }
       intent.fulfil();
-      refreshUnwatchedReads();
+      refreshAfterAction();
       return record as RouteReply<Name>;
     } catch (error) {
       refreshReads();
