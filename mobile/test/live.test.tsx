@@ -3,13 +3,19 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook, screen, waitFor } from '@testing-library/react-native';
 import { chanceFrom } from '../../sandbox/src/demo/chance';
 import { setUpApp } from './support/app';
+import { billAfter } from './support/bills';
 import { onlineRider, placeOrder } from './support/dispatch';
 
 const { standIn, relay, openAs } = setUpApp();
 const hangUps: (() => void)[] = [];
 afterEach(() => hangUps.pop()?.());
 
-const paths = { listOrders: 'orders', listRiders: 'riders', listAlertGroups: 'alerts/groups' };
+const paths = {
+  listOrders: 'orders',
+  listRiders: 'riders',
+  listBillPayments: 'bill-payments',
+  listAlertGroups: 'alerts/groups',
+};
 
 /** The app's own cache and connection, with these lists in sight and no screen around them. */
 async function showLists(lists: [string, object][]) {
@@ -49,6 +55,8 @@ test('after any run of changes, drops and reconnects, a patched list equals a fr
     ['listOrders', { q: 'FD-107' }],
     ['listRiders', { online: true }],
     ['listRiders', { status: 'suspended' }],
+    ['listBillPayments', { status: 'failed,refunded', category: 'tv' }],
+    ['listBillPayments', { attention: true }],
     ['listAlertGroups', {}],
   ];
   const shown = await showLists(lists);
@@ -56,7 +64,11 @@ test('after any run of changes, drops and reconnects, a patched list equals a fr
   // A few orders get most of the steps, so that they go all the way.
   const order = () => `/orders/${pick(happens(0.6) ? orders.slice(17, 23) : orders).id}`;
   const step = (to: string) => () => admin(`POST ${order()}/transition`, { to, reason: 'Asked' });
+  const bills = [await billAfter(standIn, ['fail'], { category: 'tv' })];
   const changes = [
+    async () =>
+      bills.push(await billAfter(standIn, ['fail'], { category: pick(['tv', 'water'] as const) })),
+    () => admin(`POST /bill-payments/${bills.shift()?.id}/${pick(['retry', 'refund'])}`),
     async () => orders.push(await newOrder()),
     ...['accepted', 'accepted', 'accepted', 'pickedUp', 'completed', 'cancelled'].map(step),
     ...riders.slice(0, 2).map(

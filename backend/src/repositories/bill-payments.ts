@@ -2,6 +2,7 @@ import type {
   BillCategory,
   BillPaymentDetail,
   BillStatus,
+  ChangedRows,
   DaySpan,
   Instant,
 } from '@delivery-ops/domain';
@@ -23,7 +24,7 @@ const { searchText: _searchText, attemptRefs: _refs, ...listedColumns } = getTab
 export const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
 const isFailed = isOneOf(bills.status, ['failed']);
 
-interface BillSearch extends PageWindow, TextSearch, Partial<DaySpan> {
+interface BillSearch extends ChangedRows, PageWindow, TextSearch, Partial<DaySpan> {
   category?: BillCategory;
   statuses?: BillStatus[];
   billerName?: string;
@@ -35,6 +36,7 @@ export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
     ? oldestFirst(bills.waitingSince, bills.seq)
     : newestFirst(bills.createdAt, bills.seq);
   const filters = and(
+    slots.ids && isAnyOf(bills.id, slots.ids),
     slots.category && eq(bills.category, slots.category),
     slots.statuses && isAnyOf(bills.status, slots.statuses),
     slots.billerName && eq(bills.billerName, slots.billerName),

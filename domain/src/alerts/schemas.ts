@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { entityType } from '../audit/schemas';
 import { instant } from '../fields';
+import { rowSequence } from '../live/lists';
 
 export const alertCategories = [
   'orderUnassigned',
@@ -37,6 +38,6 @@ export const alertGroup = staffAlert.extend({
   group: z.string().nullable().describe('What its alerts have in common, such as a biller'),
   count: z.int(),
   raisedAt: instant.describe('Of its newest alert'),
-  seq: z.int().describe('Breaks ties in `raisedAt`'),
+  seq: rowSequence,
 });
 export type AlertGroup = z.infer<typeof alertGroup>;

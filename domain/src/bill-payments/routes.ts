@@ -10,6 +10,7 @@ import {
   searchText,
 } from '../fields';
 import { periodQuery } from '../finance/routes';
+import { rowSequence } from '../live/lists';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
 import {
@@ -55,7 +56,7 @@ export const billPaymentRoutes = {
     path: '/bill-payments',
     summary: 'Bill payments, newest first',
     query: billFilter,
-    output: pageOf(billPayment),
+    output: pageOf(billPayment.extend({ seq: rowSequence })),
   },
   getBillAttention: {
     ...read,

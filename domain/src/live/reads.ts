@@ -1,4 +1,5 @@
 import { liveAlertGroups } from '../alerts/live';
+import { liveBills } from '../bill-payments/live';
 import { liveOrders } from '../orders/live';
 import { liveRiders } from '../riders/live';
 import type { RouteName } from '../routes';
@@ -10,12 +11,19 @@ import type { AnyLiveList } from './lists';
 /** The lists that are sent their changed rows. */
 const lists: Partial<Record<RouteName, unknown>> = {
   listAlertGroups: liveAlertGroups,
+  listBillPayments: liveBills,
   listOrders: liveOrders,
   listRiders: liveRiders,
 };
 
 /** The small reads that are sent whole whenever they are outdated. */
-const wholeReads: RouteName[] = ['getDashboard', 'getOrder', 'getRider', 'getBillPayment'];
+const wholeReads: RouteName[] = [
+  'getDashboard',
+  'getOrder',
+  'getRider',
+  'getBillPayment',
+  'getBillAttention',
+];
 
 export function liveListOf(route: RouteName): AnyLiveList | undefined {
   return lists[route] as AnyLiveList | undefined;

@@ -81,7 +81,7 @@ export const sessionRoutes = {
     method: 'GET',
     path: '/live',
     access: 'overview.read',
-    summary: 'A WebSocket that says what has changed. Also takes the subprotocol bearer.<token>',
+    summary: 'A WebSocket that carries changes. Also takes the subprotocol bearer.<token>',
     output: liveMessage,
     repliesWith: 'socket',
   },

@@ -3,7 +3,9 @@ import {
   type BillFilter,
   type BillPayment,
   type BillPaymentDetail,
+  type ChangedRows,
   type Instant,
+  type ListedRow,
   type Page,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
@@ -17,14 +19,15 @@ type Bill = BillRow & BillPaymentDetail;
 
 export function listBills(
   { database, clock, settings }: Context,
-  filter: BillFilter,
+  filter: BillFilter & ChangedRows,
   createdIn = filter.date ? spanOfDay(filter.date, settings.timeZone) : undefined,
-): Promise<Page<BillPayment>> {
+): Promise<Page<BillPayment & ListedRow>> {
   return readPage(filter, 'sortedBy', async (window) => {
     const rows = await searchBills(database.db, {
       ...window,
       ...textSearchOf(filter.q),
       ...createdIn,
+      ids: filter.ids,
       category: filter.category,
       statuses: filter.status,
       billerName: filter.billerName,

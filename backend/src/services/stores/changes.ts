@@ -62,5 +62,7 @@ export async function saveChanges(
     history: [...before.history, ...entries].slice(-HISTORY_LENGTH),
     bankChangedAt: replacesAccount ? write.now : undefined,
   });
+  // Its orders show the name.
+  if (after.name !== before.name) write.notifyStaff('orders', { topic: 'orders' });
   return emitStoreChanged(write, row);
 }

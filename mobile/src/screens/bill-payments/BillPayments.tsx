@@ -1,3 +1,4 @@
+import { type BillPayment } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useList } from '../../api/reads';
@@ -28,7 +29,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
   const filters = knownBillFilters(route.params ?? {});
   const query = billQuery(filters);
   const bills = useList('listBillPayments', { query }, query.attention ? agePolling : {});
-  const selection = useSelection(bills, ({ status }) => status === 'failed');
+  const selection = useSelection<BillPayment>(bills, ({ status }) => status === 'failed');
   const exporting = useToastedSend();
 
   const filterCount = Object.values(filters).filter(Boolean).length;
