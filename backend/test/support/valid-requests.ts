@@ -75,6 +75,10 @@ export function validRequests(world) {
     const { id, version } = await record;
     return { id, version };
   };
+  const bulkRun = async () => {
+    const { id } = await send(routeNamed('actOnBillPayments'));
+    return { id, runId: id };
+  };
   const tokens = () => world.signIn('ops@example.test');
   let shop;
 
@@ -140,7 +144,13 @@ export function validRequests(world) {
     checkBillPayment: () => idOf(billAfter(['hold'])),
     revealBillToken: () => idOf(billAfter(['deliver'])),
     approveWithdrawals: fieldsByResource.withdrawals,
+    sendBillToken: () => idOf(billAfter(['deliver'])),
     actOnBillPayments: fieldsByResource['bill-payments'],
+    getBulkRunResults: bulkRun,
+    getBulkRunTally: bulkRun,
+    stopBulkRun: bulkRun,
+    pauseBiller: () => ({ billerName: randomUUID() }),
+    resumeBiller: () => send(routeNamed('pauseBiller')),
     async settlePaymentAttempt() {
       const [{ ref }] = (await billAfter(['hold'])).attemptLog;
       await db.execute(`delete from sandbox.operations where ref = '${ref}'`);
