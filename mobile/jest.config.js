@@ -14,7 +14,7 @@ const project = (platform) => {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom|gifted-charts-core|nativewind|supercluster|kdbush))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|gifted-charts-core|nativewind|supercluster|kdbush))',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     // Their Node builds, so that calls really reach the stand-in.

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { press, setUpApp } from './support/app';
-import { assignedOrder, onlineRider } from './support/dispatch';
+import { acceptedOrder, assignedOrder, onlineRider } from './support/dispatch';
 
 const { standIn, openAs } = setUpApp();
 
@@ -57,6 +57,23 @@ test('a marker is drawn anew when two silent minutes pass, and opens its rider',
 
   fireEvent.press(grey);
   await screen.findByText('No active orders');
+});
+
+test("an order assigned from Dispatch is on its rider's round on the map", async () => {
+  await standIn.control('POST /clock', { advanceSeconds: 301 });
+  await onlineRider(standIn, { name: 'Efe Ojo' });
+  const { code } = await acceptedOrder(standIn);
+  Constants.expoConfig.extra.mapsKeyed = { ios: true, android: true };
+  await openAs('opsLead', 'dispatch');
+  await screen.findByText('Efe Ojo · idle, 1.0 km');
+  await press('Assign 1');
+  await press('Assign');
+  await screen.findByText('No order is waiting');
+
+  await press('Riders', 'tab');
+  await press('Live map');
+  fireEvent.press(await screen.findByLabelText('Efe Ojo: Busy'));
+  await screen.findByLabelText(`Stop 2: Drop-off of ${code}`);
 });
 
 test('of 2,000 markers, few are drawn: groups from afar, and those in view from near', () => {
