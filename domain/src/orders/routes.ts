@@ -264,7 +264,3 @@ export const orderRoutes = {
     output: orderDetail,
   },
 } as const satisfies RouteTable;
-
-export * from './bookings';
-export * from './customer-name';
-export * from './timing';
