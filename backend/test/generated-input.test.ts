@@ -27,6 +27,9 @@ beforeAll(async () => {
     await execute(`create trigger note_write after insert or update or delete on ${tablename}
       for each row execute function note_write()`);
   }
+  // The one thing that a refusal may write.
+  await execute(`create or replace trigger note_write after insert or update on order_notes
+    for each row when (new.kind <> 'refusedReport') execute function note_write()`);
 });
 
 async function lastWrite() {
