@@ -1,6 +1,7 @@
 import { sql, type Placeholder, type Query, type SQL } from 'drizzle-orm';
 import { digestOf } from '../core/secrets';
 import type { Db } from './database';
+import { withRowMapper } from './row-mapper';
 
 /** Drizzle takes a placeholder wherever it takes SQL, though its types say so only in places. */
 export type Slot = Placeholder & SQL;
@@ -32,7 +33,7 @@ export function preparedQuery<Values extends object, Result>(
     const slots = Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)]));
     const query = build(db, slots as Slots<Values>);
     const isUnnamed = replanWith !== undefined && replanWith in slots;
-    return query.prepare(isUnnamed ? '' : digestOf(query.toSQL().sql));
+    return withRowMapper(query.prepare(isUnnamed ? '' : digestOf(query.toSQL().sql)));
   }
 
   return (db, values) => {

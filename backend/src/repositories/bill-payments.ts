@@ -19,7 +19,13 @@ import { staffNameOf } from './staff';
 
 export type BillRow = typeof bills.$inferSelect;
 
-const { searchText: _searchText, attemptRefs: _refs, ...listedColumns } = getTableColumns(bills);
+const {
+  searchText: _searchText,
+  attemptRefs: _refs,
+  refStem: _refStem,
+  recomputeAt: _recomputeAt,
+  ...listedColumns
+} = getTableColumns(bills);
 
 export const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
 const isFailed = isOneOf(bills.status, ['failed']);
@@ -46,7 +52,7 @@ export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
   );
   const { where, orderBy } = searchedList(bills, filters, sort, slots);
   return db
-    .select(listedColumns)
+    .select({ ...listedColumns, sortedBy: sql`${sort.time}`.mapWith(bills.createdAt) })
     .from(bills)
     .where(where)
     .orderBy(...orderBy)

@@ -4,7 +4,6 @@ import {
   type BillPayment,
   type BillPaymentDetail,
   type ChangedRows,
-  type Instant,
   type ListedRow,
   type Page,
 } from '@delivery-ops/domain';
@@ -22,8 +21,8 @@ export function listBills(
   filter: BillFilter & ChangedRows,
   createdIn = filter.date ? spanOfDay(filter.date, settings.timeZone) : undefined,
 ): Promise<Page<BillPayment & ListedRow>> {
-  return readPage(filter, 'sortedBy', async (window) => {
-    const rows = await searchBills(database.db, {
+  return readPage(filter, 'sortedBy', (window) =>
+    searchBills(database.db, {
       ...window,
       ...textSearchOf(filter.q),
       ...createdIn,
@@ -32,11 +31,8 @@ export function listBills(
       statuses: filter.status,
       billerName: filter.billerName,
       attentionBy: filter.attention ? clock.now() : undefined,
-    });
-    const sortTime = (row: (typeof rows)[number]): Instant =>
-      (filter.attention && row.waitingSince) || row.createdAt;
-    return rows.map((row) => Object.assign(row, { sortedBy: sortTime(row) }));
-  });
+    }),
+  );
 }
 
 export async function readBill(db: Db, id: string): Promise<Bill> {
