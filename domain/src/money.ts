@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
+import { visibleText } from './pasted-text';
 
 /** A decimal string with two decimals, such as `"120.00"`. Never a JavaScript number. */
 export type Money = string;
@@ -72,7 +73,7 @@ export function typedAmount(currency: string): z.ZodType<Money, string> {
   return z
     .string()
     .overwrite((typed) => {
-      const figure = typed
+      const figure = visibleText(typed)
         .toUpperCase()
         .replace(currency, '')
         .replace(currencySigns[currency] ?? '', '')

@@ -149,7 +149,15 @@ test.each([
 
 test('an amount is read as people type it, and refused when it could mean two things', () => {
   const read = (typed) => typedAmount('NGN').safeParse(typed).data;
-  for (const typed of ['50000', '50,000', ' 50 000 ', '₦50,000.00', 'ngn 50000,0', '50.000,00']) {
+  for (const typed of [
+    '50000',
+    '50,000',
+    ' 50 000 ',
+    '\u202a50\u00a0000\u202c',
+    '₦50,000.00',
+    'ngn 50000,0',
+    '50.000,00',
+  ]) {
     expect(read(typed), typed).toBe('50000.00');
   }
   expect(['1,50,000', '12,5', '0'].map(read)).toEqual(['150000.00', '12.50', '0.00']);
