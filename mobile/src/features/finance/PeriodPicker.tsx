@@ -15,7 +15,9 @@ export function monthUpTo(day: BusinessDay): Period {
 }
 
 export function namePeriod({ from, to }: Period): string {
-  return [...new Set([from, to])].map((day) => formatDay(day, 'd MMM yyyy')).join(' to ');
+  const last = formatDay(to, 'd MMM yyyy');
+  if (from === to) return last;
+  return `${formatDay(from, from >= monthUpTo(to).from ? 'd' : 'd MMM yyyy')} to ${last}`;
 }
 
 function usualPeriods(today: BusinessDay): (Period & { label: string })[] {
