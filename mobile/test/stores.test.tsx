@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, ScrollView, TextInput } from 'react-native';
@@ -103,6 +103,10 @@ test("an editor is told of overlapping hours, and before replacing someone else'
   await press('Edit');
   fireEvent.changeText(await screen.findByLabelText('Commission %'), '18');
   await standIn.as('superAdmin', 'PATCH /stores/suya', { commissionPct: 20, name: 'Suya Court' });
+  // A form shows no sign of a live update, so there is nothing to wait for.
+  await act(() =>
+    require('../src/api/cache').queryClient.refetchQueries({ queryKey: ['getStore'] }),
+  );
 
   await press('Add hours');
   fireEvent.press(screen.getAllByRole('checkbox', { name: 'Mon' })[1]);
