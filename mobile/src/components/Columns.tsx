@@ -11,14 +11,21 @@ function needsRow(child: ReactNode): boolean {
   return isValidElement<{ value?: string }>(child) && TOO_WIDE.test(child.props.value ?? '');
 }
 
-/** Two equal columns, or one for large text. An odd last child takes the whole row, as does one with a wide `value`. */
-export function Columns({ children }: { children: ReactNode }): ReactElement {
+const widths = { 2: 'grow basis-2/5', 4: 'grow basis-1/5' };
+
+interface Props {
+  count?: keyof typeof widths;
+  children: ReactNode;
+}
+
+/** Equal columns, or one for large text. A child with a wide `value` takes a whole row. */
+export function Columns({ count = 2, children }: Props): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-3">
       {Children.map(
         children,
         (child) =>
-          child && <View className={needsRow(child) ? 'w-full' : 'grow basis-2/5'}>{child}</View>,
+          child && <View className={needsRow(child) ? 'w-full' : widths[count]}>{child}</View>,
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { textSize } from '../theme/text-scale';
 import { fontFamilies } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
 import type { Choice } from './FilterPills';
@@ -65,8 +66,8 @@ export function Picker<Value>({
         shadowRadius: undefined,
         elevation: 0,
       }}
-      placeholderStyle={{ fontSize: 13, color: colors.secondary }}
-      selectedTextStyle={{ fontSize: 13, color: isSet ? tones.brand.ink : colors.ink }}
+      placeholderStyle={{ ...textSize(13), color: colors.secondary }}
+      selectedTextStyle={{ ...textSize(13), color: isSet ? tones.brand.ink : colors.ink }}
       // The library gives its own touchables no role, so the text inside them carries it.
       selectedTextProps={{
         role: 'button',

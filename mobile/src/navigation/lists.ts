@@ -8,12 +8,14 @@ export type Companion = { hint: string } | { screen: ScreenName };
 export const lists: Partial<Record<ScreenName, Companion>> = {
   Alerts: { hint: 'Choose an alert' },
   Orders: { hint: 'Choose an order' },
+  Dispatch: { screen: 'RidersMap' },
   Riders: { screen: 'RidersMap' },
   Stores: { hint: 'Choose a store' },
   BillPayments: { hint: 'Choose a bill' },
   PaymentCases: { hint: 'Choose a case' },
   Statements: { hint: 'Choose a file' },
   Withdrawals: { hint: 'Choose a withdrawal' },
+  More: { hint: 'Choose from the menu' },
   Staff: { hint: 'Choose a colleague' },
   AuditEntries: { hint: 'Choose an entry' },
 };

@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Figure } from '../../components/Figure';
 import { IconSquare, type Look } from '../../components/Icon';
+import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
 import { useStaff } from '../../store/session';
 import type { Tone } from '../../theme/tokens';
@@ -105,7 +106,7 @@ export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactEleme
   const days = [...splitByDay(metrics)].map(([date, rows]) => ({ date, rows, ...totalsOf(rows) }));
 
   return (
-    <>
+    <SideBySide>
       <MetricCard
         title={GROSS_TITLE}
         headline={formatMoney(totals.grossValue, currency)}
@@ -151,6 +152,6 @@ export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactEleme
           />
         </MetricCard>
       ))}
-    </>
+    </SideBySide>
   );
 }

@@ -4,6 +4,7 @@ import { Columns } from '../../components/Columns';
 import { CountTile } from '../../components/CountTile';
 import { useNavigator } from '../../services/navigation';
 import { useStaff } from '../../store/session';
+import { useIsWide } from '../../theme/use-is-wide';
 import { tiles, type TileCounts } from './tiles';
 
 const tileNames = Object.keys(tiles) as (keyof TileCounts)[];
@@ -12,8 +13,9 @@ const tileNames = Object.keys(tiles) as (keyof TileCounts)[];
 export function TileGrid({ counts }: { counts: TileCounts }): ReactElement {
   const navigator = useNavigator();
   const { role } = useStaff();
+  const isWide = useIsWide();
   return (
-    <Columns>
+    <Columns count={isWide ? 4 : 2}>
       {tileNames.map((name) => {
         const { needs, opens, label, icon, tone } = tiles[name];
         const figure = counts[name];
