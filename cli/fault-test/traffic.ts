@@ -35,7 +35,26 @@ export async function prepareTraffic({ provider, query }, { platform, staff }) {
       'payments are reconciled',
       async () => (await staff('POST', '/reconciliations', {})).done,
     );
+    await clearTheWay();
     return records.map(({ body }) => body.id);
+  }
+
+  /** Left alone, what a restore leaves open would block all later payouts and assignments. */
+  async function clearTheWay() {
+    const cases = await query(
+      "select id, entity_id from payment_cases where entity_type = 'withdrawal' and closed_at is null",
+    );
+    for (const { id, entity_id } of cases) {
+      const closing = { outcome: 'recovered', note: 'Approved before the restore' };
+      if (await staff('POST', `/payment-cases/${id}/close`, closing))
+        acknowledged.staffActions.push(entity_id);
+    }
+    for (const [from, to] of Object.entries({ assigned: 'pickedUp', pickedUp: 'completed' })) {
+      for (const { id } of await query(`select id from orders where status = '${from}'`)) {
+        if (await platform('POST', `/platform/orders/${id}/transition`, { to }))
+          acknowledged.steps.push(id);
+      }
+    }
   }
 
   async function act(kind, id, action, body = {}) {
