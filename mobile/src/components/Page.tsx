@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { createContext, use, useEffect, useState } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { usePalette } from '../theme/use-palette';
-import { FieldErrors } from './FieldErrors';
 import { useScrollToField } from './use-scroll-to-field';
+import { WrongFieldNotice } from './WrongFieldNotice';
 
 /** Spins for a pull only: a live refresh must not push the content down. */
 export function usePullToRefresh(
@@ -55,7 +55,7 @@ interface Props {
 export function Page({ footer, onRefresh, children }: Props): ReactElement {
   return (
     <View className="flex-1">
-      <FieldErrors>
+      <WrongFieldNotice>
         <ScrollView
           {...useScrollToField()}
           tabIndex={0}
@@ -66,7 +66,7 @@ export function Page({ footer, onRefresh, children }: Props): ReactElement {
         >
           {children}
         </ScrollView>
-      </FieldErrors>
+      </WrongFieldNotice>
       {footer}
     </View>
   );

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { textSize } from '../theme/text-scale';
-import { useReportError } from './FieldErrors';
 import { Text, useInk } from './Text';
+import { useReportError } from './WrongFieldNotice';
 
 interface Labelling {
   label: string;

@@ -12,12 +12,12 @@ import {
 import { View } from 'react-native';
 import { Notice } from './Notice';
 
-interface FieldError {
+interface WrongField {
   id: string;
   message: string;
 }
 
-const Reporting = createContext<Dispatch<SetStateAction<FieldError[]>> | undefined>(undefined);
+const Reporting = createContext<Dispatch<SetStateAction<WrongField[]>> | undefined>(undefined);
 
 export function useReportError(label: string, error: string | undefined): void {
   const id = useId();
@@ -30,8 +30,8 @@ export function useReportError(label: string, error: string | undefined): void {
 }
 
 /** Names the first wrong field under scrolling content, where the field may be out of sight. */
-export function FieldErrors({ children }: { children: ReactNode }): ReactElement {
-  const [[first, ...others], report] = useState<FieldError[]>([]);
+export function WrongFieldNotice({ children }: { children: ReactNode }): ReactElement {
+  const [[first, ...others], report] = useState<WrongField[]>([]);
   const more = others.length > 0 ? ` (and ${others.length} more)` : '';
   return (
     <Reporting value={report}>
