@@ -24,12 +24,16 @@ async function finished({ id }) {
 async function failedBills(name, count) {
   const { id, attemptLog } = await billAfter(['fail']);
   const [{ ref }] = attemptLog;
-  const copy = (table, where, ...keys) =>
-    query(`
-      insert into ${table} select copy.* from ${table} original, generate_series(1, ${count}) n,
-        json_populate_record(original, json_build_object(
-          ${keys.map((key) => `'${key}', '${name}-' || n`).join()})) copy
-      where original.${where}`);
+  async function copy(table, where, ...keys) {
+    const columns = await query(`
+      select column_name from information_schema.columns
+      where table_name = '${table}' and is_generated = 'NEVER' and column_name <> 'seq'`);
+    const names = columns.map((column) => column.column_name);
+    const values = names.map((column) => (keys.includes(column) ? `'${name}-' || n` : column));
+    await query(`
+      insert into ${table} (${names}) select ${values}
+      from ${table}, generate_series(1, ${count}) n where ${where}`);
+  }
   await copy('bill_payments', `id = '${id}'`, 'id');
   await copy('payment_attempts', `ref = '${ref}'`, 'ref', 'entity_id');
   await copy('payment_observations', `ref = '${ref}'`, 'ref');

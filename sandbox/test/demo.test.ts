@@ -93,6 +93,7 @@ test('there are bills in every state, and the provider knows each attempt', asyn
   expect(await count('(select distinct status from bill_payments) s')).toBe(4);
   expect(await count("bill_payments where status = 'failed' and attempts = 3")).toBe(1);
   expect(await finance('reconcilePayments', { body: {} })).toMatchObject({ mismatches: 0 });
+  expect((await finance('getFloat', {})).amount).toMatch(/^\d+\.\d\d$/);
   const { items } = await finance('listBillPayments', { query: { attention: true } });
   expect(items.filter((bill) => bill.status === 'pending')).toHaveLength(1);
   expect(items.filter((bill) => bill.hasOpenCase)).toHaveLength(1);

@@ -118,14 +118,17 @@ export const findRecentRuns = preparedQuery(
       .limit(slots.limit),
 );
 
-const endedAs = (status: BillStatus) => sql`${items.ok} and ${isOneOf(bills.status, [status])}`;
+const endedAs = (...statuses: BillStatus[]) =>
+  and(items.ok, isOneOf(runs.action, ['retry']), isOneOf(bills.status, statuses));
+/** A later refund does not change that the retry failed. */
+const hasFailedAgain = endedAs('failed', 'refunded');
 
 export const tallyRun = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...progress,
       delivered: countWhere(endedAs('success')),
-      failedAgain: countWhere(endedAs('failed')),
+      failedAgain: countWhere(hasFailedAgain),
       pending: countWhere(endedAs('pending')),
     })
     .from(runs)
@@ -146,8 +149,9 @@ export const findUnresolvedItems = preparedQuery(
         reason: bills.reason,
       })
       .from(items)
+      .innerJoin(runs, eq(runs.id, items.runId))
       .leftJoin(bills, eq(bills.id, items.billId))
-      .where(and(eq(items.runId, slots.id), or(not(items.ok), endedAs('failed'))))
+      .where(and(eq(items.runId, slots.id), or(not(items.ok), hasFailedAgain)))
       .orderBy(items.ok, items.place)
       .limit(slots.limit),
 );

@@ -22,6 +22,7 @@ export function ToDo({ isCalm }: { isCalm: boolean }): ReactElement {
   const money = useMoneyFormat();
   const bills = useRead('getBillAttention', {}, agePolling);
   const withdrawals = useRead('getPendingWithdrawalTotal', {});
+  const refunds = useRead('getRefundsDueTotal', {}, agePolling);
 
   const tasks: Task[] = [
     {
@@ -48,6 +49,14 @@ export function ToDo({ isCalm }: { isCalm: boolean }): ReactElement {
       remark: 'requested',
       open: () => navigate('Withdrawals'),
     },
+    {
+      icon: 'return-down-back-outline',
+      tone: 'amber',
+      waiting: refunds.data,
+      label: (count) => `Follow up ${counted(count, 'order refund')}`,
+      remark: 'due',
+      open: () => navigate('RefundsDue'),
+    },
   ];
   const rows = tasks.flatMap(({ waiting, label, remark, open, ...mark }) =>
     waiting?.count ? (
@@ -63,7 +72,7 @@ export function ToDo({ isCalm }: { isCalm: boolean }): ReactElement {
     ),
   );
 
-  const doubtful = [bills, withdrawals].find(({ data, error }) => !data || error);
+  const doubtful = [bills, withdrawals, refunds].find(({ data, error }) => !data || error);
   return (
     <>
       <RowGroup caption="To do">

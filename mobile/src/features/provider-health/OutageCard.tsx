@@ -20,7 +20,7 @@ export function OutageCard({ outage }: { outage: ProviderOutage }): ReactElement
     <RecordCard
       mark={{ icon: 'cloud-offline-outline', tone: 'red' }}
       title="Provider not answering"
-      subtitle={`Since ${formatMoment(since)}. What waits goes out by itself when it is back.`}
+      subtitle={`Began: ${formatMoment(since)}. What waits is sent when it is back.`}
       status={{ label: lasted, icon: 'time-outline', tone: 'red' }}
       onPress={() => navigator.navigate('BillPayments', { status: 'pending' })}
     >
