@@ -279,6 +279,9 @@ describe('a provider that changes its word', () => {
     await ok(close((await read(bill.id)).cases[0], 'corrected'));
     await world.advance(0);
     expect((await read(bill.id)).status).toBe('success');
+    // That delivery went against the correction, and not against the reversal that now follows it.
+    await providerSays(bill.attemptLog[0], 'reversed');
+    expect(await causesOf(bill)).toEqual(['failedAfterDelivery']);
   });
 
   test('nothing is refunded while the provider shows a delivery that it had reversed', async () => {
@@ -354,7 +357,9 @@ describe('a provider that changes its word', () => {
     const cases = await ok(world.finance.get('/payment-cases'));
     expect(cases.items[0]).toMatchObject({ cause: 'unknownOperation', amount: '9.00' });
     expect((await ok(world.finance.post('/reconciliations'))).corrected).toBe(0);
-    expect((await ok(world.finance.get('/audit?entityType=reconciliation'))).items).toMatchObject([
+    expect(
+      (await ok(world.finance.get('/audit?entityType=reconciliation&limit=1'))).items,
+    ).toMatchObject([
       { action: 'reconciliation.run', detail: expect.stringContaining('0 corrected') },
     ]);
     expect(await ok(world.finance.get('/payment-cases'))).toEqual(cases);

@@ -60,6 +60,7 @@ export function attemptRules(attempt, record, cases, { deniedDelivery, changedAm
     forgottenByProvider: false,
     deliveredAfterReversal: false,
   };
+  const unfounded = cases.map(({ cause }) => cause).filter((cause) => isFounded[cause] === false);
   return {
     "it ends as the provider's record, but a delivery stands until it is corrected": denial
       ? afterDenial.includes(state)
@@ -67,8 +68,6 @@ export function attemptRules(attempt, record, cases, { deniedDelivery, changedAm
     'another amount has a case for the difference':
       gap === 0n || [gap, -gap].includes(cents(caseOf('amountDiffers')?.amount ?? '0')),
     'its token is kept': attempt.token === (record?.token ?? null),
-    'the provider is accused only of what it did': cases.every(
-      ({ cause }) => isFounded[cause] ?? true,
-    ),
+    [`no case is unfounded: ${unfounded.join()}`]: unfounded.length === 0,
   };
 }

@@ -249,7 +249,10 @@ function disputesOver(
   if (state === 'delivered' && observations.some(isDenial)) {
     dispute('failedAfterDelivery', `calls ${payment} failed after it was delivered`);
   }
-  if (state === 'reversed' && observations.some(isDeliveredAgain)) {
+  const reversedAt = earliest(
+    observations.map((told) => told.source === 'provider' && told.state === 'reversed' && told.at),
+  );
+  if (reversedAt && observations.some((told) => isDeliveredAgain(told) && told.at >= reversedAt)) {
     dispute('deliveredAfterReversal', `calls ${payment} delivered after it was reversed`);
   }
   return cases;
