@@ -189,6 +189,17 @@ test('an order is held until shortly before its rider must leave, and 8 minutes 
   expect([9, 14, 40].map(heldFor)).toEqual([[], [4], [8]]);
 });
 
+test('in a large fleet, an order finds the nearest rider, or the one far off who can take it', () => {
+  const fleet = Array.from({ length: 600 }, (_, index) =>
+    rider(`r${index}`, at(-0.1 - Math.abs(index - 333) / 50), { verticals: ['food'] }),
+  );
+  const orders = [order('food'), order('errand', { vertical: 'errand' })];
+  expect(pairs(plan(orders, [...fleet, rider('far', at(9))]))).toEqual({
+    food: 'r333',
+    errand: 'far',
+  });
+});
+
 describe('a booking', () => {
   const riders = [rider('near', at(0.2)), rider('reserved', at(3))];
   const reserved = (minutes) => booking('b', minutes, { reservedRiderId: 'reserved' });

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { press, setUpApp } from './support/app';
 import { acceptedOrder, assignedOrder, onlineRider } from './support/dispatch';
 
-const { standIn, openAs } = setUpApp();
+const { standIn, openAs, quit } = setUpApp();
 
 test('a suspension keeps active orders, and is undone from its audit entry', async () => {
   const rider = await onlineRider(standIn, { name: 'Musa Danjuma' });
@@ -70,8 +70,8 @@ test("an order assigned from Dispatch is on its rider's round on the map", async
   await press('Assign');
   await screen.findByText('No order is waiting');
 
-  await press('Riders', 'tab');
-  await press('Live map');
+  await quit();
+  await openAs('superAdmin', 'riders/map');
   fireEvent.press(await screen.findByLabelText('Efe Ojo: Busy'));
   await screen.findByLabelText(`Stop 2: Drop-off of ${code}`);
 });

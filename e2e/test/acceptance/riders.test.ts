@@ -37,7 +37,7 @@ test('11. Stale rider position', async () => {
   });
 
   await marker.press('Enter');
-  await button(page, new RegExp(order.code)).click();
+  await button(page.getByRole('dialog'), new RegExp(order.code)).click();
   await text(page, 'Timeline').waitFor();
 });
 

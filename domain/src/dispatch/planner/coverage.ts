@@ -37,11 +37,12 @@ export function coverageOf(
   const soonness = (time: number): number => Math.exp(-time / FADING_WAIT_MINUTES);
 
   const demand = ordersAnHour(recent, now);
+  const riders = workloads.map(({ free }) => ({ place: free.place, share: soonness(free.time) }));
   const stores = recent.map(({ pickup }) => {
     const place = pointOf(pickup);
     // From half a rider, so that the first to come near is not worth everything.
-    const ridersNear = workloads.reduce(
-      (sum, { free }) => sum + nearness(free.place, place) * soonness(free.time),
+    const ridersNear = riders.reduce(
+      (sum, rider) => sum + nearness(rider.place, place) * rider.share,
       0.5,
     );
     const spared = Math.min(MOST_MINUTES_SPARED, (MINUTES_SPARED * demand) / ridersNear);

@@ -2,7 +2,7 @@ import { MAX_ACTIVE_ORDERS } from '../../riders/rules';
 import { arrivalFor, costOf, mayTake, RIDER_MINUTE } from './cost';
 import type { Coverage } from './coverage';
 import { lowest } from './lists';
-import { kmBetween, type Point } from './points';
+import { kmBetween, nearestAmong, type Point } from './points';
 import { bestRound, type Waypoint } from './round';
 import type { Job, Workload } from './workloads';
 
@@ -11,6 +11,8 @@ interface Draft {
   workload: Workload;
   added: Job[];
   cost: number;
+  /** What adding a job, or dropping one of those, changes the cost by. Filled as it is asked. */
+  toggles: Map<Job, number>;
   hasRoom: boolean;
   /** Where they come free, with and without those jobs, and what that is worth. */
   free: Outlook;
@@ -24,6 +26,8 @@ interface Draft {
 type Outlook = Waypoint & { worth: number };
 type Move = [draft: Draft, added: Job[]][];
 
+/** A job looks beyond so many of the nearest riders only if none of them can take it. */
+const NEIGHBOURS = 250;
 /** Of each kind of promising rider, so many are costed exactly for a job. */
 const SHORTLIST = 6;
 const MOST_PASSES = 3;
@@ -37,6 +41,7 @@ export class Matching {
   private readonly draftOf = new Map<Job, Draft>();
   private readonly shortlists = new Map<Job, Draft[]>();
   private readonly drafts: Draft[];
+  private readonly neighboursOf: (point: Point) => readonly Draft[];
   private readonly addedTo = new Map<Workload, Job[]>();
 
   constructor(
@@ -47,6 +52,7 @@ export class Matching {
       const state = this.stateWith(workload, []);
       return { workload, freeWithout: state.free, keptFor: undefined, ...state };
     });
+    this.neighboursOf = nearestAmong(this.drafts, NEIGHBOURS, (one) => one.workload.start.place);
   }
 
   /** `queue` has the longest waiting first. It yields after each small piece of work. */
@@ -72,13 +78,21 @@ export class Matching {
   }
 
   private place(job: Job): void {
-    const able = this.drafts.filter(({ workload }) => mayTake(workload, job));
-    const shortlist = shortlistFor(job, able);
-    this.shortlists.set(job, shortlist);
-    if (this.addToCheapest(job, shortlist) || !job.isService || job.holdEnds > 0) return;
+    const near = this.neighboursOf(job.from);
+    for (const drafts of new Set([near, this.drafts])) {
+      const able = drafts.filter(({ workload }) => mayTake(workload, job));
+      const shortlist = shortlistFor(job, able);
+      this.shortlists.set(job, shortlist);
+      if (this.addToCheapest(job, shortlist)) return;
+    }
+    if (job.isService && job.holdEnds <= 0) this.keepRiderFor(job);
+  }
 
-    // A service needs a rider with nothing else, whom a rush would never leave.
-    const [soonest] = lowest(able, 1, ({ keptFor, free }) => (keptFor ? Infinity : free.time));
+  /** A service needs a rider with nothing else, whom a rush would never leave. */
+  private keepRiderFor(job: Job): void {
+    const [soonest] = lowest(this.drafts, 1, ({ workload, keptFor, free }) =>
+      keptFor || !mayTake(workload, job) ? Infinity : free.time,
+    );
     if (soonest) soonest.keptFor = job;
   }
 
@@ -104,29 +118,39 @@ export class Matching {
     const rest = home ? without(home.added, job) : [];
     const leaving: Move = home ? [[home, rest]] : [];
     // To place a job that has no rider outweighs any delay.
-    const saved = home ? -this.change(home, rest) : 1e9;
+    const saved = home ? -this.toggle(home, job) : 1e9;
     let best: { gain: number; move?: Move } = { gain: LEAST_GAIN };
 
     for (const host of this.shortlists.get(job) ?? []) {
       if (host === home) continue;
-      const joined = [...host.added, job];
-      const gain = saved - this.change(host, joined);
-      if (gain > best.gain) best = { gain, move: [...leaving, [host, joined]] };
+      const gain = saved - this.toggle(host, job);
+      if (gain > best.gain) best = { gain, move: [...leaving, [host, [...host.added, job]]] };
 
       for (const displaced of host.added) {
-        const others = without(host.added, displaced);
-        const replaced = [...others, job];
+        const replaced = [...without(host.added, displaced), job];
         const replacing = this.change(host, replaced);
-        if (replacing - this.change(host, others) >= saved) continue;
+        if (replacing - this.toggle(host, displaced) >= saved) continue;
 
-        for (const next of new Set([home, ...(this.shortlists.get(displaced) ?? [])])) {
-          if (!next || next === host || !mayTake(next.workload, displaced)) continue;
-          const isSwap = next === home;
-          if (!isSwap && !next.hasRoom) continue;
-          const taken = [...(isSwap ? rest : next.added), displaced];
-          const gain = (isSwap ? 0 : saved) - replacing - this.change(next, taken);
+        if (home && mayTake(home.workload, displaced)) {
+          const swapped = [...rest, displaced];
+          const gain = -replacing - this.change(home, swapped);
+          if (gain > best.gain)
+            best = {
+              gain,
+              move: [
+                [host, replaced],
+                [home, swapped],
+              ],
+            };
+        }
+        for (const third of this.shortlists.get(displaced) ?? []) {
+          if (third === home || third === host) continue;
+          const gain = saved - replacing - this.toggle(third, displaced);
           if (gain <= best.gain) continue;
-          best = { gain, move: [...(isSwap ? [] : leaving), [host, replaced], [next, taken]] };
+          best = {
+            gain,
+            move: [...leaving, [host, replaced], [third, [...third.added, displaced]]],
+          };
         }
       }
     }
@@ -138,6 +162,16 @@ export class Matching {
   private change({ workload, cost, keptFor }: Draft, added: Job[]): number {
     if (keptFor && added.some((job) => cameAfter(job, keptFor))) return Infinity;
     return costOf(workload, added, this.coverage) - cost;
+  }
+
+  private toggle(draft: Draft, job: Job): number {
+    const { added, toggles } = draft;
+    let change = toggles.get(job);
+    if (change === undefined) {
+      change = this.change(draft, added.includes(job) ? without(added, job) : [...added, job]);
+      toggles.set(job, change);
+    }
+    return change;
   }
 
   private apply(move: Move): void {
@@ -155,6 +189,7 @@ export class Matching {
     return {
       added,
       cost: costOf(workload, added, this.coverage),
+      toggles: new Map<Job, number>(),
       hasRoom: jobs.length < MAX_ACTIVE_ORDERS && !jobs.some(({ isService }) => isService),
       free: { place, time, worth: this.coverage({ place, time }) },
       counters: jobs.filter(({ isCollected }) => !isCollected).map(({ from }) => from),

@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_KM, radians, type Coordinates } from '../../places';
+import { lowest } from './lists';
 
 /** A place in kilometres from the Earth's centre, so that a distance needs no trigonometry. */
 export interface Point {
@@ -26,3 +27,25 @@ export function kmBetween(a: Point, b: Point): number {
 
 /** About what a phone's fix can tell apart. */
 export const SAME_PLACE_KM = 0.03;
+
+const SAMPLED_ONE_IN = 10;
+
+/** Gives a search for the items nearest to a point: about `count`, as a sample sets the radius. */
+export function nearestAmong<Item>(
+  items: readonly Item[],
+  count: number,
+  placeOf: (item: Item) => Point,
+): (point: Point) => readonly Item[] {
+  if (items.length <= count) return () => items;
+  // Copied, so that they lie together in memory.
+  const places = items.map((item) => {
+    const { x, y, z } = placeOf(item);
+    return { x, y, z, item };
+  });
+  const sample = places.filter((_, index) => index % SAMPLED_ONE_IN === 0);
+  return (point) => {
+    const edge = lowest(sample, count / SAMPLED_ONE_IN, (place) => kmBetween(place, point)).at(-1);
+    const radius = edge ? kmBetween(edge, point) : Infinity;
+    return places.filter((place) => kmBetween(place, point) <= radius).map(({ item }) => item);
+  };
+}
