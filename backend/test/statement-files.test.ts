@@ -238,6 +238,41 @@ describe('files as vendors write them', () => {
     ]);
   });
 
+  test('a narration that agrees with us does not hide a state that differs', async () => {
+    const [one, denied] = await delivered('100.00', '200.00');
+    const rows = [
+      [refOf(one), '100', 'Bill paid', 'Successful'],
+      [refOf(denied), '200', 'Bill paid', 'Failed'],
+    ];
+    const inDoubt = csv('Ref,Amount,Payment status,Vending status', ...rows);
+    await expectRefused(inDoubt, 400, /“Payment status” or “Vending status”/);
+
+    const { differences } = await ok(checkFile(csv('Ref,Amount,Narration,Status', ...rows)));
+    expect(differences).toMatchObject([{ kind: 'state', entityId: denied.id }]);
+  });
+
+  test('a customer whose name begins with Total is no total', async () => {
+    const [one, short] = await delivered('100.00', '200.00');
+    const file = csv(
+      'Customer,Ref,Amount',
+      ['Ada Obi', refOf(one), '100'],
+      ['Total Energies', refOf(short), '150'],
+      'Total,2,250',
+    );
+    expect(await ok(checkFile(file))).toMatchObject({
+      matched: 2,
+      differences: [{ kind: 'amount', entityId: short.id, amount: '50.00' }],
+      unread: 0,
+    });
+  });
+
+  test.each([';', '\t'])('the commas of large figures do not outvote %j', async (separator) => {
+    const bills = await delivered('1200000.00', '1200000.00');
+    const rows = bills.map((bill) => [refOf(bill), '₦1,200,000.00', '₦98,800,000.00']);
+    const file = csv(...[['Ref', 'Amount', 'Balance'], ...rows].map((row) => row.join(separator)));
+    expect(await ok(checkFile(file))).toMatchObject({ matched: 2, differences: [], unread: 0 });
+  });
+
   test('a workbook with a summary sheet, formulas and rich text', async () => {
     const [one, other, short] = await delivered('0.30', '1200.00', '50.00');
     const header = ['Reference', 'Amount', 'Status'];

@@ -86,7 +86,7 @@ interface Column {
 interface Candidate extends Column {
   /** What it says of each sampled row. */
   findings: unknown[];
-  /** How often that agrees with us. */
+  /** How well it fits the part. For references and amounts, how often it agrees with us. */
   score: number;
 }
 
@@ -135,16 +135,15 @@ function asAmounts(
   return [other.score > usual.score ? other : usual];
 }
 
+/** Agreeing with us counts for nothing here: it would favour the column that hides a difference. */
 function asStates(column: Column, sample: Sample): Candidate[] {
   const findings = sample.map(({ cells }) => readState(cells[column.place]));
-  const isMostlyStates = findings.filter(Boolean).length * 2 > sample.length;
-  if (!isMostlyStates && !roles.stateColumn.title.test(column.name)) return [];
+  const states = findings.filter(Boolean).length;
+  const isMostlyStates = states * 2 > sample.length;
+  const isTitled = roles.stateColumn.title.test(column.name);
+  if (!isMostlyStates && !isTitled) return [];
   return [
-    {
-      ...column,
-      findings,
-      score: sample.filter(({ state }, row) => findings[row] === state).length,
-    },
+    { ...column, findings, score: states + (isMostlyStates && isTitled ? sample.length : 0) },
   ];
 }
 
@@ -164,14 +163,14 @@ function inferOwnWords(place: number, sample: Sample): Layout['ownWords'] {
   return ownWords;
 }
 
-/** The title counts only where no value agrees with ours. */
+/** Where no column's values fit, the title decides. */
 const roles = {
   referenceColumn: { holds: 'references', title: /ref/i },
   amountColumn: { holds: 'amounts', title: /amount|debit/i },
   stateColumn: { holds: 'states', title: /status|^state$|result|outcome|response/i },
 };
 
-/** The column that agrees with us most. If another does as well but says something else, the person picks. */
+/** The column that fits best. If another does as well but says something else, the person picks. */
 function choose<One extends Candidate>(
   field: keyof ColumnChoices,
   choices: ColumnChoices,

@@ -32,7 +32,7 @@ export function differenceIn(
   const state = legs && stateOf(legs, amount);
 
   if (!ours) {
-    if (!amount) return undefined;
+    if (!amount || legs.every((leg) => leg.mayBeTotal)) return undefined;
     const isCredit = legs.every((leg) => leg.isCredit);
     const needsCase = !isCredit && amount !== '0.00' && !isUndone(state);
     const remark = needsCase

@@ -30,6 +30,8 @@ export interface Leg {
   state?: AttemptState | 'charged';
   /** Money into our account, as a top-up is. */
   isCredit: boolean;
+  /** Its row begins as a total does, but so may a name: Total Energies. It counts only if it is ours. */
+  mayBeTotal: boolean;
 }
 
 export interface FileContents extends UnreadRows {
@@ -97,10 +99,13 @@ function addRow(contents: FileContents, layout: Layout, row: Row): void {
   const { cells, number } = row;
   const reference = readReference(cells[layout.reference]).slice(0, LONGEST_REFERENCE);
   const amount = readAmount(cells[layout.amount], layout.amountStyle);
-  const note = (problem: string): void =>
+  const mayBeTotal = saysTotal(cells.find(Boolean));
+  const note = (problem: string): void => {
+    if (mayBeTotal) return;
     noteUnread(contents, `Row ${number} ${problem}`, cells.filter(Boolean).join(' · '));
+  };
 
-  if (isHeading(row, layout) || saysTotal(reference) || saysTotal(cells.find(Boolean))) return;
+  if (isHeading(row, layout) || saysTotal(reference)) return;
   // Words alone are a footnote, or a line of units.
   if (!amount && !/\d/.test(reference)) return;
   if (isRoundedId(reference)) throw roundedId({ number, cells: [reference] });
@@ -118,7 +123,7 @@ function addRow(contents: FileContents, layout: Layout, row: Row): void {
 
   const isCredit =
     cells.some(saysCredit) || (amount !== null && !layout.signs.has(amount.startsWith('-')));
-  const leg = { amount: isGarbled ? null : sizeOf(amount ?? ''), state, isCredit };
+  const leg = { amount: isGarbled ? null : sizeOf(amount ?? ''), state, isCredit, mayBeTotal };
   if (!contents.operations.get(reference)?.push(leg)) contents.operations.set(reference, [leg]);
 }
 

@@ -67,9 +67,15 @@ async function* csvRows(file: Buffer): Sheet {
   }
 }
 
-/** The commonest one outside quotes. The library's own guess fails on title lines and on `₦`. */
+/** A cell such as `1,200,000.00`, which needs no quotes where the separator is no comma. */
+const CELL_OF_FIGURES = /(?<=[\t;|])[^\t;|\r\n,]*\d(,\d{2,3}){1,6}[^\t;|\r\n,]*(?=[\t;|]|$)/gm;
+
+/** The commonest one outside quotes and figures. The library's own guess fails on title lines and on `₦`. */
 function separatorOf(file: Buffer): string {
-  const start = file.toString('latin1', 0, CHUNK_BYTES).replace(/"[^"]*"/g, '');
+  const start = file
+    .toString('latin1', 0, CHUNK_BYTES)
+    .replace(/"[^"]*"/g, '')
+    .replace(CELL_OF_FIGURES, '');
   const uses = (separator: string): number => start.split(separator).length;
   return ['\t', ';', ',', '|'].reduce((best, other) => (uses(other) > uses(best) ? other : best));
 }
