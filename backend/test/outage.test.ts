@@ -100,6 +100,23 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     expect(await ok(patient)).toMatchObject({ status: 'accepted' });
   });
 
+  test('a held record is one refusal of a bulk call, and the others go ahead', async () => {
+    const { platform, ops, database } = world;
+    const orders = [orderBody(), orderBody(), orderBody()];
+    for (const order of orders) await ok(platform.post('/platform/orders', order));
+    const holder = new pg.Client(database.url);
+    onTestFinished(() => holder.end());
+    await holder.connect();
+    await holder.query(`begin; select from orders where id = '${orders[1].id}' for update`);
+
+    const items = orders.map(({ id }) => ({ id }));
+    expect((await ok(ops.post('/orders/bulk', { action: 'accept', items }))).results).toEqual([
+      { id: orders[0].id, ok: true },
+      { id: orders[1].id, ok: false, message: 'Other work is holding this record' },
+      { id: orders[2].id, ok: true },
+    ]);
+  });
+
   test('nodes that start at once migrate one after the other', async () => {
     const database = await openTestDatabase();
     onTestFinished(() => database.close());

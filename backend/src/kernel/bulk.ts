@@ -1,16 +1,18 @@
 import type { BulkReply, BulkResult } from '@delivery-ops/domain';
 import { Refusal } from '../core/errors';
+import { databaseTroubleOf, isLockTimeout } from '../database/failures';
 import type { Context } from './context';
 import { refuseIfKeyUsed, requestKeyOf, withReplay } from './idempotency';
 import { transactAsStaff, type Actor } from './write';
 
-/** A refusal is the record's result. Any other failure is thrown. */
+/** A refusal, or a lock that others hold, is the record's result. Any other failure is thrown. */
 export async function resultOf(id: string, act: () => Promise<unknown>): Promise<BulkResult> {
   try {
     await act();
     return { id, ok: true };
   } catch (error) {
     if (error instanceof Refusal) return { id, ok: false, message: error.message };
+    if (isLockTimeout(error)) return { id, ok: false, message: databaseTroubleOf(error) };
     throw error;
   }
 }
