@@ -232,6 +232,7 @@ describe('repeated requests', () => {
     const create = (fields) => world.platform.post('/platform/orders', { ...body, ...fields });
     expect(statusesOf(await several(3, () => create()))).toEqual([200, 200, 200]);
     expect((await create({ total: '1.00' })).body.code).toBe('id_taken');
+    expect((await create({ paymentState: 'unpaid' })).body.code).toBe('id_taken');
     await several(3, () => ok(report(body, 'accepted')));
 
     const order = await readOrder(world, body);

@@ -387,6 +387,14 @@ describe('a rider declines', () => {
     expect(events.at(-1).note).toBe(`Unassigned from ${next.riderName}`);
   });
 
+  test("a store's acceptance does not pass for a repeat of it", async () => {
+    const rider = await onlineRider(world);
+    const order = await assignedOrder(world, rider.id);
+    await ok(decline(order, rider));
+    await ok(report(order, 'cancelled'));
+    expect((await report(order, 'accepted')).status).toBe(409);
+  });
+
   test('of a decline and a pick-up, one wins', async () => {
     for (let round = 0; round < 6; round++) {
       const rider = await onlineRider(world);

@@ -8,7 +8,7 @@ import { stores } from '../database/tables/stores';
 
 export type StoreRow = typeof stores.$inferSelect;
 
-export const findStoreStanding = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+export const findStoreStatus = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({ name: stores.name, reviewStatus: stores.reviewStatus })
     .from(stores)

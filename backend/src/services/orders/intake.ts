@@ -13,18 +13,20 @@ import { requireOwnCurrency } from '../../kernel/currency';
 import { isStoredAs } from '../../kernel/repeats';
 import { transact } from '../../kernel/write';
 import { findIntakeDigest, insertOrderIfNew, insertOrderNote } from '../../repositories/orders';
-import { findStoreStanding } from '../../repositories/stores';
+import { findStoreStatus } from '../../repositories/stores';
 import { emitOrderChanged, readOrder } from './queries';
+
+const intakeDigestOf = (order: NewOrder): string => digestOf(JSON.stringify(order));
 
 export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
   const { note, ...fields } = order;
   const { id, storeId } = order;
   requireOwnCurrency(context, order.currency);
-  const intakeDigest = digestOf(JSON.stringify(order));
+  const intakeDigest = intakeDigestOf(order);
 
   return transact(context, async (write) => {
     const { db, now } = write;
-    const store = storeId ? await findStoreStanding(db, { id: storeId }) : null;
+    const store = storeId ? await findStoreStatus(db, { id: storeId }) : null;
     if (store === undefined) throw invalidInput({ field: 'storeId', message: 'No such store' });
 
     const isNew = await insertOrderIfNew(db, {
@@ -38,7 +40,11 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
     if (!isNew) {
       const held = await readOrder(db, id);
       const first = await findIntakeDigest(db, { id });
-      if (first?.intakeDigest === intakeDigest || saysNothingNew(order, held)) return held;
+      if (first?.intakeDigest === intakeDigest) return held;
+      // Payments move an order on, so only the digest knows whether it came in paid.
+      const paymentState = order.paymentState === 'paid' ? 'unpaid' : 'paid';
+      const differsInPayment = first?.intakeDigest === intakeDigestOf({ ...order, paymentState });
+      if (!differsInPayment && saysNothingNew(order, held)) return held;
       throw new Refusal('id_taken', `Another order already has the id ${id}`);
     }
 

@@ -2,6 +2,7 @@ import {
   judgeOrderAction,
   judgeReporter,
   paymentStateOf,
+  stepOf,
   type Instant,
   type OrderDecline,
   type OrderDetail,
@@ -51,7 +52,9 @@ export function reportOrderStatus(
 /** The order is there already, or this very report came before and the order has moved on. */
 function isRepeat(order: OrderDetail, { to, undeliveredReason }: OrderStatusReport): boolean {
   if (undeliveredReason && !order.undeliveredReason) return false;
-  const reported = order.events.some((event) => event.toStatus === to && event.staffId === null);
+  const reported = order.events.some(
+    (event) => event.toStatus === to && event.staffId === null && stepOf(event) !== 'decline',
+  );
   return reported || (order.status === to && to !== 'assigned' && to !== 'pending');
 }
 
