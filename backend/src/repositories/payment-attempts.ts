@@ -1,9 +1,8 @@
-import type { DaySpan, Instant, PayableType, PaymentAttempt } from '@delivery-ops/domain';
+import type { Instant, PayableType, PaymentAttempt } from '@delivery-ops/domain';
 import {
   and,
   eq,
   getTableColumns,
-  gte,
   inArray,
   lt,
   lte,
@@ -46,19 +45,6 @@ export const findAttemptsOf = preparedQuery((db, slots: Slots<PayableKey>) =>
     .from(attempts)
     .where(and(eq(attempts.entityType, slots.entityType), eq(attempts.entityId, slots.entityId)))
     .orderBy(attempts.number),
-);
-
-export const findAcknowledgedRefs = preparedQuery((db, slots: Slots<DaySpan>) =>
-  db
-    .select({ ref: attempts.ref })
-    .from(attempts)
-    .where(
-      and(
-        gte(attempts.createdAt, slots.from),
-        lt(attempts.createdAt, slots.until),
-        eq(attempts.acknowledged, true),
-      ),
-    ),
 );
 
 const refsWhere = (db: Db, condition: SQL | undefined) =>

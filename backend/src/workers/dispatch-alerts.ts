@@ -1,4 +1,5 @@
 import { assigneeNoun, SECOND, silenceThreshold, stuckThreshold } from '@delivery-ops/domain';
+import { inBatches } from '../core/batches';
 import type { Context } from '../kernel/context';
 import { transact, type Write } from '../kernel/write';
 import {
@@ -42,13 +43,13 @@ async function alertOfflineRiders(write: Write, ids: string[]): Promise<void> {
   for (const { id } of offline) write.notifyStaff('riders', { id });
 }
 
-async function inBatches(
+async function alertInBatches(
   context: Context,
   causes: { id: string }[],
   alert: (write: Write, ids: string[]) => Promise<void>,
 ): Promise<void> {
-  for (let start = 0; start < causes.length; start += ROWS_PER_BATCH) {
-    const ids = causes.slice(start, start + ROWS_PER_BATCH).map(({ id }) => id);
+  for await (const batch of inBatches(causes, ROWS_PER_BATCH)) {
+    const ids = batch.map(({ id }) => id);
     await transact(context, (write) => alert(write, ids));
   }
 }
@@ -60,8 +61,8 @@ export const dispatchAlerts: Worker = {
   async run(context) {
     const [{ db }, now] = [context.database, context.clock.now()];
     const stuck = await findUnalertedStuckOrders(db, { threshold: stuckThreshold(now) });
-    await inBatches(context, stuck, alertStuckOrders);
+    await alertInBatches(context, stuck, alertStuckOrders);
     const offline = await findUnalertedOfflineRiders(db, { threshold: silenceThreshold(now) });
-    await inBatches(context, offline, alertOfflineRiders);
+    await alertInBatches(context, offline, alertOfflineRiders);
   },
 };
