@@ -8,7 +8,6 @@ const readUpdate = z.object({
   reply: z.unknown().optional().describe("The route's reply. A list's has the changed rows alone"),
   moves: z.array(riderMove).optional(),
 });
-export type ReadUpdate = z.infer<typeof readUpdate>;
 
 const changeMessage = z.object({
   type: z.literal('changed'),

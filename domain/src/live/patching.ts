@@ -26,10 +26,17 @@ export interface Patched<Data> {
   isOutdated: boolean;
 }
 
-/** A query as its route's handler gets it. */
-export function filterOf({ route, query }: HeldRead): Record<string, unknown> {
+type Filter = Record<string, unknown>;
+const parsedQueries = new WeakMap<object, { route: string; filter: Filter }>();
+
+/** A query as its route's handler gets it. It is needed for every message, and parsed once. */
+export function filterOf({ route, query = {} }: HeldRead): Filter {
+  const known = parsedQueries.get(query);
+  if (known?.route === route) return known.filter;
   const { query: schema }: RouteSpec = routes[route];
-  return (schema?.safeParse(withoutBlanks(schema, query)).data ?? {}) as Record<string, unknown>;
+  const filter = (schema?.safeParse(withoutBlanks(schema, query)).data ?? {}) as Filter;
+  parsedQueries.set(query, { route, filter });
+  return filter;
 }
 
 /**
