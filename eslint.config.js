@@ -22,7 +22,7 @@ export default defineConfig(
         'error',
         {
           name: '@delivery-ops/domain',
-          importNames: ['businessDayOf', 'spanOfDay'],
+          importNames: ['spanOfDay'],
           message: "Hermes cannot give a time zone's offset. Use `wallClock`.",
         },
       ],

@@ -1,5 +1,4 @@
 import { TZDate } from '@date-fns/tz/date';
-import { lightFormat } from 'date-fns/lightFormat';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -16,8 +15,28 @@ export function shift(at: Instant, milliseconds: number): Instant {
   return new Date(Date.parse(at) + milliseconds).toISOString();
 }
 
+const wallClocks = new Map<string, Intl.DateTimeFormat>();
+
+/** What a clock in that zone shows. It reads digits, because Hermes cannot give a zone's offset. */
+export function wallClock(at: Instant, timeZone: string): { day: BusinessDay; time: string } {
+  const clock =
+    wallClocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  wallClocks.set(timeZone, clock);
+  const [month, day, year, hour, minute] = clock.format(new Date(at)).match(/\d+/g) ?? [];
+  return { day: `${year?.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
 export function businessDayOf(at: Instant, timeZone: string): BusinessDay {
-  return lightFormat(new TZDate(Date.parse(at), timeZone), 'yyyy-MM-dd');
+  return wallClock(at, timeZone).day;
 }
 
 export function shiftDay(day: BusinessDay, days: number): BusinessDay {
@@ -30,6 +49,7 @@ export interface DaySpan {
   until: Instant;
 }
 
+/** For the server only, since it needs the zone's offset. */
 export function spanOfDay(day: BusinessDay, timeZone: string): DaySpan {
   return { from: startOfDay(day, timeZone), until: startOfDay(shiftDay(day, 1), timeZone) };
 }

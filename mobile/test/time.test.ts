@@ -1,4 +1,5 @@
-import { formatAge, nameDay, wallClock } from '../src/features/time/format';
+import { businessDayOf, wallClock } from '@delivery-ops/domain';
+import { formatAge, nameDay } from '../src/features/time/format';
 
 test.each([
   ['2027-01-08T23:05:00.000Z', 'Africa/Lagos', '2027-01-09', '00:05'],
@@ -7,6 +8,16 @@ test.each([
   ['2027-01-01T03:00:00.000Z', 'America/Los_Angeles', '2026-12-31', '19:00'],
 ])('%s in %s is %s at %s', (at, zone, day, time) => {
   expect(wallClock(at, zone)).toEqual({ day, time });
+});
+
+test('the day that live lists filter by is found where, as in Hermes, Intl gives no offsets', () => {
+  const { DateTimeFormat } = Intl;
+  const hermes = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZoneName) throw new RangeError('Unsupported timeZoneName');
+    return new DateTimeFormat(locale, options);
+  });
+  expect(businessDayOf('2027-01-08T21:30:00.000Z', 'Africa/Nairobi')).toBe('2027-01-09');
+  hermes.mockRestore();
 });
 
 test.each([

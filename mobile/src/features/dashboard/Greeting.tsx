@@ -1,10 +1,10 @@
+import { wallClock } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, useInk } from '../../components/Text';
 import { useClock } from '../../store/clock';
 import { useFreshness } from '../../store/connectivity';
 import { useStaff } from '../../store/session';
-import { wallClock } from '../time/format';
 
 const freshnessLooks = {
   live: { label: 'Live', tone: 'green' },

@@ -8,9 +8,9 @@ import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
 import { verticalLook } from '../orders/looks';
 import { TripLine } from '../orders/TripLine';
-import { useMomentFormat } from '../time/hooks';
+import { useMomentFormat, useTimeOfDay } from '../time/hooks';
 import { isTicked, tickInPlan, usePlanEdits } from './plan-edits';
-import { useExpectedTimes, useTimeOfDay, whySuggested } from './wording';
+import { useExpectedTimes, whySuggested } from './wording';
 
 type RowProps<Part extends keyof DispatchPlan> = { row: DispatchPlan[Part][number] };
 

@@ -1,6 +1,5 @@
-import { isService, type Instant, type Suggestion, type Vertical } from '@delivery-ops/domain';
-import { useStaff } from '../../store/session';
-import { wallClock } from '../time/format';
+import { isService, type Suggestion, type Vertical } from '@delivery-ops/domain';
+import { useTimeOfDay } from '../time/hooks';
 
 const reasons: Partial<Record<Suggestion['why'], string>> = {
   reserved: 'reserved for it',
@@ -12,12 +11,6 @@ const reasons: Partial<Record<Suggestion['why'], string>> = {
 export function whySuggested({ why, distanceKm }: Suggestion): string {
   if (why === 'collectingThere') return 'already collecting there';
   return [reasons[why], `${distanceKm.toFixed(1)} km`].filter(Boolean).join(', ');
-}
-
-/** Writes "14:05", in the business's time zone. */
-export function useTimeOfDay(): (at: Instant) => string {
-  const { timeZone } = useStaff();
-  return (at) => wallClock(at, timeZone).time;
 }
 
 export function useExpectedTimes(vertical: Vertical, { pickupAt, deliveryAt }: Suggestion): string {

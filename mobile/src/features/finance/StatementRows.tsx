@@ -1,4 +1,9 @@
-import type { DifferenceKind, StatementDifference, StatementFile } from '@delivery-ops/domain';
+import {
+  wallClock,
+  type DifferenceKind,
+  type StatementDifference,
+  type StatementFile,
+} from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import type { Look } from '../../components/Icon';
 import { lookTable } from '../../components/looks';
@@ -7,7 +12,6 @@ import { Text } from '../../components/Text';
 import { openRecord, useNavigator } from '../../services/navigation';
 import { useStaff } from '../../store/session';
 import { counted, useMoneyFormat } from '../payments/wording';
-import { wallClock } from '../time/format';
 import { useAge } from '../time/hooks';
 import { namePeriod } from './PeriodPicker';
 

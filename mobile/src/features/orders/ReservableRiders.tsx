@@ -10,10 +10,8 @@ import { useState, type ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { FilterBar } from '../../components/FilterBar';
 import { SearchField } from '../../components/SearchField';
-import { useStaff } from '../../store/session';
 import { RecordList } from '../loading/RecordList';
-import { wallClock } from '../time/format';
-import { useMomentFormat } from '../time/hooks';
+import { useMomentFormat, useTimeOfDay } from '../time/hooks';
 import { CandidateRow } from './CandidateRow';
 import { PickerHeading } from './PickerHeading';
 import { askToReserve } from './rider-actions';
@@ -27,7 +25,7 @@ interface Props {
 
 /** Everyone who could take a booking, online or not, each with their other bookings that day. */
 export function ReservableRiders({ order, at, onDone }: Props): ReactElement {
-  const { timeZone } = useStaff();
+  const timeOf = useTimeOfDay();
   const formatMoment = useMomentFormat();
   const riders = useRead('listReservableRiders', { query: { vertical: order.vertical } });
   const bookings = useRead('listBookings', { query: { at } });
@@ -37,7 +35,7 @@ export function ReservableRiders({ order, at, onDone }: Props): ReactElement {
   function renderRow(rider: ReservableRider): ReactElement {
     const others = (bookings.data?.items ?? [])
       .filter(({ riderId, orderId }) => riderId === rider.id && orderId !== order.id)
-      .map((other) => ({ ...other, time: wallClock(other.scheduledFor, timeZone).time }));
+      .map((other) => ({ ...other, time: timeOf(other.scheduledFor) }));
     const clashes = others
       .filter(({ scheduledFor }) => bookingsClash(scheduledFor, at))
       .map(({ code, time }) => `${code} at ${time}`);

@@ -4,8 +4,8 @@ import { useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useNavigator } from '../../services/navigation';
-import { useTimeOfDay } from '../dispatch/wording';
 import { Loaded } from '../loading/Loaded';
+import { useTimeOfDay } from '../time/hooks';
 import { stopLabels } from './looks';
 import { ActiveOrders, Whereabouts } from './RiderFacts';
 

@@ -2,26 +2,6 @@ import { shiftDay, type BusinessDay, type Instant } from '@delivery-ops/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 
-const wallClocks = new Map<string, Intl.DateTimeFormat>();
-
-/** What a clock in that zone shows. It reads digits, because Hermes cannot give a zone's offset. */
-export function wallClock(at: Instant, timeZone: string): { day: BusinessDay; time: string } {
-  const clock =
-    wallClocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-  wallClocks.set(timeZone, clock);
-  const [month, day, year, hour, minute] = clock.format(new Date(at)).match(/\d+/g) ?? [];
-  return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
-}
-
 /** "Sat 9 Jan", or any other date-fns pattern. */
 export function formatDay(day: BusinessDay, pattern = 'EEE d MMM'): string {
   return format(new Date(`${day}T12:00:00`), pattern);

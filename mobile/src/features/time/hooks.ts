@@ -1,7 +1,7 @@
-import type { BusinessDay, Instant } from '@delivery-ops/domain';
+import { wallClock, type BusinessDay, type Instant } from '@delivery-ops/domain';
 import { useClock } from '../../store/clock';
 import { useStaff } from '../../store/session';
-import { formatAge, nameDay, wallClock } from './format';
+import { formatAge, nameDay } from './format';
 
 /** "12 min ago", kept ticking. */
 export function useAge(since: Instant): string {
@@ -21,6 +21,12 @@ function dayAt(now: Instant, timeZone: string): BusinessDay {
 export function useToday(): BusinessDay {
   const { timeZone } = useStaff();
   return useClock((now) => dayAt(now, timeZone));
+}
+
+/** Writes "14:05", in the business's time zone. */
+export function useTimeOfDay(): (at: Instant) => string {
+  const { timeZone } = useStaff();
+  return (at) => wallClock(at, timeZone).time;
 }
 
 /** Writes moments in the business's time zone: "Today, 14:05" or "Sat 9 Jan, 10:00". */
