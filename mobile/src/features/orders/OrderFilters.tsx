@@ -64,7 +64,6 @@ export function OrderFilters({ filters, onChange, children }: Props): ReactEleme
       </View>
       {showsPickers && (
         <View className="gap-2">
-          {' '}
           <PickerLine>
             <Picker
               label="Vertical"

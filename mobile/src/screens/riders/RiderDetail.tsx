@@ -20,7 +20,6 @@ function RiderSummary({ rider }: { rider: Rider & { balance?: Money } }): ReactE
   const { currency } = useStaff();
   return (
     <>
-      {' '}
       <RecordHeading caption="Rider" title={rider.name} status={riderLook(rider)} />
       <Card className="gap-3 p-4">
         <Fact label="Phone" value={rider.phone}>
