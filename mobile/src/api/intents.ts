@@ -7,7 +7,8 @@ interface Intent {
   key: string;
   sendings: number;
   askedAt: number;
-  recordId?: string;
+  /** What it acts on: the record in its path or, as for a biller, the one that its body names. */
+  subject: string;
   /** After this, the same request is a new intent. */
   fulfil: () => void;
 }
@@ -23,15 +24,15 @@ export function intentOf(name: RouteName, input: object): Intent {
   const known = intents.get(request);
   if (known && Date.now() - known.askedAt < KEPT_FOR) return known;
 
-  const recordId = (input as { params?: { id?: string } }).params?.id;
+  const { params, body } = input as { params?: object; body?: object };
+  const subject = JSON.stringify(params ?? body ?? name);
   function fulfil(): void {
-    intents.delete(request);
     // Suspend, reactivate, suspend: the third is no repeat of the first, even if that went unanswered.
     for (const [earlier, intent] of intents) {
-      if (recordId && intent.recordId === recordId) intents.delete(earlier);
+      if (intent.subject === subject) intents.delete(earlier);
     }
   }
-  const intent = { key: randomUUID(), sendings: 0, askedAt: Date.now(), recordId, fulfil };
+  const intent = { key: randomUUID(), sendings: 0, askedAt: Date.now(), subject, fulfil };
   intents.set(request, intent);
   return intent;
 }
