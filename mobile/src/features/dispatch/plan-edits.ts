@@ -55,7 +55,8 @@ export function editedAssignments(
 
 /** The plan overloads nobody, but a rider chosen by hand may have places in it already. */
 export function judgeEdits(assignments: DispatchPlan['assignments'], edits: PlanEdits): Verdict {
-  for (const { id, name, activeOrderCount } of edits.riders.values()) {
+  const chosen = assignments.flatMap(({ orderId }) => edits.riders.get(orderId) ?? []);
+  for (const { id, name, activeOrderCount } of chosen) {
     const count = activeOrderCount + assignments.filter(({ riderId }) => riderId === id).length;
     if (count > MAX_ACTIVE_ORDERS) {
       return refuse('blocked', `${name} would have ${count} orders. Untick or change one.`);

@@ -45,11 +45,14 @@ export function useSteadyPlan(): SteadyPlan {
 
   const attendedAt = useRef(0);
   const noteTouch = (): void => void (attendedAt.current = Date.now());
-  useEffect(noteTouch, [shown]);
+  // A keyboard or a screen reader ticks rows without touching them.
+  const ticks = usePlanEdits((edits) => edits.ticks);
+  useEffect(noteTouch, [shown, ticks]);
 
   // A new plan would not know of the riders that they have chosen.
   const isInUse = (): boolean =>
-    usePlanEdits.getState().riders.size > 0 || useConfirmation.getState().asked !== undefined;
+    shown?.assignments.some(({ orderId }) => usePlanEdits.getState().riders.has(orderId)) ||
+    useConfirmation.getState().asked !== undefined;
   const followIfUnattended = useEffectEvent(() => {
     if (!isInUse() && Date.now() - attendedAt.current > UNATTENDED_AFTER_MS) show(newest);
   });

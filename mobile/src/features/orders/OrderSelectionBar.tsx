@@ -1,4 +1,4 @@
-import { judgeOrderAction, type Order } from '@delivery-ops/domain';
+import { judgeOrderAction, openOrderStatuses, type Order } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { call } from '../../api/client';
 import { useStaff } from '../../store/session';
@@ -63,12 +63,12 @@ export function OrderSelectionBar({ selection, query }: Props): ReactElement {
     },
   };
 
+  // Closed orders cannot be chosen, and would use up the rows that one call takes.
+  const status = query.status ?? openOrderStatuses.join();
+  const allOpen = () =>
+    everyRow((page) => call('listOrders', { query: { ...query, status, ...page } }));
+
   return (
-    <SelectionBar
-      selection={selection}
-      noun="order"
-      actions={[accept, cancel]}
-      all={() => everyRow((page) => call('listOrders', { query: { ...query, ...page } }))}
-    />
+    <SelectionBar selection={selection} noun="order" actions={[accept, cancel]} all={allOpen} />
   );
 }
