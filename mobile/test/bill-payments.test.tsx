@@ -42,13 +42,13 @@ test('an export outlives its token, reaches the share sheet as a file, and goes 
   await standIn.control('POST /faults', { path: EXPORT, status: 500, times: 1 });
   await press('Export CSV');
   await screen.findByText('The download did not finish. Try again.');
-  await standIn.control('POST /faults', { path: EXPORT, status: 401, times: 1 });
+  await standIn.control('POST /clock', { advanceSeconds: 16 * 60 });
   await press('Export CSV');
 
   await waitFor(() => expect(device.shared).toHaveLength(1));
   expect(device.files.get(device.shared[0])).toMatch(/^\uFEFFId,.*Adébáyọ̀ Ojo/s);
   expect(relay.requests.filter((sent) => sent.includes(EXPORT))).toEqual(
-    Array(3).fill(`GET ${EXPORT}`),
+    Array(2).fill(`GET ${EXPORT}`),
   );
   await press('More', 'tab');
   await press('Sign out');

@@ -65,7 +65,7 @@ export async function download<Name extends RouteName>(
 ): Promise<void> {
   const { params, query } = input as Parts;
   const url = http.getUri({ url: fillPath(routes[name].path, params), params: query });
-  await saveCsv(url, headers, fileName).catch(({ status }: { status?: number }) => {
-    throw new CallFailure('internal', 'The download did not finish. Try again.', status);
+  await saveCsv(url, headers, fileName).catch(() => {
+    throw new CallFailure('internal', 'The download did not finish. Try again.');
   });
 }

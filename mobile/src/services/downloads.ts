@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 const folder = () => new Directory(Paths.cache, 'downloads');
 
-/** Streams a reply to a file and offers it to other apps. A refusal rejects with its `status`. */
+/** Streams a reply to a file and offers it to other apps. */
 export async function saveCsv(
   url: string,
   headers: Record<string, string>,
@@ -12,11 +12,7 @@ export async function saveCsv(
   folder().create({ idempotent: true });
   const file = new File(folder(), fileName);
   // The system gives up on a download that has gone silent, never on one that is flowing.
-  await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch((error: Error) => {
-    // The module tells the status only in its message.
-    const [, status] = /status:? (\d{3})/.exec(error.message) ?? [];
-    throw Object.assign(error, { status: status && Number(status) });
-  });
+  await File.downloadFileAsync(url, file, { headers, idempotent: true });
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 

@@ -5,7 +5,7 @@ import {
   type RouteInput,
   type Withdrawal,
 } from '@delivery-ops/domain';
-import { asSignedIn } from '../../api/client';
+import { asSignedIn, call } from '../../api/client';
 import { download } from '../../api/transport';
 import type { Action } from '../actions/action';
 import { useToastedSend } from '../actions/use-send';
@@ -29,6 +29,8 @@ export async function saveExport<Name extends ExportRoute>(
   const { date, from = date, to = date, ownerType, ownerId }: Scope = query;
   const what = [subjects[route], ownerType, ownerId].filter(Boolean).join('-');
   const fileName = exportNameOf(what, today, { from, to });
+  // A phone's downloader has no code for an expired token, so another call renews it first.
+  await call('getMe', {});
   await asSignedIn((headers) => download<ExportRoute>(route, { query }, headers, fileName));
 }
 
