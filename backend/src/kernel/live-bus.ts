@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import type { Background } from '../core/background';
 import type { Database } from '../database/database';
 
-interface Bulletin {
+interface BusMessage {
   node: string;
   notices: Notice[];
   /** This node may have missed changes or left some unsent, or may replace one that did. */
@@ -40,7 +40,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
   /** Resolves to a function that stops the bus. */
   async start(): Promise<() => Promise<void>> {
     const unlisten = await this.database.listen(CHANNEL, {
-      onMessage: (payload) => this.hear(JSON.parse(payload) as Bulletin),
+      onMessage: (payload) => this.hear(JSON.parse(payload) as BusMessage),
       // Every node is told, since a commit whose answer was lost with the connection went unsent.
       onGap: () => {
         this.afterGap = true;
@@ -65,13 +65,13 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
     clearTimeout(this.gathering);
     this.gathering = undefined;
     const { node, afterGap } = this;
-    const bulletin: Bulletin = { node, afterGap, notices: fitted(joinNotices(this.gathered)) };
+    const message: BusMessage = { node, afterGap, notices: fitted(joinNotices(this.gathered)) };
     this.gathered = [];
     this.afterGap = false;
     return this.background.run('Announcing changes', async () => {
       try {
         await this.database.db.execute(
-          sql`select pg_notify(${CHANNEL}, ${JSON.stringify(bulletin)})`,
+          sql`select pg_notify(${CHANNEL}, ${JSON.stringify(message)})`,
         );
       } catch (error) {
         this.afterGap = true;
@@ -80,7 +80,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
     });
   }
 
-  private hear({ node, notices, afterGap }: Bulletin): void {
+  private hear({ node, notices, afterGap }: BusMessage): void {
     // A new node must hear of this one, to notice if it falls silent.
     if (node !== this.node && !this.beatsSinceHeard.has(node)) void this.send();
     this.beatsSinceHeard.set(node, 0);
@@ -100,7 +100,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
   }
 }
 
-/** Drops the longest lists of ids until the notices fit in a bulletin. */
+/** Drops the longest lists of ids until the notices fit in a message. */
 function fitted(notices: Notice[]): Notice[] {
   const bytesOf = (value: object): number => Buffer.byteLength(JSON.stringify(value));
   for (const longest of notices.toSorted((a, b) => bytesOf(b) - bytesOf(a))) {

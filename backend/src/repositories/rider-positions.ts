@@ -1,4 +1,4 @@
-import type { Instant, Sighting } from '@delivery-ops/domain';
+import type { Instant, LastPosition } from '@delivery-ops/domain';
 import { eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { isAnyOf } from '../database/expressions';
@@ -7,7 +7,7 @@ import { riders } from '../database/tables/riders';
 import { isOnline, type Presence } from './riders';
 
 /** In the order of their ids, like every lock on riders. */
-export const lockSightings = preparedQuery((db, slots: Slots<{ ids: string[] } & Presence>) =>
+export const lockLastPositions = preparedQuery((db, slots: Slots<{ ids: string[] } & Presence>) =>
   db
     .select({
       id: riders.id,
@@ -25,7 +25,7 @@ export const lockSightings = preparedQuery((db, slots: Slots<{ ids: string[] } &
     .for('no key update'),
 );
 
-const applySightings = preparedQuery((db, slots: Slots<{ json: string } & Presence>) =>
+const updateLastPositions = preparedQuery((db, slots: Slots<{ json: string } & Presence>) =>
   db
     .update(riders)
     .set({
@@ -48,12 +48,12 @@ const applySightings = preparedQuery((db, slots: Slots<{ json: string } & Presen
     .where(eq(riders.id, sql`seen.id`)),
 );
 
-export async function saveSightings(
+export async function saveLastPositions(
   db: Db,
-  sightings: Sighting[],
+  positions: LastPosition[],
   silentBefore: Instant,
 ): Promise<void> {
-  await applySightings(db, { json: JSON.stringify(sightings), silentBefore });
+  await updateLastPositions(db, { json: JSON.stringify(positions), silentBefore });
 }
 
 export const findRecentWhereabouts = preparedQuery((db, slots: Slots<Presence>) => {

@@ -7,7 +7,7 @@ import { readBill } from '../../src/services/bill-payments/queries';
 import { closeCase } from '../../src/services/payments/actions';
 import { saveRider } from '../../src/services/riders/intake';
 import { submitStore } from '../../src/services/stores/profile';
-import { approveWithdrawal, rejectWithdrawal } from '../../src/services/withdrawals/decisions';
+import { approveWithdrawal, rejectWithdrawal } from '../../src/services/withdrawals/actions';
 import { receiveWithdrawal } from '../../src/services/withdrawals/intake';
 import { readWithdrawal } from '../../src/services/withdrawals/queries';
 import { newBill } from '../support/payments';

@@ -44,9 +44,9 @@ export const reviewSteps: Record<ReviewDecision, ReviewStep> = {
   reinstate: { from: ['suspended'], to: 'active', needsNote: false, done: 'Reinstated' },
 };
 
-type Essentials = Pick<Store, 'verticals' | 'hours' | 'payoutRecipientRef'>;
+type ApprovalFields = Pick<Store, 'verticals' | 'hours' | 'payoutRecipientRef'>;
 
-export function missingForApproval(store: Essentials): { field: string; message: string }[] {
+export function missingForApproval(store: ApprovalFields): { field: string; message: string }[] {
   return [
     store.verticals.length === 0 && { field: 'verticals', message: 'at least one vertical' },
     store.hours.length === 0 && { field: 'hours', message: 'opening hours' },
@@ -63,12 +63,12 @@ export function judgeReview(decision: ReviewDecision, store: Store): Verdict {
 }
 
 /** An approved store keeps all that its approval needed. */
-export function judgeEditedStore(store: Essentials & Pick<Store, 'reviewStatus'>): Verdict {
+export function judgeEditedStore(store: ApprovalFields & Pick<Store, 'reviewStatus'>): Verdict {
   const isApproved = store.reviewStatus === 'active' || store.reviewStatus === 'suspended';
   return isApproved ? judgeComplete(store, 'An approved store must keep') : allow;
 }
 
-function judgeComplete(store: Essentials, refusal: string): Verdict {
+function judgeComplete(store: ApprovalFields, refusal: string): Verdict {
   const missing = missingForApproval(store);
   if (missing.length === 0) return allow;
   const list = missing.map(({ message }) => message).join(', ');

@@ -59,17 +59,17 @@ interface ReadOptions {
 }
 
 /** False within a screen that is covered, or in another tab. */
-export const ScreenIsFocused = createContext(true);
+export const ScreenIsVisible = createContext(true);
 
 function useCurrent<Data>(
   queryKey: [ReadName, ...QueryKey],
   fetch: () => Promise<Data>,
   { refetchInterval, ...options }: ReadOptions = {},
 ): UseQueryResult<Data> {
-  const isFocused = use(ScreenIsFocused);
+  const isVisible = use(ScreenIsVisible);
 
   // The library's own interval starts over at each patch, so in a rush it would never end.
-  const everyMs = isFocused && options.enabled !== false ? refetchInterval : undefined;
+  const everyMs = isVisible && options.enabled !== false ? refetchInterval : undefined;
   const fetchAgain = useEffectEvent(() => refresh(queryOf(queryKey)));
   useEffect(() => {
     if (!everyMs) return;
@@ -81,7 +81,7 @@ function useCurrent<Data>(
   return useQuery({
     queryKey,
     queryFn: () => fetchCurrent(queryKey, fetch),
-    subscribed: isFocused,
+    subscribed: isVisible,
     retry: options.retryDelay !== undefined,
     ...(staleTime && { staleTime }),
     ...options,

@@ -27,20 +27,21 @@ interface Watching {
 
 /** Keeps the server told of the reads in sight, so that it sends records for those alone. */
 export function startWatching(send: (json: string) => void): Watching {
-  const lastInSight = new Map<string, number>();
+  const lastVisibleAt = new Map<string, number>();
   let told = '';
   let settling: ReturnType<typeof setTimeout> | undefined;
 
   function review(connection?: 'new'): void {
-    const inSight = cachedQueries()
+    const visible = cachedQueries()
       .filter((query) => query.isActive())
       .map(readOf);
-    for (const { route } of inSight) if (lingers(route)) lastInSight.set(route, Date.now());
-    for (const [name, at] of lastInSight) if (at < Date.now() - LINGER_MS) lastInSight.delete(name);
+    for (const { route } of visible) if (lingers(route)) lastVisibleAt.set(route, Date.now());
+    for (const [name, at] of lastVisibleAt)
+      if (at < Date.now() - LINGER_MS) lastVisibleAt.delete(name);
 
     const names = new Set([
-      ...lastInSight.keys(),
-      ...inSight.flatMap((read) => watchNameOf(read) ?? []),
+      ...lastVisibleAt.keys(),
+      ...visible.flatMap((read) => watchNameOf(read) ?? []),
     ]);
     const message = JSON.stringify({ watch: [...names].slice(0, MOST_WATCHED_READS) });
     if (message !== told || connection === 'new') send(message);

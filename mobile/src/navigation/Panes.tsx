@@ -15,7 +15,7 @@ import { lists, type Companion } from './lists';
 import { screens } from './screens';
 
 /** True for a list that stays in sight beside the screen that it opened. */
-export const StaysInSight = createContext(false);
+export const IsSideList = createContext(false);
 
 interface Scene {
   render: () => ReactElement;
@@ -56,9 +56,9 @@ export function Panes({ state: { routes }, descriptors }: Props): ReactElement {
               aria-hidden={!isShown}
               className={isShown ? place : `${places.covered} ${coveredWidth}`}
             >
-              <StaysInSight value={route === list && isTabShown}>
+              <IsSideList value={route === list && isTabShown}>
                 {descriptors[route.key]?.render()}
-              </StaysInSight>
+              </IsSideList>
             </View>
           );
         })}

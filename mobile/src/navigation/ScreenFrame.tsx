@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { ScreenIsFocused } from '../api/reads';
+import { ScreenIsVisible } from '../api/reads';
 import { Boundary } from '../components/Boundary';
 import { NotePinnedHeight } from '../components/Page';
 import { AlertBanner } from '../features/alerts/AlertBanner';
 import { OfflineBanner } from '../features/loading/OfflineBanner';
-import { StaysInSight } from './Panes';
+import { IsSideList } from './Panes';
 
 interface Props {
   topBar: ReactElement;
@@ -19,13 +19,13 @@ interface Props {
  */
 export function ScreenFrame({ topBar, children }: Props): ReactElement {
   const isFocused = useIsFocused();
-  const isInSight = use(StaysInSight) || isFocused;
+  const isVisible = use(IsSideList) || isFocused;
   const hasOpened = useDeferredValue(true, false);
   const [pinnedHeight, setPinnedHeight] = useState(0);
   // A browser only covers the other tabs, so the Tab key would still reach their buttons.
-  const hiding = isInSight ? '' : 'web:[content-visibility:hidden]';
+  const hiding = isVisible ? '' : 'web:[content-visibility:hidden]';
   return (
-    <ScreenIsFocused value={useDeferredValue(isInSight)}>
+    <ScreenIsVisible value={useDeferredValue(isVisible)}>
       <KeyboardAvoidingView behavior="padding" className={`flex-1 ${hiding}`}>
         {topBar}
         <OfflineBanner />
@@ -34,6 +34,6 @@ export function ScreenFrame({ topBar, children }: Props): ReactElement {
         </NotePinnedHeight>
         {isFocused && <AlertBanner above={pinnedHeight} />}
       </KeyboardAvoidingView>
-    </ScreenIsFocused>
+    </ScreenIsVisible>
   );
 }

@@ -7,7 +7,7 @@ import { chanceFrom } from './chance';
 import { seeds } from './parts';
 import { seedMissedOrders } from './seeds/orders';
 
-interface Opening {
+interface FolderOptions {
   clock: Clock;
   reset?: boolean;
   say(progress: string): void;
@@ -15,7 +15,7 @@ interface Opening {
 
 export async function openCity(
   folder: string,
-  { clock, reset, say }: Opening,
+  { clock, reset, say }: FolderOptions,
 ): Promise<EmbeddedDatabase> {
   const dataDir = join(folder, 'database');
   const draftDir = join(folder, 'database-draft');

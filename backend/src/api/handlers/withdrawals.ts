@@ -4,7 +4,7 @@ import {
   approveWithdrawal,
   approveWithdrawals,
   rejectWithdrawal,
-} from '../../services/withdrawals/decisions';
+} from '../../services/withdrawals/actions';
 import { receiveWithdrawal } from '../../services/withdrawals/intake';
 import {
   listWithdrawals,

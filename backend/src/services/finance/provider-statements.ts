@@ -17,7 +17,7 @@ import { openCase } from '../payments/cases';
 import { agreesWith } from '../payments/observations';
 import { askAbout, observeStatementRow, unlessUnreachable } from '../payments/questions';
 import { findAttemptUnder } from '../payments/refs';
-import { askInTurn } from './questions';
+import { askInTurn } from './ask-in-turn';
 import { isUndone } from './statement-files/comparison';
 import { noteUnread } from './unread-rows';
 

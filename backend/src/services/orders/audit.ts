@@ -8,7 +8,7 @@ import {
 } from '@delivery-ops/domain';
 import type { AuditedAction } from '../../kernel/write';
 
-type Named = Pick<Order, 'id' | 'code' | 'vertical'>;
+type AuditedOrder = Pick<Order, 'id' | 'code' | 'vertical'>;
 
 /** A step in words, for the audit log and for the order's timeline. */
 interface StepWording {
@@ -17,7 +17,7 @@ interface StepWording {
 }
 
 export function orderAudit(
-  { id }: Named,
+  { id }: AuditedOrder,
   action: OrderAction | 'reserve' | 'note',
   detail: string,
 ): AuditedAction {
@@ -30,7 +30,7 @@ export function withReason(done: string, reason?: string | null): string {
 
 /** For the steps that give the order to nobody. `from` is the rider whom an unassignment frees. */
 export function describeTransition(
-  order: Named,
+  order: AuditedOrder,
   action: OrderAction,
   { reason, undeliveredReason }: Pick<OrderTransition, 'reason' | 'undeliveredReason'>,
   from?: string,
@@ -56,7 +56,7 @@ const moveVerbs = {
 export type AssigningAction = Exclude<keyof typeof moveVerbs, 'unassign'>;
 
 export function describeAssignment(
-  order: Named,
+  order: AuditedOrder,
   action: AssigningAction,
   { from, to, reason }: { from?: string | null; to: string; reason?: string },
 ): StepWording {
@@ -64,7 +64,7 @@ export function describeAssignment(
 }
 
 function describeMove(
-  order: Named,
+  order: AuditedOrder,
   action: keyof typeof moveVerbs,
   riders: string,
   reason?: string,

@@ -1,15 +1,15 @@
 import {
   riderPosition,
-  sightingAfter,
+  lastPositionAfter,
   silenceThreshold,
   type PositionReceipt,
   type SentPosition,
-  type Sighting,
+  type LastPosition,
 } from '@delivery-ops/domain';
 import { z } from 'zod';
 import type { Context } from '../../kernel/context';
 import { transact } from '../../kernel/write';
-import { lockSightings, saveSightings } from '../../repositories/rider-positions';
+import { lockLastPositions, saveLastPositions } from '../../repositories/rider-positions';
 import { resolveAlert } from '../alerts/episodes';
 
 export function recordPositions(context: Context, sent: SentPosition[]): Promise<PositionReceipt> {
@@ -22,20 +22,20 @@ export function recordPositions(context: Context, sent: SentPosition[]): Promise
     const { db, now, notifyStaff } = write;
     const silentBefore = silenceThreshold(now);
     const ids = [...new Set(positions.map(({ riderId }) => riderId))];
-    const before = await lockSightings(db, { ids, silentBefore });
-    const stored = new Map<string, Sighting>(before.map((rider) => [rider.id, rider]));
-    const moved = new Map<string, Sighting>();
+    const before = await lockLastPositions(db, { ids, silentBefore });
+    const stored = new Map<string, LastPosition>(before.map((rider) => [rider.id, rider]));
+    const moved = new Map<string, LastPosition>();
 
     for (const position of positions) {
       const id = position.riderId;
       const known = moved.get(id) ?? stored.get(id);
-      const seen = known && sightingAfter(known, position, now);
+      const seen = known && lastPositionAfter(known, position, now);
       if (!seen) continue;
       moved.set(id, seen);
       if (seen.online !== known.online) notifyStaff('riders', { id });
     }
 
-    await saveSightings(db, [...moved.values()], silentBefore);
+    await saveLastPositions(db, [...moved.values()], silentBefore);
     for (const { id, online, activeOrderCount } of before) {
       const seen = moved.get(id);
       const isBack = !online && seen?.online && seen.lastSeenAt && seen.lastSeenAt >= silentBefore;

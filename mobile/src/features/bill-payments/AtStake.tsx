@@ -4,7 +4,8 @@ import { useRead } from '../../api/reads';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
-import { counted, useMoneyFormat } from '../payments/wording';
+import { counted } from '../numbers/counted';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { agePolling } from './filters';
 
 export function AtStake(): ReactElement | null {

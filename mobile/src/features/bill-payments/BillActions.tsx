@@ -4,7 +4,7 @@ import { askToConfirm } from '../actions/action';
 import { ActionBar } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
 import { useStaff } from '../../store/session';
-import { useMoneyFormat } from '../payments/wording';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { attemptCount } from './BillRow';
 
 export function BillActions({ bill }: { bill: BillPaymentDetail }): ReactElement {

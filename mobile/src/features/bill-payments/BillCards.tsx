@@ -15,7 +15,7 @@ import { Notice } from '../../components/Notice';
 import type { Tone } from '../../theme/tokens';
 import { ActionTrigger } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
-import { useMoneyFormat } from '../payments/wording';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { useMomentFormat } from '../time/hooks';
 import { attemptCount, useWaitingFor } from './BillRow';
 import { customerRefLabels } from './looks';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RecordCard, Remark } from '../../components/RecordCard';
 import { useNavigator } from '../../services/navigation';
 import { useClock } from '../../store/clock';
-import { useMoneyFormat } from '../payments/wording';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import type { RowChoice } from '../selection/use-selection';
 import { formatDuration } from '../time/format';
 import { useAge } from '../time/hooks';

@@ -29,12 +29,12 @@ export const categoryChoices = [
   ...billCategories.map((value) => ({ value, label: billCategoryLabels[value] })),
 ];
 
-type Params = NonNullable<ScreenParams['BillPayments']>;
-type Filters = Params & { category?: BillCategory };
+export type BillParams = NonNullable<ScreenParams['BillPayments']>;
+type Filters = BillParams & { category?: BillCategory };
 export type BillQuery = RouteInput<'exportBillPayments'>['query'];
 
 /** Drops what a mistyped address holds. */
-export function knownBillFilters(params: Params): Filters {
+export function knownBillFilters(params: BillParams): Filters {
   return {
     status: billStatusChoices.find(({ value }) => value === params.status)?.value,
     category: billCategory.safeParse(params.category).data,

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { RecordCard, Remark } from '../../components/RecordCard';
 import { useNavigator } from '../../services/navigation';
 import { billCategoryLook } from '../bill-payments/looks';
-import { counted, useMoneyFormat } from '../payments/wording';
+import { counted } from '../numbers/counted';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { billerHealthLook, describeAttempts } from './looks';
 
 export function BillerRow({ biller }: { biller: BillerHealth }): ReactElement {

@@ -1,5 +1,5 @@
 import type { BillAction, BulkRun } from '@delivery-ops/domain';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 
 export const bulkWording: Record<
   BillAction,

@@ -7,10 +7,10 @@ import { useClock } from '../../store/clock';
 import { useStaff } from '../../store/session';
 import { ActionTrigger } from '../actions/ActionBar';
 import { Loaded } from '../loading/Loaded';
+import { counted } from '../numbers/counted';
 import { orderActions } from '../orders/actions';
 import { delayPolling } from '../orders/filters';
 import { verticalLook } from '../orders/looks';
-import { counted } from '../payments/wording';
 import { formatDuration } from '../time/format';
 
 function StuckOrder({ order }: { order: Order }): ReactElement {

@@ -6,7 +6,7 @@ import {
 } from '@delivery-ops/domain';
 import { Notice } from '../../components/Notice';
 import { askToConfirm, type Confirmation } from '../actions/action';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 import { bulkOutcome, type BulkOutcome } from '../selection/bulk-outcome';
 
 /** Gives the toast, if there is to be one. */

@@ -1,6 +1,6 @@
 import { SECOND, type DispatchPlan } from '@delivery-ops/domain';
 import { use, useEffect, useEffectEvent, useRef, useState, useTransition } from 'react';
-import { ScreenIsFocused, useRead, type ReadState } from '../../api/reads';
+import { ScreenIsVisible, useRead, type ReadState } from '../../api/reads';
 import { useConfirmation } from '../actions/action';
 import { useRefresh } from '../loading/Loaded';
 import { forgetPlanEdits, usePlanEdits } from './plan-edits';
@@ -61,9 +61,9 @@ export function useSteadyPlan(): SteadyPlan {
     return () => clearInterval(timer);
   }, []);
 
-  const isFocused = use(ScreenIsFocused);
+  const isVisible = use(ScreenIsVisible);
   const replanOnArrival = useEffectEvent(() => void (isInUse() || replan()));
-  useEffect(() => void (isFocused && replanOnArrival()), [isFocused]);
+  useEffect(() => void (isVisible && replanOnArrival()), [isVisible]);
   useEffect(() => forgetPlanEdits, []);
 
   const hasNewer = shown && newest && shown !== newest && gistOf(shown) !== gistOf(newest);

@@ -8,7 +8,7 @@ import { ActionTrigger } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
 import { useToday } from '../time/hooks';
 import { saveExport, type ExportRoute } from './exports';
-import { namePeriod } from './PeriodPicker';
+import { namePeriod } from './periods';
 
 interface Export {
   route: ExportRoute;

@@ -1,39 +1,13 @@
-import { shiftDay, type BusinessDay, type Period } from '@delivery-ops/domain';
+import type { Period } from '@delivery-ops/domain';
 import { useState, type ReactElement } from 'react';
 import { PickerLine } from '../../components/FilterBar';
 import { Picker } from '../../components/Picker';
 import { DayPicker } from '../time/DayPicker';
-import { formatDay } from '../time/format';
 import { useToday } from '../time/hooks';
+import { usualPeriods } from './periods';
 
-const MONTHS_OFFERED = 36;
 const DAYS_OFFERED = 2 * 366;
 const OTHER = 'Other dates';
-
-export function monthUpTo(day: BusinessDay): Period {
-  return { from: `${day.slice(0, 8)}01`, to: day };
-}
-
-export function namePeriod({ from, to }: Period): string {
-  const last = formatDay(to, 'd MMM yyyy');
-  if (from === to) return last;
-  return `${formatDay(from, from >= monthUpTo(to).from ? 'd' : 'd MMM yyyy')} to ${last}`;
-}
-
-function usualPeriods(today: BusinessDay): (Period & { label: string })[] {
-  const yesterday = shiftDay(today, -1);
-  let month = monthUpTo(today);
-  const periods = [
-    { label: 'Today', from: today, to: today },
-    { label: 'Yesterday', from: yesterday, to: yesterday },
-    { label: 'This month', ...month },
-  ];
-  for (let back = 0; back < MONTHS_OFFERED; back++) {
-    month = monthUpTo(shiftDay(month.from, -1));
-    periods.push({ label: formatDay(month.from, 'MMMM yyyy'), ...month });
-  }
-  return periods;
-}
 
 export function PeriodPicker({
   value: { from, to },

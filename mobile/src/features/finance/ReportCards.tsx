@@ -5,7 +5,7 @@ import { Card, Hairline } from '../../components/Card';
 import { Icon, IconSquare, type Mark } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useMoneyFormat } from '../payments/wording';
+import { useMoneyFormat } from '../numbers/use-money-format';
 
 function Line({
   label,

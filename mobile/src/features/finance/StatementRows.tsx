@@ -11,9 +11,10 @@ import { RecordCard, Remark } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { openRecord, useNavigator } from '../../services/navigation';
 import { useStaff } from '../../store/session';
-import { counted, useMoneyFormat } from '../payments/wording';
+import { counted } from '../numbers/counted';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { useAge } from '../time/hooks';
-import { namePeriod } from './PeriodPicker';
+import { namePeriod } from './periods';
 
 const differenceLooks = lookTable<DifferenceKind>({
   state: { label: 'Other state', icon: 'swap-horizontal-outline', tone: 'red' },

@@ -6,7 +6,8 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { useNavigator } from '../../services/navigation';
 import { agePolling } from '../bill-payments/filters';
 import { Missing, Outdated } from '../loading/Loaded';
-import { counted, useMoneyFormat } from '../payments/wording';
+import { counted } from '../numbers/counted';
+import { useMoneyFormat } from '../numbers/use-money-format';
 
 interface Task extends Mark {
   waiting?: { count: number; amount: Money };

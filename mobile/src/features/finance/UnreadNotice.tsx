@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 
 export function UnreadNotice({
   of: { unread, unreadRows },

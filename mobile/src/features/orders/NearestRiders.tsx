@@ -19,7 +19,7 @@ import { useList, useRead } from '../../api/reads';
 import { Text } from '../../components/Text';
 import { useClock } from '../../store/clock';
 import { RecordList } from '../loading/RecordList';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 import { obstacleLabel } from '../riders/looks';
 import { presencePolling } from '../riders/presence';
 import { formatDuration } from '../time/format';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { call } from '../../api/client';
 import { useStaff } from '../../store/session';
 import type { Confirmation } from '../actions/action';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 import { bulkOutcome } from '../selection/bulk-outcome';
 import { everyRow } from '../selection/every-row';
 import { SelectionBar, type BulkAction } from '../selection/SelectionBar';

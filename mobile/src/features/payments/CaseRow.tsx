@@ -1,16 +1,10 @@
-import { caseCauseLabels, caseOutcomeLabels, type PaymentCase } from '@delivery-ops/domain';
+import { caseCauseLabels, type PaymentCase } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
-import type { Look } from '../../components/Icon';
 import { RecordCard, Remark } from '../../components/RecordCard';
 import { useNavigator } from '../../services/navigation';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { useAge } from '../time/hooks';
-import { useMoneyFormat } from './wording';
-
-export function caseLook({ outcome }: PaymentCase): Look {
-  if (!outcome) return { label: 'Open case', icon: 'flag-outline', tone: 'red' };
-  const tone = outcome === 'recovered' ? 'green' : 'grey';
-  return { label: caseOutcomeLabels[outcome], icon: 'checkmark-outline', tone };
-}
+import { caseLook } from './looks';
 
 export function CaseRow({ paymentCase }: { paymentCase: PaymentCase }): ReactElement {
   const navigator = useNavigator();

@@ -2,7 +2,7 @@ import { isFloatLow, type ProviderFloat } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import type { Mark } from '../../components/Icon';
 import { RecordCard, Remark } from '../../components/RecordCard';
-import { useMoneyFormat } from '../payments/wording';
+import { useMoneyFormat } from '../numbers/use-money-format';
 
 /** An hour's rate says little about the day after tomorrow. */
 function describeHours(hours: number): string {

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { RecordCard, Remark } from '../../components/RecordCard';
 import { useNavigator } from '../../services/navigation';
 import { useClock } from '../../store/clock';
-import { counted, useMoneyFormat } from '../payments/wording';
+import { counted } from '../numbers/counted';
+import { useMoneyFormat } from '../numbers/use-money-format';
 import { formatDuration } from '../time/format';
 import { useMomentFormat } from '../time/hooks';
 

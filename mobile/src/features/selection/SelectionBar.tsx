@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { askToConfirm, type Confirmation } from '../actions/action';
 import { ActionTrigger } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 import type { Selection } from './use-selection';
 
 export interface BulkAction<Item> {

@@ -1,5 +1,5 @@
 import type { BulkResult } from '@delivery-ops/domain';
-import { counted } from '../payments/wording';
+import { counted } from '../numbers/counted';
 
 export interface BulkOutcome {
   title: string;

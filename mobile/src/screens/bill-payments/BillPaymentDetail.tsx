@@ -6,9 +6,9 @@ import { BillActions } from '../../features/bill-payments/BillActions';
 import { BillFacts, BillHistory, BillNotice } from '../../features/bill-payments/BillCards';
 import { billStatusLook } from '../../features/bill-payments/looks';
 import { LoadedPage } from '../../features/loading/Loaded';
+import { useMoneyFormat } from '../../features/numbers/use-money-format';
 import { CaseRow } from '../../features/payments/CaseRow';
 import { SettleCard } from '../../features/payments/SettleCard';
-import { useMoneyFormat } from '../../features/payments/wording';
 import type { ScreenProps } from '../../types/screens';
 
 function BillHeading({ bill }: { bill: BillPayment }): ReactElement {

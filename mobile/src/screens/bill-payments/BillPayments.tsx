@@ -7,18 +7,12 @@ import { Text } from '../../components/Text';
 import { ActionTrigger } from '../../features/actions/ActionBar';
 import { useToastedSend } from '../../features/actions/use-send';
 import { AtStake } from '../../features/bill-payments/AtStake';
+import { BillFilters } from '../../features/bill-payments/BillFilters';
 import { BillRow } from '../../features/bill-payments/BillRow';
-import {
-  agePolling,
-  billQuery,
-  billStatusChoices,
-  categoryChoices,
-  knownBillFilters,
-} from '../../features/bill-payments/filters';
+import { agePolling, billQuery, knownBillFilters } from '../../features/bill-payments/filters';
 import { BillerSales } from '../../features/billers/BillerSales';
 import { BillSelectionBar } from '../../features/bulk-runs/BillSelectionBar';
 import { saveExport } from '../../features/finance/exports';
-import { ListFilters } from '../../features/loading/ListFilters';
 import { RecordList } from '../../features/loading/RecordList';
 import { useSelection } from '../../features/selection/use-selection';
 import { useToday } from '../../features/time/hooks';
@@ -36,13 +30,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
   const isAllAttention = query.attention && filterCount === 1;
   return (
     <>
-      <ListFilters
-        searchHint="Customer, phone, meter or reference"
-        kind={{ name: 'category', label: 'Category', choices: categoryChoices }}
-        statuses={billStatusChoices}
-        filters={filters}
-        onChange={navigation.setParams}
-      />
+      <BillFilters filters={filters} onChange={navigation.setParams} />
       <RecordList
         list={bills}
         ranked={Boolean(query.attention)}

@@ -8,7 +8,7 @@ import { ActionTrigger } from '../../features/actions/ActionBar';
 import { RunTally } from '../../features/bulk-runs/RunTally';
 import { describeRun } from '../../features/bulk-runs/wording';
 import { Missing, Outdated } from '../../features/loading/Loaded';
-import { useMoneyFormat } from '../../features/payments/wording';
+import { useMoneyFormat } from '../../features/numbers/use-money-format';
 import { BulkResults } from '../../features/selection/BulkResults';
 import type { ScreenProps } from '../../types/screens';
 

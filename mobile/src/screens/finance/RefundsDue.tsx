@@ -7,7 +7,8 @@ import { Figure } from '../../components/Figure';
 import { Row } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { RecordList } from '../../features/loading/RecordList';
-import { counted, useMoneyFormat } from '../../features/payments/wording';
+import { counted } from '../../features/numbers/counted';
+import { useMoneyFormat } from '../../features/numbers/use-money-format';
 import { useMomentFormat } from '../../features/time/hooks';
 
 /** Finance hears no live changes to orders. */

@@ -13,7 +13,7 @@ import {
   OwnerWarnings,
   RequestCard,
   WithdrawalTimeline,
-} from '../../features/withdrawals/WithdrawalParts';
+} from '../../features/withdrawals/WithdrawalCards';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 

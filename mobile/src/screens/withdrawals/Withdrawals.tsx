@@ -12,10 +12,10 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { ActionTrigger } from '../../features/actions/ActionBar';
 import { RecordList } from '../../features/loading/RecordList';
-import { useMoneyFormat } from '../../features/payments/wording';
+import { useMoneyFormat } from '../../features/numbers/use-money-format';
 import { BulkResults } from '../../features/selection/BulkResults';
 import { useSelection } from '../../features/selection/use-selection';
-import { WithdrawalCard } from '../../features/withdrawals/WithdrawalCard';
+import { WithdrawalRow } from '../../features/withdrawals/WithdrawalRow';
 import { WithdrawalSelectionBar } from '../../features/withdrawals/WithdrawalSelectionBar';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
@@ -80,7 +80,7 @@ export function Withdrawals({ route, navigation }: ScreenProps<'Withdrawals'>): 
       <RecordList
         list={withdrawals}
         header={isPending && withdrawals.data?.length ? header : undefined}
-        renderRow={(one) => <WithdrawalCard withdrawal={one} choice={selection.choiceOf(one)} />}
+        renderRow={(one) => <WithdrawalRow withdrawal={one} choice={selection.choiceOf(one)} />}
         empty={{
           icon: 'cash-outline',
           title: q ? `No ${status} withdrawals match` : `No ${status} withdrawals`,

@@ -3,7 +3,7 @@ import { ledgerEntries } from '@delivery-ops/backend/database/tables/payments';
 import { riders } from '@delivery-ops/backend/database/tables/riders';
 import { withdrawals } from '@delivery-ops/backend/database/tables/withdrawals';
 import { balancesOf } from '@delivery-ops/backend/repositories/balances';
-import { decisionAudit } from '@delivery-ops/backend/services/withdrawals/decisions';
+import { decisionAudit } from '@delivery-ops/backend/services/withdrawals/actions';
 import { DAY, HOUR, MINUTE, shift, type Money, type OwnerType } from '@delivery-ops/domain';
 import { eq } from 'drizzle-orm';
 import { CITY_CURRENCY } from '../city/districts';

@@ -15,7 +15,7 @@ import { openCase } from '../../payments/cases';
 import { askAbout } from '../../payments/questions';
 import { lockPayment, recomputePayment } from '../../payments/recompute';
 import { findAttemptUnder } from '../../payments/refs';
-import { askInTurn } from '../questions';
+import { askInTurn } from '../ask-in-turn';
 import { differenceIn } from './comparison';
 import { findOurs, type Mismatch, type Mismatches } from './matching';
 

@@ -14,7 +14,7 @@ interface Props {
   choice?: RowChoice;
 }
 
-export const WithdrawalCard = memo(function WithdrawalCard({
+export const WithdrawalRow = memo(function WithdrawalRow({
   withdrawal,
   choice,
 }: Props): ReactElement {

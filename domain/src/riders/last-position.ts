@@ -2,7 +2,7 @@ import type { Instant } from '../time';
 import type { Rider, RiderPosition } from './schemas';
 
 /** What is known of a rider's whereabouts. */
-export interface Sighting extends Pick<
+export interface LastPosition extends Pick<
   Rider,
   'id' | 'online' | 'lat' | 'lng' | 'lastSeenAt' | 'locatedAt'
 > {
@@ -11,11 +11,11 @@ export interface Sighting extends Pick<
 }
 
 /** What is known after a report, or null if the report is older than one already taken. */
-export function sightingAfter(
-  known: Sighting,
+export function lastPositionAfter(
+  known: LastPosition,
   { online, lat, lng, at }: RiderPosition,
   now: Instant,
-): Sighting | null {
+): LastPosition | null {
   const phoneTime = at && at > now ? now : (at ?? null);
   if (phoneTime && known.phoneTime && phoneTime < known.phoneTime) return null;
 
@@ -30,7 +30,7 @@ export function sightingAfter(
 }
 
 /** A phone whose reports advance is heard now, whatever its clock says. A repeat is no news. */
-function heardAt(known: Sighting, phoneTime: Instant | null, now: Instant): Instant {
+function heardAt(known: LastPosition, phoneTime: Instant | null, now: Instant): Instant {
   if (!phoneTime) return now;
   if (!known.phoneTime || !known.lastSeenAt) return phoneTime;
   return phoneTime > known.phoneTime ? now : known.lastSeenAt;
