@@ -3,7 +3,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 /** Takes long work in pieces, between which the node answers other requests. */
 export async function* inBatches<Item>(
   items: Iterable<Item> | AsyncIterable<Item>,
-  size = 1000,
+  size = 200,
 ): AsyncGenerator<Item[]> {
   let batch: Item[] = [];
   for await (const item of items) {

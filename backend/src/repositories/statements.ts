@@ -42,7 +42,7 @@ export const findOperationsByReference = preparedQuery(
       .where(or(isAnyOf(ref, slots.refs), isAnyOf(providerRef, slots.providerRefs))),
 );
 
-const OPERATIONS_PER_PAGE = 1000;
+const OPERATIONS_PER_PAGE = 500;
 
 const findAcknowledgedAfter = preparedQuery((db, slots: Slots<DaySpan & { afterRef: string }>) =>
   db

@@ -60,7 +60,7 @@ export async function findOurs(
 }
 
 /**
- * Compares a file with our records, and changes nothing. The file is taken to cover the time from its
+ * Compares a file with our records, and stores nothing. The file is taken to cover the time from its
  * first operation of ours to its last, and only the kinds of payment that it has.
  */
 export async function matchOperations(context: Context, contents: FileContents): Promise<Matching> {
@@ -89,6 +89,8 @@ export async function matchOperations(context: Context, contents: FileContents):
       batch.map(([reference]) => reference),
     );
     for (const [reference, legs] of batch) {
+      // Let go of as it is compared, so that a large file is never in memory twice.
+      contents.operations.delete(reference);
       const ours = found.get(reference);
       compare({ reference, legs, ours });
       if (!ours) continue;
