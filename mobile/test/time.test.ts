@@ -23,7 +23,8 @@ test('the day that live lists filter by is found where, as in Hermes, Intl gives
 test.each([
   ['2027-01-08', 'Today'],
   ['2027-01-07', 'Yesterday'],
-  ['2027-01-09', 'Sat 9 Jan'],
+  ['2027-01-09', 'Tomorrow'],
+  ['2027-01-10', 'Sun 10 Jan'],
   ['2026-12-31', '31 Dec 2026'],
 ])('on Friday 8 January, %s is called %s', (day, name) => {
   expect(nameDay(day, '2027-01-08')).toBe(name);
