@@ -38,7 +38,7 @@ export interface FileContents extends UnreadRows {
   operations: Map<string, Leg[]>;
 }
 
-interface Help {
+interface ReadOptions {
   currency: string;
   choices: ColumnChoices;
   findOurs(references: string[]): Promise<OurOperations>;
@@ -49,7 +49,7 @@ const SAMPLE_SIZE = 500;
 const LONGEST_REFERENCE = 200;
 
 /** Gathers a file's rows by their references. A sheet with none of ours, such as a summary, is passed over. */
-export async function readOperations(file: Buffer, help: Help): Promise<FileContents> {
+export async function readOperations(file: Buffer, options: ReadOptions): Promise<FileContents> {
   const contents: FileContents = { operations: new Map(), unread: 0, unreadRows: [] };
   let rowCount = 0;
   let withRoundedId: Row | undefined;
@@ -59,7 +59,7 @@ export async function readOperations(file: Buffer, help: Help): Promise<FileCont
     const ours: OurOperations = new Map();
     let layout: Layout | undefined;
     const addWaiting = async (): Promise<void> => {
-      layout ??= findLayout(waiting, ours, help.currency, help.choices);
+      layout ??= findLayout(waiting, ours, options.currency, options.choices);
       for await (const rows of inBatches(waiting.splice(0))) {
         for (const row of rows) addRow(contents, layout, row);
       }
@@ -69,7 +69,7 @@ export async function readOperations(file: Buffer, help: Help): Promise<FileCont
       if ((rowCount += rows.length) > limits.statementRows) throw tooManyRows();
       waiting.push(...rows);
       if (!layout) {
-        for (const found of await help.findOurs(possibleReferencesIn(rows))) ours.set(...found);
+        for (const found of await options.findOurs(possibleReferencesIn(rows))) ours.set(...found);
         withRoundedId ??= rows.find(({ cells }) => cells.some(isRoundedId));
       }
       if (ours.size >= SAMPLE_SIZE) await addWaiting();
