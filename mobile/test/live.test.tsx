@@ -23,11 +23,9 @@ async function showLists(lists: [string, object][]) {
   const { useList } = require('../src/api/reads');
   const { state } = JSON.parse(await standIn.storedSession('superAdmin'));
   require('../src/store/session').useSession.setState(state);
-  const { result } = renderHook(
-    // eslint-disable-next-line react-hooks/rules-of-hooks -- the lists never change
-    () => lists.map(([name, query]) => useList(name, { query })),
-    { wrapper: (props) => <QueryClientProvider client={queryClient} {...props} /> },
-  );
+  const { result } = renderHook(() => lists.map(([name, query]) => useList(name, { query })), {
+    wrapper: (props) => <QueryClientProvider client={queryClient} {...props} />,
+  });
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   hangUps.push(require('../src/api/live').stayLive());
   await waitFor(() => expect(relay.count('GET /api/v1/live')).toBe(1));

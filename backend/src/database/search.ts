@@ -1,5 +1,5 @@
 import { searchTermsOf, type Instant } from '@delivery-ops/domain';
-import { and, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, getTableName, sql, type HasGenerated, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, text, type IndexBuilder, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 import type { PageWindow, SortOrder } from './paging';
@@ -11,7 +11,13 @@ import { preparedQuery, type Slots } from './prepared-query';
  * What a record is found by, which PostgreSQL keeps in search form: ` lg1001 ada obi | 2348030000001`.
  * After the bar come phone numbers and long references, in which a short text is not sought.
  */
-export function searchText({ words, numbers }: { words: string[]; numbers?: string }) {
+export function searchText({
+  words,
+  numbers,
+}: {
+  words: string[];
+  numbers?: string;
+}): HasGenerated<ReturnType<typeof text<'', string, [string]>>, { type: 'always' }> {
   const formOf = (expression: string): string => `search_form(${expression})`;
   const parts = [...words.flatMap((word) => ["' '", formOf(word)]), "' | '"];
   if (numbers) parts.push(formOf(numbers));

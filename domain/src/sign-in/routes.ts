@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { nothing } from '../fields';
-import { liveMessage } from '../live';
+import { liveMessage } from '../live/messages';
 import type { RouteTable } from '../route-spec';
 import { APP_CLIENT_ID, secret, sessionTokens, signedInStaff } from './schemas';
 
