@@ -1,6 +1,13 @@
 import { searchTermsOf, type Instant } from '@delivery-ops/domain';
 import { and, getTableName, sql, type HasGenerated, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { index, text, type IndexBuilder, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import {
+  index,
+  text,
+  type IndexBuilder,
+  type PgColumn,
+  type PgTable,
+  type PgTextBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 import type { PageWindow, SortOrder } from './paging';
 import { preparedQuery, type Slots } from './prepared-query';
@@ -17,7 +24,7 @@ export function searchText({
 }: {
   words: string[];
   numbers?: string;
-}): HasGenerated<ReturnType<typeof text<'', string, [string]>>, { type: 'always' }> {
+}): HasGenerated<PgTextBuilderInitial<'', [string, ...string[]]>, { type: 'always' }> {
   const formOf = (expression: string): string => `search_form(${expression})`;
   const parts = [...words.flatMap((word) => ["' '", formOf(word)]), "' | '"];
   if (numbers) parts.push(formOf(numbers));
