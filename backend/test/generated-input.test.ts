@@ -142,7 +142,10 @@ test('nothing that was taken breaks a worker or a list', async () => {
   expect(logged.mock.calls).toEqual([]);
   for (const route of httpRoutes.filter((one) => one.method === 'GET' && !one.params)) {
     if (route.access === 'open') continue;
-    const query = route.query?.shape?.limit && { limit: limits.rowsPerPage };
+    const needsQuery = route.query?.safeParse({}).success === false;
+    const query = needsQuery
+      ? (await validRequestFor(route)).query
+      : route.query?.shape?.limit && { limit: limits.rowsPerPage };
     expect((await send(route, { query })).statusCode, route.path).toBe(200);
   }
 });

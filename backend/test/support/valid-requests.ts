@@ -118,7 +118,10 @@ export function validRequests(world) {
       return { code, codeVerifier: VERIFIER, redirectUri };
     },
     refreshSession: tokens,
-    signOut: tokens,
+    async signOut() {
+      const { refreshToken } = await tokens();
+      return { refreshToken, tokenDigest: digestOf(refreshToken) };
+    },
     receiveOrder: async () => ({ storeId: (shop ??= await activeStore()).id }),
     transitionOrder: completing,
     reportOrderStatus: completing,

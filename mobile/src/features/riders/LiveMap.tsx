@@ -19,6 +19,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { useNavigator } from '../../services/navigation';
 import { useClock } from '../../store/clock';
 import { useStaff } from '../../store/session';
+import { useIsWide } from '../../theme/use-is-wide';
 import { mapStateLooks, stopLabels } from './looks';
 
 /** A rider's marker has the rider's id, which can be neither of these. */
@@ -86,6 +87,7 @@ function markerOfPickup({ lat, lng, name, waiting }: PickupPoint): MapMarker {
 
 function Legend({ states, waiting }: { states: MapState[]; waiting: number }): ReactElement {
   const navigator = useNavigator();
+  const isBesideList = useIsWide();
   return (
     <PinnedBar>
       <View className="flex-row items-center gap-2">
@@ -97,13 +99,15 @@ function Legend({ states, waiting }: { states: MapState[]; waiting: number }): R
           })}
           <StatusChip icon="square-outline" tone="amber" label={`Waiting · ${waiting}`} />
         </View>
-        <Button
-          compact
-          kind="soft"
-          icon="list"
-          label="List"
-          onPress={() => navigator.dispatch(StackActions.popTo('Riders', { status: 'online' }))}
-        />
+        {!isBesideList && (
+          <Button
+            compact
+            kind="soft"
+            icon="list"
+            label="List"
+            onPress={() => navigator.dispatch(StackActions.popTo('Riders', { status: 'online' }))}
+          />
+        )}
       </View>
     </PinnedBar>
   );

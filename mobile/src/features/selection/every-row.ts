@@ -1,4 +1,5 @@
 import { limits, type Page } from '@delivery-ops/domain';
+import { toast } from '../../components/Toasts';
 
 /** Follows a list's pages, for Select all, until it has as many rows as one bulk call takes. */
 export async function everyRow<Item>(
@@ -12,5 +13,8 @@ export async function everyRow<Item>(
     rows.push(...items);
     cursor = nextCursor ?? undefined;
   } while (cursor && rows.length < most);
+  if (cursor || rows.length > most) {
+    toast.success(`Selected the first ${most.toLocaleString('en')}, the most for one go`);
+  }
   return rows.slice(0, most);
 }
