@@ -1,5 +1,5 @@
 import { Workbook } from '@cj-tech-master/excelts';
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { readAmount, readState } from '../src/services/finance/statement-files/cells';
 import { paymentSteps } from './support/payments';
 import { ok, useWorld } from './support/world';
@@ -32,6 +32,9 @@ async function expectRefused(file, status, words) {
   expect([await openCases(), await pastFiles()]).toEqual(before);
   return reply.body;
 }
+
+/** A file is compared with its whole day, so each test has a day of its own. */
+const startNextDay = () => world.advance(86_400);
 
 afterEach(() => {
   world.provider.mangle = (record) => record;
@@ -74,6 +77,8 @@ test.each([
 });
 
 describe('what a file finds', () => {
+  beforeEach(startNextDay);
+
   test('each kind of difference gets its case, and the same file again opens nothing', async () => {
     const [right, short, missing] = await delivered('100.00', '4000.00', '300.00');
     const charged = await billAfter(['fail'], { amount: '500.00' });
@@ -133,14 +138,38 @@ describe('what a file finds', () => {
     ]);
   });
 
-  test("another category, or a bill from before or after the file's time, is not missing", async () => {
-    const [, first] = await delivered('10.00', '20.00');
-    await billAfter(['deliver'], { category: 'airtime' });
+  test("each delivered bill of the file's day is listed, with a case only where the file should have it", async () => {
+    await delivered('1.00');
+    await startNextDay();
+    const [early, first] = await delivered('10.00', '20.00');
+    const airtime = await billAfter(['deliver'], { category: 'airtime' });
     await billAfter(['fail']);
     const free = await billAfter(['fail']);
-    const [last] = await delivered('30.00', '40.00');
+    const [missing, last, newest] = await delivered('25.00', '30.00', '40.00');
+    await startNextDay();
+    await delivered('2.00');
+    const before = await openCases();
+
     const file = csv([refOf(first), '20'], [refOf(free), '0'], [refOf(last), '30']);
-    expect(await ok(checkFile(file))).toMatchObject({ matched: 3, differences: [] });
+    const result = await ok(checkFile(file));
+
+    const listed = ({ id }, words) => ({
+      kind: 'notInFile',
+      entityId: id,
+      summary: expect.stringMatching(words),
+    });
+    expect(result).toMatchObject({
+      matched: 3,
+      differenceCount: 4,
+      differences: [
+        listed(missing, /is not in the vendor's file\.$/),
+        listed(early, /no case, because it came before the file's first operation/),
+        listed(airtime, /no case, because the file has no bill of its category/),
+        listed(newest, /no case, because it came after the file's last operation/),
+      ],
+    });
+    const opened = { id: result.differences[0].caseId, entityId: missing.id };
+    expect(await openCases()).toMatchObject([opened, ...before]);
   });
 
   test('over a hundred differences of one kind share one case', async () => {
@@ -179,6 +208,8 @@ describe('what a file finds', () => {
 });
 
 describe('files as vendors write them', () => {
+  beforeEach(startNextDay);
+
   test('title lines, semicolons, 26-digit ids, brackets, fee rows and totals', async () => {
     world.provider.mangle = (record) => ({
       ...record,

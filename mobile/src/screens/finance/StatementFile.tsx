@@ -25,7 +25,7 @@ function FileHeading({ file }: { file: StatementFileDetail }): ReactElement {
       </View>
       <UnreadNotice of={file} />
       {file.differenceCount > file.differences.length && (
-        <Notice message="Only the first 1,000 of a kind are listed. One case covers them all." />
+        <Notice message="Only the first 1,000 of a kind are listed. Any others that need a case share one." />
       )}
     </View>
   );

@@ -17,6 +17,8 @@ export interface Pairing {
   reference: string;
   legs?: Leg[];
   ours?: OurOperation;
+  /** Why the file may rightly lack our operation. */
+  excuse?: string;
 }
 
 export type Difference = Pick<StatementDifference, 'kind' | 'summary' | 'amount'> & {
@@ -24,7 +26,7 @@ export type Difference = Pick<StatementDifference, 'kind' | 'summary' | 'amount'
 };
 
 export function differenceIn(
-  { reference, legs, ours }: Pairing,
+  { reference, legs, ours, excuse }: Pairing,
   currency: string,
 ): Difference | undefined {
   const shown = (amount: Money): string => formatMoney(amount, currency);
@@ -54,9 +56,14 @@ export function differenceIn(
     };
   };
   if (!legs) {
-    return ours.state === 'delivered'
-      ? differs('notInFile', "was delivered, but is not in the vendor's file")
-      : undefined;
+    if (ours.state !== 'delivered') return undefined;
+    const missing = "was delivered, but is not in the vendor's file";
+    return excuse
+      ? {
+          ...differs('notInFile', `${missing}. It has no case, because ${excuse}`),
+          needsCase: false,
+        }
+      : differs('notInFile', missing);
   }
   if (isUndone(state) && isUndone(ours.state)) return undefined;
   // A file that says "pending" is only older than what we know.

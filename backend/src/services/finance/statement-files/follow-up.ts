@@ -35,7 +35,8 @@ const kinds: Record<DifferenceKind, { sameAs: CaseCause; ofMany: string }> = {
 /** A file settles nothing by itself. The provider is asked, and what it says is kept as always. */
 export function askProvider(context: Context, mismatches: Mismatch[]): Promise<Mismatch[]> {
   return askInTurn(mismatches, async (mismatch) => {
-    const { reference, legs, difference } = mismatch;
+    const { reference, legs, difference, excuse } = mismatch;
+    if (excuse) return mismatch;
     // A reference that we do not know may be the unused ref of an attempt that a restore lost.
     const ref = mismatch.ours?.ref ?? recordId.safeParse(reference.toLowerCase()).data;
     const attempt = ref && (await findAttemptUnder(context, ref));

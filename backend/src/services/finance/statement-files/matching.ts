@@ -1,6 +1,7 @@
 import {
+  businessDayOf,
   differenceKinds,
-  shift,
+  spanOfDay,
   sumMoney,
   type DifferenceKind,
   type Instant,
@@ -59,11 +60,9 @@ export async function findOurs(
   return ours;
 }
 
-/**
- * Compares a file with our records, and stores nothing. The file is taken to cover the time from its
- * first operation of ours to its last, and only the kinds of payment that it has.
- */
+/** Compares a file with our records of the business days that it touches, and stores nothing. */
 export async function matchOperations(context: Context, contents: FileContents): Promise<Matching> {
+  const { currency, timeZone } = context.settings;
   const mismatches = Object.fromEntries(
     differenceKinds.map((kind): [string, Mismatches] => [
       kind,
@@ -72,7 +71,7 @@ export async function matchOperations(context: Context, contents: FileContents):
   ) as Matching['mismatches'];
 
   function compare(pairing: Pairing): void {
-    const difference = differenceIn(pairing, context.settings.currency);
+    const difference = differenceIn(pairing, currency);
     if (!difference) return;
     const { listed, unlisted } = mismatches[difference.kind];
     if (listed.length < LISTED_OF_A_KIND) return void listed.push({ ...pairing, difference });
@@ -105,14 +104,32 @@ export async function matchOperations(context: Context, contents: FileContents):
   }
   if (inFile.size === 0) throw noneOfOurs();
 
-  for await (const page of walkAcknowledgedOperations(context.database.db, {
-    from: first,
-    until: shift(last, 1),
-  })) {
+  const dayOf = (at: Instant) => spanOfDay(businessDayOf(at, timeZone), timeZone);
+  const days = { from: dayOf(first).from, until: dayOf(last).until };
+  const excused: Pairing[] = [];
+  for await (const page of walkAcknowledgedOperations(context.database.db, days)) {
     for (const ours of page) {
-      if (!inFile.has(ours.ref) && categories.has(ours.category))
-        compare({ reference: ours.ref, ours });
+      if (ours.state !== 'delivered' || inFile.has(ours.ref)) continue;
+      if (ours.entityType === 'withdrawal' && !categories.has(null)) continue;
+      const excuse = excuseFor(ours, { first, last, categories });
+      const pairing = { reference: ours.ref, ours, excuse };
+      if (!excuse) compare(pairing);
+      else if (excused.length < LISTED_OF_A_KIND) excused.push(pairing);
+      else mismatches.notInFile.unlisted.count += 1;
     }
   }
+  // Last, so that they crowd out none that needs a case.
+  excused.forEach(compare);
   return { matched: inFile.size, firstOperationAt: first, lastOperationAt: last, mismatches };
+}
+
+/** A file may have been exported at noon, or by a vendor that has only some of the categories. */
+function excuseFor(
+  { category, createdAt }: OurOperation,
+  file: { first: Instant; last: Instant; categories: Set<OurOperation['category']> },
+): string | undefined {
+  if (!file.categories.has(category)) return 'the file has no bill of its category';
+  if (createdAt < file.first) return "it came before the file's first operation";
+  if (createdAt > file.last) return "it came after the file's last operation";
+  return undefined;
 }
