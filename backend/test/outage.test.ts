@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { openBooks } from '@delivery-ops/sandbox/payments/books';
 import { STAND_IN_KEY, startStandIn } from '@delivery-ops/sandbox/stand-in/stand-in';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -6,6 +7,7 @@ import { openPostgres } from '../src/database/postgres';
 import { openTestDatabase } from './support/database';
 import { orderBody } from './support/dispatch';
 import { openLinkTo } from './support/link';
+import { paymentSteps } from './support/payments';
 import { clientFor, ok, useWorld } from './support/world';
 
 describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
@@ -115,6 +117,39 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
       { id: orders[1].id, ok: false, message: 'Other work is holding this record' },
       { id: orders[2].id, ok: true },
     ]);
+  });
+
+  test('a held bill keeps no other from its alert, and gets its own once it is free', async () => {
+    const { billAfter, alertsOf } = paymentSteps(world);
+    const { db } = world.database;
+    const bills = [await billAfter(['hold']), await billAfter(['hold']), await billAfter(['hold'])];
+    const alerted = ['billPaymentPending'];
+    // What a held lock ends in, without its three seconds.
+    await db.execute(`
+      create function held() returns trigger language plpgsql as 'begin raise lock_not_available; end';
+      create trigger held before update on bill_payments
+        for each row when (old.id = '${bills[1].id}') execute function held()`);
+
+    await world.advance(16 * 60);
+    expect(await Promise.all(bills.map(alertsOf))).toEqual([alerted, [], alerted]);
+
+    await db.execute('drop function held cascade');
+    await world.advance(0);
+    expect(await alertsOf(bills[1])).toEqual(alerted);
+  });
+
+  test('stand-in providers that open their books at once on an empty database share them', async () => {
+    const first = await openTestDatabase();
+    const second = openPostgres(first.url);
+    onTestFinished(() => second.close().then(() => first.close()));
+    // Connected beforehand, so that neither has a head start.
+    await Promise.all([first, second].map(({ db }) => db.execute('select')));
+
+    const [one, other] = await Promise.all([first, second].map(openBooks));
+
+    const entry = { ref: 'shared', state: 'delivered', amount: '1.00' };
+    await one.add([{ ...entry, createdAt: '2030-03-15T09:00:00.000Z' }]);
+    expect(await other.list()).toMatchObject([entry]);
   });
 
   test('nodes that start at once migrate one after the other', async () => {

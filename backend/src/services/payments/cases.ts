@@ -11,7 +11,8 @@ import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
-import { transact, type Write } from '../../kernel/write';
+import { sweep } from '../../kernel/sweep';
+import { type Write } from '../../kernel/write';
 import type { PayableKey } from '../../repositories/payment-attempts';
 import {
   closeCaseIfOpen,
@@ -67,12 +68,10 @@ export async function endCase(
 
 /** After a restore, a statement can list an operation before the platform has sent its record again. */
 export async function closeExplainedCases(context: Context): Promise<void> {
-  for (const explained of await findExplainedCases(context.database.db, {})) {
+  await sweep(context, await findExplainedCases(context.database.db, {}), (write, explained) => {
     const note = `It belongs to ${explained.recordId}, which has been handed in since`;
-    await transact(context, (write) =>
-      endCase(write, explained, { outcome: 'corrected', note, closedBy: null }),
-    );
-  }
+    return endCase(write, explained, { outcome: 'corrected', note, closedBy: null });
+  });
 }
 
 function caseAlertOf(entityType: PaymentCase['entityType']): AlertCategory {

@@ -3,7 +3,8 @@ import { areaOfEntity, type PayableType } from '@delivery-ops/domain';
 import { derivePayment } from '@delivery-ops/domain/payments/derivation';
 import { found } from '../../core/errors';
 import type { Context } from '../../kernel/context';
-import { transact, type Write } from '../../kernel/write';
+import { sweep } from '../../kernel/sweep';
+import type { Write } from '../../kernel/write';
 import { updateAttempt } from '../../repositories/payment-attempts';
 import {
   findHistoryOf,
@@ -78,9 +79,8 @@ export async function recomputePayment(
 /** For what time alone changes, such as an attempt that has now been open too long. */
 export async function recomputeOutdatedPayments(context: Context): Promise<void> {
   const now = context.clock.now();
-  for (const key of await findOutdatedPayables(context.database.db, { now })) {
-    await transact(context, async (write) =>
-      recomputePayment(write, await lockPayment(context, write, key)),
-    );
-  }
+  const outdated = await findOutdatedPayables(context.database.db, { now });
+  await sweep(context, outdated, async (write, key) =>
+    recomputePayment(write, await lockPayment(context, write, key)),
+  );
 }
