@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { httpPaymentProvider } from '../src/providers/payments';
+import { tapLog } from './support/log';
 import { ok, useWorld } from './support/world';
 
 const world = useWorld();
@@ -23,16 +24,6 @@ async function sendEverywhere(accountNumber) {
     await world.partners.post('/stores', store, keyed()),
     await world.partners.patch('/stores/payee', { name: `Edit ${sent}`, bank }, keyed()),
   ];
-}
-
-/** Collects what the server logs at its most talkative level. */
-function tapLog() {
-  const { log } = world.app;
-  const lines = [];
-  const stream = Object.getOwnPropertySymbols(log).find((key) => key.description === 'pino.stream');
-  log[stream] = { write: (line) => lines.push(line) };
-  log.level = 'trace';
-  return lines;
 }
 
 /** Ways in which a provider can go wrong, each quoting what it was sent where it can. */
@@ -70,7 +61,7 @@ async function sendThroughMishaps() {
 }
 
 test('a full account number reaches no table, log or reply, whatever goes wrong', async () => {
-  const logged = tapLog();
+  const logged = tapLog(world);
   const replies = [...(await sendEverywhere(ACCOUNT)), ...(await sendEverywhere('735 190-8246'))];
   expect(replies.map(({ status }) => status)).toEqual(Array(8).fill(200));
   for (const ownerType of ['store', 'rider']) {

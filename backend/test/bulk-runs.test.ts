@@ -6,7 +6,7 @@ import { clientFor, ok, useWorld } from './support/world';
 
 const books = booksInMemory();
 const world = useWorld({ books });
-const { billAfter, read, script } = paymentSteps(world);
+const { act, billAfter, read, script } = paymentSteps(world);
 const query = async (text) => (await world.database.db.execute(text)).rows;
 const start = (action, ids, { caller = world.finance, headers, ...rest } = {}) =>
   caller.post(
@@ -21,8 +21,8 @@ async function finished({ id }) {
 }
 
 /** Copies one bill that really failed, since handing in a thousand takes long. */
-async function failedBills(name, count) {
-  const { id, attemptLog } = await billAfter(['fail']);
+async function failedBills(name, count, fields) {
+  const { id, attemptLog } = await billAfter(['fail'], fields);
   const [{ ref }] = attemptLog;
   async function copy(table, where, ...keys) {
     const columns = await query(`
@@ -58,6 +58,32 @@ function onReaching(ref, interfere, { payments } = world.context) {
     }
     return find(asked, lookup);
   });
+}
+
+/** Starts refunds, and waits for all but the `slow` ones, whose answers come only after `release`. */
+async function refundWithHeld(ids, slow) {
+  const { payments } = world.context;
+  const { find } = payments;
+  const asked = [];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const spy = vi.spyOn(payments, 'find').mockImplementation(async (ref, lookup) => {
+    if (slow.includes(ref)) {
+      asked.push(ref);
+      await released;
+    }
+    return find(ref, lookup);
+  });
+  onTestFinished(() => {
+    release();
+    spy.mockRestore();
+  });
+
+  const run = await ok(start('refund', ids, { wait: false }));
+  const results = async () => (await ok(world.admin.get(`/bill-payments/bulk/${run.id}`))).results;
+  await expect.poll(results).toHaveLength(ids.length - slow.length);
+  await expect.poll(() => asked).toHaveLength(16);
+  return { run, asked, release };
 }
 
 test('a run names each refusal, and its repeat gets the same answer', async () => {
@@ -148,22 +174,59 @@ test.each([
   expect(await refundsOf(name)).toEqual([{ staff_id: 'financeLead', count: 20, bills: 20 }]);
 });
 
-test('a stopped run leaves the bills that it has not reached', async () => {
-  const ids = await failedBills('stopped', 20);
-  onReaching(ids[10], async () => ok(world.admin.post(`/bulk-runs/${(await started).id}/stop`)));
-  const started = ok(start('refund', ids, { wait: false }));
+test("a slow biller holds up neither a run's other bills nor a person, and the run keeps its lease", async () => {
+  const slow = await failedBills('slow', 24, { billerName: 'Slow Power' });
+  const ids = [...slow, ...(await failedBills('quick', 6))];
+  const byHand = await billAfter(['fail']);
 
-  const { done, results } = await finished(await started);
+  const { run, release } = await refundWithHeld(ids, slow);
+
+  await ok(act('refund', byHand));
+  const lease = () => query(`select leased_until from bulk_runs where id = '${run.id}'`);
+  await expect.poll(lease).not.toEqual(await lease());
+  release();
+  expect((await finished(run)).results).toEqual(ids.map((id) => ({ id, ok: true })));
+});
+
+test("answers that arrive together do not take all of the database's ten connections", async () => {
+  const ids = await failedBills('together', 16);
+  const { run, release } = await refundWithHeld(ids, ids);
+  const { transaction } = world.database;
+  let [open, most] = [0, 0];
+  const spy = vi.spyOn(world.database, 'transaction').mockImplementation((work) => {
+    most = Math.max(most, ++open);
+    return transaction(work).finally(() => open--);
+  });
+  onTestFinished(() => spy.mockRestore());
+
+  release();
+  await finished(run);
+
+  expect(await refundsOf('together')).toMatchObject([{ count: 16 }]);
+  expect(most).toBeGreaterThan(0);
+  expect(most).toBeLessThan(10);
+});
+
+test('a stopped run leaves the bills that it has not reached, and the stop is audited once', async () => {
+  const ids = await failedBills('stopped', 24);
+  const { run, asked, release } = await refundWithHeld(ids, ids.slice(2));
+  const stop = () => ok(world.admin.post(`/bulk-runs/${run.id}/stop`));
+
+  await stop();
+  release();
+  const { done, results } = await finished(run);
+  await stop();
 
   const stopped = { ok: false, message: expect.stringMatching(/stopped the run$/) };
-  expect([done, results[0], results[10], results[19]]).toMatchObject([
-    true,
-    { ok: true },
-    stopped,
-    stopped,
-  ]);
-  expect(await refundsOf('stopped')).toMatchObject([
-    { count: results.filter((result) => result.ok).length },
+  expect([done, asked.length]).toEqual([true, 16]);
+  expect(results).toMatchObject([{ ok: true }, { ok: true }, ...Array(22).fill(stopped)]);
+  expect(await refundsOf('stopped')).toMatchObject([{ count: 2 }]);
+  expect((await ok(world.finance.get(`/audit?entityId=${run.id}`))).items).toMatchObject([
+    {
+      action: 'bulkRun.stop',
+      staffId: 'superAdmin',
+      detail: 'Stopped a bulk refund with 22 bills to go',
+    },
   ]);
 });
 
@@ -171,9 +234,11 @@ test('a run ends when the person who asked loses the role', async () => {
   const ids = await failedBills('demoted', 20);
   const setRole = (role) => ok(world.admin.patch('/staff/financeLead', { role }));
   onTestFinished(() => setRole('financeLead'));
-  onReaching(ids[3], () => setRole('analyst'));
+  const { run, release } = await refundWithHeld(ids, ids);
 
-  const { done, results } = await ok(start('refund', ids));
+  await setRole('analyst');
+  release();
+  const { done, results } = await finished(run);
 
   expect([done, results[0].ok]).toEqual([true, true]);
   expect(results[19].message).toBe('The person who started the run may no longer act on bills');

@@ -2,6 +2,7 @@ import { successPercent, worstBillerFirst } from '@delivery-ops/domain';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ProviderUnreachable } from '../src/providers/payments';
 import { onlineRider } from './support/dispatch';
+import { tapLog } from './support/log';
 import { newBill, paymentSteps } from './support/payments';
 import { ok, useWorld } from './support/world';
 
@@ -88,6 +89,14 @@ test('the float says how long it lasts, alerts once under six hours, and shows o
   expect(await holds('6299.00')).toMatchObject({ hoursLeft: 5.9, alerts: 1 });
   expect(await holds('7000.00')).toMatchObject({ hoursLeft: 6.7, alerts: 1 });
   expect(await holds('100.00')).toMatchObject({ hoursLeft: 0, alerts: 1 });
+
+  world.provider.showsProxyPage = true;
+  const behindProxy = await holds('20300.00');
+  world.provider.showsProxyPage = false;
+  expect(behindProxy).toMatchObject({ amount: '100.00', alerts: 1 });
+  expect(await holds(null)).toMatchObject({ amount: null, alerts: 0 });
+
+  expect(await holds('100.00')).toMatchObject({ alerts: 1 });
   expect(await holds('20300.00')).toMatchObject({ hoursLeft: 20, alerts: 0 });
 
   await providerSays(held.attemptLog[0], 'delivered');
@@ -215,5 +224,33 @@ describe('the customer', () => {
     await providerSays(bill.attemptLog[0], 'delivered');
     expect((await ok(world.platform.get(`/platform/bill-payments/${bill.id}`))).token).toBeNull();
     expect((await act('send-token', bill)).status).toBe(409);
+  });
+
+  test('a token reaches no log, even when it cannot be stored or its reply cannot be read', async () => {
+    const {
+      provider,
+      database: { db },
+    } = world;
+    const { mangle } = provider;
+    onTestFinished(() => void (provider.mangle = mangle));
+    const logged = tapLog(world);
+
+    await db.execute(
+      'alter table payment_observations add constraint refuse check (token is null) not valid',
+    );
+    const bill = await billAfter(['deliver']);
+    await db.execute('alter table payment_observations drop constraint refuse');
+    provider.mangle = (record) => ({ ...record, state: 'vended' });
+    expect((await act('check', bill)).status).toBe(503);
+    provider.mangle = mangle;
+    await ok(act('check', bill));
+    await ok(act('send-token', bill));
+    const { token } = await ok(world.platform.get(`/platform/bill-payments/${bill.id}`));
+
+    const log = logged.join();
+    for (const line of ['Sending a payment failed', 'no usable answer', '/send-token'])
+      expect(log).toContain(line);
+    expect(token).toMatch(/^[\d ]{24}$/);
+    expect(log).not.toContain(token);
   });
 });

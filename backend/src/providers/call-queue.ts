@@ -20,7 +20,7 @@ export class CallQueue {
   constructor(private freeSlots: number) {}
 
   /** Rejects without calling if the signal aborts before the call's turn. */
-  run<Result>(name: LaneName, signal: AbortSignal, call: () => Promise<Result>): Promise<Result> {
+  run<Result>(name: LaneName, call: () => Promise<Result>, signal?: AbortSignal): Promise<Result> {
     const lane = this.lanes.get(name) ?? { running: 0, waiting: new Set() };
     this.lanes.set(name, lane);
 
@@ -36,7 +36,7 @@ export class CallQueue {
         this.freeSlots += 1;
         this.fillSlots();
       };
-      signal.addEventListener('abort', () => lane.waiting.delete(start) && reject(signal.reason));
+      signal?.addEventListener('abort', () => lane.waiting.delete(start) && reject(signal.reason));
       lane.waiting.add(start);
       this.fillSlots();
     });

@@ -59,6 +59,8 @@ interface Lookup {
 
 /** Every call waits for its turn, and rejects with `ProviderUnreachable` if it gets no answer. */
 export interface PaymentProvider {
+  /** How many calls this node makes at once. */
+  concurrency: number;
   /** Sending a ref that is already on its way joins that call. */
   send(ref: string, request: OperationRequest): Promise<Operation>;
   /** Null when the provider has no record of the ref. */
@@ -66,8 +68,8 @@ export interface PaymentProvider {
   /** Whether a call about the ref is waiting or under way on this node. */
   isBusyWith(ref: string): boolean;
   readStatement(date: BusinessDay, cursor?: string): Promise<StatementPage>;
-  /** Null when the provider keeps no float for us. */
-  readBalance(): Promise<Money | null>;
+  /** Null when the provider keeps no float. Once one `wasSeen`, a web page that says 404 is a proxy's. */
+  readBalance(float?: { wasSeen: boolean }): Promise<Money | null>;
   /** Null when the provider refuses the account. Its own words are dropped: they may quote it. */
   createRecipient(account: BankAccount & { name: string }): Promise<string | null>;
   hasSigned(body: string, headers: Record<string, string>): boolean;
@@ -114,11 +116,11 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
     if (!isUrgent) unattended.add(ending);
     try {
       if (isClosed && !isUrgent) throw shuttingDown();
-      const reply = await queue.run(request.lane, ending.signal, () => {
+      const leave = (): Promise<Reply> => {
         timers.push(timeOutAfter(timeoutMs));
         return exchange(settings, request, ending.signal);
-      });
-      return request.read(reply);
+      };
+      return request.read(await queue.run(request.lane, leave, ending.signal));
     } catch (cause) {
       throw new ProviderUnreachable(cause);
     } finally {
@@ -128,6 +130,7 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
   }
 
   return {
+    concurrency,
     send: (ref, body) =>
       sends.get(ref) ??
       keepWhileRunning(
@@ -161,11 +164,14 @@ export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentP
         path: `/statement?${new URLSearchParams({ date, ...(cursor && { cursor }) }).toString()}`,
         read: (reply) => readStatementPage(reply.json()),
       }),
-    readBalance: () =>
+    readBalance: (float) =>
       call({
         lane: 'account',
         path: '/balance',
-        read: (reply) => (reply.status === 404 ? null : readBalance(reply.json())),
+        read: (reply) =>
+          reply.status === 404 && !(float?.wasSeen && reply.isWebPage)
+            ? null
+            : readBalance(reply.json()),
       }),
     createRecipient: ({ bankCode, accountNumber, name }) =>
       call({

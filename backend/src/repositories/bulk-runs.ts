@@ -4,6 +4,7 @@ import {
   count,
   desc,
   eq,
+  getTableColumns,
   gte,
   inArray,
   isNotNull,
@@ -48,14 +49,21 @@ export const leaseAbandonedRun = preparedRowQuery(
   },
 );
 
-export const findWaitingItems = preparedQuery(
-  (db, slots: Slots<{ runId: string; fromPlace: number; limit: number }>) =>
+export const findWaitingItems = preparedQuery((db, slots: Slots<{ runId: string }>) =>
+  db
+    .select({ ...getTableColumns(items), billerName: bills.billerName })
+    .from(items)
+    .leftJoin(bills, eq(bills.id, items.billId))
+    .where(and(eq(items.runId, slots.runId), isNull(items.ok)))
+    .orderBy(items.place),
+);
+
+export const findItemIfWaiting = preparedRowQuery(
+  (db, { runId, place }: Slots<Pick<RunItem, 'runId' | 'place'>>) =>
     db
-      .select()
+      .select({ place: items.place })
       .from(items)
-      .where(and(eq(items.runId, slots.runId), gte(items.place, slots.fromPlace), isNull(items.ok)))
-      .orderBy(items.place)
-      .limit(slots.limit),
+      .where(and(eq(items.runId, runId), eq(items.place, place), isNull(items.ok))),
 );
 
 export const saveResultIfWaiting = preparedRowQuery(
@@ -72,7 +80,8 @@ export const refuseWaitingItems = preparedQuery(
     db
       .update(items)
       .set({ ok: false, message })
-      .where(and(eq(items.runId, runId), isNull(items.ok))),
+      .where(and(eq(items.runId, runId), isNull(items.ok)))
+      .returning({ place: items.place }),
 );
 
 export const findRun = preparedRowQuery((db, slots: Slots<{ id: string }>) =>

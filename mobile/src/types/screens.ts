@@ -62,6 +62,7 @@ export const recordScreens: Partial<Record<EntityType, ScreenName>> = {
   store: 'StoreDetail',
   billPayment: 'BillPaymentDetail',
   biller: 'Billers',
+  bulkRun: 'BulkRunDetail',
   paymentCase: 'PaymentCaseDetail',
   reconciliation: 'Statements',
   statementFile: 'StatementFile',

@@ -65,10 +65,18 @@ export function stopRun(
   id: string,
 ): Promise<Record<string, never>> {
   return transactAsStaff(context, actor, async (write) => {
-    found(await findRun(write.db, { id }), 'run');
+    const { action } = found(await findRun(write.db, { id }), 'run');
     const message = `${write.staff.displayName} stopped the run`;
-    await refuseWaitingItems(write.db, { runId: id, message });
-    write.notifyStaff('billPayments', { id });
+    const { length } = await refuseWaitingItems(write.db, { runId: id, message });
+    if (length > 0) {
+      const left = length === 1 ? '1 bill' : `${length.toLocaleString('en')} bills`;
+      await write.audit({
+        action: 'bulkRun.stop',
+        entityType: 'bulkRun',
+        entityId: id,
+        detail: `Stopped a bulk ${action} with ${left} to go`,
+      });
+    }
     return {};
   });
 }

@@ -36,7 +36,8 @@ export async function readFloat({ database: { db }, clock }: Context): Promise<P
 
 export async function watchFloat(context: Context): Promise<void> {
   const { database, payments, clock, settings } = context;
-  const balance = await unlessUnreachable(context, payments.readBalance());
+  const wasSeen = Boolean((await findProviderHealth(database.db, {}))?.balance);
+  const balance = await unlessUnreachable(context, payments.readBalance({ wasSeen }));
   if (balance === undefined) return;
   await saveProviderHealth(database.db, { balance, balanceAt: clock.now() });
 

@@ -1,10 +1,9 @@
-import type { BillAction, BulkRun } from '@delivery-ops/domain';
+import { inPlainWords, withFallback, type BillAction, type BulkRun } from '@delivery-ops/domain';
 import { counted } from '../numbers/counted';
 
-export const bulkWording: Record<
-  BillAction,
-  Record<'label' | 'doing' | 'done' | 'effect', string>
-> = {
+type Wording = Record<'label' | 'doing' | 'done' | 'effect', string>;
+
+const knownWording: Record<BillAction, Wording> = {
   retry: {
     label: 'Retry',
     doing: 'Retrying',
@@ -18,6 +17,11 @@ export const bulkWording: Record<
     effect: "Each goes to its customer's wallet. This is final.",
   },
 };
+
+export const bulkWording = withFallback(knownWording, (action) => {
+  const label = inPlainWords(action);
+  return { label, doing: label, done: `${label} done for`, effect: '' };
+});
 
 export function describeRun({ action, done, total, succeeded, refused }: BulkRun): string {
   const words = bulkWording[action];
