@@ -16,7 +16,7 @@ const policy = [
   [/^POST \/(auth\/(token|refresh|sign-out)|provider\/callback)$/, OPEN],
   [/ \/platform\//, ['platform']],
   [/^GET \/orders(\/:id)?$/, ['admin', 'ops', 'analyst']],
-  [/ \/(orders|bookings|dispatch|riders|pickup-points)(\/|$)/, ['admin', 'ops']],
+  [/ \/(orders|bookings|dispatch|riders|pickup-points|landmarks)(\/|$)/, ['admin', 'ops']],
   [/ \/(stores|store-duplicates)(\/|$)/, ['admin', 'partners']],
   [/ \/(withdrawals|bill-payments|billers|bulk-runs)(\/|$)/, ['admin', 'finance']],
   [/ \/(finance|payment-cases|reconciliations|statement-files)(\/|$)/, ['admin', 'finance']],

@@ -21,7 +21,7 @@ test('of many suspensions at once one succeeds, audited for those who may see ri
   const { items } = await ok(world.ops.get('/audit?entityId=r1'));
   expect(items.map(({ detail }) => detail)).toEqual(['Reactivated Ada Obi', 'Suspended Ada Obi']);
   expect((await ok(world.admin.get('/audit/people'))).items).toEqual([
-    { id: items[0].staffId, name: items[0].staffName },
+    { id: items[0].staffId, name: items[0].staffName, email: 'ops@example.test' },
   ]);
   expect((await ok(world.finance.get('/audit/people'))).items).toEqual([]);
 });

@@ -89,7 +89,7 @@ describe('actions', () => {
   test('a form names a wrong field that is out of sight', async () => {
     await submitStore(standIn, 'lekki', 'Palm Grill');
     const page = await app.openAs('partnerManager', '/stores/lekki/edit');
-    await page.getByRole('checkbox', { name: 'Food' }).click();
+    await page.getByRole('checkbox', { name: 'Store' }).click();
     await page.getByRole('textbox', { name: 'Account number' }).scrollIntoViewIfNeeded();
     await button(page, 'Save').click();
 
