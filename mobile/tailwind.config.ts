@@ -18,7 +18,7 @@ export default {
     },
     fontFamily: fontFamilies,
     borderRadius: { sm: '8px', md: '12px', lg: '16px', xl: '24px', full: '9999px' },
-    extend: { maxWidth: { column: '560px', page: '1120px' } },
+    extend: { maxWidth: { column: '560px', page: '1280px' } },
   },
   // Each weight is a font family of its own, so `font-semibold` must not also ask for a weight.
   corePlugins: { fontWeight: false },

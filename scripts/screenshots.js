@@ -23,11 +23,15 @@ await press('admin@example.test');
 await page.getByRole('tablist').waitFor();
 await press('Dismiss alert');
 await shoot('light');
+await press('Dispatch');
+await shoot('light');
 await page.getByRole('tab', { name: 'Orders' }).click();
 await shoot('light');
-await page.getByText('Accepted', { exact: true }).filter({ visible: true }).last().click();
+await press(/Assigned/);
 await shoot('dark');
-await press(/^Assign (rider|service pro)$/);
+await page.getByRole('tab', { name: 'Finance' }).click();
+await press(/^Resolve/);
+await press(/Failed/);
 await shoot('dark');
 
 const strip = await browser.newPage({

@@ -66,19 +66,17 @@ test('a switch of theme recolours every word, as if the app had opened in it', a
   await expect.poll(() => inks(switched), { timeout: 20_000 }).toEqual(await inks(dark));
 });
 
-test('an alert steps aside for a toast, and comes back after it', async () => {
+test('an alert and a toast do not cover each other', async () => {
   const order = await placeOrder(standIn);
   const page = await app.openAs('opsLead', `/orders/${order.id}`);
   await button(page, 'Accept').click();
   await standIn.control('POST /clock', { advanceSeconds: 660 });
-  const banner = page.getByRole('status', { name: 'New alert' });
-  await banner.waitFor();
+  const alert = await page.getByRole('status', { name: 'New alert' }).boundingBox();
 
   await confirm(page, 'Accept');
-  await page
+  const toast = await page
     .getByRole('status')
     .getByText(/accepted/i)
-    .waitFor();
-  expect(await banner.count()).toBe(0);
-  await banner.waitFor();
+    .boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(alert.y);
 });

@@ -149,7 +149,11 @@ test('switches saved by 0.1.0 stay with those who had used the phone, and the ne
   const state = { categories: { orderUnassigned: false }, told: { opsLead: [] } };
   await AsyncStorage.setItem('push-settings', JSON.stringify({ state, version: 0 }));
   await openAs('opsLead', 'more/notifications');
-  await screen.findByRole('switch', { name: 'Order unassigned', checked: false });
+  await waitFor(() => {
+    // Android's switch calls its state `on`.
+    const { value, on } = screen.getByRole('switch', { name: 'Order unassigned' }).props;
+    expect(value ?? on).toBe(false);
+  });
   await quit();
 
   const order = await acceptedOrder(standIn);

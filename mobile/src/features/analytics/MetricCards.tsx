@@ -74,7 +74,7 @@ interface CardProps {
 
 function MetricCard({ title, headline, meaning, children }: CardProps): ReactElement {
   return (
-    <Card caption={title}>
+    <Card caption={title} className="grow gap-3 p-4">
       <View className="-mt-2">
         <Figure value={headline} />
         <Text variant="small" tone="secondary">

@@ -26,7 +26,8 @@ export function SuggestedRider({ order, onChoose }: Props): ReactElement {
   function whyNobody(): string {
     if (held) return `Nobody yet. Joins the plan: ${formatMoment(held.until)}`;
     if (!data && !error && online) return 'Working it out…';
-    return data?.unplaced[0]?.reason ?? 'No suggestion just now. Choose from the list.';
+    const reason = data?.unplaced[0]?.reason ?? 'No suggestion just now';
+    return `${reason}. You can choose from the list.`;
   }
 
   return (

@@ -39,7 +39,7 @@ export function useLedgerExport(): (owner: Pick<Withdrawal, 'ownerType' | 'owner
   const today = useToday();
   const { send, busy } = useToastedSend();
   return ({ ownerType, ownerId }) => ({
-    label: `Export ${ownerType}'s ledger`,
+    label: 'Export their ledger',
     icon: 'share-outline',
     isRare: true,
     busy,

@@ -15,6 +15,8 @@ interface OpenOrder {
   /** The hour of tomorrow that it is booked for. */
   hour?: number;
   followUp?: string;
+  /** It can be collected now, so Dispatch suggests a rider at once. */
+  isReady?: boolean;
 }
 
 /** What a newcomer finds, oldest first. `rider-1` is at capacity and `rider-6` has gone offline. */
@@ -41,6 +43,9 @@ const openingScene: OpenOrder[] = [
   { vertical: 'errand', minutesOld: 9, stepsTaken: 2, riderId: 'rider-1' },
   { vertical: 'food', minutesOld: 7, stepsTaken: 2, riderId: 'rider-17' },
   { vertical: 'mealPrep', minutesOld: 5, stepsTaken: 0 },
+  { vertical: 'errand', minutesOld: 3, stepsTaken: 1, isReady: true },
+  { vertical: 'food', minutesOld: 3, stepsTaken: 1, isReady: true },
+  { vertical: 'store', minutesOld: 2, stepsTaken: 1, isReady: true },
   { vertical: 'food', minutesOld: 2, stepsTaken: 0 },
   { vertical: 'food', minutesOld: 1, stepsTaken: 0 },
 ];
@@ -51,6 +56,7 @@ export function openOrders(now: Instant, firstNumber: number, chance: Chance): O
     const rider = cityRiders.find(({ id }) => id === riderId) ?? chance.pick(cityRiders);
     const createdAt = shift(now, -minutesOld * MINUTE);
     const order = madeUpOrder(firstNumber + index, chance, vertical, rider.home);
+    if (open.isReady) order.readyAt = now;
     if (hour) order.scheduledFor = tomorrowAt(hour, now);
     const steps = pipeline.slice(0, stepsTaken).map((action, position): Step => ({
       action,

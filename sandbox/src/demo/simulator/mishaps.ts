@@ -1,7 +1,7 @@
 import { orderEvents, orders } from '@delivery-ops/backend/database/tables/orders';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
 import { judgeAssignee, MINUTE, shift, waitingOrderStatuses } from '@delivery-ops/domain';
-import { and, desc, eq, gt, inArray, isNotNull, lt, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, isNotNull, lt, type SQL } from 'drizzle-orm';
 import { cityRiders } from '../city/riders';
 import { DISPATCHER_ID } from '../seeds/staff';
 import type { Actor, Scene } from './actor';
@@ -100,8 +100,15 @@ async function addressIsCorrected(scene: Scene): Promise<void> {
   });
 }
 
+/** The one with the fewest waiting orders, so that there is still something to dispatch. */
 async function storeCloses(scene: Scene): Promise<void> {
-  const order = await newestOrder(scene, isWaiting, isNotNull(orders.storeId));
+  const [order] = await scene.db
+    .select({ storeId: orders.storeId })
+    .from(orders)
+    .where(and(isWaiting, isNotNull(orders.storeId)))
+    .groupBy(orders.storeId)
+    .orderBy(count())
+    .limit(1);
   if (!order?.storeId) return;
   const body = { decision: 'suspend', note: CLOSURE_NOTE } as const;
   await scene.partnerManager('reviewStore', { params: { id: order.storeId }, body });
