@@ -40,9 +40,12 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
+  class MapView extends View {
+    animateToRegion() {}
+  }
   return {
     __esModule: true,
-    default: View,
+    default: MapView,
     Marker: View,
     Polyline: View,
     PROVIDER_GOOGLE: 'google',
