@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { CellValue } from '@cj-tech-master/excelts';
 import { limits, MEGABYTE, visibleText } from '@delivery-ops/domain';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, parse, type Parser } from 'csv-parse';
 import { fromBufferPromise as openZip } from 'yauzl';
 import { Refusal } from '../../../core/errors';
 
@@ -45,18 +45,23 @@ async function* csvRows(file: Buffer): Sheet {
   const chunks = Array.from({ length: Math.ceil(file.length / CHUNK_BYTES) }, (_, place) =>
     file.subarray(place * CHUNK_BYTES, (place + 1) * CHUNK_BYTES),
   );
-  const records: AsyncIterable<string[]> = Readable.from(chunks).pipe(
-    parse({
-      bom: true,
-      delimiter: separatorOf(file),
-      record_delimiter: ['\r\n', '\n', '\r'],
-      ignore_last_delimiters: MOST_COLUMNS + 1,
-      max_record_size: MEGABYTE,
-      ltrim: true,
-      relax_column_count: true,
-      relax_quotes: true,
-    }),
-  );
+  const parser: Parser = parse({
+    bom: true,
+    delimiter: separatorOf(file),
+    record_delimiter: ['\r\n', '\n', '\r'],
+    ignore_last_delimiters: MOST_COLUMNS + 1,
+    max_record_size: MEGABYTE,
+    ltrim: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    // The parser builds an error for each row longer than the first, which a title line makes of
+    // them all. Counting every row as the first spares that.
+    on_record(cells) {
+      Object.assign(parser.info, { records: 0 });
+      return cells;
+    },
+  });
+  const records: AsyncIterable<string[]> = Readable.from(chunks).pipe(parser);
   let number = 0;
   try {
     for await (const cells of records) yield rowOf(++number, cells);
