@@ -25,6 +25,16 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// The toast and chart libraries leave timers behind when they are unmounted.
+const timers = new Set();
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (...given) => {
+  const timer = startTimer(...given);
+  timers.add(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => timer.unref()));
+
 // Replaced by `setUpApp`, once its port is known.
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
 
