@@ -24,11 +24,11 @@ export function Notice({
   return (
     <View
       role="alert"
-      className="flex-row items-center gap-2 rounded-md px-3 py-2.5"
+      className="flex-row flex-wrap items-center gap-2 rounded-md px-3 py-2.5"
       style={{ backgroundColor: wash }}
     >
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="smallLabel" tone={tone} className="flex-1">
+      <Text variant="smallLabel" tone={tone} className="shrink grow basis-40">
         {message}
       </Text>
       {children}

@@ -17,6 +17,10 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Two pickers share a row, and larger text would leave each a few letters. */
+const MOST_SCALE = 1.2;
+const labelSize = textSize(13, undefined, MOST_SCALE);
+
 /** Fills the width of a row, sharing it equally with its neighbours. */
 export function Picker<Value>({
   label,
@@ -66,13 +70,14 @@ export function Picker<Value>({
         shadowRadius: undefined,
         elevation: 0,
       }}
-      placeholderStyle={{ ...textSize(13), color: colors.secondary }}
-      selectedTextStyle={{ ...textSize(13), color: isSet ? tones.brand.ink : colors.ink }}
+      placeholderStyle={{ ...labelSize, color: colors.secondary }}
+      selectedTextStyle={{ ...labelSize, color: isSet ? tones.brand.ink : colors.ink }}
       // The library gives its own touchables no role, so the text inside them carries it.
       selectedTextProps={{
         role: 'button',
         'aria-label': `${label}: ${chosen?.label ?? 'none chosen'}`,
         numberOfLines: 1,
+        maxFontSizeMultiplier: MOST_SCALE,
       }}
       flatListProps={{ role: 'menu', accessibilityLabel: label }}
       renderLeftIcon={() => (

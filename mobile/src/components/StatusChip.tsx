@@ -16,11 +16,11 @@ export const StatusChip = memo(function StatusChip({ label, tone, icon }: Props)
   const { wash } = usePalette().tones[tone];
   return (
     <View
-      className="flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
       style={{ backgroundColor: wash }}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="chip" tone={tone}>
+      <Text variant="chip" tone={tone} className="shrink">
         {label}
       </Text>
     </View>

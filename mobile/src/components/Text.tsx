@@ -20,7 +20,7 @@ const variants = {
 
 const MOST_SCALE = 2;
 /** The width, in points, that a row of the narrowest phone can give to one number. */
-const ROOM_FOR_A_NUMBER = 220;
+const ROOM_FOR_A_NUMBER = 200;
 const DIGIT_WIDTH = 0.65;
 
 /** Large text grows only as far as keeps its longest number, with a currency sign, on one line. */
