@@ -5,19 +5,23 @@ import { DispatchIcon } from '../features/dispatch/DispatchButtons';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
 import { AuditEntries } from '../screens/audit/AuditEntries';
-import { Dashboard } from '../screens/dashboard/Dashboard';
-import { Dispatch } from '../screens/dispatch/Dispatch';
-import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { BillPaymentDetail } from '../screens/bill-payments/BillPaymentDetail';
+import { BillPayments } from '../screens/bill-payments/BillPayments';
 import { Billers } from '../screens/billers/Billers';
 import { BulkRunDetail } from '../screens/bulk-runs/BulkRunDetail';
-import { PaymentCases } from '../screens/payments/PaymentCases';
-import { PaymentCaseDetail } from '../screens/payments/PaymentCaseDetail';
+import { Dashboard } from '../screens/dashboard/Dashboard';
+import { Dispatch } from '../screens/dispatch/Dispatch';
 import { Finance } from '../screens/finance/Finance';
+import { RefundsDue } from '../screens/finance/RefundsDue';
+import { Report } from '../screens/finance/Report';
+import { StatementFile } from '../screens/finance/StatementFile';
+import { Statements } from '../screens/finance/Statements';
 import { More } from '../screens/more/More';
 import { AssignRider } from '../screens/orders/AssignRider';
 import { OrderDetail } from '../screens/orders/OrderDetail';
 import { Orders } from '../screens/orders/Orders';
+import { PaymentCaseDetail } from '../screens/payments/PaymentCaseDetail';
+import { PaymentCases } from '../screens/payments/PaymentCases';
 import { RiderDetail } from '../screens/riders/RiderDetail';
 import { Riders } from '../screens/riders/Riders';
 import { InviteStaff } from '../screens/staff/InviteStaff';
@@ -41,8 +45,6 @@ interface ScreenEntry<Name extends ScreenName> {
   /** The right-hand slot of its top bar. */
   topRight?: ComponentType;
 }
-
-const monthEnd = () => import('../screens/finance/month-end');
 
 export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
   Dashboard: {
@@ -163,28 +165,28 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
     path: 'report',
     tab: 'Finance',
     needs: 'billPayments.manage',
-    component: lazy(async () => ({ default: (await monthEnd()).Report })),
+    component: Report,
   },
   Statements: {
     title: 'Statements',
     path: 'statements',
     tab: 'Finance',
     needs: 'billPayments.manage',
-    component: lazy(async () => ({ default: (await monthEnd()).Statements })),
+    component: Statements,
   },
   StatementFile: {
     title: 'Statement',
     path: 'statements/:id',
     tab: 'Finance',
     needs: 'billPayments.manage',
-    component: lazy(async () => ({ default: (await monthEnd()).StatementFile })),
+    component: StatementFile,
   },
   RefundsDue: {
     title: 'Refunds due',
     path: 'refunds-due',
     tab: 'Finance',
     needs: 'billPayments.manage',
-    component: lazy(async () => ({ default: (await monthEnd()).RefundsDue })),
+    component: RefundsDue,
   },
   PaymentCases: {
     title: 'Cases',

@@ -12,7 +12,6 @@ const source = (path: string) => require(`../../src/${path}`);
 const lazyModules = [
   'navigation/Shell',
   'screens/analytics/Analytics',
-  'screens/finance/month-end',
   'screens/riders/RidersMap',
   'components/maps/MapSurface',
 ];
