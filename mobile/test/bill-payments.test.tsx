@@ -72,7 +72,7 @@ test('Back ends a selection first, and a run outlasts the app', async () => {
 
   await openAs('financeLead', 'finance');
   await press('Refunded 1 of 1 bill');
-  expect(await screen.findByRole('button', { name: 'Done' })).toBeEnabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled());
 });
 
 test("a payout's case is counted in Finance as soon as it opens", async () => {
