@@ -3,6 +3,7 @@ import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { invalidInput } from '../core/errors';
+import { JsonText } from '../core/json-text';
 
 const MAX_REPORTED_PROBLEMS = 20;
 
@@ -35,5 +36,6 @@ export function serializerOf(schema: z.ZodType): (reply: unknown) => string {
 }
 
 function compileSerializer(schema: z.ZodType): (reply: unknown) => string {
-  return fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);
+  const serialize = fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);
+  return (reply) => (reply instanceof JsonText ? reply.text : serialize(reply));
 }

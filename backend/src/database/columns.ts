@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { customType, text } from 'drizzle-orm/pg-core';
 
 /** Lists hold hundreds of times, and `Date` costs six times as much as respelling one in UTC. */
-function instantOf(stored: string): Instant {
+export function instantOf(stored: string): Instant {
   if (!stored.endsWith('+00')) return new Date(stored).toISOString();
   return `${stored.slice(0, 10)}T${stored.slice(11, 19)}.${stored.slice(20, -3).padEnd(3, '0')}Z`;
 }

@@ -2,6 +2,8 @@ import { instantInput, type Instant, type Page, type PageQuery } from '@delivery
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidInput } from '../core/errors';
+import { JsonText } from '../core/json-text';
+import { instantOf } from './columns';
 import type { Slots } from './prepared-query';
 
 export function encodeCursor(parts: readonly (string | number)[]): string {
@@ -65,4 +67,19 @@ export async function readPage<TimeKey extends string, Row extends Record<TimeKe
     items: rows.slice(0, limit),
     nextCursor: last ? encodeCursor([last[timeKey], last.seq]) : null,
   };
+}
+
+/** What `readJsonPage` needs of a row beside its JSON. */
+export function placeIn({ time, seq }: SortOrder): { time: SQL<Instant>; seq: SQL<number> } {
+  return { time: sql`${time}`.mapWith(instantOf), seq: sql`${seq}`.mapWith(Number) };
+}
+
+/** As `readPage`, for rows that PostgreSQL has written as JSON. */
+export async function readJsonPage<Item>(
+  query: PageQuery,
+  read: (window: PageWindow) => Promise<{ json: JsonText<Item>; time: Instant; seq: number }[]>,
+): Promise<JsonText<Page<Item>>> {
+  const page = await readPage(query, 'time', read);
+  const items = page.items.map(({ json }) => json.text).join();
+  return new JsonText(`{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
 }

@@ -1,14 +1,16 @@
-import type {
-  BillCategory,
-  BillPaymentDetail,
-  BillStatus,
-  ChangedRows,
-  DaySpan,
-  Instant,
+import {
+  listedBillPayment,
+  type BillCategory,
+  type BillPaymentDetail,
+  type BillStatus,
+  type ChangedRows,
+  type DaySpan,
+  type Instant,
 } from '@delivery-ops/domain';
 import { and, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
-import { isAnyOf, isOneOf, isoTime, jsonList, tally } from '../database/expressions';
-import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
+import { isAnyOf, isOneOf, tally } from '../database/expressions';
+import { jsonList, jsonRow } from '../database/json';
+import { newestFirst, oldestFirst, placeIn, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
@@ -18,14 +20,6 @@ import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
 
 export type BillRow = typeof bills.$inferSelect;
-
-const {
-  searchText: _searchText,
-  attemptRefs: _refs,
-  refStem: _refStem,
-  recomputeAt: _recomputeAt,
-  ...listedColumns
-} = getTableColumns(bills);
 
 export const isAttemptOfBill = isAttemptOf('billPayment', bills.id);
 const isFailed = isOneOf(bills.status, ['failed']);
@@ -52,7 +46,7 @@ export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
   );
   const { where, orderBy } = searchedList(bills, filters, sort, slots);
   return db
-    .select({ ...listedColumns, sortedBy: sql`${sort.time}`.mapWith(bills.createdAt) })
+    .select({ json: jsonRow(listedBillPayment, getTableColumns(bills)), ...placeIn(sort) })
     .from(bills)
     .where(where)
     .orderBy(...orderBy)
@@ -61,9 +55,9 @@ export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
 
 const refunds = jsonList<NonNullable<BillPaymentDetail['refund']>>(
   {
-    amount: sql`${ledger.amount}::text`,
+    amount: ledger.amount,
     staffName: staffNameOf(ledger.staffId),
-    at: isoTime(ledger.at),
+    at: ledger.at,
   },
   {
     from: ledger,

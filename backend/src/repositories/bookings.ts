@@ -1,12 +1,6 @@
-import {
-  limits,
-  openOrderStatuses,
-  type DaySpan,
-  type Instant,
-  type Vertical,
-} from '@delivery-ops/domain';
+import { limits, openOrderStatuses, type DaySpan, type Vertical } from '@delivery-ops/domain';
 import { and, eq, gte, isNotNull, lt, or, sql } from 'drizzle-orm';
-import { isAnyOf, isOneOf, isoTime } from '../database/expressions';
+import { isAnyOf, isOneOf } from '../database/expressions';
 import { preparedQuery, type Slots } from '../database/prepared-query';
 import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
@@ -18,7 +12,7 @@ export const findBookings = preparedQuery((db, slots: Slots<DaySpan>) => {
       orderId: orders.id,
       code: orders.code,
       riderId,
-      scheduledFor: sql<Instant>`${isoTime(orders.scheduledFor)}`,
+      scheduledFor: sql`${orders.scheduledFor}`.mapWith(orders.scheduledFor),
     })
     .from(orders)
     .where(

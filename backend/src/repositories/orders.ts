@@ -1,5 +1,6 @@
 import {
   isService,
+  listedOrder,
   openOrderStatuses,
   orderSortOf,
   unstartedOrderStatuses,
@@ -27,8 +28,9 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { isAnyOf, isOneOf, isoTime, jsonList, lookUp } from '../database/expressions';
-import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
+import { isAnyOf, isOneOf, lookUp } from '../database/expressions';
+import { jsonList, jsonRow } from '../database/json';
+import { newestFirst, oldestFirst, placeIn, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
@@ -90,6 +92,14 @@ interface OrderSearch extends ChangedRows, PageWindow, TextSearch {
   paymentState?: PaymentState;
 }
 
+const listedJson = jsonRow(listedOrder, {
+  ...listed,
+  riderName: lookUp(riders.name, eq(riders.id, orders.riderId)),
+  reservedRiderName,
+  storeName: lookUp(stores.name, eq(stores.id, orders.storeId)),
+  storeSuspended: isSuspended(lookUp(stores.reviewStatus, eq(stores.id, orders.storeId))),
+});
+
 export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
   const time = orderSortOf({
     stuck: Boolean(slots.stuckThreshold),
@@ -116,14 +126,7 @@ export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
   );
   const { where, orderBy } = searchedList(orders, filters, sort, slots);
   return db
-    .select({
-      ...listed,
-      sortedBy: sql`${orders[time]}`.mapWith(orders.createdAt),
-      riderName: lookUp(riders.name, eq(riders.id, orders.riderId)),
-      reservedRiderName,
-      storeName: lookUp(stores.name, eq(stores.id, orders.storeId)),
-      storeSuspended: isSuspended(lookUp(stores.reviewStatus, eq(stores.id, orders.storeId))),
-    })
+    .select({ json: listedJson, ...placeIn(sort) })
     .from(orders)
     .where(where)
     .orderBy(...orderBy)
@@ -160,7 +163,7 @@ const timeline = jsonList<OrderEvent>(
     staffId: orderEvents.staffId,
     staffName: staffNameOf(orderEvents.staffId),
     note: orderEvents.note,
-    at: isoTime(orderEvents.at),
+    at: orderEvents.at,
   },
   { from: orderEvents, where: eq(orderEvents.orderId, orders.id), orderBy: orderEvents.seq },
 );
@@ -172,7 +175,7 @@ const notes = jsonList<OrderNote>(
     text: orderNotes.text,
     staffId: orderNotes.staffId,
     staffName: staffNameOf(orderNotes.staffId),
-    at: isoTime(orderNotes.at),
+    at: orderNotes.at,
   },
   { from: orderNotes, where: eq(orderNotes.orderId, orders.id), orderBy: orderNotes.seq },
 );

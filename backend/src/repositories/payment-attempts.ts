@@ -11,7 +11,8 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { isAnyOf, isOneOf, isoTime, jsonList } from '../database/expressions';
+import { isAnyOf, isOneOf } from '../database/expressions';
+import { jsonList } from '../database/json';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentAttempts as attempts } from '../database/tables/payments';
 import { staffNameOf } from './staff';
@@ -104,8 +105,8 @@ export function attemptLogOf(type: PayableType, id: SQLWrapper): SQL<PaymentAtte
       providerRef: attempts.providerRef,
       reason: attempts.reason,
       staffName: staffNameOf(attempts.staffId),
-      createdAt: isoTime(attempts.createdAt),
-      settledAt: isoTime(attempts.settledAt),
+      createdAt: attempts.createdAt,
+      settledAt: attempts.settledAt,
     },
     {
       from: attempts,

@@ -9,7 +9,8 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { isOneOf, isoTime, jsonList, tally } from '../database/expressions';
+import { isOneOf, tally } from '../database/expressions';
+import { jsonList } from '../database/json';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { paymentAttempts, paymentCases as cases } from '../database/tables/payments';
@@ -78,9 +79,9 @@ export function casesOf(type: PayableType, id: SQLWrapper): SQL<PaymentCase[]> {
       ref: cases.ref,
       cause: cases.cause,
       summary: cases.summary,
-      amount: sql`${cases.amount}::text`,
-      openedAt: isoTime(cases.openedAt),
-      closedAt: isoTime(cases.closedAt),
+      amount: cases.amount,
+      openedAt: cases.openedAt,
+      closedAt: cases.closedAt,
       closedByName: staffNameOf(cases.closedBy),
       outcome: cases.outcome,
       note: cases.note,

@@ -7,7 +7,8 @@ import {
 import type { AttemptOutcome, Observation } from '@delivery-ops/domain/payments/observations';
 import { and, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { isOneOf, isoTime, jsonList } from '../database/expressions';
+import { isOneOf } from '../database/expressions';
+import { jsonList } from '../database/json';
 import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
 import { alerts } from '../database/tables/alerts';
 import { billPayments } from '../database/tables/bill-payments';
@@ -33,13 +34,9 @@ export const insertObservation = preparedQuery((db, slots: Slots<Observation>) =
 
 /** What we were told of all of a record's attempts, as one column of a query. */
 export function observationsOf(type: PayableType, id: SQLWrapper): SQL<Observation[]> {
-  const { ref, source, state, contradicts, providerRef, reason, token } = observations;
+  const { ref, source, state, contradicts, amount, providerRef, reason, token, at } = observations;
   return jsonList<Observation>(
-    {
-      ...{ ref, source, state, contradicts, providerRef, reason, token },
-      amount: sql`${observations.amount}::text`,
-      at: isoTime(observations.at),
-    },
+    { ref, source, state, contradicts, amount, providerRef, reason, token, at },
     {
       from: sql`${observations} join ${attempts} on ${eq(attempts.ref, ref)}`,
       where: isAttemptOf(type, id),
@@ -55,8 +52,8 @@ function historyQuery(type: PayableType) {
     attempts: jsonList<StoredHistory['attempts'][number]>(
       {
         ...{ ref, number, staffId, state, acknowledged, providerRef, reason, token },
-        createdAt: isoTime(attempts.createdAt),
-        settledAt: isoTime(attempts.settledAt),
+        createdAt: attempts.createdAt,
+        settledAt: attempts.settledAt,
       },
       { from: attempts, where: isAttemptOf(type, id), orderBy: number },
     ),

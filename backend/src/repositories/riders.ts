@@ -8,7 +8,8 @@ import {
 } from '@delivery-ops/domain';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { isAnyOf, isOneOf, jsonList } from '../database/expressions';
+import { isAnyOf, isOneOf } from '../database/expressions';
+import { jsonList } from '../database/json';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { isFound, type TextSearch } from '../database/search';

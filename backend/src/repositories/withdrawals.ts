@@ -2,7 +2,8 @@ import type { DaySpan, Instant, Money, WithdrawalStatus } from '@delivery-ops/do
 import { and, eq, exists, getTableColumns, gte, isNull, lt, sql } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import { drizzleOptions } from '../database/database';
-import { isAnyOf, isOneOf, isoTime, lookUp, tally } from '../database/expressions';
+import { instantOf } from '../database/columns';
+import { isAnyOf, isOneOf, lookUp, tally } from '../database/expressions';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { isFound, searchStatement, type TextSearch } from '../database/search';
@@ -51,7 +52,9 @@ const listedColumns = {
   ownerName: sql<string>`${ofOwner('name')}`,
   ownerIsSuspended: sql<boolean>`${ownerStatus} = 'suspended'`,
   ownerHasOpenCase: sql<boolean>`${exists(openCasesOfOwner)}`,
-  bankChangedAt: sql<Instant | null>`${isoTime(ofOwner('bankChangedAt'))}`,
+  bankChangedAt: ofOwner('bankChangedAt').mapWith((stored: string): Instant | null =>
+    instantOf(stored),
+  ),
   availableBalance: sql<Money>`${ofOwner('balance')}`,
   providerRef: lookUp(paymentAttempts.providerRef, isAttemptOf('withdrawal', withdrawals.id)),
 };

@@ -10,16 +10,15 @@ import {
   searchText,
 } from '../fields';
 import { periodQuery } from '../finance/routes';
-import { rowSequence } from '../live/lists';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
 import {
   billAttention,
   billCategory,
-  billPayment,
   billPaymentDetail,
   billStatus,
   billTotals,
+  listedBillPayment,
   newBillPayment,
 } from './schemas';
 
@@ -56,7 +55,7 @@ export const billPaymentRoutes = {
     path: '/bill-payments',
     summary: 'Bill payments, newest first',
     query: billFilter,
-    output: pageOf(billPayment.extend({ seq: rowSequence })),
+    output: pageOf(listedBillPayment),
   },
   getBillAttention: {
     ...read,

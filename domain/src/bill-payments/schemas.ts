@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { customerId, instant, nameText, phoneNumber, recordId, requiredText } from '../fields';
 import { reconciliation } from '../finance/schemas';
+import { rowSequence } from '../live/lists';
 import { amount, money } from '../money';
 import { paymentAttempt, paymentCase } from '../payments/schemas';
 
@@ -52,6 +53,8 @@ export const billPayment = z.object({
   createdAt: instant,
 });
 export type BillPayment = z.infer<typeof billPayment>;
+
+export const listedBillPayment = billPayment.extend({ seq: rowSequence });
 
 export const billPaymentDetail = billPayment.extend({
   productCode: z.string().nullish(),

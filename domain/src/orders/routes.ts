@@ -14,14 +14,13 @@ import {
   searchText,
 } from '../fields';
 import { limits } from '../limits';
-import { rowSequence } from '../live/lists';
 import { pageOf, pageQuery } from '../paging';
 import type { RouteTable } from '../route-spec';
 import { vertical } from '../verticals';
 import {
   booking,
+  listedOrder,
   newOrder,
-  order,
   orderAmendment,
   orderDetail,
   orderStatus,
@@ -129,7 +128,7 @@ export const orderRoutes = {
     access: 'orders.read',
     summary: 'Orders, newest first',
     query: orderFilter,
-    output: pageOf(order.extend({ seq: rowSequence })),
+    output: pageOf(listedOrder),
     refreshOn: ['orders'],
   },
   getOrder: {

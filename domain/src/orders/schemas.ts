@@ -10,6 +10,7 @@ import {
   requiredText,
 } from '../fields';
 import { limits } from '../limits';
+import { rowSequence } from '../live/lists';
 import { amountOrZero, currencyCode, money, signedAmount } from '../money';
 import { place } from '../places';
 import { vertical } from '../verticals';
@@ -65,6 +66,8 @@ export const order = z.object({
   updatedAt: instant,
 });
 export type Order = z.infer<typeof order>;
+
+export const listedOrder = order.extend({ seq: rowSequence });
 
 const orderEvent = z.object({
   id: z.string(),

@@ -1,5 +1,6 @@
 import type { ParsedBy, Permission, ReplyOf, RouteSpec, RouteTable } from '@delivery-ops/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { JsonText } from '../../core/json-text';
 import type { Context } from '../../kernel/context';
 import type { Actor } from '../../kernel/write';
 import type { CsvFile } from '../../services/finance/exports';
@@ -10,7 +11,9 @@ type Call<Route extends RouteSpec> = ParsedBy<Route> &
     reply: FastifyReply;
   };
 
-type Reply<Route extends RouteSpec> = Route['repliesWith'] extends 'csv' ? CsvFile : ReplyOf<Route>;
+type Reply<Route extends RouteSpec> = Route['repliesWith'] extends 'csv'
+  ? CsvFile
+  : ReplyOf<Route> | JsonText<ReplyOf<Route>>;
 
 /** A handler for each route of a table. It is called with input parsed and permission checked. */
 export type HandlersOf<Table extends RouteTable> = {

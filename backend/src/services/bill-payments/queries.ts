@@ -8,8 +8,9 @@ import {
   type Page,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
+import type { JsonText } from '../../core/json-text';
 import type { Db } from '../../database/database';
-import { readPage } from '../../database/paging';
+import { readJsonPage } from '../../database/paging';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import { findBillDetail, searchBills, type BillRow } from '../../repositories/bill-payments';
@@ -20,8 +21,8 @@ export function listBills(
   { database, clock, settings }: Context,
   filter: BillFilter & ChangedRows,
   createdIn = filter.date ? spanOfDay(filter.date, settings.timeZone) : undefined,
-): Promise<Page<BillPayment & ListedRow>> {
-  return readPage(filter, 'sortedBy', (window) =>
+): Promise<JsonText<Page<BillPayment & ListedRow>>> {
+  return readJsonPage(filter, (window) =>
     searchBills(database.db, {
       ...window,
       ...textSearchOf(filter.q),

@@ -34,7 +34,9 @@ export function exportBills(context: Context, selection: BillSelection & Partial
   const asked = selection.date ? { from: selection.date, to: selection.date } : selection;
   const { to, span } = resolvePeriod(context, asked, BEGINNING);
   const time = timeWriter(timeZone);
-  const pages = everyPage((page) => listBills(context, { ...selection, ...page }, span));
+  const pages = everyPage(async (page) =>
+    (await listBills(context, { ...selection, ...page }, span)).parse(),
+  );
   return {
     fileName: exportNameOf('bill-payments', to, asked),
     content: csvOf(pages, {

@@ -14,8 +14,9 @@ import {
   type Role,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
+import type { JsonText } from '../../core/json-text';
 import type { Db } from '../../database/database';
-import { readPage } from '../../database/paging';
+import { readJsonPage } from '../../database/paging';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
@@ -25,7 +26,7 @@ export function listOrders(
   { database, clock, settings }: Context,
   role: Role,
   filter: OrderFilter & ChangedRows,
-): Promise<Page<Order & ListedRow>> {
+): Promise<JsonText<Page<Order & ListedRow>>> {
   const now = clock.now();
   const booked = filter.scheduledOn ? spanOfDay(filter.scheduledOn, settings.timeZone) : undefined;
   const search = textSearchOf(filter.q, {
@@ -33,7 +34,7 @@ export function listOrders(
     // A match would give the number away to those who may not read it.
     shortestNumber: can(role, 'orders.manage') ? undefined : Infinity,
   });
-  return readPage(filter, 'sortedBy', (window) =>
+  return readJsonPage(filter, (window) =>
     searchOrders(database.db, {
       ...window,
       ...search,
