@@ -1,5 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { metricsServerFor } from '../src/api/prometheus';
+import { changes } from '../src/database/tables/change-feed';
 import { transact } from '../src/kernel/write';
 import { httpWebhookReceiver } from '../src/providers/webhook';
 import { createServer } from '../src/server';
@@ -80,8 +81,10 @@ test.runIf(process.env.TEST_DATABASE_URL)(
   'a change that commits late is not missed, and holds up no other',
   async () => {
     const reader = feedReader();
-    const order = await transact(world.context, async ({ addToFeed }) => {
-      await addToFeed('rider.changed', 'slow', {});
+    const order = await transact(world.context, async ({ db, now }) => {
+      await db
+        .insert(changes)
+        .values({ type: 'rider.changed', entityId: 'slow', data: {}, at: now });
       const quick = await createOrder(world);
       expect(await reader.about(quick)).toHaveLength(1);
       return quick;

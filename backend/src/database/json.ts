@@ -12,7 +12,7 @@ function inApiForm(field: SQLWrapper): SQLWrapper {
   const type = is(field, Column) ? field.getSQLType() : '';
   if (type.startsWith('numeric')) return sql`${field}::text`;
   if (!type.startsWith('timestamp')) return field;
-  return sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  return sql`to_char(${field} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 function jsonObject(fields: [name: string, field: SQLWrapper][]): SQL {

@@ -2,8 +2,6 @@ import { instantInput, type Instant, type Page, type PageQuery } from '@delivery
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidInput } from '../core/errors';
-import { JsonText } from '../core/json-text';
-import { instantOf } from './columns';
 import type { Slots } from './prepared-query';
 
 export function encodeCursor(parts: readonly (string | number)[]): string {
@@ -23,6 +21,7 @@ const timeAndSequence = z.tuple([instantInput, cursorNumber]);
 export interface PageWindow {
   afterTime?: Instant;
   afterSeq?: number;
+  /** One more than the page holds, which shows whether another follows. */
   rowCount: number;
 }
 
@@ -55,31 +54,21 @@ export function oldestFirst(time: SQLWrapper, seq: SQLWrapper): SortOrder {
 }
 
 /** Pages by the last row seen rather than by offset, so that new rows shift nothing. */
+export function windowOf({ limit, cursor }: PageQuery): PageWindow {
+  const [afterTime, afterSeq] = cursor ? decodeCursor(cursor, timeAndSequence) : [];
+  return { afterTime, afterSeq, rowCount: limit + 1 };
+}
+
 export async function readPage<TimeKey extends string, Row extends Record<TimeKey, Instant>>(
-  { limit, cursor }: PageQuery,
+  query: PageQuery,
   timeKey: TimeKey,
   read: (window: PageWindow) => Promise<(Row & { seq: number })[]>,
 ): Promise<Page<Row>> {
-  const [afterTime, afterSeq] = cursor ? decodeCursor(cursor, timeAndSequence) : [];
-  const rows = await read({ afterTime, afterSeq, rowCount: limit + 1 });
+  const { limit } = query;
+  const rows = await read(windowOf(query));
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
     nextCursor: last ? encodeCursor([last[timeKey], last.seq]) : null,
   };
-}
-
-/** What `readJsonPage` needs of a row beside its JSON. */
-export function placeIn({ time, seq }: SortOrder): { time: SQL<Instant>; seq: SQL<number> } {
-  return { time: sql`${time}`.mapWith(instantOf), seq: sql`${seq}`.mapWith(Number) };
-}
-
-/** As `readPage`, for rows that PostgreSQL has written as JSON. */
-export async function readJsonPage<Item>(
-  query: PageQuery,
-  read: (window: PageWindow) => Promise<{ json: JsonText<Item>; time: Instant; seq: number }[]>,
-): Promise<JsonText<Page<Item>>> {
-  const page = await readPage(query, 'time', read);
-  const items = page.items.map(({ json }) => json.text).join();
-  return new JsonText(`{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
 }

@@ -13,7 +13,7 @@ interface Prepared<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
-interface Preparable<Result> {
+export interface Preparable<Result> {
   toSQL(): Query;
   prepare(name: string): Prepared<Result>;
 }

@@ -102,21 +102,21 @@ export function searchStatement<Values extends TextSearch, Row>(
 const SKIMMED_ROWS = 1000;
 
 /**
- * The condition and order for a page of a list that has a `searchIndex`. A common text fills the
+ * The condition for a page of a list that has a `searchIndex`. A common text fills the
  * page from the list's first rows, which are skimmed. A rarer one is then looked up, period by
  * period. Lists in any other order than newest first hold only current work, and are read whole.
  */
-export function searchedList(
+export function searchCondition(
   table: SearchedTable,
   filters: SQL | undefined,
   sort: SortOrder,
   slots: Slots<TextSearch & PageWindow & { from?: Instant }>,
   scope?: { column: PgColumn; value: SQL },
-): { where: SQL | undefined; orderBy: SQL[] } {
+): SQL | undefined {
   const { time, seq, orderBy } = sort;
   const listed = and(filters, sort.after(slots));
   const matching = and(listed, isFound(table, slots));
-  if (!slots.keys || !sort.isNewestFirst) return { where: matching, orderBy };
+  if (!slots.keys || !sort.isNewestFirst) return matching;
 
   const inOrder = sql`order by ${sql.join(orderBy, sql`, `)}`;
   const inScope = scope && sql`where ${scope.column} = ${scope.value}`;
@@ -136,5 +136,5 @@ export function searchedList(
         from (select ctid, * from ${table} where ctid = any((select ${indexed})::tid[]) offset 0) ${table}
         where ${matching} and (${time}, ${seq}) < (edge.at, edge.seq) ${inOrder}) older
     limit ${slots.rowCount}`;
-  return { where: sql`${table}.ctid = any(array(${found}))`, orderBy };
+  return sql`${table}.ctid = any(array(${found}))`;
 }

@@ -38,5 +38,5 @@ export async function actOnEach<Item extends { id: string }>(
       withReplay(context, requestKey, () => act({ ...actor, requestKey }, item));
     results.push(await resultOf(item.id, actOnce));
   }
-  return transactAsStaff(context, actor, () => Promise.resolve({ results }));
+  return transactAsStaff(context, actor, () => ({ results }));
 }

@@ -8,9 +8,7 @@ import {
   type Topic,
 } from '@delivery-ops/domain';
 import type { Db } from '../database/database';
-import { insertAuditEntry } from '../repositories/audit';
-import { insertChange, insertChanges } from '../repositories/change-feed';
-import { insertStoredReply } from '../repositories/stored-replies';
+import { insertWriteTrail, type WriteTrail } from '../repositories/write-trail';
 import type { Context } from './context';
 import type { RequestKey } from './idempotency';
 
@@ -18,42 +16,44 @@ import type { RequestKey } from './idempotency';
 export interface Write {
   db: Db;
   now: Instant;
-  /** Adds a row to the platform's change feed. */
-  addToFeed(type: ChangeType, entityId: string, data: object): Promise<void>;
-  /** As `addToFeed`, in one statement however many there are. */
-  addAllToFeed(type: ChangeType, changes: { entityId: string; data: object }[]): Promise<void>;
+  /** Adds a row to the platform's change feed, which is stored just before commit. */
+  addToFeed(type: ChangeType, entityId: string, data: object): void;
   /** After commit, tells the phones of those who may see the area that a record has changed. */
   notifyStaff(area: Area, change: { id: string } | { topic: Topic; id?: string }): void;
   /** For network calls, which never happen inside a transaction. Nothing waits for the work. */
   afterCommit(name: string, work: () => Promise<unknown>): void;
 }
 
-export async function transact<Result>(
+async function transactWithTrail<Result>(
   context: Context,
-  work: (write: Write) => Promise<Result>,
+  work: (write: Write, trail: WriteTrail) => Promise<Result>,
 ): Promise<Result> {
   const effects: (() => unknown)[] = [];
-  const result = await context.database.transaction((db) => {
+  const result = await context.database.transaction(async (db) => {
     // A first try that met a held lock has been rolled back.
     effects.length = 0;
-    const now = context.clock.now();
-    return work({
+    const trail: WriteTrail = { changes: [], audited: [], replies: [] };
+    const write: Write = {
       db,
-      now,
-      async addToFeed(type, entityId, data) {
-        await insertChange(db, { type, entityId, data, at: now });
-      },
-      async addAllToFeed(type, changes) {
-        if (changes.length === 0) return;
-        await insertChanges(db, { type, json: JSON.stringify(changes), at: now });
-      },
+      now: context.clock.now(),
+      addToFeed: (type, entityId, data) => trail.changes.push({ type, entityId, data }),
       notifyStaff: (area, change) =>
         effects.push(() => context.live.notifyStaff({ area, topic: area, ...change })),
       afterCommit: (name, task) => effects.push(() => context.background.run(name, task)),
-    });
+    };
+    const done = await work(write, trail);
+    await insertWriteTrail(db, trail, write.now);
+    return done;
   });
   for (const effect of effects) effect();
   return result;
+}
+
+export function transact<Result>(
+  context: Context,
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  return transactWithTrail(context, (write) => work(write));
 }
 
 /** The staff member behind a request, whose permission for the route has been checked. */
@@ -67,26 +67,25 @@ export type AuditedAction = Pick<AuditEntry, 'action' | 'entityType' | 'entityId
 
 export interface StaffWrite extends Write {
   staff: StaffMember;
-  audit(entry: AuditedAction): Promise<void>;
+  audit(entry: AuditedAction): void;
 }
 
 /** A staff action. Its result is the route's reply, and is kept for repeats of the request. */
 export function transactAsStaff<Reply extends object>(
   context: Context,
-  { staff, requestKey }: Actor,
-  work: (write: StaffWrite) => Promise<Reply>,
+  { staff, requestKey }: Omit<Actor, 'sessionId'>,
+  work: (write: StaffWrite) => Reply | Promise<Reply>,
 ): Promise<Reply> {
-  return transact(context, async (write) => {
-    const { db, now } = write;
+  return transactWithTrail(context, async (write, trail) => {
     const reply = await work({
       ...write,
       staff,
-      async audit(entry) {
-        await insertAuditEntry(db, { ...entry, staffId: staff.id, at: now });
+      audit(entry) {
+        trail.audited.push({ ...entry, staffId: staff.id });
         write.notifyStaff(areaOfEntity[entry.entityType], { id: entry.entityId });
       },
     });
-    if (requestKey) await insertStoredReply(db, { ...requestKey, reply, createdAt: now });
+    if (requestKey) trail.replies.push({ ...requestKey, reply });
     return reply;
   });
 }

@@ -3,7 +3,7 @@ import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedQuery, type Slots } from '../database/prepared-query';
-import { searchedList, searchStatement, type TextSearch } from '../database/search';
+import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { auditEntries } from '../database/tables/audit';
 import { staff } from '../database/tables/staff';
 
@@ -28,12 +28,11 @@ export const searchAuditEntries = searchStatement((db, slots: Slots<AuditSearch>
     slots.from && gte(auditEntries.at, slots.from),
     slots.until && lt(auditEntries.at, slots.until),
   );
-  const { where, orderBy } = searchedList(auditEntries, filters, newest, slots, type);
   const page = db
     .select()
     .from(auditEntries)
-    .where(where)
-    .orderBy(...orderBy)
+    .where(searchCondition(auditEntries, filters, newest, slots, type))
+    .orderBy(...newest.orderBy)
     .limit(slots.rowCount)
     .as('page');
   const { seq, staffId, action, entityType, entityId, detail, at } = page;

@@ -10,11 +10,12 @@ import {
 import { and, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 import { isAnyOf, isOneOf, tally } from '../database/expressions';
 import { jsonList, jsonRow } from '../database/json';
-import { newestFirst, oldestFirst, placeIn, type PageWindow } from '../database/paging';
+import { selectJsonPage } from '../database/json-page';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
-import { searchedList, searchStatement, type TextSearch } from '../database/search';
+import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { attemptLogOf, isAttemptOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
@@ -31,6 +32,8 @@ interface BillSearch extends ChangedRows, PageWindow, TextSearch, Partial<DaySpa
   attentionBy?: Instant;
 }
 
+const listedJson = jsonRow(listedBillPayment, getTableColumns(bills));
+
 export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
   const sort = slots.attentionBy
     ? oldestFirst(bills.waitingSince, bills.seq)
@@ -44,13 +47,8 @@ export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
     slots.until && lt(bills.createdAt, slots.until),
     slots.attentionBy && lte(bills.attentionSince, slots.attentionBy),
   );
-  const { where, orderBy } = searchedList(bills, filters, sort, slots);
-  return db
-    .select({ json: jsonRow(listedBillPayment, getTableColumns(bills)), ...placeIn(sort) })
-    .from(bills)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(slots.rowCount);
+  const where = searchCondition(bills, filters, sort, slots);
+  return selectJsonPage(db, listedJson, { from: bills, where, sort, rowCount: slots.rowCount });
 });
 
 const refunds = jsonList<NonNullable<BillPaymentDetail['refund']>>(

@@ -1,4 +1,3 @@
-import type { ChangeType, Instant } from '@delivery-ops/domain';
 import { and, eq, isNotNull, lt, lte, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { preparedQuery, type Slots } from '../database/prepared-query';
 import { changeFeedHead as head, changes, UNPLACED } from '../database/tables/change-feed';
@@ -14,27 +13,6 @@ export const isUnplaced = eq(changes.position, unplaced);
 export function isAfter({ position, seq }: Record<keyof FeedPlace, SQLWrapper>): SQL {
   return sql`(${changes.position}, ${changes.seq}) > (${position}, ${seq})`;
 }
-
-interface NewChange {
-  type: ChangeType;
-  entityId: string;
-  data: object;
-  at: Instant;
-}
-
-export const insertChange = preparedQuery((db, slots: Slots<NewChange>) =>
-  db.insert(changes).values(slots),
-);
-
-/** `json` is a list of `{entityId, data}`. */
-export const insertChanges = preparedQuery(
-  (db, { type, json, at }: Slots<{ type: ChangeType; json: string; at: Instant }>) =>
-    db.insert(changes).select(
-      sql`select ${unplaced}, nextval('changes_seq_seq'), gen_random_uuid(), ${type}::text, given.*,
-          ${at}::timestamptz
-        from json_to_recordset(${json}::text::json) as given("entityId" text, data json)`,
-    ),
-);
 
 const storage = sql`extract(epoch from pg_postmaster_start_time()) || pg_relation_filepath('changes')`;
 const microseconds = sql`(extract(epoch from clock_timestamp()) * 1e6)::bigint`;

@@ -2,6 +2,8 @@ import {
   isService,
   listedOrder,
   openOrderStatuses,
+  order,
+  orderDetail,
   orderSortOf,
   unstartedOrderStatuses,
   verticals,
@@ -30,24 +32,14 @@ import {
 } from 'drizzle-orm';
 import { isAnyOf, isOneOf, lookUp } from '../database/expressions';
 import { jsonList, jsonRow } from '../database/json';
-import { newestFirst, oldestFirst, placeIn, type PageWindow } from '../database/paging';
+import { selectJsonPage } from '../database/json-page';
+import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
-import { searchedList, searchStatement, type TextSearch } from '../database/search';
+import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { staffNameOf } from './staff';
-
-const {
-  searchText: _searchText,
-  intakeDigest: _digest,
-  pickedUpAt: _pickedUpAt,
-  completedAt: _completedAt,
-  customerId,
-  customerPhone,
-  declinedRiderIds,
-  ...listed
-} = getTableColumns(orders);
 
 const reservedRiderName = lookUp(riders.name, eq(riders.id, orders.reservedRiderId));
 const isSuspended = (reviewStatus: SQLWrapper) =>
@@ -93,7 +85,7 @@ interface OrderSearch extends ChangedRows, PageWindow, TextSearch {
 }
 
 const listedJson = jsonRow(listedOrder, {
-  ...listed,
+  ...getTableColumns(orders),
   riderName: lookUp(riders.name, eq(riders.id, orders.riderId)),
   reservedRiderName,
   storeName: lookUp(stores.name, eq(stores.id, orders.storeId)),
@@ -124,13 +116,8 @@ export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
     slots.riderId && eq(orders.riderId, slots.riderId),
     slots.paymentState && eq(orders.paymentState, slots.paymentState),
   );
-  const { where, orderBy } = searchedList(orders, filters, sort, slots);
-  return db
-    .select({ json: listedJson, ...placeIn(sort) })
-    .from(orders)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(slots.rowCount);
+  const where = searchCondition(orders, filters, sort, slots);
+  return selectJsonPage(db, listedJson, { from: orders, where, sort, rowCount: slots.rowCount });
 });
 
 export const countStuckOrders = preparedRowQuery((db, slots: Slots<{ threshold: Instant }>) =>
@@ -180,21 +167,29 @@ const notes = jsonList<OrderNote>(
   { from: orderNotes, where: eq(orderNotes.orderId, orders.id), orderBy: orderNotes.seq },
 );
 
+const summaryJson = jsonRow(order.omit({ followUpNote: true }), {
+  ...getTableColumns(orders),
+  riderName: riders.name,
+  reservedRiderName,
+  storeName: stores.name,
+  storeSuspended: isSuspended(stores.reviewStatus),
+});
+
+const historyJson = jsonRow(
+  orderDetail.pick({ followUpNote: true, declinedRiderIds: true, events: true, notes: true }),
+  { ...getTableColumns(orders), events: timeline, notes },
+);
+
+/** In parts, since staff notes stay out of the change feed, and not every role may see contacts. */
 export const findOrderDetail = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
-      ...listed,
-      customerId,
-      customerPhone,
-      declinedRiderIds,
-      riderName: riders.name,
+      summary: summaryJson,
+      history: historyJson,
+      customerId: orders.customerId,
+      customerPhone: orders.customerPhone,
       riderPhone: riders.phone,
-      reservedRiderName,
-      storeName: stores.name,
       storePhone: stores.phone,
-      storeSuspended: isSuspended(stores.reviewStatus),
-      events: timeline,
-      notes,
     })
     .from(orders)
     .leftJoin(riders, eq(riders.id, orders.riderId))
@@ -211,7 +206,7 @@ const judged = {
   paymentState: orders.paymentState,
   riderId: orders.riderId,
   reservedRiderId: orders.reservedRiderId,
-  declinedRiderIds,
+  declinedRiderIds: orders.declinedRiderIds,
   undeliveredReason: orders.undeliveredReason,
   scheduledFor: orders.scheduledFor,
 };

@@ -1,6 +1,7 @@
-import type { Instant } from '@delivery-ops/domain';
+import { staffMember, type Instant } from '@delivery-ops/domain';
 import { and, eq, exists, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '../database/database';
+import { jsonRow } from '../database/json';
 import { preparedRowQuery, type Slots } from '../database/prepared-query';
 import { sessions, sessionTokens } from '../database/tables/sessions';
 import { staff } from '../database/tables/staff';
@@ -14,7 +15,8 @@ export const findByAccessToken = preparedRowQuery(
       .select({
         sessionId: sessions.id,
         accessExpiresAt: sessionTokens.accessExpiresAt,
-        staff: staffColumns,
+        hasAccess: staff.active,
+        staff: jsonRow(staffMember, staffColumns),
       })
       .from(sessionTokens)
       .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))

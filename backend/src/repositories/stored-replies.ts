@@ -2,10 +2,6 @@ import { eq } from 'drizzle-orm';
 import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
 import { storedReplies } from '../database/tables/stored-replies';
 
-export const insertStoredReply = preparedQuery(
-  (db, slots: Slots<typeof storedReplies.$inferInsert>) => db.insert(storedReplies).values(slots),
-);
-
 export const replaceStoredReply = preparedQuery(
   (db, { keyDigest, reply }: Slots<{ keyDigest: string; reply: object }>) =>
     db.update(storedReplies).set({ reply }).where(eq(storedReplies.keyDigest, keyDigest)),

@@ -100,7 +100,7 @@ const orderNote = z.object({
 export type OrderNote = z.infer<typeof orderNote>;
 
 export const orderDetail = order.extend({
-  customerId: z.string(),
+  customerId: z.string().optional().describe('Left out for analysts'),
   customerPhone: z.string().optional().describe('Left out for analysts'),
   riderPhone: z.string().optional().describe('Left out for analysts'),
   storePhone: z.string().optional().describe('Left out for analysts'),

@@ -9,7 +9,7 @@ import { amendOrder } from '../../services/orders/amendment';
 import { listBookings, listReservableRiders, reserveOrder } from '../../services/orders/bookings';
 import { receiveOrder } from '../../services/orders/intake';
 import { addOrderNote } from '../../services/orders/notes';
-import { getOrder, listOrders, readOrder } from '../../services/orders/queries';
+import { listOrders, readOrder, readOrderAs } from '../../services/orders/queries';
 import {
   reportOrderDecline,
   reportOrderPayment,
@@ -19,7 +19,8 @@ import type { HandlersOf } from './types';
 
 export const orderHandlers: HandlersOf<typeof orderRoutes> = {
   listOrders: (context, { actor, query }) => listOrders(context, actor.staff.role, query),
-  getOrder: (context, { actor, params }) => getOrder(context, actor.staff.role, params.id),
+  getOrder: ({ database }, { actor, params }) =>
+    readOrderAs(database.db, actor.staff.role, params.id),
   transitionOrder: (context, { actor, params, body }) =>
     transitionOrder(context, actor, params.id, body),
   assignOrder: (context, { actor, params, body }) => assignOrder(context, actor, params.id, body),

@@ -29,12 +29,10 @@ export async function raiseAlerts(write: Write, alerts: NewAlert[]): Promise<voi
     causeId: alert.causeId === undefined ? alert.entityId : alert.causeId,
     groupName: alert.group,
   }));
-  const raised = await insertNewAlerts(write.db, rows, write.now);
-  await write.addAllToFeed(
-    'alert.raised',
-    raised.map((row) => ({ entityId: row.entityId ?? row.causeId, data: describeAlert(row) })),
-  );
-  for (const { category, groupId } of raised) announce(write, category, groupId);
+  for (const row of await insertNewAlerts(write.db, rows, write.now)) {
+    write.addToFeed('alert.raised', row.entityId ?? row.causeId, describeAlert(row));
+    announce(write, row.category, row.groupId);
+  }
 }
 
 /** Ends the episode, if there is one. */

@@ -65,14 +65,14 @@ export async function actOnBill(
 
 async function retry(context: Context, write: StaffWrite, bill: Bill): Promise<void> {
   await startAttempt(context, write, bill, bill.attempts + 1, write.staff.id);
-  await write.audit(retryAudit(bill, bill.attempts + 1));
+  write.audit(retryAudit(bill, bill.attempts + 1));
 }
 
 async function refund(write: StaffWrite, bill: Bill): Promise<void> {
   const { id, customerId, amount, currency } = bill;
   await addLedgerEntry(write, bill, 'refund', write.staff.id);
-  await write.addToFeed('wallet.credited', id, { billPaymentId: id, customerId, amount, currency });
-  await write.audit(refundAudit(bill, currency));
+  write.addToFeed('wallet.credited', id, { billPaymentId: id, customerId, amount, currency });
+  write.audit(refundAudit(bill, currency));
 }
 
 export async function checkBill(
@@ -91,9 +91,7 @@ export async function checkBill(
       write.afterCommit('Sending a payment again', () => sendAgain(context, attempt));
     }
     const bill = await readBill(write.db, id);
-    await write.audit(
-      billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`),
-    );
+    write.audit(billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`));
     return { ...bill, finding: describeFinding(before, bill, answers) };
   });
 }

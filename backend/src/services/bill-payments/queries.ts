@@ -10,7 +10,7 @@ import {
 import { found } from '../../core/errors';
 import type { JsonText } from '../../core/json-text';
 import type { Db } from '../../database/database';
-import { readJsonPage } from '../../database/paging';
+import { readJsonPage } from '../../database/json-page';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import { findBillDetail, searchBills, type BillRow } from '../../repositories/bill-payments';

@@ -25,7 +25,7 @@ export function revealToken(
   return transactAsStaff(context, actor, async (write) => {
     const { token, customerName } = found(await findBillDetail(write.db, { id }), 'bill payment');
     if (token === null) throw new Refusal('wrong_state', 'This bill has no prepaid token');
-    await write.audit(billAudit(id, 'revealToken', `Looked at ${customerName}'s prepaid token`));
+    write.audit(billAudit(id, 'revealToken', `Looked at ${customerName}'s prepaid token`));
     return { token };
   });
 }
@@ -40,8 +40,8 @@ export function sendTokenAgain(
     const bill = await readBill(write.db, id);
     enforce(judgeTokenSending(bill));
     const { customerId, customerName } = bill;
-    await write.addToFeed('billPayment.tokenRequested', id, { billPaymentId: id, customerId });
-    await write.audit(billAudit(id, 'sendToken', `Had ${customerName}'s prepaid token sent again`));
+    write.addToFeed('billPayment.tokenRequested', id, { billPaymentId: id, customerId });
+    write.audit(billAudit(id, 'sendToken', `Had ${customerName}'s prepaid token sent again`));
     return bill;
   });
 }

@@ -28,8 +28,8 @@ export function resumeBiller(context: Context, actor: Actor, biller: Biller): Pr
 async function emitBillerChanged(write: StaffWrite, biller: BillerState): Promise<BillerState> {
   const entityId = billerIdOf(biller);
   const paused = biller.pausedAt !== null;
-  await write.addToFeed('biller.changed', entityId, { ...biller, paused });
-  await write.audit({
+  write.addToFeed('biller.changed', entityId, { ...biller, paused });
+  write.audit({
     action: paused ? 'biller.pause' : 'biller.resume',
     entityType: 'biller',
     entityId,

@@ -70,7 +70,7 @@ export function stopRun(
     const { length } = await refuseWaitingItems(write.db, { runId: id, message });
     if (length > 0) {
       const left = length === 1 ? '1 bill' : `${length.toLocaleString('en')} bills`;
-      await write.audit({
+      write.audit({
         action: 'bulkRun.stop',
         entityType: 'bulkRun',
         entityId: id,

@@ -48,7 +48,7 @@ export async function reconcileOnDemand(context: Context, actor: Actor): Promise
 
   const { done, operations, corrected, mismatches } = run;
   return transactAsStaff(context, actor, async (write) => {
-    await write.audit({
+    write.audit({
       action: 'reconciliation.run',
       entityType: 'reconciliation',
       entityId: businessDayOf(write.now, context.settings.timeZone),

@@ -8,7 +8,6 @@ import {
   type BulkReply,
   type OrderAction,
   type OrderAssignment,
-  type OrderDetail,
   type OrderHandOver,
   type OrderTransition,
 } from '@delivery-ops/domain';
@@ -19,6 +18,7 @@ import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write
 import { findRiderName, lockOrder, type LockedOrder } from '../../repositories/orders';
 import { lockRiders } from '../../repositories/riders';
 import { describeAssignment, describeTransition, type AssigningAction } from './audit';
+import type { OrderReply } from './queries';
 import { requireActionTowards, takeStep } from './steps';
 
 export function transitionOrder(
@@ -26,7 +26,7 @@ export function transitionOrder(
   actor: Actor,
   id: string,
   { to, ...details }: OrderTransition,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   return actOnOrder(context, actor, id, (write, order) =>
     transition(write, order, requireActionTowards(to, order, write.staff.role), details),
   );
@@ -37,7 +37,7 @@ export function assignOrder(
   actor: Actor,
   id: string,
   assignment: OrderAssignment,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   const action = assignment.replacesRiderId ? 'reassign' : 'assign';
   return actOnOrder(context, actor, id, (write, order) => assign(write, order, action, assignment));
 }
@@ -47,7 +47,7 @@ export function handOverOrder(
   actor: Actor,
   id: string,
   handOver: OrderHandOver,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   return actOnOrder(context, actor, id, (write, order) =>
     assign(write, order, 'handOver', handOver),
   );
@@ -73,8 +73,8 @@ export function actOnOrder(
   context: Context,
   actor: Actor,
   id: string,
-  act: (write: StaffWrite, order: LockedOrder) => Promise<OrderDetail>,
-): Promise<OrderDetail> {
+  act: (write: StaffWrite, order: LockedOrder) => Promise<OrderReply>,
+): Promise<OrderReply> {
   return transactAsStaff(context, actor, async (write) =>
     act(write, found(await lockOrder(write.db, { id }), 'order')),
   );
@@ -85,7 +85,7 @@ async function transition(
   order: LockedOrder,
   action: OrderAction,
   details: Omit<OrderTransition, 'to'>,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   const { db, staff } = write;
   const { version, undeliveredReason } = details;
   requireVersion(order, version);
@@ -94,7 +94,7 @@ async function transition(
   const freedId = action === 'unassign' && order.riderId;
   const freed = freedId ? await findRiderName(db, { id: freedId }) : undefined;
   const { audited, note } = describeTransition(order, action, details, freed?.name);
-  await write.audit(audited);
+  write.audit(audited);
   return takeStep(write, order, { action, staffId: staff.id, note, undeliveredReason });
 }
 
@@ -103,7 +103,7 @@ async function assign(
   order: LockedOrder,
   action: AssigningAction,
   { riderId, replacesRiderId, reason, version }: OrderAssignment & { reason?: string },
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   const { db, now, staff } = write;
   const riders = await lockRiders(db, {
     ids: order.riderId ? [riderId, order.riderId] : [riderId],
@@ -121,7 +121,7 @@ async function assign(
   enforce(judgeAssignee(chosen, order));
 
   const { audited, note } = describeAssignment(order, action, { from, to: chosen.name, reason });
-  await write.audit(audited);
+  write.audit(audited);
   return takeStep(write, order, { action, riderId, staffId: staff.id, note });
 }
 

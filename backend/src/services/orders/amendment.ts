@@ -12,14 +12,14 @@ import { enforce } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { insertOrderNote, updateOrder } from '../../repositories/orders';
 import { resolveAlert } from '../alerts/episodes';
-import { emitOrderChanged } from './queries';
+import { emitOrderChanged, type OrderReply } from './queries';
 import { applyReport } from './refused-reports';
 
 export function amendOrder(
   context: Context,
   id: string,
   amendment: OrderAmendment,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   return applyReport(context, { orderId: id, subject: 'an amendment' }, async (write, order) => {
     const { db, now } = write;
     const amended = { ...order, ...amendment };

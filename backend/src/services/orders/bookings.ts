@@ -8,7 +8,6 @@ import {
   spanOfDay,
   type Booking,
   type Instant,
-  type OrderDetail,
   type ReservableRider,
   type Vertical,
 } from '@delivery-ops/domain';
@@ -20,7 +19,7 @@ import { updateOrder } from '../../repositories/orders';
 import { lockRiders } from '../../repositories/riders';
 import { actOnOrder } from './actions';
 import { orderAudit } from './audit';
-import { emitOrderChanged } from './queries';
+import { emitOrderChanged, type OrderReply } from './queries';
 
 /** Without a rider, it clears the reservation. */
 export function reserveOrder(
@@ -28,7 +27,7 @@ export function reserveOrder(
   actor: Actor,
   id: string,
   riderId: string | null = null,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   return actOnOrder(context, actor, id, async (write, order) => {
     const { db, now, staff } = write;
     enforce(judgeReservation(order, staff.role));
@@ -44,7 +43,7 @@ export function reserveOrder(
       done = `Reserved ${rider.name} for order ${order.code}`;
     }
     await updateOrder(db, { id, reservedRiderId: riderId, updatedAt: now });
-    await write.audit(orderAudit(order, 'reserve', done));
+    write.audit(orderAudit(order, 'reserve', done));
     return emitOrderChanged(write, id);
   });
 }

@@ -14,11 +14,11 @@ import { isStoredAs } from '../../kernel/repeats';
 import { transact } from '../../kernel/write';
 import { findIntakeDigest, insertOrderIfNew, insertOrderNote } from '../../repositories/orders';
 import { findStoreStatus } from '../../repositories/stores';
-import { emitOrderChanged, readOrder } from './queries';
+import { emitOrderChanged, readOrder, type OrderReply } from './queries';
 
 const intakeDigestOf = (order: NewOrder): string => digestOf(JSON.stringify(order));
 
-export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDetail> {
+export function receiveOrder(context: Context, order: NewOrder): Promise<OrderReply> {
   const { note, ...fields } = order;
   const { id, storeId } = order;
   requireOwnCurrency(context, order.currency);
@@ -44,7 +44,7 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderDe
       // Payments move an order on, so only the digest knows whether it came in paid.
       const paymentState = order.paymentState === 'paid' ? 'unpaid' : 'paid';
       const differsInPayment = first?.intakeDigest === intakeDigestOf({ ...order, paymentState });
-      if (!differsInPayment && saysNothingNew(order, held)) return held;
+      if (!differsInPayment && saysNothingNew(order, held.parse())) return held;
       throw new Refusal('id_taken', `Another order already has the id ${id}`);
     }
 

@@ -2,7 +2,6 @@ import {
   can,
   isOpenOrder,
   MIN_CODE_SEARCH,
-  order as orderSchema,
   spanOfDay,
   stuckThreshold,
   type ChangedRows,
@@ -16,7 +15,7 @@ import {
 import { found } from '../../core/errors';
 import type { JsonText } from '../../core/json-text';
 import type { Db } from '../../database/database';
-import { readJsonPage } from '../../database/paging';
+import { readJsonPage } from '../../database/json-page';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
@@ -56,28 +55,33 @@ export function listOrders(
   );
 }
 
-export async function getOrder(context: Context, role: Role, id: string): Promise<OrderDetail> {
-  const order = await readOrder(context.database.db, id);
-  if (can(role, 'orders.manage')) return order;
-  return { ...order, customerPhone: undefined, riderPhone: undefined, storePhone: undefined };
+export type OrderReply = JsonText<OrderDetail>;
+
+async function readOrderViews(db: Db, id: string) {
+  const { summary, history, ...contacts } = found(await findOrderDetail(db, { id }), 'order');
+  const withoutContacts = summary.with(history);
+  const whole = withoutContacts.with({
+    customerId: contacts.customerId,
+    customerPhone: contacts.customerPhone ?? undefined,
+    riderPhone: contacts.riderPhone ?? undefined,
+    storePhone: contacts.storePhone ?? undefined,
+  });
+  return { summary, withoutContacts, whole };
 }
 
-export async function readOrder(db: Db, id: string): Promise<OrderDetail> {
-  const row = found(await findOrderDetail(db, { id }), 'order');
-  return {
-    ...row,
-    customerPhone: row.customerPhone ?? undefined,
-    riderPhone: row.riderPhone ?? undefined,
-    storePhone: row.storePhone ?? undefined,
-  };
+export async function readOrder(db: Db, id: string): Promise<OrderReply> {
+  return (await readOrderViews(db, id)).whole;
 }
 
-const feedOrder = orderSchema.omit({ followUpNote: true });
+export async function readOrderAs(db: Db, role: Role, id: string): Promise<OrderReply> {
+  const { whole, withoutContacts } = await readOrderViews(db, id);
+  return can(role, 'orders.manage') ? whole : withoutContacts;
+}
 
-/** Tells the platform and the phones how a write left an order. Staff notes stay out of the feed. */
-export async function emitOrderChanged(write: Write, id: string): Promise<OrderDetail> {
-  const order = await readOrder(write.db, id);
-  await write.addToFeed('order.changed', id, feedOrder.parse(order));
+/** Tells the platform and the phones how a write left an order. */
+export async function emitOrderChanged(write: Write, id: string): Promise<OrderReply> {
+  const { summary, whole } = await readOrderViews(write.db, id);
+  write.addToFeed('order.changed', id, summary);
   write.notifyStaff('orders', { id });
-  return order;
+  return whole;
 }

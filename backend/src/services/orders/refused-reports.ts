@@ -1,10 +1,11 @@
 import type { OrderDetail } from '@delivery-ops/domain';
 import { found, Refusal } from '../../core/errors';
+import { JsonText } from '../../core/json-text';
 import { digestOf } from '../../core/secrets';
 import type { Context } from '../../kernel/context';
 import { transact, type Write } from '../../kernel/write';
 import { findRiderName, insertOrderNote, lockOrder } from '../../repositories/orders';
-import { readOrder } from './queries';
+import { readOrder, type OrderReply } from './queries';
 
 interface Report {
   orderId: string;
@@ -21,12 +22,13 @@ interface Report {
 export async function applyReport(
   context: Context,
   report: Report,
-  apply: (write: Write, order: OrderDetail) => Promise<OrderDetail>,
-): Promise<OrderDetail> {
+  apply: (write: Write, order: OrderDetail) => Promise<OrderDetail | OrderReply>,
+): Promise<OrderReply> {
   try {
     return await transact(context, async (write) => {
       const { id } = found(await lockOrder(write.db, { id: report.orderId }), 'order');
-      return apply(write, await readOrder(write.db, id));
+      const order = (await readOrder(write.db, id)).parse();
+      return JsonText.of(await apply(write, order));
     });
   } catch (error) {
     if (error instanceof Refusal && error.code !== 'not_found') {

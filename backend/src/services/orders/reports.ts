@@ -14,7 +14,7 @@ import type { Context } from '../../kernel/context';
 import { transact, type Write } from '../../kernel/write';
 import { lockOrder, updateOrder } from '../../repositories/orders';
 import { describeTransition, withReason } from './audit';
-import { emitOrderChanged, readOrder } from './queries';
+import { emitOrderChanged, readOrder, type OrderReply } from './queries';
 import { applyReport } from './refused-reports';
 import { requireActionTowards, takeStep } from './steps';
 
@@ -31,7 +31,7 @@ export function reportOrderStatus(
   context: Context,
   orderId: string,
   report: OrderStatusReport,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   const { to, riderId, undeliveredReason } = report;
   const subject = undeliveredReason ? 'a failed delivery' : subjects[to];
 
@@ -41,7 +41,7 @@ export function reportOrderStatus(
 
     const at = timeOfStep(stored, report.at ?? write.now, write.now);
     const skipsPickUp = to === 'completed' && stored.status === 'assigned';
-    const order = skipsPickUp ? await inferPickUp(write, stored, at) : stored;
+    const order = skipsPickUp ? (await inferPickUp(write, stored, at)).parse() : stored;
     const action = requireActionTowards(to, order, 'platform');
     enforce(judgeOrderAction(action, order, 'platform'));
     const { note } = describeTransition(order, action, report);
@@ -65,7 +65,7 @@ function timeOfStep({ events, createdAt }: OrderDetail, reported: Instant, now: 
   return past > previous ? past : previous;
 }
 
-function inferPickUp(write: Write, order: OrderDetail, at: Instant): Promise<OrderDetail> {
+function inferPickUp(write: Write, order: OrderDetail, at: Instant): Promise<OrderReply> {
   const note = 'Known from the completion';
   return takeStep(write, order, { action: 'pickUp', staffId: null, note, at, isInferred: true });
 }
@@ -74,7 +74,7 @@ export function reportOrderDecline(
   context: Context,
   orderId: string,
   { riderId, reason }: OrderDecline,
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   return applyReport(context, { orderId, riderId, subject: 'a decline' }, async (write, order) => {
     if (order.riderId !== riderId && order.declinedRiderIds.includes(riderId)) return order;
     enforce(judgeReporter(order, riderId));
@@ -88,7 +88,7 @@ export function reportOrderPayment(
   context: Context,
   id: string,
   reported: 'paid' | 'refunded',
-): Promise<OrderDetail> {
+): Promise<OrderReply> {
   return transact(context, async (write) => {
     const order = found(await lockOrder(write.db, { id }), 'order');
     const paymentState = paymentStateOf(order, reported);

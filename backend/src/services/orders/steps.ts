@@ -6,7 +6,6 @@ import {
   waitStart,
   type Instant,
   type OrderAction,
-  type OrderDetail,
   type OrderMover,
   type OrderStatus,
   type UndeliveredReason,
@@ -21,7 +20,7 @@ import {
 } from '../../repositories/orders';
 import { addToRiderCounts } from '../../repositories/riders';
 import { resolveAlert } from '../alerts/episodes';
-import { emitOrderChanged } from './queries';
+import { emitOrderChanged, type OrderReply } from './queries';
 
 /** The action meant by asking for a status. Whether the order allows it is still to be judged. */
 export function requireActionTowards(
@@ -49,7 +48,7 @@ interface Step {
 }
 
 /** The only place where an order's status or rider changes, so riders' counts cannot drift. */
-export async function takeStep(write: Write, order: LockedOrder, step: Step): Promise<OrderDetail> {
+export async function takeStep(write: Write, order: LockedOrder, step: Step): Promise<OrderReply> {
   const { db, now } = write;
   const { action, staffId, note, undeliveredReason = null, at = now } = step;
   const status = orderSteps[action].to;

@@ -30,7 +30,7 @@ export function settleAttempt(
     const reason = `Settled by ${write.staff.displayName}: ${note}`;
     await addObservation(write, record, { ref, source: 'settlement', state, reason });
     const detail = `Settled attempt ${number} as ${state}: ${note}`;
-    await write.audit({ action: 'paymentAttempt.settle', entityType, entityId, detail });
+    write.audit({ action: 'paymentAttempt.settle', entityType, entityId, detail });
     return read();
   });
 }
@@ -60,7 +60,7 @@ export function closeCase(
     }
     const atRisk = formatMoney(amount, context.settings.currency);
     const detail = `Closed a case of ${atRisk} as ${caseOutcomeLabels[outcome].toLowerCase()}: ${note}`;
-    await write.audit({ action: 'paymentCase.close', entityType, entityId, detail });
+    write.audit({ action: 'paymentCase.close', entityType, entityId, detail });
     return readCase(db, id);
   });
 }

@@ -102,14 +102,14 @@ export async function emitPayableChanged(write: Write, record: Payable): Promise
   if (record.entityType === 'withdrawal') {
     await emitWithdrawalChanged(write, id);
   } else {
-    await write.addToFeed('billPayment.changed', id, billPayment.parse(record));
+    write.addToFeed('billPayment.changed', id, billPayment.parse(record));
     write.notifyStaff('billPayments', { id });
   }
 }
 
 export async function emitWithdrawalChanged(write: Write, id: string): Promise<Withdrawal> {
   const withdrawal = withdrawalSchema.parse(await findWithdrawal(write.db, { id }));
-  await write.addToFeed('withdrawal.changed', id, withdrawal);
+  write.addToFeed('withdrawal.changed', id, withdrawal);
   // Names no record: the owner's other withdrawals show the same balance and open cases.
   write.notifyStaff('withdrawals', { topic: 'withdrawals' });
   return withdrawal;

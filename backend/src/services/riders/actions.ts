@@ -29,7 +29,7 @@ export function setRiderStatus(
 
     const rider = await emitRiderChanged(write, id);
     const { action, verb } = statusAudits[status];
-    await audit({ action, entityType: 'rider', entityId: id, detail: `${verb} ${rider.name}` });
+    audit({ action, entityType: 'rider', entityId: id, detail: `${verb} ${rider.name}` });
     return rider;
   });
 }

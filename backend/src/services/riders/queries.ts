@@ -40,7 +40,7 @@ async function readRider(db: Db, id: string, now: Instant): Promise<RiderDetail>
 /** Tells the platform and the phones how a write left a rider. */
 export async function emitRiderChanged(write: Write, id: string): Promise<RiderDetail> {
   const rider = await readRider(write.db, id, write.now);
-  await write.addToFeed('rider.changed', id, rider);
+  write.addToFeed('rider.changed', id, rider);
   write.notifyStaff('riders', { id });
   return rider;
 }

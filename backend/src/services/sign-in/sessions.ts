@@ -82,8 +82,8 @@ export function findSession(
 
 export function actorOf({ clock }: Context, session: FoundSession): Actor {
   if (!session || session.accessExpiresAt <= clock.now()) throw signInAgain();
-  if (!session.staff?.active) throw noAdminAccess();
-  return { staff: session.staff, sessionId: session.sessionId };
+  if (!session.hasAccess) throw noAdminAccess();
+  return { staff: session.staff.parse(), sessionId: session.sessionId };
 }
 
 async function issueTokens(

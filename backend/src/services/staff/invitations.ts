@@ -36,7 +36,7 @@ export function withdrawInvitation(
       );
     }
     const detail = `Withdrew the invitation of ${member.email}`;
-    await audit({ action: 'staff.withdraw', entityType: 'staff', entityId: id, detail });
+    audit({ action: 'staff.withdraw', entityType: 'staff', entityId: id, detail });
     return {};
   });
 }

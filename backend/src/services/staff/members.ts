@@ -69,7 +69,7 @@ function addStaffMember(
 
     const limit = formatMoney(member.withdrawalLimit, settings.currency);
     const detail = `Invited ${email} as ${roleLabels[role].toLowerCase()}${invitation.withdrawalLimit ? `, withdrawal limit ${limit}` : ''}`;
-    await audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
+    audit({ action: 'staff.invite', entityType: 'staff', entityId: id, detail });
     if (mailer) await noteMailTry(write, id);
     return { ...member, mail: mailer ? 'failed' : 'none' };
   });
@@ -108,7 +108,7 @@ export function changeStaffMember(
     // A disabled person's sign-ins are kept only so that their devices can say why they are refused.
     if (after.active && !before.active) await deleteSessionsOfStaff(db, id);
     const detail = `Changed ${before.displayName}'s ${changed.join(', ')}`;
-    await audit({ action: 'staff.change', entityType: 'staff', entityId: id, detail });
+    audit({ action: 'staff.change', entityType: 'staff', entityId: id, detail });
     return after;
   });
 }
@@ -122,7 +122,7 @@ export function signOutEverywhere(
     const member = found(await findStaffMember(db, { id }), 'staff member');
     await deleteSessionsOfStaff(db, id);
     const detail = `Signed ${member.displayName} out everywhere`;
-    await audit({ action: 'staff.signOut', entityType: 'staff', entityId: id, detail });
+    audit({ action: 'staff.signOut', entityType: 'staff', entityId: id, detail });
     return member;
   });
 }

@@ -27,7 +27,7 @@ export async function createStore(
     const id = randomUUID();
     const row = await addForReview(write, id, fields);
     const detail = `Created ${fields.name}`;
-    await write.audit({ action: 'store.create', entityType: 'store', entityId: id, detail });
+    write.audit({ action: 'store.create', entityType: 'store', entityId: id, detail });
     return emitStoreChanged(write, row);
   });
 }
@@ -47,7 +47,7 @@ export async function editStore(
     if (changed.length === 0) return store;
 
     const detail = `Edited ${store.name}: ${changed.map((field) => storeFieldLabels[field]).join(', ')}`;
-    await write.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
+    write.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
     return saveChanges(write, store, fields, 'staff');
   });
 }

@@ -51,7 +51,7 @@ export async function getStore({ database }: Context, id: string): Promise<Store
 /** Tells the platform and the phones how a write left a store. */
 export async function emitStoreChanged(write: Write, row: StoreRow | undefined): Promise<Store> {
   const store = storeSchema.parse(row);
-  await write.addToFeed('store.changed', store.id, store);
+  write.addToFeed('store.changed', store.id, store);
   write.notifyStaff('stores', { id: store.id });
   return store;
 }

@@ -31,7 +31,7 @@ export function reviewStore(
       version: store.version + 1,
     });
     await resolveAlert(write, 'storeSubmitted', id);
-    await write.audit(reviewAudit(store, { decision, note }));
+    write.audit(reviewAudit(store, { decision, note }));
     // Its orders show whether it is suspended.
     if ([store.reviewStatus, to].includes('suspended'))
       write.notifyStaff('orders', { topic: 'orders' });

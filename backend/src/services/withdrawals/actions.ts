@@ -85,6 +85,6 @@ async function recordDecision(
   const decision = { id: request.id, decidedBy: staff.id, decidedAt: now, rejectionReason };
   await updateWithdrawal(db, decision);
   await recomputePayment(write, { ...request, ...decision });
-  await write.audit(decisionAudit(request, rejectionReason));
+  write.audit(decisionAudit(request, rejectionReason));
   return readWithdrawal(db, request.id);
 }

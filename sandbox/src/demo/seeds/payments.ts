@@ -12,8 +12,7 @@ import type { AttemptState, Instant } from '@delivery-ops/domain';
 import type { Observation } from '@delivery-ops/domain/payments/observations';
 import { CITY_CURRENCY } from '../city/districts';
 
-const skip = (): Promise<void> => Promise.resolve();
-const unheard = { addToFeed: skip, addAllToFeed: skip, notifyStaff() {}, afterCommit() {} };
+const unheard = { addToFeed() {}, notifyStaff() {}, afterCommit() {} };
 
 /** Gives a bill or a withdrawal a past. Status, ledger, cases and alerts follow by the backend's rules. */
 export class PastPayment {

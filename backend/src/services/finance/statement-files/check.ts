@@ -58,7 +58,7 @@ export async function checkStatementFile(
       checkedAt: write.now,
       checkedBy: write.staff.id,
     });
-    await write.audit({
+    write.audit({
       action: 'statementFile.check',
       entityType: 'statementFile',
       entityId: id,
