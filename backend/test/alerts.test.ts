@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createServer } from '../src/server';
-import { dispatchAlerts } from '../src/workers/dispatch-alerts';
+import { overdueAlerts } from '../src/workers/alerts';
 import {
   acceptedOrder,
   assignedOrder,
@@ -72,7 +72,7 @@ describe('An unassigned order', () => {
     const later = new Date(Date.parse(orders[0].createdAt) + 660_000).toISOString();
     async function sweepOnNewNode() {
       const node = await createServer({ ...world.context, clock: { now: () => later } });
-      await dispatchAlerts.run(node.context);
+      await overdueAlerts.run(node.context);
       await node.app.close();
     }
     await Promise.all([sweepOnNewNode(), sweepOnNewNode()]);

@@ -167,6 +167,26 @@ describe('retry and refund', () => {
     expect(await read(bill.id)).toMatchObject({ status: 'success', attempts: 3, cases: [] });
   });
 
+  test('nothing moves for a day while the provider works on a failed attempt again', async () => {
+    const bill = await billAfter(['fail']);
+    await providerSays(bill.attemptLog[0], 'open', { notify: false });
+    for (const action of ['retry', 'refund']) {
+      expect((await act(action, bill)).body.message).toMatch(/working on this bill again/);
+    }
+    expect((await ok(act('check', bill))).finding).toMatch(/still working on it/);
+    await world.advance(DAY + 1);
+    expect((await ok(act('refund', bill))).status).toBe('refunded');
+  });
+
+  test('an attempt settled as failed is refundable though the provider keeps it open', async () => {
+    const bill = await billAfter(['hold']);
+    await world.advance(DAY + 1);
+    const settlement = { state: 'failed', note: 'By letter' };
+    await ok(world.admin.post(`/payment-attempts/${bill.attemptLog[0].ref}/settle`, settlement));
+    expect((await ok(act('check', bill))).finding).toMatch(/still working on it/);
+    expect((await ok(act('refund', bill))).status).toBe('refunded');
+  });
+
   test('nothing moves while the provider cannot be asked', async () => {
     const bill = await billAfter(['fail']);
     await outage(true);
@@ -184,7 +204,7 @@ describe('retry and refund', () => {
     expect(await findingOf(bill)).toBe('The provider has delivered it.');
     await providerSays(bill.attemptLog[0], 'failed', { notify: false });
     expect(await findingOf(bill)).toMatch(/^A case is now open.*failed after it was delivered/);
-    expect(await findingOf(bill)).toBe('No change. The provider shows no delivery.');
+    expect(await findingOf(bill)).toBe('No change. The provider says that it failed.');
 
     const lost = await billAfter(['loseRequest']);
     expect(await findingOf(lost)).toMatch(/sent again/);
@@ -321,6 +341,7 @@ describe('a provider that changes its word', () => {
     await world.advance(DAY + 1);
     expect(await causesOf(bill)).toEqual(['forgottenByProvider']);
     expect(await world.provider.find(ref)).toBeUndefined();
+    expect((await ok(act('check', bill))).finding).toMatch(/has no record of it/);
     expect((await settle('finance')).status).toBe(403);
     await ok(settle('admin'));
     expect((await read(bill.id)).status).toBe('failed');

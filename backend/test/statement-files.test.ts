@@ -1,5 +1,6 @@
 import { Workbook } from '@cj-tech-master/excelts';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { ProviderUnreachable } from '../src/providers/payments';
 import { readAmount, readState } from '../src/services/finance/statement-files/cells';
 import { paymentSteps } from './support/payments';
 import { ok, useWorld } from './support/world';
@@ -68,6 +69,11 @@ test.each([
   ['TRANSACTION_SUCCESSFUL', 'delivered'],
   ['Unsuccessful', 'failed'],
   ['Not delivered', 'failed'],
+  ['NOT_PROCESSED', 'failed'],
+  ['Not approved', 'failed'],
+  ['Unfulfilled', 'failed'],
+  ['Not yet settled', 'open'],
+  ['Not refunded', undefined],
   ['Successfully reversed', 'reversed'],
   ['Processing.', 'open'],
   ['Prepaid', undefined],
@@ -126,6 +132,40 @@ describe('what a file finds', () => {
     await providerSays(bill.attemptLog[0], 'delivered', { amount: '3900.00' });
     const { differences } = await ok(checkFile(csv(HEADER, [refOf(bill), '3900', 'Successful'])));
     expect((await read(bill.id)).cases).toMatchObject([{ id: differences[0].caseId }]);
+  });
+
+  test('a closed case does not silence another kind of difference in a later file', async () => {
+    const [bill] = await delivered('4000.00');
+    const [short] = (await ok(checkFile(csv(HEADER, [refOf(bill), '3900', 'OK'])))).differences;
+    const closing = { outcome: 'writtenOff', note: 'Commission' };
+    await ok(world.finance.post(`/payment-cases/${short.caseId}/close`, closing));
+
+    await ok(checkFile(csv(HEADER, [refOf(bill), '4000', 'Reversed'])));
+    expect((await read(bill.id)).cases).toMatchObject([
+      { id: short.caseId },
+      { amount: '4000.00', closedAt: null },
+    ]);
+  });
+
+  test('one payment that the provider cannot answer for hides no other difference', async () => {
+    const [broken, short] = await delivered('100.00', '200.00');
+    const { payments } = world.context;
+    const { find } = payments;
+    const spy = vi
+      .spyOn(payments, 'find')
+      .mockImplementation((ref, lookup) =>
+        ref === refOf(broken) ? Promise.reject(new ProviderUnreachable()) : find(ref, lookup),
+      );
+    const file = csv(HEADER, [refOf(broken), '100', 'Failed'], [refOf(short), '190', 'OK']);
+    const { differences } = await ok(checkFile(file)).finally(() => spy.mockRestore());
+    expect(differences).toMatchObject([
+      {
+        entityId: broken.id,
+        caseId: expect.any(String),
+        summary: expect.stringMatching(/no answer/),
+      },
+      { entityId: short.id, caseId: expect.any(String) },
+    ]);
   });
 
   test('top-ups and failures that are not ours are listed, with no case', async () => {

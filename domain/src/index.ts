@@ -25,6 +25,7 @@ export * from './fields';
 export * from './finance/routes';
 export * from './finance/rules';
 export * from './finance/schemas';
+export * from './groups';
 export * from './limits';
 export * from './live';
 export * from './money';

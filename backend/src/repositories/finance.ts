@@ -41,7 +41,7 @@ interface BillMovements extends Record<
 /**
  * What moved comes from the ledger. What was held comes from the bills: one that is pending or failed
  * now has been held since it came in, and any other was held until its entry. One statement, so that
- * both see the same moment.
+ * both see the same moment. `offset 0` keeps the planner from reading every bill there is.
  */
 export function sumBillMovements(
   db: Db,
@@ -55,12 +55,13 @@ export function sumBillMovements(
       union all
       select bill.biller_name, movement.*
       from ${ledger} entry
-      join ${bills} bill on bill.id = entry.entity_id
+      cross join lateral (select biller_name, created_at from ${bills} where id = entry.entity_id offset 0) bill
       cross join lateral (select case entry.kind when 'reversal' then -entry.amount else entry.amount end as net) signed
       cross join lateral (
         values (entry.kind, net, entry.at), ('held', net, bill.created_at), ('held', -net, entry.at)
       ) movement (part, amount, at)
       where entry.owner_type = 'customer' and entry.at >= ${from} and bill.created_at < ${until}
+        and (entry.at < ${until} or entry.kind <> 'collection')
         and (entry.kind, part) <> ('collection', 'held')
     ) dated where at < ${until}
   ) movements`;

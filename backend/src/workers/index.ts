@@ -1,5 +1,5 @@
+import { overdueAlerts } from './alerts';
 import { changeFeedWorkers } from './change-feed';
-import { dispatchAlerts } from './dispatch-alerts';
 import { metricsRollUp } from './daily-metrics';
 import { invitationRetries } from './invitations';
 import { paymentWorkers } from './payments';
@@ -9,7 +9,7 @@ import type { Worker } from './scheduler';
 /** In the order in which they catch up: one may make work for those after it. */
 export const workers: Worker[] = [
   ...paymentWorkers,
-  dispatchAlerts,
+  overdueAlerts,
   metricsRollUp,
   invitationRetries,
   ...changeFeedWorkers,

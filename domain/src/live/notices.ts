@@ -1,3 +1,4 @@
+import { groupBy } from '../groups';
 import { limits } from '../limits';
 import { areas, areasOf, can, seesTileOf, type Area, type Role } from '../permissions';
 
@@ -27,13 +28,7 @@ function joinBy<Change extends TopicChange>(
   changes: Change[],
   keyOf: (change: Change) => string,
 ): Change[] {
-  const alike = new Map<string, [Change, ...Change[]]>();
-  for (const change of changes) {
-    const known = alike.get(keyOf(change));
-    if (known) known.push(change);
-    else alike.set(keyOf(change), [change]);
-  }
-  return [...alike.values()].map(joinChanges);
+  return [...groupBy(changes, keyOf).values()].map(joinChanges);
 }
 
 export function joinNotices(notices: Notice[]): Notice[] {

@@ -1,5 +1,5 @@
 import type { Money } from '../money';
-import type { Instant } from '../time';
+import { DAY, shift, type Instant } from '../time';
 import { attemptStates, type AttemptState, type AttemptStep } from './schemas';
 
 /** A settlement ends an attempt that stayed open. A correction takes back a delivery. */
@@ -41,6 +41,17 @@ export function isRepeat(observation: Observation, known: readonly Observation[]
 
 export const isDeliveredAgain = ({ state, contradicts }: Observation): boolean =>
   state === 'delivered' && contradicts === 'reversed';
+
+/**
+ * Whether the provider took up again, within the last day, an attempt that it had ended. One that was
+ * settled by hand does not count, since the provider never ended it.
+ */
+export function isNewlyReopened(observations: readonly Observation[], now: Instant): boolean {
+  if (observations.some(({ source }) => source === 'settlement')) return false;
+  return observations.some(
+    ({ state, contradicts, at }) => state === 'open' && contradicts && now <= shift(at, DAY),
+  );
+}
 
 /** Weakest first: by state, then by time. A correction lapses once the provider insists. */
 function byWeight(observations: readonly Observation[]): Observation[] {

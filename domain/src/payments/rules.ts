@@ -16,6 +16,11 @@ export function outranks(reported: AttemptState, held: AttemptState): boolean {
   return attemptStates.indexOf(reported) > attemptStates.indexOf(held);
 }
 
+/** Whether an operation in this state leaves the money with us. */
+export function isUndone(state?: AttemptState): boolean {
+  return state === 'failed' || state === 'reversed';
+}
+
 /** How long an open attempt rests after it has been checked `checks` times. */
 export function checkDelayMs(checks: number): number {
   return Math.min(10 * SECOND * 2 ** checks, 5 * MINUTE);
@@ -49,7 +54,9 @@ export const caseCauseLabels = labelTable<CaseCause>({
   failedAfterDelivery: 'Called failed after delivery',
   forgottenByProvider: 'Missing at the provider',
   unknownOperation: 'Operation that we never sent',
-  statementDiffers: 'Differs from the statement file',
+  statementDiffers: 'Another state in the statement file',
+  statementAmountDiffers: 'Another amount in the statement file',
+  notInStatement: 'Missing from the statement file',
 });
 
 export const caseOutcomeLabels = labelTable<CaseOutcome>({

@@ -36,7 +36,7 @@ export const billEntryKinds = ['collection', 'delivery', 'reversal', 'refund'] a
 
 /**
  * Signed, so that they add up to a store's or rider's balance. A `debit` takes a payout that had no
- * reserve. An `adjustment` cancels one that had already been recovered by hand.
+ * reserve. Only the upgrade from 0.1.0 makes an `adjustment`, for a debit that had been recovered by hand.
  */
 export const balanceEntryKinds = ['earning', 'reserve', 'release', 'debit', 'adjustment'] as const;
 
@@ -54,6 +54,8 @@ export const caseCauses = [
   'forgottenByProvider',
   'unknownOperation',
   'statementDiffers',
+  'statementAmountDiffers',
+  'notInStatement',
 ] as const;
 export type CaseCause = (typeof caseCauses)[number];
 

@@ -1,14 +1,15 @@
 import { judgeBillAction, type BillAction, type BillPaymentDetail } from '@delivery-ops/domain';
+import { isNewlyReopened } from '@delivery-ops/domain/payments/observations';
 import { enforce, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
-import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write';
+import { transactAsStaff, type Actor, type StaffWrite, type Write } from '../../kernel/write';
 import { ProviderUnreachable } from '../../providers/payments';
 import { sendAgain, startAttempt } from '../payments/attempts';
 import { askAboutPayment, type Answer } from '../payments/questions';
-import { lockPayment, recomputePayment } from '../payments/recompute';
+import { lockPayment, readHistory, recomputePayment } from '../payments/recompute';
 import { addLedgerEntry, type Payables } from '../payments/records';
 import { billAudit, refundAudit, retryAudit } from './audit';
-import { describeFinding } from './finding';
+import { describeCheck } from './check-result';
 import { readBill } from './queries';
 
 type Bill = Payables['billPayment'];
@@ -34,9 +35,27 @@ function requireEveryAnswer(answers: Answer[]): void {
   if (answers.some(({ operation }) => operation === undefined)) throw new ProviderUnreachable();
 }
 
+/** An attempt keeps its highest state, so a failed bill can still be under way or delivered there. */
+async function requireUnpaidAtProvider(write: Write, bill: Bill, answers: Answer[]): Promise<void> {
+  for (const { attempt, operation } of answers) {
+    if (operation?.state === 'delivered') {
+      throw new Refusal('blocked', 'The provider still shows this bill as delivered');
+    }
+    if (operation?.state !== 'open') continue;
+    const { observations } = await readHistory(write, bill);
+    const ofAttempt = observations.filter(({ ref }) => ref === attempt.ref);
+    if (isNewlyReopened(ofAttempt, write.now)) {
+      throw new Refusal(
+        'blocked',
+        'The provider is working on this bill again. Wait for its outcome, or for a day',
+      );
+    }
+  }
+}
+
 export async function actOnBill(
   context: Context,
-  actor: Actor,
+  actor: Omit<Actor, 'sessionId'>,
   action: BillAction,
   { id, version }: SeenBill,
   { urgent = true, alsoWrite }: ActionOptions = {},
@@ -52,10 +71,7 @@ export async function actOnBill(
       throw stale();
     }
     requireEveryAnswer(answers);
-    // A reversal outranks a delivery, so a failed bill can still have one at the provider.
-    if (answers.some(({ operation }) => operation?.state === 'delivered')) {
-      throw new Refusal('blocked', 'The provider still shows this bill as delivered');
-    }
+    await requireUnpaidAtProvider(write, bill, answers);
     await (action === 'retry' ? retry(context, write, bill) : refund(write, bill));
     await recomputePayment(write, bill);
     await alsoWrite?.(write);
@@ -92,6 +108,6 @@ export async function checkBill(
     }
     const bill = await readBill(write.db, id);
     write.audit(billAudit(id, 'check', `Asked the provider about ${bill.customerName}'s bill`));
-    return { ...bill, finding: describeFinding(before, bill, answers) };
+    return { ...bill, finding: describeCheck(before, bill, answers) };
   });
 }

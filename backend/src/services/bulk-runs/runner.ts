@@ -137,7 +137,7 @@ async function actOnItem(
   }
   const seen = { id, version: version ?? undefined };
   const { ok, message = null } = await resultOf(id, () =>
-    actOnBill(context, { staff, sessionId: runId }, action, seen, { urgent: false, alsoWrite }),
+    actOnBill(context, { staff }, action, seen, { urgent: false, alsoWrite }),
   );
   // A question that shutdown cut off is no refusal. The next node asks it again.
   if (ok || context.payments.isClosed()) return;

@@ -1,6 +1,7 @@
 import {
   businessDayOf,
   formatMoney,
+  isUndone,
   RECONCILED_DAYS,
   shiftDay,
   spanOfDay,
@@ -8,6 +9,7 @@ import {
   type Reconciliation,
 } from '@delivery-ops/domain';
 import { inBatches } from '../../core/batches';
+import { mapConcurrently } from '../../core/concurrency';
 import type { Context } from '../../kernel/context';
 import { transact } from '../../kernel/write';
 import { ProviderUnreachable, type Operation } from '../../providers/payments';
@@ -15,10 +17,13 @@ import { findAttemptsByRef } from '../../repositories/payment-attempts';
 import { findOpenCaseAbout, walkAcknowledgedOperations } from '../../repositories/statements';
 import { openCase } from '../payments/cases';
 import { agreesWith } from '../payments/observations';
-import { askAbout, observeStatementRow, unlessUnreachable } from '../payments/questions';
+import {
+  askAbout,
+  observeStatementRow,
+  QUESTIONS_AT_ONCE,
+  unlessUnreachable,
+} from '../payments/questions';
 import { findAttemptUnder } from '../payments/refs';
-import { askInTurn } from './ask-in-turn';
-import { isUndone } from './statement-files/comparison';
 import { noteUnread } from './unread-rows';
 
 export type Findings = Omit<Reconciliation, 'done' | 'ranAt'>;
@@ -66,7 +71,7 @@ export class StatementComparison {
     const span = { from: spanOfDay(firstDay, settings.timeZone).from, until: startedAt };
     for await (const ours of walkAcknowledgedOperations(database.db, span)) {
       const unlisted = ours.filter(({ ref }) => !this.listed.has(ref));
-      await askInTurn(unlisted, ({ ref }) => this.lookInto(ref));
+      await mapConcurrently(unlisted, QUESTIONS_AT_ONCE, ({ ref }) => this.lookInto(ref));
     }
     return this.findings;
   }
@@ -82,7 +87,7 @@ export class StatementComparison {
       const attempt = byRef.get(row.ref);
       return !attempt || !agreesWith(attempt, row);
     });
-    await askInTurn(differing, (row) => this.lookInto(row.ref, row));
+    await mapConcurrently(differing, QUESTIONS_AT_ONCE, (row) => this.lookInto(row.ref, row));
   }
 
   private async lookInto(ref: string, row?: Operation): Promise<void> {

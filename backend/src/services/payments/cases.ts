@@ -12,7 +12,7 @@ import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
 import { sweep } from '../../kernel/sweep';
-import { type Write } from '../../kernel/write';
+import type { Write } from '../../kernel/write';
 import type { PayableKey } from '../../repositories/payment-attempts';
 import {
   closeCaseIfOpen,
@@ -32,18 +32,18 @@ export async function readCase(db: Db, id: string): Promise<PaymentCase> {
 }
 
 /**
- * Opens a case once for each operation and cause, and says whether this call did. If the operation has
- * a record, lock that first and recompute it afterwards.
+ * Opens a case once for each operation and cause. If the operation has a record,
+ * lock that first and recompute it afterwards.
  */
 export async function openCase(
   write: Write,
   operation: { ref: string } & Partial<PayableKey>,
   { cause, summary, amount }: Pick<PaymentCase, 'cause' | 'summary' | 'amount'>,
-): Promise<boolean> {
+): Promise<void> {
   const id = randomUUID();
   const { ref, entityType = 'paymentCase', entityId = id } = operation;
   const row = { id, entityType, entityId, ref, cause, summary, amount } as const;
-  if (!(await insertCaseIfNew(write.db, { ...row, openedAt: write.now }))) return false;
+  if (!(await insertCaseIfNew(write.db, { ...row, openedAt: write.now }))) return;
   await raiseAlert(write, {
     category: caseAlertOf(entityType),
     entityId: operation.entityId ?? null,
@@ -51,7 +51,6 @@ export async function openCase(
     message: summary,
   });
   notifyOfCase(write, row);
-  return true;
 }
 
 /** Gives false if the case was closed already. */

@@ -9,7 +9,7 @@ import { lockPayment, readHistory, recomputePayment, type Changes } from './reco
 import type { Payable } from './records';
 import type { PossibleAttempt } from './refs';
 
-const UNCHANGED: Changes = { moved: false, casesOpened: 0 };
+const UNCHANGED: Changes = { moved: false };
 const UNSAID = { contradicts: null, amount: null, providerRef: null, reason: null, token: null };
 
 /** Keeps one thing that we were told about an attempt of a locked record, with all that follows. */

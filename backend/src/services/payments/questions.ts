@@ -6,6 +6,9 @@ import { observe } from './observations';
 import type { Changes } from './recompute';
 import { listPossibleAttempts, type PossibleAttempt } from './refs';
 
+/** For long work: few enough to leave connections and the provider's slots to those who wait. */
+export const QUESTIONS_AT_ONCE = 8;
+
 interface Priority {
   /** A person waits for the answer. */
   urgent?: boolean;
@@ -59,12 +62,8 @@ export async function observeStatementRow(
 ): Promise<Changes> {
   const asked = await askAbout(context, attempt);
   const listed = await observe(context, attempt, row, { mayBeOld: true });
-  const asListed = { ...attempt, state: row.state, acknowledged: true };
-  const disputed = listed.moved ? (await askAbout(context, asListed)).casesOpened : 0;
-  return {
-    moved: asked.moved || listed.moved,
-    casesOpened: asked.casesOpened + listed.casesOpened + disputed,
-  };
+  if (listed.moved) await askAbout(context, { ...attempt, state: row.state, acknowledged: true });
+  return { moved: asked.moved || listed.moved };
 }
 
 /** For work that can do without an answer, or is tried again later: silence is only logged. */

@@ -25,7 +25,6 @@ import {
 export interface Changes {
   /** Whether an attempt reached another state. */
   moved: boolean;
-  casesOpened: number;
 }
 
 /** The record's lock guards its attempts, observations, cases and ledger entries too. */
@@ -73,7 +72,7 @@ export async function recomputePayment(
   await savePayable(write.db, derived);
   if (!isDeepStrictEqual(derived.record, record)) await emitPayableChanged(write, derived.record);
   else write.notifyStaff(areaOfEntity[entityType], { id: entityId });
-  return { moved, casesOpened: derived.cases.length };
+  return { moved };
 }
 
 /** For what time alone changes, such as an attempt that has now been open too long. */

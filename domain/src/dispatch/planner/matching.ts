@@ -1,7 +1,7 @@
 import { MAX_ACTIVE_ORDERS } from '../../riders/rules';
 import { arrivalFor, costOf, mayTake, RIDER_MINUTE } from './cost';
 import type { Coverage } from './coverage';
-import { lowest } from './lists';
+import { lowest } from './lowest';
 import { kmBetween, nearestAmong, type Point } from './points';
 import { bestRound, type Waypoint } from './round';
 import type { Job, Workload } from './workloads';

@@ -1,5 +1,5 @@
 import { EARTH_RADIUS_KM, radians, type Coordinates } from '../../places';
-import { lowest } from './lists';
+import { lowest } from './lowest';
 
 /** A place in kilometres from the Earth's centre, so that a distance needs no trigonometry. */
 export interface Point {

@@ -1,8 +1,8 @@
+import { groupBy } from '../../groups';
 import type { Order } from '../../orders/schemas';
 import { vehicles, type Vehicle } from '../../riders/schemas';
 import { MINUTE, type Instant } from '../../time';
 import { isService } from '../../verticals';
-import { groupBy } from './lists';
 import { kmBetween, pointOf } from './points';
 
 type Source = Pick<Order, 'vertical' | 'storeId' | 'pickup'>;

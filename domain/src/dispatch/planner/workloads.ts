@@ -1,3 +1,4 @@
+import { groupBy } from '../../groups';
 import { occupiesRider } from '../../orders/rules';
 import type { Order, OrderDetail } from '../../orders/schemas';
 import type { Coordinates } from '../../places';
@@ -6,7 +7,6 @@ import type { Rider } from '../../riders/schemas';
 import { MINUTE, shift, type Instant } from '../../time';
 import { isService } from '../../verticals';
 import type { RoundStop } from '../schemas';
-import { groupBy } from './lists';
 import { kmBetween, pointOf } from './points';
 import { bestRound, stopsUpTo, type Stop, type Trip, type Waypoint } from './round';
 import { minutesBetween, type Pace, type Timings } from './timings';

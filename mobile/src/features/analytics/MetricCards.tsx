@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  groupBy,
   totalsOf,
   verticals,
   type DailyMetric,
@@ -17,7 +18,6 @@ import { useStaff } from '../../store/session';
 import type { Tone } from '../../theme/tokens';
 import { verticalLook } from '../orders/looks';
 import { DayChart } from './DayChart';
-import { splitByDay } from './plot';
 
 const GROSS_TITLE = 'Gross order value';
 
@@ -103,7 +103,11 @@ function Share({ icon, tone, label, value }: Look & { value: string }): ReactEle
 export function MetricCards({ metrics }: { metrics: DailyMetric[] }): ReactElement {
   const { currency } = useStaff();
   const totals = totalsOf(metrics);
-  const days = [...splitByDay(metrics)].map(([date, rows]) => ({ date, rows, ...totalsOf(rows) }));
+  const days = [...groupBy(metrics, ({ date }) => date)].map(([date, rows]) => ({
+    date,
+    rows,
+    ...totalsOf(rows),
+  }));
 
   return (
     <SideBySide>

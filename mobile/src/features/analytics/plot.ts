@@ -1,5 +1,3 @@
-import type { BusinessDay, DailyMetric } from '@delivery-ops/domain';
-
 export const AXIS_STEPS = 4;
 
 const roundSteps = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
@@ -9,13 +7,6 @@ const magnitudes = [
   { size: 1e6, suffix: 'M' },
   { size: 1e3, suffix: 'k' },
 ];
-
-/** Each day's rows, in the order in which the days came. */
-export function splitByDay(metrics: readonly DailyMetric[]): Map<BusinessDay, DailyMetric[]> {
-  const days = new Map<BusinessDay, DailyMetric[]>();
-  for (const metric of metrics) days.set(metric.date, [...(days.get(metric.date) ?? []), metric]);
-  return days;
-}
 
 /** The smallest round, whole step with which an axis from zero holds every value. */
 export function axisStep(values: readonly number[]): number {

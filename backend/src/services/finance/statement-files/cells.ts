@@ -49,18 +49,19 @@ export function sizeOf(amount: Money): Money {
   return amount.replace('-', '');
 }
 
-/** The first that fits, so that "not delivered" and "successfully reversed" are no deliveries. */
+const DELIVERED =
+  'success|succeeded|delivered|complete|approved|paid|settled|processed|fulfilled|ok$|done$';
+const FAILED = 'fail|declined|rejected|denied|error|cancel|expired|abandoned';
+const OPEN = 'pending|processing|in progress|initiated|queued|submitted|awaiting|open$|not yet';
+
+const saying = (words: string): RegExp => new RegExp(`(?<!\\bnot? )\\b(${words})`);
+
+/** The first that fits, so that "successfully reversed" is no delivery. */
 const stateWords: [AttemptState, RegExp][] = [
-  ['reversed', /\b(revers|refund(ed)?\b|returned|charge ?back)/],
-  [
-    'failed',
-    /\b(fail|declined|rejected|denied|error|cancel|expired|abandoned|(un|not )(success|deliver|paid|complete))/,
-  ],
-  ['open', /\b(pending|processing|in progress|initiated|queued|submitted|awaiting|open$)/],
-  [
-    'delivered',
-    /\b(success|succeeded|delivered|complete|approved|paid|settled|processed|fulfilled|ok$|done$)/,
-  ],
+  ['reversed', saying('revers|refund(ed)?\\b|returned|charge ?back')],
+  ['failed', saying(`${FAILED}|(un|not )(deliver|${DELIVERED})`)],
+  ['open', saying(OPEN)],
+  ['delivered', saying(DELIVERED)],
 ];
 
 export function wordOf(cell = ''): string {

@@ -19,7 +19,7 @@ import {
   saveStatementFile,
   searchStatementFiles,
 } from '../../../repositories/statements';
-import { askProvider, openCases } from './follow-up';
+import { askProvider, openCases } from './cases';
 import { findOurs, matchOperations } from './matching';
 import { readOperations } from './operations';
 

@@ -2,6 +2,7 @@ import {
   attemptStates,
   exceeds,
   formatMoney,
+  isUndone,
   subtractMoney,
   sumMoney,
   type AttemptState,
@@ -76,10 +77,6 @@ export function differenceIn(
     `is ${shown(amount)} in the vendor's file`,
     sizeOf(subtractMoney(amount, ours.amount)),
   );
-}
-
-export function isUndone(state?: Leg['state']): boolean {
-  return state === 'failed' || state === 'reversed';
 }
 
 /** Ours if one leg is that or all add up to it, and else the largest: the others are fees. */

@@ -1,6 +1,7 @@
 import {
   businessDayOf,
   differenceKinds,
+  isUndone,
   spanOfDay,
   sumMoney,
   type DifferenceKind,
@@ -15,7 +16,7 @@ import {
   type OurOperation,
 } from '../../../repositories/statements';
 import { noteUnread } from '../unread-rows';
-import { differenceIn, isUndone, type Difference, type Pairing } from './comparison';
+import { differenceIn, type Difference, type Pairing } from './comparison';
 import { noneOfOurs, type FileContents } from './operations';
 
 const LISTED_OF_A_KIND = 1000;

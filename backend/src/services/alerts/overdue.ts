@@ -1,18 +1,19 @@
-import { assigneeNoun, SECOND, silenceThreshold, stuckThreshold } from '@delivery-ops/domain';
-import { inBatches } from '../core/batches';
-import type { Context } from '../kernel/context';
-import { transact, type Write } from '../kernel/write';
+import { assigneeNoun, chunksOf, silenceThreshold, stuckThreshold } from '@delivery-ops/domain';
+import { mapConcurrently } from '../../core/concurrency';
+import type { Context } from '../../kernel/context';
+import { transact, type Write } from '../../kernel/write';
 import {
   findUnalertedOfflineRiders,
   findUnalertedStuckOrders,
   lockOfflineRiders,
   lockStuckOrders,
-} from '../repositories/dispatch-alerts';
-import { raiseAlerts } from '../services/alerts/episodes';
-import type { Worker } from './scheduler';
+} from '../../repositories/overdue';
+import { raiseAlerts } from './episodes';
 
 /** Keeps each transaction short, since staff wait for the rows that it holds. */
 const ROWS_PER_BATCH = 1000;
+/** The database works on one while this node prepares the other. */
+const BATCHES_AT_ONCE = 2;
 
 async function alertStuckOrders(write: Write, ids: string[]): Promise<void> {
   const stuck = await lockStuckOrders(write.db, { ids, threshold: stuckThreshold(write.now) });
@@ -48,21 +49,17 @@ async function alertInBatches(
   causes: { id: string }[],
   alert: (write: Write, ids: string[]) => Promise<void>,
 ): Promise<void> {
-  for await (const batch of inBatches(causes, ROWS_PER_BATCH)) {
-    const ids = batch.map(({ id }) => id);
-    await transact(context, (write) => alert(write, ids));
-  }
+  const ids = causes.map(({ id }) => id);
+  await mapConcurrently(chunksOf(ids, ROWS_PER_BATCH), BATCHES_AT_ONCE, (batch) =>
+    transact(context, (write) => alert(write, batch)),
+  );
 }
 
 /** Raises the alerts that time alone causes. The write that ends a cause resolves its alert. */
-export const dispatchAlerts: Worker = {
-  name: 'Raising order and rider alerts',
-  everyMs: 5 * SECOND,
-  async run(context) {
-    const [{ db }, now] = [context.database, context.clock.now()];
-    const stuck = await findUnalertedStuckOrders(db, { threshold: stuckThreshold(now) });
-    await alertInBatches(context, stuck, alertStuckOrders);
-    const offline = await findUnalertedOfflineRiders(db, { threshold: silenceThreshold(now) });
-    await alertInBatches(context, offline, alertOfflineRiders);
-  },
-};
+export async function raiseOverdueAlerts(context: Context): Promise<void> {
+  const [{ db }, now] = [context.database, context.clock.now()];
+  const stuck = await findUnalertedStuckOrders(db, { threshold: stuckThreshold(now) });
+  await alertInBatches(context, stuck, alertStuckOrders);
+  const offline = await findUnalertedOfflineRiders(db, { threshold: silenceThreshold(now) });
+  await alertInBatches(context, offline, alertOfflineRiders);
+}

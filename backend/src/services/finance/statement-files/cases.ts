@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   formatMoney,
   recordId,
@@ -6,42 +7,57 @@ import {
   type DifferenceKind,
   type StatementDifference,
 } from '@delivery-ops/domain';
+import { mapConcurrently } from '../../../core/concurrency';
 import { found } from '../../../core/errors';
 import { digestOf } from '../../../core/secrets';
 import type { Context } from '../../../kernel/context';
 import { transact } from '../../../kernel/write';
 import { findCaseAbout } from '../../../repositories/statements';
 import { openCase } from '../../payments/cases';
-import { askAbout } from '../../payments/questions';
+import { askAbout, QUESTIONS_AT_ONCE, unlessUnreachable } from '../../payments/questions';
 import { lockPayment, recomputePayment } from '../../payments/recompute';
 import { findAttemptUnder } from '../../payments/refs';
-import { askInTurn } from '../ask-in-turn';
 import { differenceIn } from './comparison';
 import { findOurs, type Mismatch, type Mismatches } from './matching';
 
 /** More differences of one kind than this have one cause, such as a commission, and so get one case. */
 const MOST_CASES_OF_A_KIND = 100;
 
-const kinds: Record<DifferenceKind, { sameAs: CaseCause; ofMany: string }> = {
-  state: { sameAs: 'failedAfterDelivery', ofMany: "are in another state in the vendor's file" },
-  amount: { sameAs: 'amountDiffers', ofMany: "have another amount in the vendor's file" },
+/** `sameAs` is the cause under which the provider's own word may have opened the case already. */
+const kinds: Record<DifferenceKind, { cause: CaseCause; sameAs?: CaseCause; ofMany: string }> = {
+  state: {
+    cause: 'statementDiffers',
+    sameAs: 'failedAfterDelivery',
+    ofMany: "are in another state in the vendor's file",
+  },
+  amount: {
+    cause: 'statementAmountDiffers',
+    sameAs: 'amountDiffers',
+    ofMany: "have another amount in the vendor's file",
+  },
   notInFile: {
+    cause: 'notInStatement',
     sameAs: 'forgottenByProvider',
     ofMany: "were delivered, but are not in the vendor's file",
   },
-  notOurs: { sameAs: 'unknownOperation', ofMany: "in the vendor's file were never sent by us" },
+  notOurs: { cause: 'unknownOperation', ofMany: "in the vendor's file were never sent by us" },
 };
 
 /** A file settles nothing by itself. The provider is asked, and what it says is kept as always. */
 export function askProvider(context: Context, mismatches: Mismatch[]): Promise<Mismatch[]> {
-  return askInTurn(mismatches, async (mismatch) => {
+  return mapConcurrently(mismatches, QUESTIONS_AT_ONCE, async (mismatch) => {
     const { reference, legs, difference, excuse } = mismatch;
     if (excuse) return mismatch;
     // A reference that we do not know may be the unused ref of an attempt that a restore lost.
     const ref = mismatch.ours?.ref ?? recordId.safeParse(reference.toLowerCase()).data;
     const attempt = ref && (await findAttemptUnder(context, ref));
     if (!attempt) return mismatch;
-    await askAbout(context, attempt);
+    if (!(await unlessUnreachable(context, askAbout(context, attempt)))) {
+      // A provider that is down fails for any ref, which ends the check.
+      await context.payments.find(randomUUID());
+      const summary = `${difference.summary} The provider gave no answer about it.`;
+      return { ...mismatch, difference: { ...difference, summary } };
+    }
 
     const pairing = { reference, legs, ours: (await findOurs(context, [ref])).get(ref) };
     const summary = `${difference.summary} The provider was asked, and our records now agree.`;
@@ -101,9 +117,9 @@ function together(
 
 function caseFor(context: Context, { reference, ours, difference }: Mismatch): Promise<string> {
   const { kind, summary, amount } = difference;
-  const cause: CaseCause = kind === 'notOurs' ? 'unknownOperation' : 'statementDiffers';
+  const { cause, sameAs = cause } = kinds[kind];
   const subject = ours ?? { ref: reference };
-  const sought = { ref: subject.ref, causes: [cause, kinds[kind].sameAs] };
+  const sought = { ref: subject.ref, causes: [cause, sameAs] };
 
   return transact(context, async (write) => {
     const record = ours && (await lockPayment(context, write, ours));
