@@ -189,11 +189,20 @@ describe('the customer refuses the delivery', () => {
     expect((await report(order, 'completed', { undeliveredReason })).status).toBe(409);
     expect(await notesOf(order)).toEqual([expect.stringContaining('reported a failed delivery')]);
   });
+
+  test('staff are told when the rider delivers it after all', async () => {
+    const order = await pickedUpOrder(await onlineRider(world));
+    await ok(act(order, 'transition', { to: 'completed', undeliveredReason: 'unreachable' }));
+
+    expect((await report(order, 'completed')).status).toBe(409);
+    expect(await notesOf(order)).toEqual([expect.stringContaining('reported the completion')]);
+  });
 });
 
 describe('a customer phones', () => {
   test('her order is found by her name or number, but an analyst cannot use the number', async () => {
     const order = await createOrder(world, {
+      customerId: '08035550199',
       customerName: 'Mrs. Adébáyọ̀ O’Neil',
       customerPhone: '+234 (0)803 555 0199',
     });
@@ -545,6 +554,20 @@ describe("tomorrow's cleanings", () => {
 
     await ok(reserve(order, pro));
     expect((await ok(act(order, 'assign', { riderId: other.id }))).reservedRiderId).toBeNull();
+  });
+
+  test('it ends when its pro is unassigned, unless they were only assigned too early', async () => {
+    const soon = new Date(Date.parse(world.context.clock.now()) + 30 * 60_000).toISOString();
+    const due = await acceptedOrder(world, { vertical: 'cleaning', scheduledFor: soon });
+    const pro = await onlineRider(world);
+    const reservedAfterwards = [];
+    for (const order of [due, await cleaning('23T09:00')]) {
+      await ok(reserve(order, pro));
+      await ok(act(order, 'assign', { riderId: pro.id }));
+      const unassigned = await ok(act(order, 'transition', { to: 'accepted' }));
+      reservedAfterwards.push(unassigned.reservedRiderId);
+    }
+    expect(reservedAfterwards).toEqual([null, pro.id]);
   });
 });
 

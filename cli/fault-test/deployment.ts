@@ -1,7 +1,7 @@
 import { systemClock } from '@delivery-ops/backend/core/clock';
 import { openPostgres } from '@delivery-ops/backend/database/postgres';
 import { createPlatformKey } from '@delivery-ops/backend/services/platform-keys/keys';
-import { grantSuperAdmin } from '@delivery-ops/backend/services/staff/first-admin';
+import { grantSuperAdmin } from '@delivery-ops/backend/services/staff/recovery';
 import { booksInMemory } from '@delivery-ops/sandbox/payments/books';
 import { SandboxProvider } from '@delivery-ops/sandbox/payments/provider';
 import { choosePort } from '@delivery-ops/sandbox/ports';

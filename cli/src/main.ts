@@ -5,6 +5,7 @@ import { version } from '../../package.json';
 import { adminCommand } from './commands/admin';
 import { demoCommand } from './commands/demo';
 import { keyCommand } from './commands/key';
+import { rebindCommand } from './commands/rebind';
 import { serveCommand } from './commands/serve';
 
 /** The message and what first caused it. A refused connection has only a code. */
@@ -26,6 +27,7 @@ program
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(adminCommand)
+  .addCommand(rebindCommand)
   .addCommand(keyCommand);
 
 await program.parseAsync().catch((error: unknown) => program.error(explain(error)));

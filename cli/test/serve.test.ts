@@ -27,6 +27,18 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
     const restored = await signInAt(origin, 'ada@example.test');
     expect(await restored('getMe', {})).toMatchObject({ role: 'superAdmin', active: true });
 
+    await runCli(['admin', 'ada@example.test', '--rebind'], env);
+    await signInAt(origin, 'ada@example.test');
+    await expect(restored('getMe', {})).rejects.toThrow();
+
+    await execute(
+      env,
+      "update staff set role = 'analyst', auth_issuer = 'https://old.example.test'",
+    );
+    expect((await runCli(['rebind', '--all'], env)).stdout).toContain('ada@example.test');
+    const moved = await signInAt(origin, 'ada@example.test');
+    expect(await moved('getMe', {})).toMatchObject({ role: 'analyst' });
+
     const key = created.stdout.trim();
     const headers = { authorization: `Bearer ${key}`, 'x-forwarded-for': '127.0.0.9' };
     const readFeed = () => fetch(`${origin}/api/v1/platform/changes`, { headers });

@@ -15,3 +15,12 @@ export const roleForbids: Verdict = refuse('forbidden', 'Your role does not allo
 export function isOffered(verdict: Verdict): boolean {
   return verdict.allowed || (verdict.code !== 'forbidden' && verdict.code !== 'wrong_state');
 }
+
+/** Refuses an action on a record that has changed since the person saw it, if they say what they saw. */
+export function judgeVersion(
+  record: { version: number },
+  seen: number | undefined,
+  message: string,
+): Verdict {
+  return seen === undefined || seen === record.version ? allow : refuse('stale_version', message);
+}

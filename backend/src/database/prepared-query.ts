@@ -54,3 +54,8 @@ export function preparedRowQuery<Values extends object, Row>(
   const run = preparedQuery(build);
   return async (db, values) => (await run(db, values))[0];
 }
+
+/** As `preparedQuery`, for counts and sums with no `group by`, which always give one row. */
+export const preparedAggregate = preparedRowQuery as <Values extends object, Row>(
+  build: (db: Db, slots: Slots<Values>) => Preparable<Row[]>,
+) => (db: Db, values: Values) => Promise<Row>;

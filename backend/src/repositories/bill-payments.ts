@@ -12,10 +12,15 @@ import { isAnyOf, isOneOf, tally } from '../database/expressions';
 import { jsonList, jsonRow } from '../database/json';
 import { selectJsonPage } from '../database/json-page';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
-import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
+import {
+  preparedAggregate,
+  preparedRowQuery,
+  preparedQuery,
+  type Slots,
+} from '../database/prepared-query';
+import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
-import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { attemptLogOf, isAttemptOf } from './payment-attempts';
 import { casesOf } from './payment-cases';
 import { staffNameOf } from './staff';
@@ -99,11 +104,11 @@ export const updateBill = preparedQuery(
     db.update(bills).set(changed).where(eq(bills.id, id)),
 );
 
-export const countFailedBills = preparedRowQuery((db) =>
+export const tallyFailedBills = preparedAggregate((db) =>
   db.select(tally(bills.amount)).from(bills).where(isFailed),
 );
 
-export const tallyBillsNeedingAttention = preparedRowQuery((db, slots: Slots<{ now: Instant }>) =>
+export const tallyBillsNeedingAttention = preparedAggregate((db, slots: Slots<{ now: Instant }>) =>
   db.select(tally(bills.amount)).from(bills).where(lte(bills.attentionSince, slots.now)),
 );
 

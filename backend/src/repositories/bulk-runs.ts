@@ -16,7 +16,12 @@ import {
 } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { countWhere, isOneOf } from '../database/expressions';
-import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
+import {
+  preparedQuery,
+  preparedAggregate,
+  preparedRowQuery,
+  type Slots,
+} from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { bulkRunItems as items, bulkRuns as runs } from '../database/tables/bulk-runs';
 
@@ -132,7 +137,7 @@ const endedAs = (...statuses: BillStatus[]) =>
 /** A later refund does not change that the retry failed. */
 const hasFailedAgain = endedAs('failed', 'refunded');
 
-export const tallyRun = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+export const tallyRun = preparedAggregate((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...progress,

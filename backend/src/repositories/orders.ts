@@ -34,11 +34,17 @@ import { isAnyOf, isOneOf, lookUp } from '../database/expressions';
 import { jsonList, jsonRow } from '../database/json';
 import { selectJsonPage } from '../database/json-page';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
-import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
+import {
+  preparedAggregate,
+  preparedRowQuery,
+  preparedQuery,
+  type Slot,
+  type Slots,
+} from '../database/prepared-query';
+import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
-import { searchCondition, searchStatement, type TextSearch } from '../database/search';
 import { staffNameOf } from './staff';
 
 const reservedRiderName = lookUp(riders.name, eq(riders.id, orders.reservedRiderId));
@@ -120,15 +126,15 @@ export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
   return selectJsonPage(db, listedJson, { from: orders, where, sort, rowCount: slots.rowCount });
 });
 
-export const countStuckOrders = preparedRowQuery((db, slots: Slots<{ threshold: Instant }>) =>
+export const countStuckOrders = preparedAggregate((db, slots: Slots<{ threshold: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isStuckSince(slots.threshold)),
 );
 
-export const countLateOrders = preparedRowQuery((db, slots: Slots<{ now: Instant }>) =>
+export const countLateOrders = preparedAggregate((db, slots: Slots<{ now: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isLateAt(slots.now)),
 );
 
-export const countOrdersToFollowUp = preparedRowQuery((db) =>
+export const countOrdersToFollowUp = preparedAggregate((db) =>
   db.select({ count: count() }).from(orders).where(isNotNull(orders.followUpNote)),
 );
 
@@ -241,8 +247,4 @@ export const insertOrderEvent = preparedQuery((db, slots: Slots<typeof orderEven
 export const insertOrderNote = preparedRowQuery(
   (db, slots: Slots<typeof orderNotes.$inferInsert>) =>
     db.insert(orderNotes).values(slots).onConflictDoNothing().returning({ seq: orderNotes.seq }),
-);
-
-export const findRiderName = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
-  db.select({ name: riders.name }).from(riders).where(eq(riders.id, slots.id)),
 );

@@ -1,4 +1,4 @@
-import type { PayableType, PaymentCase } from '@delivery-ops/domain';
+import type { CaseCause, PayableType, PaymentCase } from '@delivery-ops/domain';
 import {
   and,
   eq,
@@ -9,10 +9,15 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { isOneOf, tally } from '../database/expressions';
+import { isAnyOf, isOneOf, tally } from '../database/expressions';
 import { jsonList } from '../database/json';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
+import {
+  preparedAggregate,
+  preparedRowQuery,
+  preparedQuery,
+  type Slots,
+} from '../database/prepared-query';
 import { paymentAttempts, paymentCases as cases } from '../database/tables/payments';
 import { staffNameOf } from './staff';
 
@@ -27,6 +32,22 @@ export const insertCaseIfNew = preparedRowQuery((db, slots: Slots<typeof cases.$
 
 export const findCase = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
   db.select(caseColumns).from(cases).where(eq(cases.id, slots.id)),
+);
+
+export const findCaseAbout = preparedRowQuery(
+  (db, slots: Slots<{ ref: string; causes: CaseCause[] }>) =>
+    db
+      .select({ id: cases.id })
+      .from(cases)
+      .where(and(eq(cases.ref, slots.ref), isAnyOf(cases.cause, slots.causes)))
+      .orderBy(cases.seq),
+);
+
+export const findOpenCaseAbout = preparedRowQuery((db, slots: Slots<{ ref: string }>) =>
+  db
+    .select({ id: cases.id })
+    .from(cases)
+    .where(and(eq(cases.ref, slots.ref), isOpen)),
 );
 
 function caseList(isListed: SQL, listedAt: typeof cases.openedAt | typeof cases.closedAt) {
@@ -55,7 +76,7 @@ export const findExplainedCases = preparedQuery((db) =>
     .where(and(isOpen, isOneOf(cases.cause, ['unknownOperation']))),
 );
 
-export const tallyOpenCases = preparedRowQuery((db) =>
+export const tallyOpenCases = preparedAggregate((db) =>
   db.select(tally(cases.amount)).from(cases).where(isOpen),
 );
 

@@ -11,7 +11,13 @@ import type { Db } from '../database/database';
 import { isAnyOf, isOneOf } from '../database/expressions';
 import { jsonList } from '../database/json';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { preparedRowQuery, preparedQuery, type Slot, type Slots } from '../database/prepared-query';
+import {
+  preparedAggregate,
+  preparedRowQuery,
+  preparedQuery,
+  type Slot,
+  type Slots,
+} from '../database/prepared-query';
 import { isFound, type TextSearch } from '../database/search';
 import { orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
@@ -71,7 +77,7 @@ export const searchRiders = preparedQuery((db, slots: Slots<RiderSearch>) =>
 );
 
 /** A suspended rider takes no work, so does not count. */
-export const countOnlineRiders = preparedRowQuery((db, slots: Slots<Presence>) =>
+export const countOnlineRiders = preparedAggregate((db, slots: Slots<Presence>) =>
   db
     .select({ count: count() })
     .from(riders)
@@ -139,3 +145,7 @@ export async function upsertRider(
 export async function saveRiderStatus(db: Db, id: string, status: Rider['status']): Promise<void> {
   await db.update(riders).set({ status }).where(eq(riders.id, id));
 }
+
+export const findRiderName = preparedRowQuery((db, slots: Slots<{ id: string }>) =>
+  db.select({ name: riders.name }).from(riders).where(eq(riders.id, slots.id)),
+);

@@ -3,6 +3,7 @@ import {
   and,
   eq,
   getTableColumns,
+  isNotNull,
   isNull,
   notExists,
   or,
@@ -50,7 +51,7 @@ export function bindInvitation(
 
 const newest = newestFirst(staff.createdAt, staff.seq);
 
-export const pageOfStaff = preparedQuery((db, slots: Slots<PageWindow>) =>
+export const searchStaff = preparedQuery((db, slots: Slots<PageWindow>) =>
   db
     .select()
     .from(staff)
@@ -102,12 +103,25 @@ export const deleteStaffMemberIfUnaudited = preparedRowQuery((db, slots: Slots<{
 export async function upsertSuperAdmin(
   db: Db,
   invited: Pick<typeof staff.$inferInsert, 'id' | 'email' | 'displayName' | 'createdAt'>,
-  alsoChange: Partial<Pick<typeof staff.$inferInsert, 'displayName' | 'authSubject'>>,
+  displayName?: string,
 ): Promise<{ id: string }[]> {
   const access = { role: 'superAdmin', active: true } as const;
   return db
     .insert(staff)
     .values({ ...invited, ...access })
-    .onConflictDoUpdate({ target: staff.email, set: { ...access, ...alsoChange } })
+    .onConflictDoUpdate({ target: staff.email, set: { ...access, displayName } })
     .returning({ id: staff.id });
 }
+
+export const lockBoundStaff = preparedQuery((db, slots: Slots<{ email?: string }>) =>
+  db
+    .select({ id: staff.id, email: staff.email })
+    .from(staff)
+    .where(and(isNotNull(staff.authSubject), slots.email && eq(staff.email, slots.email)))
+    .orderBy(staff.id)
+    .for('no key update'),
+);
+
+export const clearAccount = preparedQuery((db, slots: Slots<{ id: string }>) =>
+  db.update(staff).set({ authSubject: null, authIssuer: null }).where(eq(staff.id, slots.id)),
+);

@@ -1,18 +1,11 @@
-import type {
-  AttemptState,
-  BillCategory,
-  CaseCause,
-  DaySpan,
-  Instant,
-  Money,
-} from '@delivery-ops/domain';
-import { and, eq, getTableColumns, gte, isNull, lt, or, sql } from 'drizzle-orm';
+import type { AttemptState, BillCategory, DaySpan, Instant, Money } from '@delivery-ops/domain';
+import { and, eq, getTableColumns, gte, lt, or, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
 import { statementFiles as files } from '../database/tables/finance';
-import { paymentAttempts as attempts, paymentCases as cases } from '../database/tables/payments';
+import { paymentAttempts as attempts } from '../database/tables/payments';
 import type { PayableKey } from './payment-attempts';
 import { staffNameOf } from './staff';
 
@@ -76,22 +69,6 @@ export async function* walkAcknowledgedOperations(
     last = page[OPERATIONS_PER_PAGE - 1];
   }
 }
-
-export const findCaseAbout = preparedRowQuery(
-  (db, slots: Slots<{ ref: string; causes: CaseCause[] }>) =>
-    db
-      .select({ id: cases.id })
-      .from(cases)
-      .where(and(eq(cases.ref, slots.ref), isAnyOf(cases.cause, slots.causes)))
-      .orderBy(cases.seq),
-);
-
-export const findOpenCaseAbout = preparedRowQuery((db, slots: Slots<{ ref: string }>) =>
-  db
-    .select({ id: cases.id })
-    .from(cases)
-    .where(and(eq(cases.ref, slots.ref), isNull(cases.closedAt))),
-);
 
 const fileColumns = { ...getTableColumns(files), checkedByName: staffNameOf(files.checkedBy) };
 const { differences: _differences, unreadRows: _unreadRows, ...listedColumns } = fileColumns;

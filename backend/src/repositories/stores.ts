@@ -2,7 +2,12 @@ import { statusesUnderReview, type ReviewStatus } from '@delivery-ops/domain';
 import { and, count, eq, sql } from 'drizzle-orm';
 import { isAnyOf, isOneOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
-import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
+import {
+  preparedQuery,
+  preparedAggregate,
+  preparedRowQuery,
+  type Slots,
+} from '../database/prepared-query';
 import { isFound, type TextSearch } from '../database/search';
 import { stores } from '../database/tables/stores';
 
@@ -47,7 +52,7 @@ export const findStoresByNameOrPhone = preparedQuery(
       .orderBy(...newest.orderBy),
 );
 
-export const countStoresUnderReview = preparedRowQuery((db) =>
+export const countStoresUnderReview = preparedAggregate((db) =>
   db
     .select({ count: count() })
     .from(stores)

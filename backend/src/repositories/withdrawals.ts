@@ -1,11 +1,16 @@
 import type { DaySpan, Instant, Money, WithdrawalStatus } from '@delivery-ops/domain';
 import { and, eq, exists, getTableColumns, gte, isNull, lt, sql } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
-import { drizzleOptions } from '../database/database';
 import { instantOf } from '../database/columns';
+import { drizzleOptions } from '../database/database';
 import { isAnyOf, isOneOf, lookUp, tally } from '../database/expressions';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
-import { preparedRowQuery, preparedQuery, type Slots } from '../database/prepared-query';
+import {
+  preparedAggregate,
+  preparedRowQuery,
+  preparedQuery,
+  type Slots,
+} from '../database/prepared-query';
 import { isFound, searchStatement, type TextSearch } from '../database/search';
 import { paymentAttempts, paymentCases } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
@@ -106,7 +111,7 @@ export const findWithdrawalDetail = preparedRowQuery((db, slots: Slots<{ id: str
     .where(eq(withdrawals.id, slots.id)),
 );
 
-export const countPendingWithdrawals = preparedRowQuery((db) =>
+export const tallyPendingWithdrawals = preparedAggregate((db) =>
   db
     .select(tally(withdrawals.amount))
     .from(withdrawals)

@@ -120,19 +120,15 @@ export async function findViolations({
   const dayOf = ({ createdAt }) => businessDayOf(createdAt, context.settings.timeZone);
   for (const day of new Set(bills.map(dayOf))) {
     const ofDay = bills.filter((bill) => dayOf(bill) === day);
-    const { delivered, refunded, pending, owed } = await readTotals(context, day);
+    const { collected, delivered, refunded, pending, owed } = await readTotals(context, day);
+    const entries = ofDay.flatMap(({ id }) => entriesOf(id));
+    const booked = (kind) =>
+      sumMoney(entries.filter((entry) => entry.kind === kind).map(({ amount }) => amount));
     hold(day, {
-      'the day adds up':
-        sumMoney([delivered, refunded, pending, owed]) ===
-        sumMoney(ofDay.map(({ amount }) => amount)),
-      'refunds are the ledger':
-        refunded ===
-        sumMoney(
-          ofDay
-            .flatMap(({ id }) => entriesOf(id))
-            .filter(({ kind }) => kind === 'refund')
-            .map(({ amount }) => amount),
-        ),
+      'the day adds up': sumMoney([delivered, refunded, pending, owed]) === booked('collection'),
+      'collections are the ledger': collected === booked('collection'),
+      'deliveries are the ledger': sumMoney([delivered, booked('reversal')]) === booked('delivery'),
+      'refunds are the ledger': refunded === booked('refund'),
     });
   }
   const ended = lookUp(requests, ({ status }) => status);

@@ -6,7 +6,7 @@ import { receiveBill } from '../../src/services/bill-payments/intake';
 import { readBill } from '../../src/services/bill-payments/queries';
 import { closeCase } from '../../src/services/payments/actions';
 import { saveRider } from '../../src/services/riders/intake';
-import { submitStore } from '../../src/services/stores/profile';
+import { submitStore } from '../../src/services/stores/intake';
 import { approveWithdrawal, rejectWithdrawal } from '../../src/services/withdrawals/actions';
 import { receiveWithdrawal } from '../../src/services/withdrawals/intake';
 import { readWithdrawal } from '../../src/services/withdrawals/queries';

@@ -1,4 +1,4 @@
-import { grantSuperAdmin } from '@delivery-ops/backend/services/staff/first-admin';
+import { grantSuperAdmin } from '@delivery-ops/backend/services/staff/recovery';
 import { emailAddress, nameText } from '@delivery-ops/domain';
 import { Command } from 'commander';
 import { checkedBy } from '../arguments';

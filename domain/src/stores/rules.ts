@@ -1,7 +1,7 @@
 import { labelTable } from '../newer-values';
 import { distanceKm, type Coordinates } from '../places';
 import { nationalPart, searchTermsOf } from '../search';
-import { allow, refuse, type Verdict } from '../verdict';
+import { allow, judgeVersion, refuse, type Verdict } from '../verdict';
 import type { ReviewStatus, Store, StoreProfile } from './schemas';
 
 export const reviewStatusLabels = labelTable<ReviewStatus>({
@@ -75,10 +75,8 @@ function judgeComplete(store: ApprovalFields, refusal: string): Verdict {
   return refuse('blocked', `${refusal}: ${list}`, missing);
 }
 
-export function judgeStoreVersion({ name, version }: Store, seen: number | undefined): Verdict {
-  return seen === undefined || seen === version
-    ? allow
-    : refuse('stale_version', `${name} has changed since you opened it. Look again`);
+export function judgeStoreVersion(store: Store, seen: number | undefined): Verdict {
+  return judgeVersion(store, seen, `${store.name} has changed since you opened it. Look again`);
 }
 
 export const storeFieldLabels: Record<keyof StoreProfile, string> = {

@@ -1,4 +1,9 @@
-import { judgeBillAction, type BillAction, type BillPaymentDetail } from '@delivery-ops/domain';
+import {
+  judgeBillAction,
+  judgeVersion,
+  type BillAction,
+  type BillPaymentDetail,
+} from '@delivery-ops/domain';
 import { isNewlyReopened } from '@delivery-ops/domain/payments/observations';
 import { enforce, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
@@ -28,8 +33,7 @@ interface ActionOptions {
 
 const keyOf = (entityId: string) => ({ entityType: 'billPayment', entityId }) as const;
 
-const stale = (): Refusal =>
-  new Refusal('stale_version', 'This bill has changed since you opened it. Look again');
+const STALE = 'This bill has changed since you opened it. Look again';
 
 function requireEveryAnswer(answers: Answer[]): void {
   if (answers.some(({ operation }) => operation === undefined)) throw new ProviderUnreachable();
@@ -67,9 +71,8 @@ export async function actOnBill(
   return transactAsStaff(context, actor, async (write) => {
     const bill = await lockPayment(context, write, keyOf(id));
     enforce(judgeBillAction(action, bill, actor.staff.role));
-    if (bill.attempts !== attemptsAskedAbout || bill.version !== (version ?? bill.version)) {
-      throw stale();
-    }
+    enforce(judgeVersion(bill, version, STALE));
+    if (bill.attempts !== attemptsAskedAbout) throw new Refusal('stale_version', STALE);
     requireEveryAnswer(answers);
     await requireUnpaidAtProvider(write, bill, answers);
     await (action === 'retry' ? retry(context, write, bill) : refund(write, bill));
@@ -97,7 +100,7 @@ export async function checkBill(
   { id, version }: SeenBill,
 ): Promise<BillPaymentDetail & { finding: string }> {
   const before = await readBill(context.database.db, id);
-  if (before.version !== (version ?? before.version)) throw stale();
+  enforce(judgeVersion(before, version, STALE));
   const answers = await askAboutPayment(context, keyOf(id), { urgent: true });
   requireEveryAnswer(answers);
 

@@ -15,11 +15,9 @@ import { tallyBillsByStatus, tallyBillsNeedingAttention } from '../../repositori
 import { tallyOpenCases } from '../../repositories/payment-cases';
 import { findLatestReconciliation } from '../../repositories/reconciliations';
 
-const NOTHING = { count: 0, amount: '0.00' };
-
 export async function readAttention({ database, clock }: Context): Promise<BillAttention> {
-  const bills = (await tallyBillsNeedingAttention(database.db, { now: clock.now() })) ?? NOTHING;
-  const cases = (await tallyOpenCases(database.db, {})) ?? NOTHING;
+  const bills = await tallyBillsNeedingAttention(database.db, { now: clock.now() });
+  const cases = await tallyOpenCases(database.db, {});
   return { ...bills, openCases: cases.count, amountInCases: cases.amount };
 }
 
@@ -31,7 +29,7 @@ export async function readTotals(
   const { until } = spanOfDay(shiftDay(date, RECONCILED_DAYS), timeZone);
   const tallies = await tallyBillsByStatus(db, day);
   const amountIn = (status: BillStatus): Money =>
-    (tallies.find((tally) => tally.status === status) ?? NOTHING).amount;
+    tallies.find((tally) => tally.status === status)?.amount ?? '0.00';
   return {
     date,
     collected: sumMoney(tallies.map(({ amount }) => amount)),

@@ -12,7 +12,7 @@ import {
 } from '@delivery-ops/domain';
 import type { Db } from '../../database/database';
 import type { Context } from '../../kernel/context';
-import { countFailedBills } from '../../repositories/bill-payments';
+import { tallyFailedBills } from '../../repositories/bill-payments';
 import {
   countLateOrders,
   countOrdersByVertical,
@@ -21,12 +21,12 @@ import {
 } from '../../repositories/orders';
 import { countOnlineRiders } from '../../repositories/riders';
 import { countStoresUnderReview } from '../../repositories/stores';
-import { countPendingWithdrawals } from '../../repositories/withdrawals';
+import { tallyPendingWithdrawals } from '../../repositories/withdrawals';
 
 interface Tile {
   name: Exclude<keyof Dashboard, 'ordersToday'>;
   area: Area;
-  count(db: Db, now: Instant): Promise<{ count: number } | undefined>;
+  count(db: Db, now: Instant): Promise<{ count: number }>;
 }
 
 const tiles: Tile[] = [
@@ -42,12 +42,12 @@ const tiles: Tile[] = [
     area: 'riders',
     count: (db, now) => countOnlineRiders(db, { silentBefore: silenceThreshold(now) }),
   },
-  { name: 'failedBillPayments', area: 'billPayments', count: (db) => countFailedBills(db, {}) },
+  { name: 'failedBillPayments', area: 'billPayments', count: (db) => tallyFailedBills(db, {}) },
   { name: 'pendingStores', area: 'stores', count: (db) => countStoresUnderReview(db, {}) },
   {
     name: 'pendingWithdrawals',
     area: 'withdrawals',
-    count: (db) => countPendingWithdrawals(db, {}),
+    count: (db) => tallyPendingWithdrawals(db, {}),
   },
 ];
 
@@ -55,7 +55,7 @@ export async function readDashboard(context: Context, role: Role): Promise<Dashb
   const now = context.clock.now();
   const dashboard: Dashboard = { ordersToday: await countOrdersToday(context, now) };
   for (const { name, area, count } of tiles) {
-    if (seesTileOf(role, area)) dashboard[name] = (await count(context.database.db, now))?.count;
+    if (seesTileOf(role, area)) dashboard[name] = (await count(context.database.db, now)).count;
   }
   return dashboard;
 }

@@ -14,7 +14,8 @@ import type { Context } from '../../kernel/context';
 import { transact } from '../../kernel/write';
 import { ProviderUnreachable, type Operation } from '../../providers/payments';
 import { findAttemptsByRef } from '../../repositories/payment-attempts';
-import { findOpenCaseAbout, walkAcknowledgedOperations } from '../../repositories/statements';
+import { findOpenCaseAbout } from '../../repositories/payment-cases';
+import { walkAcknowledgedOperations } from '../../repositories/statements';
 import { openCase } from '../payments/cases';
 import { agreesWith } from '../payments/observations';
 import {

@@ -79,7 +79,7 @@ export async function readReconciliationStatus({
     latest: (await findLatestReconciliation(db, {})) ?? null,
     isRunning,
     failure: unfinished && !isRunning ? failureWords[unfinished.failure ?? 'internal'] : null,
-    openCases: found(await tallyOpenCases(db, {}), 'tally'),
+    openCases: await tallyOpenCases(db, {}),
   };
 }
 

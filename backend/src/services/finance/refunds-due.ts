@@ -1,5 +1,4 @@
 import type { Page, PageQuery, RefundDue, Tally } from '@delivery-ops/domain';
-import { found } from '../../core/errors';
 import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
 import { searchRefundsDue, tallyRefundsDue } from '../../repositories/finance';
@@ -8,6 +7,6 @@ export function listRefundsDue({ database }: Context, query: PageQuery): Promise
   return readPage(query, 'since', (window) => searchRefundsDue(database.db, window));
 }
 
-export async function readRefundsDueTotal({ database }: Context): Promise<Tally> {
-  return found(await tallyRefundsDue(database.db, {}), 'tally');
+export function readRefundsDueTotal({ database }: Context): Promise<Tally> {
+  return tallyRefundsDue(database.db, {});
 }

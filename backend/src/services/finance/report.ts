@@ -7,7 +7,7 @@ import {
   type Period,
   type PeriodReport,
 } from '@delivery-ops/domain';
-import { found, invalidInput } from '../../core/errors';
+import { invalidInput } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { sumBillMovements, tallyCases, tallyPayouts } from '../../repositories/finance';
 
@@ -57,7 +57,7 @@ export async function readReport(context: Context, asked: Partial<Period>): Prom
     closing: total('closing'),
     days,
     billers,
-    cases: found(await tallyCases(db, span), 'tally'),
-    payouts: found(await tallyPayouts(db, span), 'tally'),
+    cases: await tallyCases(db, span),
+    payouts: await tallyPayouts(db, span),
   };
 }

@@ -42,7 +42,7 @@ export const vitals: Vital[] = [
     help: 'Orders that have waited too long for a rider',
     async read({ database, clock }: Context): Promise<number> {
       const stuck = await countStuckOrders(database.db, { threshold: stuckThreshold(clock.now()) });
-      return stuck?.count ?? 0;
+      return stuck.count;
     },
   },
   {

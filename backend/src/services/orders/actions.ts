@@ -2,6 +2,7 @@ import {
   judgeAssignee,
   judgeOrderAction,
   judgeReplacement,
+  judgeVersion,
   orderStatusLabel,
   silenceThreshold,
   type BulkOrderAction,
@@ -11,12 +12,12 @@ import {
   type OrderHandOver,
   type OrderTransition,
 } from '@delivery-ops/domain';
-import { enforce, found, Refusal } from '../../core/errors';
+import { enforce, found } from '../../core/errors';
 import { actOnEach } from '../../kernel/bulk';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor, type StaffWrite } from '../../kernel/write';
-import { findRiderName, lockOrder, type LockedOrder } from '../../repositories/orders';
-import { lockRiders } from '../../repositories/riders';
+import { lockOrder, type LockedOrder } from '../../repositories/orders';
+import { findRiderName, lockRiders } from '../../repositories/riders';
 import { describeAssignment, describeTransition, type AssigningAction } from './audit';
 import type { OrderReply } from './queries';
 import { requireActionTowards, takeStep } from './steps';
@@ -126,7 +127,6 @@ async function assign(
 }
 
 function requireVersion(order: LockedOrder, seen: number | undefined): void {
-  if (seen === undefined || seen === order.version) return;
   const status = orderStatusLabel(order.status, order.vertical).toLowerCase();
-  throw new Refusal('stale_version', `This order has just changed, and is now ${status}`);
+  enforce(judgeVersion(order, seen, `This order has just changed, and is now ${status}`));
 }

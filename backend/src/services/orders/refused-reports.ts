@@ -4,7 +4,8 @@ import { JsonText } from '../../core/json-text';
 import { digestOf } from '../../core/secrets';
 import type { Context } from '../../kernel/context';
 import { transact, type Write } from '../../kernel/write';
-import { findRiderName, insertOrderNote, lockOrder } from '../../repositories/orders';
+import { insertOrderNote, lockOrder } from '../../repositories/orders';
+import { findRiderName } from '../../repositories/riders';
 import { readOrder, type OrderReply } from './queries';
 
 interface Report {

@@ -51,7 +51,7 @@ export function reportOrderStatus(
 
 /** The order is there already, or this very report came before and the order has moved on. */
 function isRepeat(order: OrderDetail, { to, undeliveredReason }: OrderStatusReport): boolean {
-  if (undeliveredReason && !order.undeliveredReason) return false;
+  if (to === 'completed' && !undeliveredReason !== !order.undeliveredReason) return false;
   const reported = order.events.some(
     (event) => event.toStatus === to && event.staffId === null && stepOf(event) !== 'decline',
   );

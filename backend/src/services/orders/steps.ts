@@ -1,5 +1,6 @@
 import {
   actionTowards,
+  isEarly,
   occupiesRider,
   orderSteps,
   paymentStateOf,
@@ -95,7 +96,11 @@ function fieldsSetBy(step: Step, order: LockedOrder, at: Instant): Partial<Order
     case 'reassign':
       return step.riderId === order.reservedRiderId ? {} : { reservedRiderId: null };
     case 'unassign':
-      return { waitingSince: waitStart(at, order.scheduledFor) };
+      return {
+        waitingSince: waitStart(at, order.scheduledFor),
+        // Otherwise the plan would hand the booking straight back.
+        reservedRiderId: isEarly(order, at) ? order.reservedRiderId : null,
+      };
     case 'decline': {
       const declined = [...order.declinedRiderIds, order.riderId].filter((id) => id !== null);
       return { declinedRiderIds: [...new Set(declined)], reservedRiderId: null };

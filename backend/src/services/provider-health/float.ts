@@ -23,7 +23,7 @@ const SAFE_FLOAT_HOURS = 8;
 
 export async function readFloat({ database: { db }, clock }: Context): Promise<ProviderFloat> {
   const now = clock.now();
-  const { amount: committed = '0.00' } = (await tallyOpenAttempts(db, {})) ?? {};
+  const { amount: committed } = await tallyOpenAttempts(db, {});
   const { balance, balanceAt } = (await findProviderHealth(db, {})) ?? {};
   if (!balance || !balanceAt || balanceAt < shift(now, -MINUTE)) {
     return { amount: null, committed, hoursLeft: null };

@@ -18,7 +18,7 @@ export async function readOutage({
 }: Context): Promise<ProviderOutage | null> {
   const since = await unansweredSince(db);
   if (!since || since > shift(clock.now(), -HANGING_AFTER_MS)) return null;
-  const { bills = 0, payouts = 0, amount = '0.00' } = (await tallyOpenAttempts(db, {})) ?? {};
+  const { bills, payouts, amount } = await tallyOpenAttempts(db, {});
   return { since, bills, payouts, amount };
 }
 

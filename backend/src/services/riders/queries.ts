@@ -33,7 +33,7 @@ export function listRiders(
   );
 }
 
-async function readRider(db: Db, id: string, now: Instant): Promise<RiderDetail> {
+export async function readRider(db: Db, id: string, now: Instant): Promise<RiderDetail> {
   return found(await findRiderDetail(db, { id, silentBefore: silenceThreshold(now) }), 'rider');
 }
 
@@ -43,8 +43,4 @@ export async function emitRiderChanged(write: Write, id: string): Promise<RiderD
   write.addToFeed('rider.changed', id, rider);
   write.notifyStaff('riders', { id });
   return rider;
-}
-
-export function getRider({ database, clock }: Context, id: string): Promise<RiderDetail> {
-  return readRider(database.db, id, clock.now());
 }

@@ -9,6 +9,7 @@ import {
   type StoreFilter,
 } from '@delivery-ops/domain';
 import { found } from '../../core/errors';
+import type { Db } from '../../database/database';
 import { readPage } from '../../database/paging';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
@@ -44,8 +45,8 @@ export async function listLikelyDuplicates(
   return { items: items.slice(0, DUPLICATES_SHOWN) };
 }
 
-export async function getStore({ database }: Context, id: string): Promise<Store> {
-  return found(await findStore(database.db, { id }), 'store');
+export async function readStore(db: Db, id: string): Promise<Store> {
+  return found(await findStore(db, { id }), 'store');
 }
 
 /** Tells the platform and the phones how a write left a store. */

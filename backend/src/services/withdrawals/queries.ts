@@ -13,7 +13,7 @@ import { readPage } from '../../database/paging';
 import { textSearchOf } from '../../database/search';
 import type { Context } from '../../kernel/context';
 import {
-  countPendingWithdrawals,
+  tallyPendingWithdrawals,
   findWithdrawalDetail,
   searchWithdrawals,
 } from '../../repositories/withdrawals';
@@ -34,8 +34,8 @@ export function listWithdrawals(
   );
 }
 
-export async function readPendingTotal({ database }: Context): Promise<PendingWithdrawalTotal> {
-  return (await countPendingWithdrawals(database.db, {})) ?? { count: 0, amount: '0.00' };
+export function readPendingTotal({ database }: Context): Promise<PendingWithdrawalTotal> {
+  return tallyPendingWithdrawals(database.db, {});
 }
 
 export async function readWithdrawal(db: Db, id: string): Promise<WithdrawalDetail> {

@@ -6,7 +6,7 @@ import { assigneeNoun, verticalLabels } from '../../verticals';
 import type { PlannedOrder, Suggestion } from '../schemas';
 import { kmBetween, SAME_PLACE_KM } from './points';
 import type { Stop } from './round';
-import { timetableOf, type Job, type OpenOrder, type Workload } from './workloads';
+import { startOf, timetableOf, type Job, type OpenOrder, type Workload } from './workloads';
 
 export function plannedOrderOf(order: OpenOrder): PlannedOrder {
   const { id: orderId, version, code, vertical, storeName, pickup, dropoff } = order;
@@ -28,7 +28,7 @@ export function suggest(
   return {
     riderId: rider.id,
     riderName: rider.name,
-    distanceKm: distanceKm(rider, job.order.pickup),
+    distanceKm: distanceKm(rider, startOf(job.order)),
     pickupAt: shift(now, pickup.time * MINUTE),
     deliveryAt: shift(now, dropoff.time * MINUTE),
     why: whySuggested(pickup, workload),

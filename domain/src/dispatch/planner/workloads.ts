@@ -1,7 +1,7 @@
 import { groupBy } from '../../groups';
 import { occupiesRider } from '../../orders/rules';
 import type { Order, OrderDetail } from '../../orders/schemas';
-import type { Coordinates } from '../../places';
+import type { Coordinates, Place } from '../../places';
 import { hasPosition } from '../../riders/rules';
 import type { Rider } from '../../riders/schemas';
 import { MINUTE, shift, type Instant } from '../../time';
@@ -61,8 +61,15 @@ const BOOKING_WEIGHT = 10;
  */
 const EARLY_SHARE = 0.6;
 
+/** A service is done at the customer's address from start to end. */
+export function startOf(order: OpenOrder): Place {
+  return isService(order.vertical)
+    ? order.dropoff
+    : { ...order.pickup, text: order.storeName ?? order.pickup.text };
+}
+
 export function jobOf(order: OpenOrder, { now, timings }: Fleet): Job {
-  const [from, to] = [pointOf(order.pickup), pointOf(order.dropoff)];
+  const [from, to] = [pointOf(startOf(order)), pointOf(order.dropoff)];
   const timeOf = (at: Instant): number => minutesBetween(now, at);
   const service = isService(order.vertical);
 
@@ -118,8 +125,7 @@ export function timetableOf(workload: Workload, jobs: readonly Job[]): Stop<Job>
 /** The stops that each busy rider has ahead, by the rider's id. */
 export function roundsOf(fleet: Fleet): Map<string, RoundStop[]> {
   const describe = ({ job: { order }, kind, time }: Stop<Job>): RoundStop => ({
-    ...order[kind],
-    text: (kind === 'pickup' && order.storeName) || order[kind].text,
+    ...(kind === 'pickup' ? startOf(order) : order.dropoff),
     orderId: order.id,
     code: order.code,
     kind,

@@ -1,7 +1,7 @@
 import { alerts } from '@delivery-ops/backend/database/tables/alerts';
 import { auditEntries } from '@delivery-ops/backend/database/tables/audit';
 import { stores } from '@delivery-ops/backend/database/tables/stores';
-import { reviewAudit } from '@delivery-ops/backend/services/stores/review';
+import { reviewAudit } from '@delivery-ops/backend/services/stores/actions';
 import { DAY, HOUR, MINUTE, reviewDecisions, reviewSteps, shift } from '@delivery-ops/domain';
 import { addressIn, allDistricts } from '../city/districts';
 import { madeUpPhone } from '../city/people';

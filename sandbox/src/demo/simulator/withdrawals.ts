@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countPendingWithdrawals } from '@delivery-ops/backend/repositories/withdrawals';
+import { tallyPendingWithdrawals } from '@delivery-ops/backend/repositories/withdrawals';
 import { MINUTE } from '@delivery-ops/domain';
 import { CITY_CURRENCY } from '../city/districts';
 import { cityRiders } from '../city/riders';
@@ -11,7 +11,7 @@ export const ridersCashingOut: Actor = {
   name: 'Riders cashing out',
   everyMs: 2 * MINUTE,
   async takeTurn({ chance, db, platform }) {
-    const pending = await countPendingWithdrawals(db, {});
+    const pending = await tallyPendingWithdrawals(db, {});
     if (pending && pending.count >= MOST_PENDING) return;
     const claim = {
       id: randomUUID(),

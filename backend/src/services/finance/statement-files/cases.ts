@@ -12,7 +12,7 @@ import { found } from '../../../core/errors';
 import { digestOf } from '../../../core/secrets';
 import type { Context } from '../../../kernel/context';
 import { transact } from '../../../kernel/write';
-import { findCaseAbout } from '../../../repositories/statements';
+import { findCaseAbout } from '../../../repositories/payment-cases';
 import { openCase } from '../../payments/cases';
 import { askAbout, QUESTIONS_AT_ONCE, unlessUnreachable } from '../../payments/questions';
 import { lockPayment, recomputePayment } from '../../payments/recompute';

@@ -3,35 +3,19 @@ import {
   formatMoney,
   judgeStaffChange,
   roleLabels,
-  type Page,
-  type PageQuery,
   type RouteReply,
   type StaffChange,
   type StaffInvitation,
   type StaffMember,
 } from '@delivery-ops/domain';
 import { enforce, found, invalidInput } from '../../core/errors';
-import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor } from '../../kernel/write';
 import { deleteSessionsOfStaff } from '../../repositories/sessions';
-import {
-  findStaffMember,
-  insertStaffMember,
-  lockWithSuperAdmins,
-  pageOfStaff,
-  saveStaffAccess,
-} from '../../repositories/staff';
+import { insertStaffMember, lockWithSuperAdmins, saveStaffAccess } from '../../repositories/staff';
 import { replaceStoredReply } from '../../repositories/stored-replies';
 import { mailInvitation, noteMailTry } from './invitations';
-
-export function listStaff({ database }: Context, query: PageQuery): Promise<Page<StaffMember>> {
-  return readPage(query, 'createdAt', (window) => pageOfStaff(database.db, window));
-}
-
-export async function getStaffMember({ database }: Context, id: string): Promise<StaffMember> {
-  return found(await findStaffMember(database.db, { id }), 'staff member');
-}
+import { readStaffMember } from './queries';
 
 type Invited = RouteReply<'inviteStaffMember'>;
 
@@ -119,7 +103,7 @@ export function signOutEverywhere(
   id: string,
 ): Promise<StaffMember> {
   return transactAsStaff(context, actor, async ({ db, audit }) => {
-    const member = found(await findStaffMember(db, { id }), 'staff member');
+    const member = await readStaffMember(db, id);
     await deleteSessionsOfStaff(db, id);
     const detail = `Signed ${member.displayName} out everywhere`;
     audit({ action: 'staff.signOut', entityType: 'staff', entityId: id, detail });

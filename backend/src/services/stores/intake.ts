@@ -1,56 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import {
-  judgeStoreVersion,
-  storeFieldLabels,
-  type Store,
-  type StoreEdit,
-  type StoreProfile,
-} from '@delivery-ops/domain';
-import { enforce, found, invalidInput, Refusal } from '../../core/errors';
+import type { Store, StoreProfile } from '@delivery-ops/domain';
+import { found, invalidInput, Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
-import { transactAsStaff, transact, type Actor, type Write } from '../../kernel/write';
+import { transact, type Write } from '../../kernel/write';
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
 import { raiseAlert } from '../alerts/episodes';
 import { registerBankAccount, type PayoutAccount } from '../bank-accounts/registration';
 import { changedFields, newsIn, saveChanges } from './changes';
-import { emitStoreChanged, getStore } from './queries';
+import { emitStoreChanged } from './queries';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
-
-export async function createStore(
-  context: Context,
-  actor: Actor,
-  profile: StoreProfile,
-): Promise<Store> {
-  const fields = await storableOf(context, profile, profile.name);
-  return transactAsStaff(context, actor, async (write) => {
-    const id = randomUUID();
-    const row = await addForReview(write, id, fields);
-    const detail = `Created ${fields.name}`;
-    write.audit({ action: 'store.create', entityType: 'store', entityId: id, detail });
-    return emitStoreChanged(write, row);
-  });
-}
-
-export async function editStore(
-  context: Context,
-  actor: Actor,
-  id: string,
-  { version, ...edits }: StoreEdit,
-): Promise<Store> {
-  const name = edits.name ?? (await getStore(context, id)).name;
-  const fields = await storableOf(context, edits, name);
-  return transactAsStaff(context, actor, async (write) => {
-    const store = found(await lockStore(write.db, { id }), 'store');
-    enforce(judgeStoreVersion(store, version));
-    const changed = changedFields(store, fields);
-    if (changed.length === 0) return store;
-
-    const detail = `Edited ${store.name}: ${changed.map((field) => storeFieldLabels[field]).join(', ')}`;
-    write.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
-    return saveChanges(write, store, fields, 'staff');
-  });
-}
 
 export async function submitStore(
   context: Context,
@@ -77,7 +35,7 @@ export async function submitStore(
   });
 }
 
-async function storableOf<Profile extends Partial<StoreProfile>>(
+export async function storableOf<Profile extends Partial<StoreProfile>>(
   context: Context,
   { bank, ...fields }: Profile,
   name: string,
@@ -91,7 +49,7 @@ async function storableOf<Profile extends Partial<StoreProfile>>(
 }
 
 /** Gives nothing if the id is in use. */
-async function addForReview(
+export async function addForReview(
   write: Write,
   id: string,
   fields: Storable<StoreProfile> & { lastSubmission?: Partial<Store> },

@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import {
   judgeReview,
   judgeStoreVersion,
   reviewSteps,
+  storeFieldLabels,
   type Store,
+  type StoreEdit,
+  type StoreProfile,
   type StoreReview,
 } from '@delivery-ops/domain';
 import { enforce, found } from '../../core/errors';
@@ -10,7 +14,44 @@ import type { Context } from '../../kernel/context';
 import { transactAsStaff, type Actor, type AuditedAction } from '../../kernel/write';
 import { lockStore, updateStore } from '../../repositories/stores';
 import { resolveAlert } from '../alerts/episodes';
-import { emitStoreChanged } from './queries';
+import { changedFields, saveChanges } from './changes';
+import { addForReview, storableOf } from './intake';
+import { emitStoreChanged, readStore } from './queries';
+
+export async function createStore(
+  context: Context,
+  actor: Actor,
+  profile: StoreProfile,
+): Promise<Store> {
+  const fields = await storableOf(context, profile, profile.name);
+  return transactAsStaff(context, actor, async (write) => {
+    const id = randomUUID();
+    const row = await addForReview(write, id, fields);
+    const detail = `Created ${fields.name}`;
+    write.audit({ action: 'store.create', entityType: 'store', entityId: id, detail });
+    return emitStoreChanged(write, row);
+  });
+}
+
+export async function editStore(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { version, ...edits }: StoreEdit,
+): Promise<Store> {
+  const name = edits.name ?? (await readStore(context.database.db, id)).name;
+  const fields = await storableOf(context, edits, name);
+  return transactAsStaff(context, actor, async (write) => {
+    const store = found(await lockStore(write.db, { id }), 'store');
+    enforce(judgeStoreVersion(store, version));
+    const changed = changedFields(store, fields);
+    if (changed.length === 0) return store;
+
+    const detail = `Edited ${store.name}: ${changed.map((field) => storeFieldLabels[field]).join(', ')}`;
+    write.audit({ action: 'store.edit', entityType: 'store', entityId: id, detail });
+    return saveChanges(write, store, fields, 'staff');
+  });
+}
 
 export function reviewStore(
   context: Context,
