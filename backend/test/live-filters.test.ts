@@ -1,4 +1,4 @@
-import { fitOf, liveListOf, routes } from '@delivery-ops/domain';
+import { matchesFilter, liveListOf, routes } from '@delivery-ops/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { assignedOrder, createOrder, onlineRider } from './support/dispatch';
 import { paymentSteps } from './support/payments';
@@ -104,7 +104,7 @@ describe.each(Object.entries(valuesToTry))('%s', (route, filters) => {
       const moment = { now: world.context.clock.now(), timeZone: 'Africa/Lagos' };
       for (const value of values) {
         const filter = { [name]: value };
-        const picked = all.filter((row) => fitOf(rules, filter, row, moment) !== false);
+        const picked = all.filter((row) => matchesFilter(rules, filter, row, moment) !== false);
 
         expect(idsOf(picked)).toEqual(idsOf(await list(filter)));
         expect([0, all.length], `${value} must tell rows apart`).not.toContain(picked.length);

@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { defaultRateLimits } from '@delivery-ops/backend/core/settings';
-import { defaultPace } from '@delivery-ops/backend/providers/payments';
+import { defaultCallLimits } from '@delivery-ops/backend/providers/payments';
 import { currencyCode, SECOND } from '@delivery-ops/domain';
 import { z } from 'zod';
 
@@ -87,8 +87,8 @@ const serveSettings = databaseEnvironment.extend({
   PAYMENTS_URL: secureUrl,
   PAYMENTS_KEY: z.string(),
   PAYMENTS_CALLBACK_SECRET: signingSecret,
-  PAYMENTS_TIMEOUT: wholeNumber(1, 300).default(defaultPace.timeoutMs / SECOND),
-  PAYMENTS_CONCURRENCY: wholeNumber(1, 1000).default(defaultPace.concurrency),
+  PAYMENTS_TIMEOUT: wholeNumber(1, 300).default(defaultCallLimits.timeoutMs / SECOND),
+  PAYMENTS_CONCURRENCY: wholeNumber(1, 1000).default(defaultCallLimits.concurrency),
   CURRENCY: z.string().toUpperCase().pipe(currencyCode),
   TIME_ZONE: timeZone,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtps://user:password@host' }).optional(),

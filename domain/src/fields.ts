@@ -19,9 +19,12 @@ export function requiredText(maxLength: number, whenEmpty = 'Required'): z.ZodSt
   return freeText(maxLength).min(1, whenEmpty);
 }
 
+export const NOTE_REQUIRED = 'Note required';
+export const REASON_REQUIRED = 'Reason required';
+
 export const nameText = requiredText(200);
-export const noteText = requiredText(limits.noteCharacters, 'Note required');
-export const reasonText = requiredText(limits.noteCharacters, 'Reason required');
+export const noteText = requiredText(limits.noteCharacters, NOTE_REQUIRED);
+export const reasonText = requiredText(limits.noteCharacters, REASON_REQUIRED);
 export const searchText = freeText(100);
 
 export const recordId = pastedText.regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, - or _');

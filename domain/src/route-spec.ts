@@ -20,7 +20,7 @@ export interface RouteSpec {
   /** The live topics that outdate a read. With an `id` param, only that record's changes do. */
   refreshOn?: readonly Topic[];
   /** For a costly read: the least time between the fetches that changes cause. */
-  restMs?: number;
+  minRefetchMs?: number;
 }
 
 export type RouteTable = Record<string, RouteSpec>;

@@ -20,23 +20,24 @@ export function App(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(fontAssets);
   const restored = useSession((session) => session.restored);
   // Another person, or another role, gets a shell that holds nothing of the last one's.
-  const owner = useSession(({ staff }) => staff && `${staff.id} ${staff.role}`);
+  const cacheKey = useSession(({ staff }) => staff && `${staff.id} ${staff.role}`);
   const isTooOld = useSession(({ staff }) => staff && needsNewerApp(staff));
   const isWide = useIsWide();
   useEffect(() => void restoreSession(), []);
   useEffect(() => (restored ? keepSendingSignOuts() : undefined), [restored]);
 
   const ready = restored && (fontsLoaded || fontError !== null);
-  const signedIn = owner && (isTooOld ? <UpdateNeeded /> : <Shell key={owner} owner={owner} />);
+  const signedIn =
+    cacheKey && (isTooOld ? <UpdateNeeded /> : <Shell key={cacheKey} cacheKey={cacheKey} />);
   return (
     <SafeAreaProvider>
       <StatusBar style="auto" />
       <View className="flex-1 items-center bg-canvas">
         <View
-          className={`w-full flex-1 ${owner && isWide ? '' : 'max-w-column border-line sm:border-x'}`}
+          className={`w-full flex-1 ${cacheKey && isWide ? '' : 'max-w-column border-line sm:border-x'}`}
         >
           <Boundary>{ready && (signedIn ?? <SignIn />)}</Boundary>
-          <Toasts key={owner} />
+          <Toasts key={cacheKey} />
         </View>
       </View>
     </SafeAreaProvider>

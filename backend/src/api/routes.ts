@@ -31,7 +31,7 @@ type AnyHandler = (context: Context, call: object) => Promise<unknown>;
 type Responder = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
 
 /** Every phone asks for these after the same restart or gap, and they differ by role alone. */
-const crowdedRoutes: RouteSpec[] = [
+const sharedReadRoutes: RouteSpec[] = [
   routes.listOrders,
   routes.listRiders,
   routes.getDashboard,
@@ -55,7 +55,7 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
       ...guardOf(context, route),
       ...(route.repliesWith === 'socket'
         ? liveChannel(context)
-        : { handler: crowdedRoutes.includes(route) ? sharedByRole(respond) : respond }),
+        : { handler: sharedReadRoutes.includes(route) ? sharedByRole(respond) : respond }),
     };
     if (route.body === fileBody) addFileRoute(app, options);
     else app.route(options);

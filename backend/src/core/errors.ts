@@ -1,4 +1,10 @@
-import type { Failure, FailureCode, Verdict } from '@delivery-ops/domain';
+import {
+  NOTE_REQUIRED,
+  REASON_REQUIRED,
+  type Failure,
+  type FailureCode,
+  type Verdict,
+} from '@delivery-ops/domain';
 
 /** A request that is turned down on purpose. Its message is shown to the caller. */
 export class Refusal extends Error {
@@ -22,8 +28,10 @@ export function found<Record>(record: Record | undefined, noun: string): Record 
 
 type FieldProblem = NonNullable<Failure['details']>[number];
 
+const namingTheirField = new Set([NOTE_REQUIRED, REASON_REQUIRED]);
+
 export function invalidInput(first: FieldProblem, ...others: FieldProblem[]): Refusal {
-  const namesItsField = first.message.toLowerCase().startsWith(`${first.field} `);
-  const message = namesItsField ? first.message : `${first.field}: ${first.message}`;
-  return new Refusal('invalid_input', message, [first, ...others]);
+  const { field, message } = first;
+  const summary = namingTheirField.has(message) ? message : `${field}: ${message}`;
+  return new Refusal('invalid_input', summary, [first, ...others]);
 }

@@ -46,7 +46,7 @@ function refStemOf(kind: string) {
 }
 
 /** What bills and withdrawals both have. `recomputeAt` is when time alone changes what is derived. */
-export const payableColumns = {
+export const paymentColumns = {
   bill: { refStem: refStemOf('bill'), recomputeAt: instant() },
   payout: { refStem: refStemOf('payout'), recomputeAt: instant() },
 };

@@ -1,9 +1,10 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { errorOf } from '../core/thrown';
 
 const UNREACHABLE = 'The database cannot be reached';
 
 /** By PostgreSQL's error code, or by Node's for a connection that failed. */
-const passingTroubles: [code: RegExp, description: string][] = [
+const transientErrors: [code: RegExp, description: string][] = [
   [/^(080|57P0|53300|25P03)/, UNREACHABLE],
   [/^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|EADDRNOTAVAIL)/, UNREACHABLE],
   [/^(55P03|40P01)/, 'Other work is holding this record'],
@@ -12,18 +13,20 @@ const passingTroubles: [code: RegExp, description: string][] = [
   [/^25006/, 'The database is read-only'],
 ];
 
-/** The driver's own errors have no code. */
-const LOST_CONNECTION =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+/** When pg loses a connection or cannot get one, its query fails with a bare error that has no code. */
+function isLostConnection(thrown: unknown): boolean {
+  const error = errorOf(thrown);
+  return thrown instanceof DrizzleQueryError && error.constructor === Error && !error.code;
+}
 
 /**
  * What is wrong with the database, when the request was sound and may be repeated. If the trouble
  * cut a commit short, it may have committed.
  */
 export function databaseTroubleOf(thrown: unknown): string | undefined {
-  const { code = '', message } = errorOf(thrown);
-  if (LOST_CONNECTION.test(message)) return UNREACHABLE;
-  return passingTroubles.find(([codes]) => codes.test(code))?.[1];
+  if (isLostConnection(thrown)) return UNREACHABLE;
+  const { code = '' } = errorOf(thrown);
+  return transientErrors.find(([codes]) => codes.test(code))?.[1];
 }
 
 export const isLockTimeout = (thrown: unknown): boolean => errorOf(thrown).code === '55P03';

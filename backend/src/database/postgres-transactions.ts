@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pLimit from 'p-limit';
 import type pg from 'pg';
@@ -9,12 +10,19 @@ import { timeouts } from './timeouts';
 const BRIEF_LOCK_WAIT_MS = 100;
 const WAITING_SHARE_OF_POOL = 0.3;
 
+/** So that the driver's failures here are told apart from our own, as in any query. */
+const failAs =
+  (statement: string) =>
+  (cause: Error): never => {
+    throw new DrizzleQueryError(statement, [], cause);
+  };
+
 /**
  * A transaction that meets a held lock is rolled back, and begun again among the few that may wait.
  * So however many requests want one held record, the rest of the pool serves all the others.
  */
 export function transactionsOn(pool: pg.Pool): Database['transaction'] {
-  const amongWaiters = pLimit(Math.ceil(pool.options.max * WAITING_SHARE_OF_POOL));
+  const limitLockWaiters = pLimit(Math.ceil(pool.options.max * WAITING_SHARE_OF_POOL));
 
   // One handle per connection, so that statements prepared on it outlive a transaction.
   const handles = new WeakMap<pg.PoolClient, Db>();
@@ -28,13 +36,14 @@ export function transactionsOn(pool: pg.Pool): Database['transaction'] {
     work: (db: Db) => Promise<Result>,
     lockWaitMs: number,
   ): Promise<Result> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(failAs('begin'));
     let isBroken = false;
     try {
       // To PostgreSQL, 0 means for ever.
-      await client.query(`begin; set local lock_timeout = ${Math.max(1, Math.round(lockWaitMs))}`);
+      const lockTimeout = Math.max(1, Math.round(lockWaitMs));
+      await client.query(`begin; set local lock_timeout = ${lockTimeout}`).catch(failAs('begin'));
       const result = await work(handleOf(client));
-      await client.query('commit');
+      await client.query('commit').catch(failAs('commit'));
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isBroken = true));
@@ -48,6 +57,6 @@ export function transactionsOn(pool: pg.Pool): Database['transaction'] {
     run(work, BRIEF_LOCK_WAIT_MS).catch((error: unknown) => {
       if (!isLockTimeout(error)) throw error;
       const deadline = performance.now() + timeouts.lock;
-      return amongWaiters(() => run(work, deadline - performance.now()));
+      return limitLockWaiters(() => run(work, deadline - performance.now()));
     });
 }

@@ -19,9 +19,9 @@ function decoderOf(field: unknown): Decoder | undefined {
  */
 export function withRowMapper<Prepared extends object>(prepared: Prepared): Prepared {
   const selection: Selection = prepared;
-  const columns = selection.fields?.flatMap(({ path: [name, ...deeper], field }, place) => {
+  const columns = selection.fields?.flatMap(({ path: [name, ...deeper], field }, index) => {
     const decoder = decoderOf(field);
-    return decoder && deeper.length === 0 ? { name, place, decoder } : [];
+    return decoder && deeper.length === 0 ? { name, index, decoder } : [];
   });
   if (!columns || columns.length !== selection.fields?.length) return prepared;
 
@@ -29,8 +29,8 @@ export function withRowMapper<Prepared extends object>(prepared: Prepared): Prep
   selection.customResultMapper = (rows) =>
     rows.map((cells) => {
       const row = { ...blank };
-      for (const { name, place, decoder } of columns) {
-        const cell = cells[place];
+      for (const { name, index, decoder } of columns) {
+        const cell = cells[index];
         if (cell !== null) row[name] = decoder.mapFromDriverValue(cell);
       }
       return row;

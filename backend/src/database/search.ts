@@ -60,16 +60,17 @@ interface SearchRules {
 
 const SHORTEST_KEY = 3;
 const LONGEST_KEY = 8;
+const MATCHES_NOTHING: TextSearch = { patterns: [''], keys: "'@'" };
 
 export function textSearchOf(typed: string | undefined, rules: SearchRules = {}): TextSearch {
   if (!typed) return {};
   const terms = searchTermsOf(typed, rules.shortestNumber);
   const [first] = terms;
-  if (!first) return { patterns: [''], keys: "'@'" };
+  if (!first) return MATCHES_NOTHING;
   if (typed.replace(/^#|\s/g, '').length < (rules.shortestPart ?? 0)) {
     return { patterns: terms.map((term) => `% ${term.text} %|%`), keys: `'@${first.text}'` };
   }
-  const keys = tellingTexts(terms.map((term) => term.text)).map(
+  const keys = indexedTerms(terms.map((term) => term.text)).map(
     (each) => `'@${[...each].slice(-LONGEST_KEY).join('')}':*`,
   );
   return {
@@ -79,7 +80,7 @@ export function textSearchOf(typed: string | undefined, rules: SearchRules = {})
 }
 
 /** Beside a number, a word is likely to be the start of every code, and to fetch every row. */
-function tellingTexts(texts: string[]): string[] {
+function indexedTerms(texts: string[]): string[] {
   const indexed = texts.filter((each) => [...each].length >= SHORTEST_KEY);
   const numbers = indexed.filter((each) => /\d/.test(each));
   return numbers.length > 0 ? numbers : indexed;
@@ -93,7 +94,7 @@ export function isFound(table: SearchedTable, { patterns }: Slots<TextSearch>): 
 }
 
 /** A kept plan would take every filter to be common, and skim the whole history for a rare one. */
-export function searchStatement<Values extends TextSearch, Row>(
+export function preparedSearch<Values extends TextSearch, Row>(
   build: Parameters<typeof preparedQuery<Values, Row[]>>[0],
 ): (db: Db, values: Values) => Promise<Row[]> {
   return preparedQuery(build, { replanWith: 'patterns' });

@@ -31,9 +31,9 @@ export async function actOnEach<Item extends { id: string }>(
   await refuseIfKeyUsed(context, callKey);
 
   const results: BulkResult[] = [];
-  for (const [place, item] of items.entries()) {
+  for (const [index, item] of items.entries()) {
     const requestKey =
-      callKey && requestKeyOf(staff.id, `${callKey.keyDigest}/${place}`, callKey.requestDigest);
+      callKey && requestKeyOf(staff.id, `${callKey.keyDigest}/${index}`, callKey.requestDigest);
     const actOnce = () =>
       withReplay(context, requestKey, () => act({ ...actor, requestKey }, item));
     results.push(await resultOf(item.id, actOnce));

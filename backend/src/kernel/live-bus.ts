@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { joinNotices, LIVE_BEAT_MS, type Notice } from '@delivery-ops/domain';
+import { joinNotices, LIVE_BEAT_MS, type ChangeNotice } from '@delivery-ops/domain';
 import { sql } from 'drizzle-orm';
 import type { Background } from '../core/background';
 import type { Database } from '../database/database';
 
 interface BusMessage {
   node: string;
-  notices: Notice[];
+  notices: ChangeNotice[];
   /** This node may have missed changes or left some unsent, or may replace one that did. */
   afterGap: boolean;
 }
@@ -23,9 +23,9 @@ const SILENT_BEATS = 2;
  * sent after commit, because NOTIFY inside transactions makes them commit one at a time. The price
  * is that a node can die with some unsent, so a node that falls silent counts as a gap.
  */
-export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: [] }> {
+export class LiveBus extends EventEmitter<{ notices: [ChangeNotice[]]; gap: []; beat: [] }> {
   private readonly node = randomUUID();
-  private gathered: Notice[] = [];
+  private gathered: ChangeNotice[] = [];
   private readonly beatsSinceHeard = new Map<string, number>();
   private afterGap = true;
   private gathering?: NodeJS.Timeout;
@@ -56,7 +56,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
     };
   }
 
-  notifyStaff({ area, topic, id }: Omit<Notice, 'ids'> & { id?: string }): void {
+  notifyStaff({ area, topic, id }: Omit<ChangeNotice, 'ids'> & { id?: string }): void {
     this.gathered.push({ area, topic, ids: id === undefined ? undefined : [id] });
     this.gathering ??= setTimeout(() => void this.send(), GATHER_MS);
   }
@@ -101,7 +101,7 @@ export class LiveBus extends EventEmitter<{ notices: [Notice[]]; gap: []; beat: 
 }
 
 /** Drops the longest lists of ids until the notices fit in a message. */
-function fitted(notices: Notice[]): Notice[] {
+function fitted(notices: ChangeNotice[]): ChangeNotice[] {
   const bytesOf = (value: object): number => Buffer.byteLength(JSON.stringify(value));
   for (const longest of notices.toSorted((a, b) => bytesOf(b) - bytesOf(a))) {
     if (bytesOf(notices) > MAX_NOTICE_BYTES) longest.ids = undefined;

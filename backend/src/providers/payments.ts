@@ -20,7 +20,7 @@ import {
 
 export type { Operation };
 
-export const defaultPace = { timeoutMs: 60 * SECOND, concurrency: 64 };
+export const defaultCallLimits = { timeoutMs: 60 * SECOND, concurrency: 64 };
 /** Within the 15 seconds after which the app gives up on its own request. */
 const PERSON_WAITS_MS = 10 * SECOND;
 
@@ -78,7 +78,7 @@ export interface PaymentProvider {
   isClosed(): boolean;
 }
 
-export interface PaymentProviderSettings extends Partial<typeof defaultPace> {
+export interface PaymentProviderSettings extends Partial<typeof defaultCallLimits> {
   url: string;
   key: string;
   callbackSecret: string;
@@ -100,7 +100,7 @@ interface Call<Result> {
 }
 
 export function httpPaymentProvider(settings: PaymentProviderSettings): PaymentProvider {
-  const { timeoutMs, concurrency } = { ...defaultPace, ...settings };
+  const { timeoutMs, concurrency } = { ...defaultCallLimits, ...settings };
   const queue = new CallQueue(concurrency);
   const callbacks = new Webhook(settings.callbackSecret);
   const unattended = new Set<AbortController>();

@@ -3,7 +3,7 @@ import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedQuery, type Slots } from '../database/prepared-query';
-import { searchCondition, searchStatement, type TextSearch } from '../database/search';
+import { searchCondition, preparedSearch, type TextSearch } from '../database/search';
 import { auditEntries } from '../database/tables/audit';
 import { staff } from '../database/tables/staff';
 
@@ -18,7 +18,7 @@ interface AuditSearch extends PageWindow, TextSearch, Partial<DaySpan> {
 }
 
 /** Merges a page of each type, so that a rare type is never sought among all the others. */
-export const searchAuditEntries = searchStatement((db, slots: Slots<AuditSearch>) => {
+export const searchAuditEntries = preparedSearch((db, slots: Slots<AuditSearch>) => {
   const newest = newestFirst(auditEntries.at, auditEntries.seq);
   const type = { column: auditEntries.entityType, value: sql`wanted` };
   const filters = and(

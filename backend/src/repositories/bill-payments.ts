@@ -18,7 +18,7 @@ import {
   preparedQuery,
   type Slots,
 } from '../database/prepared-query';
-import { searchCondition, searchStatement, type TextSearch } from '../database/search';
+import { searchCondition, preparedSearch, type TextSearch } from '../database/search';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
 import { attemptLogOf, isAttemptOf } from './payment-attempts';
@@ -39,7 +39,7 @@ interface BillSearch extends ChangedRows, PageWindow, TextSearch, Partial<DaySpa
 
 const listedJson = jsonRow(listedBillPayment, getTableColumns(bills));
 
-export const searchBills = searchStatement((db, slots: Slots<BillSearch>) => {
+export const searchBills = preparedSearch((db, slots: Slots<BillSearch>) => {
   const sort = slots.attentionBy
     ? oldestFirst(bills.waitingSince, bills.seq)
     : newestFirst(bills.createdAt, bills.seq);

@@ -2,7 +2,7 @@ import { and, eq, isNotNull, lt, lte, max, sql, type SQL, type SQLWrapper } from
 import { preparedQuery, type Slots } from '../database/prepared-query';
 import { changeFeedHead as head, changes, UNPLACED } from '../database/tables/change-feed';
 
-export interface FeedPlace {
+export interface FeedCursor {
   position: number;
   seq: number;
 }
@@ -10,7 +10,7 @@ export interface FeedPlace {
 const unplaced = sql.raw(String(UNPLACED));
 export const isUnplaced = eq(changes.position, unplaced);
 
-export function isAfter({ position, seq }: Record<keyof FeedPlace, SQLWrapper>): SQL {
+export function isAfter({ position, seq }: Record<keyof FeedCursor, SQLWrapper>): SQL {
   return sql`(${changes.position}, ${changes.seq}) > (${position}, ${seq})`;
 }
 
@@ -54,7 +54,7 @@ export const placeChanges = preparedQuery((db, slots: Slots<{ limit: number }>) 
     .where(and(isUnplaced, lte(changes.seq, lastSeq)));
 });
 
-export const findPlacedChanges = preparedQuery((db, slots: Slots<FeedPlace & { limit: number }>) =>
+export const findPlacedChanges = preparedQuery((db, slots: Slots<FeedCursor & { limit: number }>) =>
   db
     .select()
     .from(changes)

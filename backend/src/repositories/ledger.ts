@@ -4,7 +4,7 @@ import { ledgerEntries } from '../database/tables/payments';
 
 type NewEntry = typeof ledgerEntries.$inferInsert;
 
-/** Rejects a second entry of one kind for one record. */
+/** Rejects a second collection, refund, earning or reserve for one record. */
 export const insertLedgerEntry = preparedQuery((db, slots: Slots<NewEntry>) =>
   db.insert(ledgerEntries).values(slots),
 );

@@ -41,7 +41,7 @@ import {
   type Slot,
   type Slots,
 } from '../database/prepared-query';
-import { searchCondition, searchStatement, type TextSearch } from '../database/search';
+import { searchCondition, preparedSearch, type TextSearch } from '../database/search';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
@@ -98,7 +98,7 @@ const listedJson = jsonRow(listedOrder, {
   storeSuspended: isSuspended(lookUp(stores.reviewStatus, eq(stores.id, orders.storeId))),
 });
 
-export const searchOrders = searchStatement((db, slots: Slots<OrderSearch>) => {
+export const searchOrders = preparedSearch((db, slots: Slots<OrderSearch>) => {
   const time = orderSortOf({
     stuck: Boolean(slots.stuckThreshold),
     late: Boolean(slots.lateAt),

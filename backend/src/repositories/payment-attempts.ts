@@ -1,4 +1,4 @@
-import type { Instant, PayableType, PaymentAttempt } from '@delivery-ops/domain';
+import type { Instant, PaymentType, PaymentAttempt } from '@delivery-ops/domain';
 import {
   and,
   eq,
@@ -18,9 +18,9 @@ import { paymentAttempts as attempts } from '../database/tables/payments';
 import { staffNameOf } from './staff';
 
 export type AttemptRow = typeof attempts.$inferSelect;
-export type PayableKey = Pick<AttemptRow, 'entityType' | 'entityId'>;
+export type PaymentKey = Pick<AttemptRow, 'entityType' | 'entityId'>;
 
-export function isAttemptOf(type: PayableType, id: SQLWrapper): SQL | undefined {
+export function isAttemptOf(type: PaymentType, id: SQLWrapper): SQL | undefined {
   return and(isOneOf(attempts.entityType, [type]), eq(attempts.entityId, id));
 }
 
@@ -40,7 +40,7 @@ export const findAttemptsByRef = preparedQuery((db, slots: Slots<{ refs: string[
   db.select().from(attempts).where(isAnyOf(attempts.ref, slots.refs)),
 );
 
-export const findAttemptsOf = preparedQuery((db, slots: Slots<PayableKey>) =>
+export const findAttemptsOf = preparedQuery((db, slots: Slots<PaymentKey>) =>
   db
     .select()
     .from(attempts)
@@ -96,7 +96,7 @@ export const updateAttempt = preparedQuery(
 );
 
 /** A record's attempts as one column of its detail query. */
-export function attemptLogOf(type: PayableType, id: SQLWrapper): SQL<PaymentAttempt[]> {
+export function attemptLogOf(type: PaymentType, id: SQLWrapper): SQL<PaymentAttempt[]> {
   return jsonList<PaymentAttempt>(
     {
       ref: attempts.ref,

@@ -1,4 +1,4 @@
-import type { CaseCause, PayableType, PaymentCase } from '@delivery-ops/domain';
+import type { CaseCause, PaymentType, PaymentCase } from '@delivery-ops/domain';
 import {
   and,
   eq,
@@ -91,7 +91,7 @@ export const closeCaseIfOpen = preparedRowQuery((db, { id, ...closing }: Slots<C
 );
 
 /** A record's cases, open and closed, as one column of its detail query. */
-export function casesOf(type: PayableType, id: SQLWrapper): SQL<PaymentCase[]> {
+export function casesOf(type: PaymentType, id: SQLWrapper): SQL<PaymentCase[]> {
   return jsonList<PaymentCase>(
     {
       id: cases.id,

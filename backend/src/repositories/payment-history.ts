@@ -1,4 +1,4 @@
-import type { AlertCategory, Instant, PayableType } from '@delivery-ops/domain';
+import type { AlertCategory, Instant, PaymentType } from '@delivery-ops/domain';
 import {
   derivedAlerts,
   type Attempt,
@@ -33,7 +33,7 @@ export const insertObservation = preparedQuery((db, slots: Slots<Observation>) =
 );
 
 /** What we were told of all of a record's attempts, as one column of a query. */
-export function observationsOf(type: PayableType, id: SQLWrapper): SQL<Observation[]> {
+export function observationsOf(type: PaymentType, id: SQLWrapper): SQL<Observation[]> {
   const { ref, source, state, contradicts, amount, providerRef, reason, token, at } = observations;
   return jsonList<Observation>(
     { ref, source, state, contradicts, amount, providerRef, reason, token, at },
@@ -45,7 +45,7 @@ export function observationsOf(type: PayableType, id: SQLWrapper): SQL<Observati
   );
 }
 
-function historyQuery(type: PayableType) {
+function historyQuery(type: PaymentType) {
   const { id } = tables[type];
   const { ref, number, staffId, state, acknowledged, providerRef, reason, token } = attempts;
   const history = {
@@ -83,19 +83,19 @@ export const findHistoryOf = {
   withdrawal: historyQuery('withdrawal'),
 };
 
-function billsAndWithdrawals(db: Db, where: (table: (typeof tables)[PayableType]) => SQL) {
-  const keysOf = (type: PayableType) =>
+function billsAndWithdrawals(db: Db, where: (table: (typeof tables)[PaymentType]) => SQL) {
+  const keysOf = (type: PaymentType) =>
     db
-      .select({ entityType: sql<PayableType>`${sql.raw(`'${type}'`)}`, entityId: tables[type].id })
+      .select({ entityType: sql<PaymentType>`${sql.raw(`'${type}'`)}`, entityId: tables[type].id })
       .from(tables[type])
       .where(where(tables[type]));
   return keysOf('billPayment').unionAll(keysOf('withdrawal'));
 }
 
-export const findPayableByRefStem = preparedRowQuery((db, slots: Slots<{ refStem: string }>) =>
+export const findPaymentByRefStem = preparedRowQuery((db, slots: Slots<{ refStem: string }>) =>
   billsAndWithdrawals(db, ({ refStem }) => eq(refStem, slots.refStem)),
 );
 
-export const findOutdatedPayables = preparedQuery((db, slots: Slots<{ now: Instant }>) =>
+export const findOutdatedPayments = preparedQuery((db, slots: Slots<{ now: Instant }>) =>
   billsAndWithdrawals(db, ({ recomputeAt }) => lte(recomputeAt, slots.now)),
 );

@@ -56,7 +56,7 @@ export async function saveLastPositions(
   await updateLastPositions(db, { json: JSON.stringify(positions), silentBefore });
 }
 
-export const findRecentWhereabouts = preparedQuery((db, slots: Slots<Presence>) => {
+export const findRecentPositions = preparedQuery((db, slots: Slots<Presence>) => {
   const { id, seq, lat, lng, lastSeenAt, locatedAt } = riders;
   return db
     .select({ id, seq, lat, lng, lastSeenAt, locatedAt })

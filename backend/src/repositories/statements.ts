@@ -6,11 +6,11 @@ import { newestFirst, type PageWindow } from '../database/paging';
 import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
 import { statementFiles as files } from '../database/tables/finance';
 import { paymentAttempts as attempts } from '../database/tables/payments';
-import type { PayableKey } from './payment-attempts';
+import type { PaymentKey } from './payment-attempts';
 import { staffNameOf } from './staff';
 
 /** As much of an attempt as a statement is compared with. */
-export interface OurOperation extends PayableKey {
+export interface OurOperation extends PaymentKey {
   ref: string;
   providerRef: string | null;
   state: AttemptState;

@@ -11,7 +11,7 @@ import {
   preparedQuery,
   type Slots,
 } from '../database/prepared-query';
-import { isFound, searchStatement, type TextSearch } from '../database/search';
+import { isFound, preparedSearch, type TextSearch } from '../database/search';
 import { paymentAttempts, paymentCases } from '../database/tables/payments';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
@@ -76,7 +76,7 @@ const hasFoundOwner = (slots: Slots<TextSearch>) => sql`
     select 'store', ${stores.id} from ${stores} where ${isFound(stores, slots)}
     union all select 'rider', ${riders.id} from ${riders} where ${isFound(riders, slots)})`;
 
-export const searchWithdrawals = searchStatement((db, slots: Slots<WithdrawalSearch>) => {
+export const searchWithdrawals = preparedSearch((db, slots: Slots<WithdrawalSearch>) => {
   const sort = (slots.oldestFirst ? oldestFirst : newestFirst)(
     withdrawals.createdAt,
     withdrawals.seq,

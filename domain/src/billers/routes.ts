@@ -15,7 +15,7 @@ export const billerRoutes = {
       'Billers that are paused, or have recent or open attempts or failed bills, worst first',
     output: z.object({ items: z.array(billerHealth) }),
     refreshOn: ['billPayments'],
-    restMs: 2 * SECOND,
+    minRefetchMs: 2 * SECOND,
   },
   pauseBiller: {
     ...actionOnBiller,

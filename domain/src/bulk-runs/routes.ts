@@ -34,7 +34,7 @@ export const bulkRunRoutes = {
     access,
     summary: 'Your runs that are under way or ended in the last hour: the newest three',
     output: z.object({ items: z.array(bulkRun) }),
-    restMs: 2 * SECOND,
+    minRefetchMs: 2 * SECOND,
     refreshOn: ['billPayments'],
   },
   getBulkRunResults: {
@@ -53,7 +53,7 @@ export const bulkRunRoutes = {
     summary: "A run's progress, and what became of its bills",
     params: z.object({ runId: recordId }),
     output: bulkRunTally,
-    restMs: SECOND / 2,
+    minRefetchMs: SECOND / 2,
     refreshOn: ['billPayments'],
   },
   stopBulkRun: {

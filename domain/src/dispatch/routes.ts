@@ -12,7 +12,7 @@ import {
 } from './schemas';
 
 /** In a rush some order is always changing, and these replies cannot be patched. */
-const afterOrderChanges = { refreshOn: ['orders'], restMs: 10 * SECOND } as const;
+const afterOrderChanges = { refreshOn: ['orders'], minRefetchMs: 10 * SECOND } as const;
 
 export const dispatchRoutes = {
   getDispatchPlan: {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instant } from '../fields';
 import { money } from '../money';
-import { payableTypes } from '../payments/schemas';
+import { paymentTypes } from '../payments/schemas';
 
 export const tally = z.object({ count: z.int(), amount: money });
 export type Tally = z.infer<typeof tally>;
@@ -39,7 +39,7 @@ const statementDifference = z.object({
   reference: z.string().describe('As the file has it, or else ours'),
   summary: z.string(),
   amount: money.describe('The money in question'),
-  entityType: z.enum(payableTypes).optional(),
+  entityType: z.enum(paymentTypes).optional(),
   entityId: z.string().optional(),
   caseId: z.string().optional().describe('Absent where nothing is left to look into'),
 });

@@ -8,13 +8,13 @@ export interface ListedRow {
   version?: number;
 }
 
-export interface Moment {
+export interface FilterContext {
   now: Instant;
   timeZone: string;
 }
 
 /** Undefined when only the server can tell. */
-type Fit = boolean | undefined;
+type Match = boolean | undefined;
 
 /** How the app finds a changed row's place in a list, given the list's filter. */
 export interface LiveList<Row, Filter> {
@@ -22,7 +22,11 @@ export interface LiveList<Row, Filter> {
   topic: Topic;
   /** Only the server can judge a filter that is left out, so a list that uses it is fetched again. */
   filters: {
-    [Key in keyof Filter]?: (row: Row, wanted: NonNullable<Filter[Key]>, moment: Moment) => Fit;
+    [Key in keyof Filter]?: (
+      row: Row,
+      wanted: NonNullable<Filter[Key]>,
+      moment: FilterContext,
+    ) => Match;
   };
   /** Ties go by `seq`. */
   sortOf(filter: Filter): { time: keyof Row & string; newestFirst: boolean };
@@ -31,12 +35,12 @@ export interface LiveList<Row, Filter> {
 type Fields = Record<string, unknown>;
 export type AnyLiveList = LiveList<Fields, Fields>;
 
-export function fitOf(
+export function matchesFilter(
   { filters }: Pick<AnyLiveList, 'filters'>,
   { limit: _limit, ...filter }: Fields,
   row: object,
-  moment: Moment,
-): Fit {
+  moment: FilterContext,
+): Match {
   const fits = Object.entries(filter).map(([key, wanted]) =>
     wanted === undefined || wanted === null ? true : filters[key]?.(row as Fields, wanted, moment),
   );

@@ -13,7 +13,7 @@ export interface TopicChange {
 }
 
 /** A committed change, and the area whose staff may hear of it. */
-export interface Notice extends TopicChange {
+export interface ChangeNotice extends TopicChange {
   area: Area;
 }
 
@@ -31,15 +31,15 @@ function joinBy<Change extends TopicChange>(
   return [...groupBy(changes, keyOf).values()].map(joinChanges);
 }
 
-export function joinNotices(notices: Notice[]): Notice[] {
+export function joinNotices(notices: ChangeNotice[]): ChangeNotice[] {
   return joinBy(notices, ({ area, topic }) => `${area} ${topic}`);
 }
 
 /** What a role is told of some changes: only what it may read, and that its tiles are outdated. */
-export function changesHeardBy(role: Role, notices: Notice[]): TopicChange[] {
-  const mayRead = ({ area, topic }: Notice): boolean =>
+export function changesHeardBy(role: Role, notices: ChangeNotice[]): TopicChange[] {
+  const mayRead = ({ area, topic }: ChangeNotice): boolean =>
     areasOf[role].includes(area) || (topic === 'orders' && can(role, 'orders.read'));
-  const movesTile = ({ area, topic }: Notice): boolean =>
+  const movesTile = ({ area, topic }: ChangeNotice): boolean =>
     topic === area && (area === 'orders' || seesTileOf(role, area));
 
   const heard = notices.filter(mayRead).map(({ topic, ids }) => ({ topic, ids }));

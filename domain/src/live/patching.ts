@@ -2,7 +2,13 @@ import { withoutBlanks } from '../blank-fields';
 import type { Page } from '../paging';
 import type { RouteSpec } from '../route-spec';
 import { routes } from '../routes';
-import { fitOf, rowOrderOf, type AnyLiveList, type ListedRow, type Moment } from './lists';
+import {
+  matchesFilter,
+  rowOrderOf,
+  type AnyLiveList,
+  type ListedRow,
+  type FilterContext,
+} from './lists';
 import type { ChangeMessage } from './messages';
 import { afterMoves } from './positions';
 import { liveListOf, watchNameOf, type WatchedRead } from './reads';
@@ -10,12 +16,12 @@ import { outdates } from './refreshing';
 
 const FEW_ROWS = 15;
 
-export interface HeldRead extends WatchedRead {
+export interface CachedRead extends WatchedRead {
   query?: { limit?: number };
 }
 
 /** The rows of a list that have been read so far. */
-export interface HeldList<Row = ListedRow> extends Page<Row> {
+export interface CachedList<Row = ListedRow> extends Page<Row> {
   /** The row that `nextCursor` continues from, which may since have moved or left. */
   edge?: Row;
 }
@@ -30,7 +36,7 @@ type Filter = Record<string, unknown>;
 const parsedQueries = new WeakMap<object, { route: string; filter: Filter }>();
 
 /** A query as its route's handler gets it. It is needed for every message, and parsed once. */
-export function filterOf({ route, query = {} }: HeldRead): Filter {
+export function filterOf({ route, query = {} }: CachedRead): Filter {
   const known = parsedQueries.get(query);
   if (known?.route === route) return known.filter;
   const { query: schema }: RouteSpec = routes[route];
@@ -44,7 +50,7 @@ export function filterOf({ route, query = {} }: HeldRead): Filter {
  * message at a time, so of two copies with one `version` the later message has the newer.
  */
 export function patchRead<Data>(
-  read: HeldRead,
+  read: CachedRead,
   held: Data,
   { at, changes, updates }: ChangeMessage,
   timeZone: string,
@@ -56,7 +62,7 @@ export function patchRead<Data>(
   const list = liveListOf(read.route);
   if (!list) return { data: newerOf(held, (update.reply ?? held) as Data), isOutdated: false };
 
-  let patched: Patched<HeldList> = { data: held as HeldList, isOutdated: false };
+  let patched: Patched<CachedList> = { data: held as CachedList, isOutdated: false };
   if (update.reply) {
     const ids = changes.find(({ topic }) => topic === list.topic)?.ids ?? [];
     const { items } = update.reply as Page<ListedRow>;
@@ -77,11 +83,11 @@ function newerOf<Row>(held: Row | undefined, heard: Row): Row {
 /** A changed id that has no row is gone. */
 function patchRows(
   list: AnyLiveList,
-  read: HeldRead,
-  held: HeldList,
+  read: CachedRead,
+  held: CachedList,
   changed: { ids: string[]; items: ListedRow[] },
-  moment: Moment,
-): Patched<HeldList> {
+  moment: FilterContext,
+): Patched<CachedList> {
   const filter = filterOf(read);
   const compare = rowOrderOf(list, filter);
   const edge = held.nextCursor ? (held.edge ?? held.items.at(-1)) : undefined;
@@ -95,11 +101,11 @@ function patchRows(
     const before = taken.find(({ id }) => id === heard.id);
     const row = newerOf(before, heard);
     // A row beyond the edge comes with a later page.
-    const fit = edge && compare(row, edge) > 0 ? false : fitOf(list, filter, row, moment);
+    const fit = edge && compare(row, edge) > 0 ? false : matchesFilter(list, filter, row, moment);
     isOutdated ||= fit === undefined;
     if (!(fit ?? before)) continue;
-    const place = items.findIndex((other) => compare(row, other) < 0);
-    items.splice(place < 0 ? items.length : place, 0, row);
+    const index = items.findIndex((other) => compare(row, other) < 0);
+    items.splice(index < 0 ? items.length : index, 0, row);
   }
 
   // A list that has run low must be filled from the next page, and one that is cut needs a new cursor.

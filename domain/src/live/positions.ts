@@ -7,14 +7,16 @@ const figure = z.number().nullable();
 export const riderMove = z
   .array(figure)
   .describe("A rider's seq, lat and lng, and the milliseconds from lastSeenAt and locatedAt to at");
-export type RiderMove = z.infer<typeof riderMove>;
+export type PackedPosition = z.infer<typeof riderMove>;
 
-export type Whereabouts = Pick<Rider, 'lat' | 'lng' | 'lastSeenAt' | 'locatedAt'> & { seq: number };
+export type RiderLocation = Pick<Rider, 'lat' | 'lng' | 'lastSeenAt' | 'locatedAt'> & {
+  seq: number;
+};
 
 /** A tenth of a metre. */
 const DECIMALS = 6;
 
-export function moveOf(rider: Whereabouts, at: Instant): RiderMove {
+export function moveOf(rider: RiderLocation, at: Instant): PackedPosition {
   const place = [rider.lat, rider.lng].map((degrees) => degrees && +degrees.toFixed(DECIMALS));
   const ageOf = (time: Instant | null) => (time ? Date.parse(at) - Date.parse(time) : null);
   return [rider.seq, ...place, ageOf(rider.lastSeenAt), ageOf(rider.locatedAt)];
@@ -23,7 +25,7 @@ export function moveOf(rider: Whereabouts, at: Instant): RiderMove {
 /** The rows of riders who did not move stay the same objects. */
 export function afterMoves<Row extends { seq: number }>(
   rows: Row[],
-  moves: RiderMove[],
+  moves: PackedPosition[],
   at: Instant,
 ): Row[] {
   const bySeq = new Map(moves.map(([seq, ...move]) => [seq, move]));

@@ -19,7 +19,7 @@ export function outdates(
  * come meanwhile become one further run, so a burst of changes costs a bounded number of requests.
  */
 export function pacedRefresh(
-  { restMs = REST_MS }: RouteSpec,
+  { minRefetchMs = REST_MS }: RouteSpec,
   fetch: () => Promise<{ items?: readonly unknown[] }>,
 ): () => Promise<void> {
   let isOutdated = false;
@@ -30,7 +30,9 @@ export function pacedRefresh(
       while (isOutdated) {
         isOutdated = false;
         const { items = [] } = await fetch();
-        await new Promise((resume) => setTimeout(resume, restMs + items.length * REST_PER_ROW_MS));
+        await new Promise((resume) =>
+          setTimeout(resume, minRefetchMs + items.length * REST_PER_ROW_MS),
+        );
       }
     } finally {
       running = undefined;

@@ -8,6 +8,7 @@ import {
   instantInput,
   noteText,
   queryFlag,
+  REASON_REQUIRED,
   reasonText,
   recordId,
   recordVersion,
@@ -59,7 +60,7 @@ export function orderSortOf(
 }
 
 const optionalReason = freeText(limits.noteCharacters).optional();
-const reasonRequired = { path: ['reason'], error: 'Reason required' };
+const reasonRequired = { path: ['reason'], error: REASON_REQUIRED };
 
 const transition = z
   .object({

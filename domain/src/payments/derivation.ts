@@ -8,8 +8,8 @@ import { isDeliveredAgain, outcomeOf, type AttemptOutcome, type Observation } fr
 import { LONG_PENDING_MS } from './rules';
 import type { CaseCause, LedgerKind, PaymentCase } from './schemas';
 
-export type PayableBill = BillPayment & { entityType: 'billPayment'; currency: string };
-export type PayableWithdrawal = Withdrawal & {
+export type BillToPay = BillPayment & { entityType: 'billPayment'; currency: string };
+export type WithdrawalToPay = Withdrawal & {
   entityType: 'withdrawal';
   rejectionReason: string | null;
 };
@@ -68,18 +68,21 @@ export interface Derivation<Record> extends Consequences<Record> {
 const FAILED_PAYOUT_ALERT_MS = 3 * DAY;
 
 /** The one place that decides what has become of a bill or a withdrawal. */
-export function derivePayment<Record extends PayableBill | PayableWithdrawal>(
+export function derivePayment<Record extends BillToPay | WithdrawalToPay>(
   record: Record,
   history: History,
   now: Instant,
 ): Derivation<Record> {
-  const toldOf = ({ ref }: Attempt) => history.observations.filter((told) => told.ref === ref);
-  const attempts = history.attempts.map((one) => ({ ...one, ...outcomeOf(toldOf(one)) }));
+  const observationsOf = ({ ref }: Attempt) =>
+    history.observations.filter((observation) => observation.ref === ref);
+  const attempts = history.attempts.map((one) => ({ ...one, ...outcomeOf(observationsOf(one)) }));
   const own =
     record.entityType === 'billPayment'
       ? deriveBill(record, attempts, history)
       : derivePayout(record, attempts[0], history);
-  const disputes = attempts.flatMap((attempt) => disputesOver(attempt, toldOf(attempt), record));
+  const disputes = attempts.flatMap((attempt) =>
+    disputesOver(attempt, observationsOf(attempt), record),
+  );
   const isNew = ({ ref, cause }: NewCase): boolean =>
     !history.cases.some((opened) => opened.ref === ref && opened.cause === cause);
   const cases = [...own.cases, ...disputes].filter(isNew);
@@ -102,10 +105,10 @@ export function derivePayment<Record extends PayableBill | PayableWithdrawal>(
 }
 
 function deriveBill(
-  bill: PayableBill,
+  bill: BillToPay,
   attempts: DerivedAttempt[],
   history: History,
-): Consequences<Partial<PayableBill>> {
+): Consequences<Partial<BillToPay>> {
   const { id, amount, customerName, billerName: group } = bill;
   const booked = entryCounter(history);
   const isRefunded = booked('refund') > 0;
@@ -161,10 +164,10 @@ function deriveBill(
 }
 
 function derivePayout(
-  withdrawal: PayableWithdrawal,
+  withdrawal: WithdrawalToPay,
   payout: DerivedAttempt | undefined,
   history: History,
-): Consequences<Partial<PayableWithdrawal>> {
+): Consequences<Partial<WithdrawalToPay>> {
   const { amount, ownerName, rejectionReason } = withdrawal;
   const status = withdrawalStatusOf(payout, rejectionReason !== null);
   const reasons = { rejected: rejectionReason, failed: payout?.reason ?? null };
@@ -223,7 +226,7 @@ function withdrawalStatusOf(
 function disputesOver(
   { ref, state }: DerivedAttempt,
   observations: Observation[],
-  { entityType, id, amount: ours, currency }: PayableBill | PayableWithdrawal,
+  { entityType, id, amount: ours, currency }: BillToPay | WithdrawalToPay,
 ): NewCase[] {
   const kind = entityType === 'billPayment' ? 'bill' : 'payout';
   const payment = `${kind} ${id} of ${formatMoney(ours, currency)}`;
@@ -234,25 +237,33 @@ function disputesOver(
   const gapTo = (amount: Money): Decimal => new Decimal(amount).minus(ours).abs();
   const [theirs = ours] = observations
     // Many providers write 0.00 on an operation that moved nothing.
-    .filter((told) => told.amount !== '0.00' || told.state === 'delivered')
-    .flatMap((told) => told.amount ?? [])
+    .filter((observation) => observation.amount !== '0.00' || observation.state === 'delivered')
+    .flatMap((observation) => observation.amount ?? [])
     .sort((one, other) => gapTo(other).comparedTo(gapTo(one)) || one.localeCompare(other));
   if (theirs !== ours) {
     const claim = `shows ${formatMoney(theirs, currency)} for ${payment}`;
     dispute('amountDiffers', claim, gapTo(theirs).toFixed(2));
   }
-  if (observations.some((told) => told.state === null)) {
+  if (observations.some((observation) => observation.state === null)) {
     dispute('forgottenByProvider', `accepted ${payment}, and now has no record of it`);
   }
-  const isDenial = (told: Observation) =>
-    told.state === 'failed' && told.contradicts === 'delivered';
+  const isDenial = (observation: Observation) =>
+    observation.state === 'failed' && observation.contradicts === 'delivered';
   if (state === 'delivered' && observations.some(isDenial)) {
     dispute('failedAfterDelivery', `calls ${payment} failed after it was delivered`);
   }
   const reversedAt = earliest(
-    observations.map((told) => told.source === 'provider' && told.state === 'reversed' && told.at),
+    observations.map(
+      (observation) =>
+        observation.source === 'provider' && observation.state === 'reversed' && observation.at,
+    ),
   );
-  if (reversedAt && observations.some((told) => isDeliveredAgain(told) && told.at >= reversedAt)) {
+  if (
+    reversedAt &&
+    observations.some(
+      (observation) => isDeliveredAgain(observation) && observation.at >= reversedAt,
+    )
+  ) {
     dispute('deliveredAfterReversal', `calls ${payment} delivered after it was reversed`);
   }
   return cases;

@@ -30,8 +30,8 @@ export interface AttemptOutcome extends Pick<Observation, 'providerRef' | 'reaso
   settledAt: Instant | null;
 }
 
-function contentOf(told: Observation): string {
-  const { ref, source, state, contradicts, amount, providerRef, reason, token } = told;
+function contentOf(observation: Observation): string {
+  const { ref, source, state, contradicts, amount, providerRef, reason, token } = observation;
   return JSON.stringify([ref, source, state, contradicts, amount, providerRef, reason, token]);
 }
 
@@ -55,8 +55,8 @@ export function isNewlyReopened(observations: readonly Observation[], now: Insta
 
 /** Weakest first: by state, then by time. A correction lapses once the provider insists. */
 function byWeight(observations: readonly Observation[]): Observation[] {
-  const weightOf = (told: Observation): string =>
-    attemptStates.indexOf(told.state ?? 'open') + told.at + contentOf(told);
+  const weightOf = (observation: Observation): string =>
+    attemptStates.indexOf(observation.state ?? 'open') + observation.at + contentOf(observation);
   return observations
     .filter(({ source }) => source !== 'correction' || !observations.some(isDeliveredAgain))
     .sort((one, other) => (weightOf(one) < weightOf(other) ? -1 : 1));
@@ -65,10 +65,12 @@ function byWeight(observations: readonly Observation[]): Observation[] {
 /** Every state that one attempt has reached, oldest first. Later observations only add to it. */
 export function stepsOf(observations: readonly Observation[]): AttemptStep[] {
   const steps: AttemptStep[] = [];
-  for (const at of observations.map((told) => told.at).sort()) {
-    const known = byWeight(observations.filter((told) => told.at <= at));
+  for (const at of observations.map((observation) => observation.at).sort()) {
+    const known = byWeight(observations.filter((observation) => observation.at <= at));
     const state = known.at(-1)?.state ?? 'open';
-    const reason = known.findLast((told) => told.state === state && told.reason)?.reason ?? null;
+    const reason =
+      known.findLast((observation) => observation.state === state && observation.reason)?.reason ??
+      null;
     const last = steps.at(-1);
     if (last?.state === state) last.reason = reason;
     else if (state !== 'open') steps.push({ state, reason, at });
@@ -79,7 +81,7 @@ export function stepsOf(observations: readonly Observation[]): AttemptStep[] {
 export function outcomeOf(observations: readonly Observation[]): AttemptOutcome {
   const { state = 'open', reason = null, at = null } = stepsOf(observations).at(-1) ?? {};
   const best = (field: 'providerRef' | 'token'): string | null =>
-    byWeight(observations).findLast((told) => told[field])?.[field] ?? null;
+    byWeight(observations).findLast((observation) => observation[field])?.[field] ?? null;
   return {
     state,
     reason,

@@ -8,8 +8,8 @@ export const attemptState = z.enum(attemptStates);
 export type AttemptState = z.infer<typeof attemptState>;
 
 /** The records whose money goes through the payment provider. */
-export const payableTypes = ['billPayment', 'withdrawal'] as const;
-export type PayableType = (typeof payableTypes)[number];
+export const paymentTypes = ['billPayment', 'withdrawal'] as const;
+export type PaymentType = (typeof paymentTypes)[number];
 
 export const paymentAttempt = z.object({
   ref: z.string().describe('Our reference, one for each attempt'),
@@ -64,7 +64,7 @@ export const caseOutcome = z.enum(caseOutcomes);
 export type CaseOutcome = z.infer<typeof caseOutcome>;
 
 /** A case about an operation that we never sent has no record but itself. */
-export const caseSubjects = [...payableTypes, 'paymentCase'] as const;
+export const caseSubjects = [...paymentTypes, 'paymentCase'] as const;
 
 export const paymentCase = z.object({
   id: z.string(),

@@ -20,7 +20,7 @@ export function lastPositionAfter(
   if (phoneTime && known.phoneTime && phoneTime < known.phoneTime) return null;
 
   const lastSeenAt = heardAt(known, phoneTime, now);
-  // Late, or from a slow clock: the next report will tell.
+  // Late, or from a slow clock. Only its time is kept: if the next one's is later, that one counts.
   if (known.lastSeenAt && lastSeenAt < known.lastSeenAt) return { ...known, phoneTime };
 
   // Phones say 0,0 when they have no fix.

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { byId, commaList, freeText, recordId, recordVersion, searchText } from '../fields';
+import {
+  byId,
+  commaList,
+  freeText,
+  NOTE_REQUIRED,
+  recordId,
+  recordVersion,
+  searchText,
+} from '../fields';
 import { limits } from '../limits';
 import { pageOf, pageQuery } from '../paging';
 import { latitude, longitude } from '../places';
@@ -21,7 +29,7 @@ const review = z
   })
   .refine(({ decision, note }) => !reviewSteps[decision].needsNote || Boolean(note), {
     path: ['note'],
-    error: 'Note required',
+    error: NOTE_REQUIRED,
   });
 export type StoreReview = z.output<typeof review>;
 

@@ -58,11 +58,11 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
 
 const persister = createAsyncStoragePersister({ storage: cacheStorage, key: 'reads', serialize });
 
-/** What was saved for one `owner` is never restored for another. */
-export function savedReadsOf(owner: string): Omit<PersistQueryClientOptions, 'queryClient'> {
+/** What was saved for one `cacheKey` is never restored for another. */
+export function savedReadsOf(cacheKey: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister,
-    buster: `${APP_VERSION} ${owner}`,
+    buster: `${APP_VERSION} ${cacheKey}`,
     maxAge: 7 * DAY,
     dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
   };

@@ -42,8 +42,8 @@ export function failureOf(error: unknown): CallFailure {
   if (!error.response) return unreachable();
 
   const { status } = error.response;
-  const { data: told } = anyFailure.safeParse(error.response.data);
-  if (told) return new CallFailure(told.code, told.message, status, told.details);
+  const { data: reply } = anyFailure.safeParse(error.response.data);
+  if (reply) return new CallFailure(reply.code, reply.message, status, reply.details);
   // A proxy answers in its own words when the backend behind it is gone.
   if (GATEWAY_STATUSES.includes(status)) return unreachable();
   return new CallFailure('internal', UNEXPLAINED, status);

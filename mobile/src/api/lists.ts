@@ -1,7 +1,7 @@
-import { limits, type HeldList, type Page } from '@delivery-ops/domain';
+import { limits, type CachedList, type Page } from '@delivery-ops/domain';
 import type { Query } from '@tanstack/react-query';
 
-type Rows = HeldList<{ id?: string }>;
+type Rows = CachedList<{ id?: string }>;
 export type PageReader = (page: {
   cursor?: string;
   limit?: number;

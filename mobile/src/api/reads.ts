@@ -1,7 +1,7 @@
 import {
   liveListOf,
   routes,
-  type HeldRead,
+  type CachedRead,
   type Page,
   type RouteInput,
   type RouteName,
@@ -91,11 +91,14 @@ function useCurrent<Data>(
 /** Looks in the cache while offline, for a read that has nothing of its own. */
 function useSaved<Found>(
   isLacking: boolean,
-  read: HeldRead,
-  find: (read: HeldRead) => Found,
+  read: CachedRead,
+  find: (read: CachedRead) => Found,
 ): Found | undefined {
   const wanted = !useOnline() && isLacking ? JSON.stringify(read) : undefined;
-  return useMemo(() => (wanted ? find(JSON.parse(wanted) as HeldRead) : undefined), [wanted, find]);
+  return useMemo(
+    () => (wanted ? find(JSON.parse(wanted) as CachedRead) : undefined),
+    [wanted, find],
+  );
 }
 
 /** Reads a route, and keeps it current for as long as its screen is in sight. */

@@ -5,7 +5,7 @@ import {
   patchRead,
   routes,
   type ChangeMessage,
-  type HeldRead,
+  type CachedRead,
   type Page,
 } from '@delivery-ops/domain';
 import type { Query, QueryKey } from '@tanstack/react-query';
@@ -14,7 +14,7 @@ import { useSession } from '../store/session';
 import { queryClient, type ReadKey } from './cache';
 import { hasOutgrownReader } from './lists';
 
-export function readOf({ queryKey }: Query): HeldRead {
+export function readOf({ queryKey }: Query): CachedRead {
   const [route, { params, query }] = queryKey as ReadKey;
   return { route, id: params?.id, query };
 }

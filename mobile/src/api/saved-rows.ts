@@ -1,12 +1,12 @@
 import {
   filterOf,
-  fitOf,
+  matchesFilter,
   liveListOf,
   matchesSearch,
   routes,
   rowOrderOf,
-  type HeldList,
-  type HeldRead,
+  type CachedList,
+  type CachedRead,
   type ListedRow,
 } from '@delivery-ops/domain';
 import type { Query } from '@tanstack/react-query';
@@ -20,7 +20,7 @@ import { cachedQueries, readOf } from './refresh';
 function rowsIn(queries: Query[]): ListedRow[] {
   const rows = new Map<string, ListedRow>();
   for (const { state } of queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    for (const row of (state.data as Partial<HeldList> | undefined)?.items ?? []) {
+    for (const row of (state.data as Partial<CachedList> | undefined)?.items ?? []) {
       if (!rows.has(row.id)) rows.set(row.id, row);
     }
   }
@@ -39,7 +39,7 @@ function isFoundBy(typed: string, row: ListedRow & { phone?: string }): boolean 
 }
 
 /** None found says nothing of what the server has, so that is no answer. */
-export function savedRowsOf(read: HeldRead): ListedRow[] | undefined {
+export function savedRowsOf(read: CachedRead): ListedRow[] | undefined {
   const list = liveListOf(read.route);
   const { q, limit: _limit, ...wanted } = filterOf(read);
   const unjudged = Object.keys(wanted).filter((key) => !list?.filters[key]);
@@ -51,14 +51,14 @@ export function savedRowsOf(read: HeldRead): ListedRow[] | undefined {
 
   const moment = { now: serverNow(), timeZone: useSession.getState().staff?.timeZone ?? 'UTC' };
   const rows = rowsIn(sources)
-    .filter((row) => !list || fitOf(list, wanted, row, moment) !== false)
+    .filter((row) => !list || matchesFilter(list, wanted, row, moment) !== false)
     .filter((row) => typeof q !== 'string' || isFoundBy(q, row));
   if (list) rows.sort(rowOrderOf(list, wanted));
   return rows.length > 0 ? rows : undefined;
 }
 
 /** A record as a list showed it: for `/orders/:id`, a row of `/orders`. */
-export function savedRowOf({ route, id }: HeldRead): ListedRow | undefined {
+export function savedRowOf({ route, id }: CachedRead): ListedRow | undefined {
   const listsIt = (query: Query) =>
     `${routes[readOf(query).route].path}/:id` === routes[route].path;
   return rowsIn(cachedQueries().filter(listsIt)).find((row) => row.id === id);

@@ -12,7 +12,7 @@ import { failureOf } from './failure';
 import { intentOf } from './intents';
 import { refreshAfterAction, refreshReads } from './refresh';
 
-export type Write = <Name extends RouteName>(
+export type SendAction = <Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
 ) => Promise<RouteReply<Name>>;
@@ -34,7 +34,7 @@ function detailReadOf(action: RouteName): RouteName | undefined {
  * Sends actions so that a lost reply cannot do one twice. The answer to a second sending may be
  * the first one's, so the record is read afresh, and `onMovedOn` hears if it has changed since.
  */
-export function createWriter(onMovedOn?: () => void): Write {
+export function createWriter(onMovedOn?: () => void): SendAction {
   return async <Name extends RouteName>(name: Name, input: RouteInput<Name>) => {
     const intent = intentOf(name, input);
     function send(): Promise<RouteReply<Name>> {

@@ -35,8 +35,8 @@ function navigationTheme(palette: Palette): Theme {
   };
 }
 
-/** Everything behind sign-in. `owner` says whose saved lists may be shown. */
-export function Shell({ owner }: { owner: string }): ReactElement {
+/** Everything behind sign-in. `cacheKey` says whose saved lists may be shown. */
+export function Shell({ cacheKey }: { cacheKey: string }): ReactElement {
   const { role } = useStaff();
   const palette = usePalette();
   const isWide = useIsWide();
@@ -44,7 +44,7 @@ export function Shell({ owner }: { owner: string }): ReactElement {
   useEffect(() => stayLive(), []);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={savedReadsOf(owner)}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={savedReadsOf(cacheKey)}>
       <NavigationContainer
         ref={navigationRef}
         linking={linking}

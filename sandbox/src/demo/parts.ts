@@ -5,12 +5,12 @@ import type { Seed } from './seeds/seed';
 import { seedStaff } from './seeds/staff';
 import { seedActiveStores, seedStoreReviews } from './seeds/stores';
 import { seedWithdrawals } from './seeds/withdrawals';
-import type { Actor } from './simulator/actor';
 import { storesApplying } from './simulator/applicants';
 import { billPayers } from './simulator/bill-payers';
-import { customers } from './simulator/customers';
 import { colleague } from './simulator/colleague';
+import { customers } from './simulator/customers';
 import { mishaps } from './simulator/mishaps';
+import type { SimulatedParty } from './simulator/party';
 import { ridersOnTheRoad } from './simulator/riders';
 import { ridersCashingOut } from './simulator/withdrawals';
 
@@ -26,7 +26,7 @@ export const seeds: Seed[] = [
 ];
 
 /** Keep the city busy while the demo runs. */
-export const actors: Actor[] = [
+export const actors: SimulatedParty[] = [
   ridersOnTheRoad,
   customers,
   colleague,

@@ -1,6 +1,6 @@
 import type { paymentRoutes } from '@delivery-ops/domain';
 import { closeCase, settleAttempt } from '../../services/payments/actions';
-import { hearCallback } from '../../services/payments/callbacks';
+import { handleCallback } from '../../services/payments/callbacks';
 import { listCases, readCase } from '../../services/payments/cases';
 import type { HandlersOf } from './types';
 
@@ -13,7 +13,7 @@ export const paymentHandlers: HandlersOf<typeof paymentRoutes> = {
     settleAttempt(context, actor, params.ref, body),
   async receiveProviderCallback(context, { body, request }) {
     const headers = request.headers as Record<string, string>;
-    await hearCallback(context, body.ref, { body: request.rawBody, headers });
+    await handleCallback(context, body.ref, { body: request.rawBody, headers });
     return {};
   },
 };

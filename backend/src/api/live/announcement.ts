@@ -7,10 +7,10 @@ import {
   readNamed,
   routes,
   type Instant,
-  type Notice,
+  type ChangeNotice,
   type RouteName,
   type TopicChange,
-  type Whereabouts,
+  type RiderLocation,
 } from '@delivery-ops/domain';
 import { Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
@@ -44,8 +44,8 @@ export class Announcement {
 
   constructor(
     private readonly context: Context,
-    private readonly notices: Notice[],
-    private readonly moved: (Whereabouts & { id: string })[],
+    private readonly notices: ChangeNotice[],
+    private readonly moved: (RiderLocation & { id: string })[],
   ) {
     this.at = context.clock.now();
   }

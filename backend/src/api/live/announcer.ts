@@ -1,4 +1,4 @@
-import { joinNotices, SECOND, type Notice } from '@delivery-ops/domain';
+import { joinNotices, SECOND, type ChangeNotice } from '@delivery-ops/domain';
 import type { Context } from '../../kernel/context';
 import { followMoves } from '../../services/riders/moves';
 import { Announcement } from './announcement';
@@ -14,7 +14,7 @@ const POSITIONS_EVERY_MS = SECOND;
  */
 export function startAnnouncing(context: Context, listeners: Set<Listener>): void {
   const ridersMoved = followMoves(context);
-  let due: Notice[] = [];
+  let due: ChangeNotice[] = [];
   let afterGap = false;
   let isBusy = false;
   let positions: NodeJS.Timeout | undefined;
@@ -51,7 +51,7 @@ export function startAnnouncing(context: Context, listeners: Set<Listener>): voi
     });
   }
 
-  function holdBack(notice: Notice): void {
+  function holdBack(notice: ChangeNotice): void {
     positions ??= setTimeout(() => {
       positions = undefined;
       due.push(notice);

@@ -1,7 +1,7 @@
 import { billCategories, billStatuses } from '@delivery-ops/domain';
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, money, payableColumns, sequence } from '../columns';
+import { instant, money, paymentColumns, sequence } from '../columns';
 import { searchIndex, searchText } from '../search';
 
 export const billPayments = pgTable(
@@ -18,7 +18,7 @@ export const billPayments = pgTable(
     customerPhone: text(),
     amount: money().notNull(),
     createdAt: instant().notNull(),
-    ...payableColumns.bill,
+    ...paymentColumns.bill,
 
     // The rest is derived from the bill's history, and is kept for lists.
     status: text({ enum: billStatuses }).notNull().default('pending'),

@@ -5,7 +5,7 @@ import {
   caseSubjects,
   ledgerKinds,
   MAX_BILL_ATTEMPTS,
-  payableTypes,
+  paymentTypes,
 } from '@delivery-ops/domain';
 import { observationSources } from '@delivery-ops/domain/payments/observations';
 import { between, isNotNull, isNull } from 'drizzle-orm';
@@ -29,7 +29,7 @@ export const paymentAttempts = pgTable(
   'payment_attempts',
   {
     ref: text().primaryKey(),
-    entityType: text({ enum: payableTypes }).notNull(),
+    entityType: text({ enum: paymentTypes }).notNull(),
     entityId: text().notNull(),
     number: integer().notNull(),
     /** Kept whole, so that sending again sends exactly the same. */

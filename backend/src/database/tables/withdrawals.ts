@@ -1,7 +1,7 @@
 import { ownerTypes, withdrawalStatuses } from '@delivery-ops/domain';
 import { isNotNull } from 'drizzle-orm';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, money, payableColumns, sequence } from '../columns';
+import { instant, money, paymentColumns, sequence } from '../columns';
 
 export const withdrawals = pgTable(
   'withdrawals',
@@ -19,7 +19,7 @@ export const withdrawals = pgTable(
     decidedAt: instant(),
     rejectionReason: text(),
     createdAt: instant().notNull(),
-    ...payableColumns.payout,
+    ...paymentColumns.payout,
 
     // The rest is derived from the withdrawal's history, and is kept for lists.
     status: text({ enum: withdrawalStatuses }).notNull().default('pending'),

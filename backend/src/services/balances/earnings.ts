@@ -5,7 +5,7 @@ import { transact } from '../../kernel/write';
 import { findLedgerEntry } from '../../repositories/ledger';
 import { findOwner, moveBalance } from './movements';
 
-export function isSameClaim(
+export function isSameMovement(
   kept: Record<keyof Omit<Earning, 'id'>, string>,
   sent: Earning,
 ): boolean {
@@ -20,7 +20,7 @@ export function receiveEarning(context: Context, earning: Earning): Promise<{ ba
   return transact(context, async (write) => {
     if (!(await moveBalance(write, 'earning', earning))) {
       const kept = await findLedgerEntry(write.db, { kind: 'earning', entityId: earning.id });
-      if (!isSameClaim(found(kept, 'earning'), earning)) {
+      if (!isSameMovement(found(kept, 'earning'), earning)) {
         throw new Refusal('id_taken', `Another earning already has the id ${earning.id}`);
       }
     }

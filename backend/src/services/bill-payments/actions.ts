@@ -12,12 +12,12 @@ import { ProviderUnreachable } from '../../providers/payments';
 import { sendAgain, startAttempt } from '../payments/attempts';
 import { askAboutPayment, type Answer } from '../payments/questions';
 import { lockPayment, readHistory, recomputePayment } from '../payments/recompute';
-import { addLedgerEntry, type Payables } from '../payments/records';
+import { addLedgerEntry, type Payments } from '../payments/records';
 import { billAudit, refundAudit, retryAudit } from './audit';
 import { describeCheck } from './check-result';
 import { readBill } from './queries';
 
-type Bill = Payables['billPayment'];
+type Bill = Payments['billPayment'];
 
 interface SeenBill {
   id: string;

@@ -20,8 +20,8 @@ export function receiveBill(
     const bill = await lockPayment(context, write, key);
     const fields = Object.keys(sent) as (keyof typeof sent)[];
     // An optional field that we did not keep the first time makes no other bill of it.
-    const held = Object.fromEntries(fields.map((field) => [field, bill[field] ?? sent[field]]));
-    if (!isStoredAs(newBillPayment, sent, held)) {
+    const stored = Object.fromEntries(fields.map((field) => [field, bill[field] ?? sent[field]]));
+    if (!isStoredAs(newBillPayment, sent, stored)) {
       throw new Refusal('id_taken', `Another bill payment already has the id ${sent.id}`);
     }
 

@@ -26,7 +26,7 @@ import { findStaffMember } from '../../repositories/staff';
 import { actOnBill } from '../bill-payments/actions';
 
 /** For all of a node's runs: half of the default pool, so that other requests get a connection. */
-const amongWriters = pLimit(5);
+const limitWriters = pLimit(5);
 
 export const leaseFrom = (now: Instant): Instant => shift(now, 30 * SECOND);
 
@@ -111,7 +111,7 @@ function withFewWriters(context: Context): Context {
     ...context,
     database: {
       ...database,
-      transaction: (work) => amongWriters(() => database.transaction(work)),
+      transaction: (work) => limitWriters(() => database.transaction(work)),
     },
   };
 }

@@ -2,7 +2,7 @@ import type { ChangeFeedPage, FeedChange, PageQuery } from '@delivery-ops/domain
 import { z } from 'zod';
 import { cursorNumber, decodeCursor, encodeCursor } from '../../database/paging';
 import type { Context } from '../../kernel/context';
-import { findPlacedChanges, placeChanges, type FeedPlace } from '../../repositories/change-feed';
+import { findPlacedChanges, placeChanges, type FeedCursor } from '../../repositories/change-feed';
 
 const PLACED_AT_ONCE = 5000;
 const positionAndSequence = z.tuple([cursorNumber, cursorNumber]);
@@ -13,9 +13,9 @@ export async function extendFeed({ database }: Context): Promise<void> {
 
 export async function readChangesAfter(
   context: Context,
-  { position, seq }: FeedPlace,
+  { position, seq }: FeedCursor,
   limit: number,
-): Promise<{ change: FeedChange; place: FeedPlace }[]> {
+): Promise<{ change: FeedChange; place: FeedCursor }[]> {
   await extendFeed(context);
   const rows = await findPlacedChanges(context.database.db, { position, seq, limit });
   return rows.map(({ position, seq, id, ...change }) => ({

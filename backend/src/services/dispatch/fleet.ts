@@ -36,7 +36,7 @@ async function readTimings(db: Db, now: Instant): Promise<Timings> {
       pickedUpAt && completedAt ? { ...order, pickedUpAt, completedAt } : [],
     ),
   );
-  // With few deliveries, each new one tells more and all are quick to read.
+  // Kept less long while deliveries are few, since each new one then changes the answer more.
   const keptUntil = shift(now, (RELEARN_AFTER_MS * rows.length) / DELIVERIES_LEARNED_FROM);
   learned.set(db, { timings, keptUntil });
   return timings;

@@ -27,7 +27,9 @@ export async function getDispatchPlan(context: Context, orderId?: string): Promi
   ]);
   const orders = new Map([...pending, ...accepted, ...fleet.orders].map((row) => [row.id, row]));
 
-  const plan = await inTurns(planInSteps({ ...fleet, orders: [...orders.values()], recentOrders }));
+  const plan = await runWithoutBlocking(
+    planInSteps({ ...fleet, orders: [...orders.values()], recentOrders }),
+  );
   const isWanted = (row: { orderId: string }): boolean => !orderId || row.orderId === orderId;
   return {
     assignments: plan.assignments.filter(isWanted),
@@ -37,7 +39,7 @@ export async function getDispatchPlan(context: Context, orderId?: string): Promi
   };
 }
 
-async function inTurns<Result>(steps: Generator<void, Result>): Promise<Result> {
+async function runWithoutBlocking<Result>(steps: Generator<void, Result>): Promise<Result> {
   for (;;) {
     await letOthersRun();
     const turnEnds = performance.now() + LONGEST_TURN_MS;

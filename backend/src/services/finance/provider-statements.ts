@@ -24,12 +24,12 @@ import {
   QUESTIONS_AT_ONCE,
   unlessUnreachable,
 } from '../payments/questions';
-import { findAttemptUnder } from '../payments/refs';
+import { findAttemptForRef } from '../payments/refs';
 import { noteUnread } from './unread-rows';
 
-export type Findings = Omit<Reconciliation, 'done' | 'ranAt'>;
+export type ReconciliationCounts = Omit<Reconciliation, 'done' | 'ranAt'>;
 
-export const nothingFound = (): Findings => ({
+export const nothingFound = (): ReconciliationCounts => ({
   operations: 0,
   corrected: 0,
   mismatches: 0,
@@ -42,17 +42,17 @@ const MOST_UNANSWERED_IN_A_ROW = 50;
 
 /** One pass over the provider's statements of the last days, a page at a time. */
 export class StatementComparison {
-  private readonly findings = nothingFound();
+  private readonly counts = nothingFound();
   private readonly listed = new Set<string>();
   private unansweredInARow = 0;
 
   constructor(
     private readonly context: Context,
     /** Called after each answer from the provider. */
-    private readonly onProgress: (soFar: Findings) => Promise<void>,
+    private readonly onProgress: (soFar: ReconciliationCounts) => Promise<void>,
   ) {}
 
-  async run(startedAt: Instant): Promise<Findings> {
+  async run(startedAt: Instant): Promise<ReconciliationCounts> {
     const { database, payments, settings } = this.context;
     const today = businessDayOf(startedAt, settings.timeZone);
     const firstDay = shiftDay(today, -RECONCILED_DAYS);
@@ -62,9 +62,9 @@ export class StatementComparison {
       const cursors = new Set<string | undefined>([undefined]);
       for (const cursor of cursors) {
         const { items, unread, nextCursor } = await payments.readStatement(day, cursor);
-        for (const { problem, text } of unread) noteUnread(this.findings, problem, text);
+        for (const { problem, text } of unread) noteUnread(this.counts, problem, text);
         for await (const rows of inBatches(items)) await this.compare(rows);
-        await this.onProgress(this.findings);
+        await this.onProgress(this.counts);
         if (nextCursor) cursors.add(nextCursor);
       }
     }
@@ -74,13 +74,13 @@ export class StatementComparison {
       const unlisted = ours.filter(({ ref }) => !this.listed.has(ref));
       await mapConcurrently(unlisted, QUESTIONS_AT_ONCE, ({ ref }) => this.lookInto(ref));
     }
-    return this.findings;
+    return this.counts;
   }
 
   private async compare(rows: Operation[]): Promise<void> {
     const refs = rows.map(({ ref }) => ref);
     for (const ref of refs) this.listed.add(ref);
-    this.findings.operations = this.listed.size;
+    this.counts.operations = this.listed.size;
 
     const attempts = await findAttemptsByRef(this.context.database.db, { refs });
     const byRef = new Map(attempts.map((attempt) => [attempt.ref, attempt]));
@@ -92,22 +92,22 @@ export class StatementComparison {
   }
 
   private async lookInto(ref: string, row?: Operation): Promise<void> {
-    const { context, findings } = this;
-    const attempt = await findAttemptUnder(context, ref);
+    const { context, counts } = this;
+    const attempt = await findAttemptForRef(context, ref);
     if (attempt) {
       const question = row
         ? observeStatementRow(context, attempt, row)
         : askAbout(context, attempt);
       const answer = await unlessUnreachable(context, question);
-      if (answer?.moved) findings.corrected += 1;
-      if (!answer) noteUnread(findings, 'The provider gave no usable answer about it', ref);
+      if (answer?.moved) counts.corrected += 1;
+      if (!answer) noteUnread(counts, 'The provider gave no usable answer about it', ref);
       this.unansweredInARow = answer ? 0 : this.unansweredInARow + 1;
       if (this.unansweredInARow > MOST_UNANSWERED_IN_A_ROW) throw new ProviderUnreachable();
     } else if (row) {
       await reportUnknown(context, row);
     }
-    if (await findOpenCaseAbout(context.database.db, { ref })) findings.mismatches += 1;
-    await this.onProgress(findings);
+    if (await findOpenCaseAbout(context.database.db, { ref })) counts.mismatches += 1;
+    await this.onProgress(counts);
   }
 }
 

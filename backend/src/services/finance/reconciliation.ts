@@ -24,7 +24,11 @@ import {
   type ReconciliationRow,
 } from '../../repositories/reconciliations';
 import { raiseAlert, resolveAlert } from '../alerts/episodes';
-import { nothingFound, StatementComparison, type Findings } from './provider-statements';
+import {
+  nothingFound,
+  StatementComparison,
+  type ReconciliationCounts,
+} from './provider-statements';
 
 /** A run whose node has not been heard from for this long is taken over. */
 const LEASE_MS = 3 * MINUTE;
@@ -126,7 +130,7 @@ async function carryOut(
 ): Promise<void> {
   const { database, clock, log } = context;
   let renewedAt = ranAt;
-  async function renewLease(soFar: Findings): Promise<void> {
+  async function renewLease(soFar: ReconciliationCounts): Promise<void> {
     if (clock.now() < shift(renewedAt, RENEW_EVERY_MS)) return;
     renewedAt = clock.now();
     const renewal = { seq, ranAt, ...soFar, leaseUntil: shift(renewedAt, LEASE_MS) };
@@ -135,7 +139,7 @@ async function carryOut(
   }
 
   const ending = await new StatementComparison(context, renewLease).run(ranAt).then(
-    (findings) => ({ ...findings, done: true, failure: null }),
+    (counts) => ({ ...counts, done: true, failure: null }),
     (err: unknown) => {
       const isProvider = err instanceof ProviderUnreachable;
       log[isProvider ? 'warn' : 'error']({ err }, 'Reconciling payments failed');

@@ -38,13 +38,13 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderRe
       updatedAt: now,
     });
     if (!isNew) {
-      const held = await readOrder(db, id);
+      const stored = await readOrder(db, id);
       const first = await findIntakeDigest(db, { id });
-      if (first?.intakeDigest === intakeDigest) return held;
+      if (first?.intakeDigest === intakeDigest) return stored;
       // Payments move an order on, so only the digest knows whether it came in paid.
       const paymentState = order.paymentState === 'paid' ? 'unpaid' : 'paid';
       const differsInPayment = first?.intakeDigest === intakeDigestOf({ ...order, paymentState });
-      if (!differsInPayment && saysNothingNew(order, held.parse())) return held;
+      if (!differsInPayment && matchesStoredOrder(order, stored.parse())) return stored;
       throw new Refusal('id_taken', `Another order already has the id ${id}`);
     }
 
@@ -57,14 +57,14 @@ export function receiveOrder(context: Context, order: NewOrder): Promise<OrderRe
   });
 }
 
-/** For an order whose digest was taken of other spellings, such as a null for an absent field. */
-function saysNothingNew(sent: NewOrder, held: OrderDetail): boolean {
-  const note = held.notes.find(
-    ({ staffId, at }) => staffId === null && at === held.createdAt,
+/** For an order that 0.1.0 stored, whose digest is of the fields as they were spelled then. */
+function matchesStoredOrder(sent: NewOrder, stored: OrderDetail): boolean {
+  const note = stored.notes.find(
+    ({ staffId, at }) => staffId === null && at === stored.createdAt,
   )?.text;
-  const paymentState = held.paymentState === 'unpaid' ? 'unpaid' : sent.paymentState;
+  const paymentState = stored.paymentState === 'unpaid' ? 'unpaid' : sent.paymentState;
   const hasSamePhone =
-    nationalPart(held.customerPhone ?? '') === nationalPart(sent.customerPhone ?? '');
-  const { customerPhone } = hasSamePhone ? sent : held;
-  return isStoredAs(newOrder, sent, { ...held, note, paymentState, customerPhone });
+    nationalPart(stored.customerPhone ?? '') === nationalPart(sent.customerPhone ?? '');
+  const { customerPhone } = hasSamePhone ? sent : stored;
+  return isStoredAs(newOrder, sent, { ...stored, note, paymentState, customerPhone });
 }

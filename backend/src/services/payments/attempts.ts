@@ -13,7 +13,7 @@ import {
 } from '../../repositories/payment-attempts';
 import { observe } from './observations';
 import { askAbout, unlessUnreachable } from './questions';
-import { readPayable, type Payable } from './records';
+import { readPayment, type Payment } from './records';
 import { attemptOf, type PossibleAttempt } from './refs';
 
 /** Short, so that a dead node's attempts are soon taken over. A live node renews it as needed. */
@@ -28,7 +28,7 @@ const BATCH_WAIT_MS = 500;
 export async function startAttempt(
   context: Context,
   write: Write,
-  record: Payable,
+  record: Payment,
   number: number,
   staffId: string | null,
 ): Promise<void> {
@@ -52,7 +52,7 @@ async function send(context: Context, attempt: AttemptRow): Promise<void> {
 /** For a ref that the provider never got. A bill that is delivered or refunded must not be paid. */
 export async function sendAgain(context: Context, unreceived: PossibleAttempt): Promise<void> {
   const { db } = context.database;
-  const { status } = await readPayable(db, unreceived, context.settings);
+  const { status } = await readPayment(db, unreceived, context.settings);
   const attempt = await findAttempt(db, { ref: unreceived.ref });
   const isUnpaid = status === 'pending' || status === 'processing';
   if (isUnpaid && attempt?.state === 'open' && !attempt.acknowledged) await send(context, attempt);

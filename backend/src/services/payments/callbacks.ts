@@ -1,10 +1,10 @@
 import { Refusal } from '../../core/errors';
 import type { Context } from '../../kernel/context';
 import { askAbout } from './questions';
-import { findAttemptUnder } from './refs';
+import { findAttemptForRef } from './refs';
 
 /** A callback is only a reason to ask, so its repeats and its order cannot matter. */
-export async function hearCallback(
+export async function handleCallback(
   context: Context,
   ref: string,
   signed: { body: string; headers: Record<string, string> },
@@ -12,6 +12,6 @@ export async function hearCallback(
   if (!context.payments.hasSigned(signed.body, signed.headers)) {
     throw new Refusal('unauthenticated', 'The signature is wrong or out of date');
   }
-  const attempt = await findAttemptUnder(context, ref);
+  const attempt = await findAttemptForRef(context, ref);
   if (attempt) await askAbout(context, attempt);
 }

@@ -13,7 +13,7 @@ import { readPage } from '../../database/paging';
 import type { Context } from '../../kernel/context';
 import { sweep } from '../../kernel/sweep';
 import type { Write } from '../../kernel/write';
-import type { PayableKey } from '../../repositories/payment-attempts';
+import type { PaymentKey } from '../../repositories/payment-attempts';
 import {
   closeCaseIfOpen,
   findCase,
@@ -37,7 +37,7 @@ export async function readCase(db: Db, id: string): Promise<PaymentCase> {
  */
 export async function openCase(
   write: Write,
-  operation: { ref: string } & Partial<PayableKey>,
+  operation: { ref: string } & Partial<PaymentKey>,
   { cause, summary, amount }: Pick<PaymentCase, 'cause' | 'summary' | 'amount'>,
 ): Promise<void> {
   const id = randomUUID();

@@ -5,20 +5,26 @@ import { transact, type Write } from '../../kernel/write';
 import type { Operation } from '../../providers/payments';
 import { insertAttemptIfNew } from '../../repositories/payment-attempts';
 import { insertObservation } from '../../repositories/payment-history';
-import { lockPayment, readHistory, recomputePayment, type Changes } from './recompute';
-import type { Payable } from './records';
+import { lockPayment, readHistory, recomputePayment, type RecomputeResult } from './recompute';
+import type { Payment } from './records';
 import type { PossibleAttempt } from './refs';
 
-const UNCHANGED: Changes = { moved: false };
-const UNSAID = { contradicts: null, amount: null, providerRef: null, reason: null, token: null };
+const UNCHANGED: RecomputeResult = { moved: false };
+const EMPTY_FIELDS = {
+  contradicts: null,
+  amount: null,
+  providerRef: null,
+  reason: null,
+  token: null,
+};
 
 /** Keeps one thing that we were told about an attempt of a locked record, with all that follows. */
 export async function addObservation(
   write: Write,
-  record: Payable,
-  told: Pick<Observation, 'ref' | 'source' | 'state'> & Partial<Observation>,
-): Promise<Changes> {
-  const observation = { ...UNSAID, ...told, at: write.now };
+  record: Payment,
+  observed: Pick<Observation, 'ref' | 'source' | 'state'> & Partial<Observation>,
+): Promise<RecomputeResult> {
+  const observation = { ...EMPTY_FIELDS, ...observed, at: write.now };
   const history = await readHistory(write, record);
   if (isRepeat(observation, history.observations)) return UNCHANGED;
   await insertObservation(write.db, observation);
@@ -48,17 +54,17 @@ export async function observe(
   asked: PossibleAttempt,
   operation: Operation | null,
   { mayBeOld = false } = {},
-): Promise<Changes> {
+): Promise<RecomputeResult> {
   if (operation ? agreesWith(asked, operation) : !asked.acknowledged) return UNCHANGED;
   const { ref, state: known } = asked;
   const goesBack = operation && known && !mayBeOld && outranks(known, operation.state);
-  const told = { ref, state: null, ...operation, contradicts: goesBack ? known : null };
+  const observed = { ref, state: null, ...operation, contradicts: goesBack ? known : null };
 
   return transact(context, async (write) => {
     const record = await lockPayment(context, write, asked);
     const { db, now } = write;
     // An operation under an unused ref is an attempt that a restore lost.
     if (!known) await insertAttemptIfNew(db, { ...asked, createdAt: now, nextCheckAt: now });
-    return addObservation(write, record, { ...told, source: 'provider' });
+    return addObservation(write, record, { ...observed, source: 'provider' });
   });
 }

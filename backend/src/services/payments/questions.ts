@@ -1,9 +1,9 @@
 import type { Context } from '../../kernel/context';
 import type { Write } from '../../kernel/write';
 import { ProviderUnreachable, type Operation } from '../../providers/payments';
-import type { PayableKey } from '../../repositories/payment-attempts';
+import type { PaymentKey } from '../../repositories/payment-attempts';
 import { observe } from './observations';
-import type { Changes } from './recompute';
+import type { RecomputeResult } from './recompute';
 import { listPossibleAttempts, type PossibleAttempt } from './refs';
 
 /** For long work: few enough to leave connections and the provider's slots to those who wait. */
@@ -26,7 +26,7 @@ export async function askAbout(
   context: Context,
   attempt: PossibleAttempt,
   { urgent }: Priority = {},
-): Promise<Changes & { operation: Operation | null }> {
+): Promise<RecomputeResult & { operation: Operation | null }> {
   const { ref, acknowledged, request } = attempt;
   const lookup = { acknowledged, destination: request.destination, urgent };
   const operation = await context.payments.find(ref, lookup);
@@ -36,7 +36,7 @@ export async function askAbout(
 /** Asks about every ref of a record at once, used or not. */
 export async function askAboutPayment(
   context: Context,
-  key: PayableKey,
+  key: PaymentKey,
   priority?: Priority,
 ): Promise<Answer[]> {
   const ask = async (attempt: PossibleAttempt): Promise<Answer> => {
@@ -47,7 +47,7 @@ export async function askAboutPayment(
 }
 
 /** For a record that the provider may know better than we do, as after a restore. */
-export function askAfterCommit(context: Context, write: Write, key: PayableKey): void {
+export function askAfterCommit(context: Context, write: Write, key: PaymentKey): void {
   write.afterCommit('Asking about a payment', () => askAboutPayment(context, key));
 }
 
@@ -59,7 +59,7 @@ export async function observeStatementRow(
   context: Context,
   attempt: PossibleAttempt,
   row: Operation,
-): Promise<Changes> {
+): Promise<RecomputeResult> {
   const asked = await askAbout(context, attempt);
   const listed = await observe(context, attempt, row, { mayBeOld: true });
   if (listed.moved) await askAbout(context, { ...attempt, state: row.state, acknowledged: true });

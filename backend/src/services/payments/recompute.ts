@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { areaOfEntity, type PayableType } from '@delivery-ops/domain';
+import { areaOfEntity, type PaymentType } from '@delivery-ops/domain';
 import { derivePayment } from '@delivery-ops/domain/payments/derivation';
 import { found } from '../../core/errors';
 import type { Context } from '../../kernel/context';
@@ -8,51 +8,51 @@ import type { Write } from '../../kernel/write';
 import { updateAttempt } from '../../repositories/payment-attempts';
 import {
   findHistoryOf,
-  findOutdatedPayables,
+  findOutdatedPayments,
   type StoredHistory,
 } from '../../repositories/payment-history';
 import { raiseAlert, resolveAlert } from '../alerts/episodes';
 import { openCase } from './cases';
 import {
   addLedgerEntry,
-  emitPayableChanged,
-  readPayable,
-  savePayable,
-  type Payable,
-  type Payables,
+  emitPaymentChanged,
+  readPayment,
+  savePayment,
+  type Payment,
+  type Payments,
 } from './records';
 
-export interface Changes {
+export interface RecomputeResult {
   /** Whether an attempt reached another state. */
   moved: boolean;
 }
 
 /** The record's lock guards its attempts, observations, cases and ledger entries too. */
-export function lockPayment<Type extends PayableType>(
+export function lockPayment<Type extends PaymentType>(
   { settings: { currency } }: { settings: { currency: string } },
   { db }: Write,
   key: { entityType: Type; entityId: string },
-): Promise<Payables[Type]> {
-  return readPayable(db, key, { currency, lock: true }) as Promise<Payables[Type]>;
+): Promise<Payments[Type]> {
+  return readPayment(db, key, { currency, lock: true }) as Promise<Payments[Type]>;
 }
 
-export async function readHistory({ db }: Write, record: Payable): Promise<StoredHistory> {
+export async function readHistory({ db }: Write, record: Payment): Promise<StoredHistory> {
   return found(await findHistoryOf[record.entityType](db, { id: record.id }), 'payment');
 }
 
 /** Stores what follows from a locked record's history. Call it after adding anything to that. */
 export async function recomputePayment(
   write: Write,
-  record: Payable,
+  record: Payment,
   knownHistory?: StoredHistory,
-): Promise<Changes> {
+): Promise<RecomputeResult> {
   const { entityType, id: entityId } = record;
   const history = knownHistory ?? (await readHistory(write, record));
   const derived = derivePayment(record, history, write.now);
 
   let moved = false;
-  for (const [place, attempt] of derived.attempts.entries()) {
-    const stored = history.attempts[place];
+  for (const [index, attempt] of derived.attempts.entries()) {
+    const stored = history.attempts[index];
     if (isDeepStrictEqual(attempt, stored)) continue;
     const hasSettled = attempt.state !== stored?.state;
     await updateAttempt(write.db, { ...attempt, nextCheckAt: hasSettled ? null : undefined });
@@ -69,8 +69,8 @@ export async function recomputePayment(
   }
   for (const category of outdated) await resolveAlert(write, category, entityId);
 
-  await savePayable(write.db, derived);
-  if (!isDeepStrictEqual(derived.record, record)) await emitPayableChanged(write, derived.record);
+  await savePayment(write.db, derived);
+  if (!isDeepStrictEqual(derived.record, record)) await emitPaymentChanged(write, derived.record);
   else write.notifyStaff(areaOfEntity[entityType], { id: entityId });
   return { moved };
 }
@@ -78,7 +78,7 @@ export async function recomputePayment(
 /** For what time alone changes, such as an attempt that has now been open too long. */
 export async function recomputeOutdatedPayments(context: Context): Promise<void> {
   const now = context.clock.now();
-  const outdated = await findOutdatedPayables(context.database.db, { now });
+  const outdated = await findOutdatedPayments(context.database.db, { now });
   await sweep(context, outdated, async (write, key) =>
     recomputePayment(write, await lockPayment(context, write, key)),
   );

@@ -7,8 +7,8 @@ import {
 } from '@delivery-ops/domain';
 import type {
   Derivation,
-  PayableBill,
-  PayableWithdrawal,
+  BillToPay,
+  WithdrawalToPay,
 } from '@delivery-ops/domain/payments/derivation';
 import { found } from '../../core/errors';
 import type { Db } from '../../database/database';
@@ -16,7 +16,7 @@ import type { Write } from '../../kernel/write';
 import type { OperationRequest } from '../../providers/payments';
 import { findBill, lockBill, updateBill, type BillRow } from '../../repositories/bill-payments';
 import { insertLedgerEntry } from '../../repositories/ledger';
-import type { PayableKey } from '../../repositories/payment-attempts';
+import type { PaymentKey } from '../../repositories/payment-attempts';
 import {
   findWithdrawal,
   lockWithdrawal,
@@ -25,17 +25,17 @@ import {
 } from '../../repositories/withdrawals';
 import { moveBalance } from '../balances/movements';
 
-export interface Payables {
-  billPayment: PayableBill & BillRow;
-  withdrawal: PayableWithdrawal & WithdrawalRow;
+export interface Payments {
+  billPayment: BillToPay & BillRow;
+  withdrawal: WithdrawalToPay & WithdrawalRow;
 }
-export type Payable = Payables[keyof Payables];
+export type Payment = Payments[keyof Payments];
 
-export async function readPayable(
+export async function readPayment(
   db: Db,
-  { entityType, entityId: id }: PayableKey,
+  { entityType, entityId: id }: PaymentKey,
   { currency, lock = false }: { currency: string; lock?: boolean },
-): Promise<Payable> {
+): Promise<Payment> {
   if (entityType === 'billPayment') {
     const bill = await (lock ? lockBill : findBill)(db, { id });
     return { ...found(bill, 'bill payment'), entityType, currency };
@@ -44,7 +44,7 @@ export async function readPayable(
   return { ...found(withdrawal, 'withdrawal'), entityType };
 }
 
-export function requestFor(record: Payable): OperationRequest {
+export function requestFor(record: Payment): OperationRequest {
   const { amount, currency } = record;
   if (record.entityType === 'withdrawal') {
     return { kind: 'payout', amount, currency, destination: { recipientRef: record.recipientRef } };
@@ -60,7 +60,7 @@ export function requestFor(record: Payable): OperationRequest {
 
 export async function addLedgerEntry(
   write: Write,
-  record: Payable,
+  record: Payment,
   kind: LedgerKind,
   staffId: string | null = null,
 ): Promise<void> {
@@ -74,9 +74,9 @@ export async function addLedgerEntry(
 }
 
 /** Stores the fields that are derived. */
-export async function savePayable(
+export async function savePayment(
   db: Db,
-  { record, attempts: attemptLog, validUntil }: Derivation<Payable>,
+  { record, attempts: attemptLog, validUntil }: Derivation<Payment>,
 ): Promise<void> {
   const shared = { id: record.id, reason: record.reason, recomputeAt: validUntil };
   if (record.entityType === 'withdrawal') {
@@ -97,7 +97,7 @@ export async function savePayable(
   }
 }
 
-export async function emitPayableChanged(write: Write, record: Payable): Promise<void> {
+export async function emitPaymentChanged(write: Write, record: Payment): Promise<void> {
   const { id } = record;
   if (record.entityType === 'withdrawal') {
     await emitWithdrawalChanged(write, id);

@@ -18,7 +18,7 @@ import {
 import { raiseAlert, resolveAlert } from '../alerts/episodes';
 import { unlessUnreachable } from '../payments/questions';
 
-/** Above the six that raise the alert, so that a wavering rate does not raise it again and again. */
+/** Above `LOW_FLOAT_HOURS`, so that a wavering rate does not raise the alert again and again. */
 const SAFE_FLOAT_HOURS = 8;
 
 export async function readFloat({ database: { db }, clock }: Context): Promise<ProviderFloat> {

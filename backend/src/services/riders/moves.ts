@@ -1,14 +1,14 @@
-import { silenceThreshold, type Whereabouts } from '@delivery-ops/domain';
+import { silenceThreshold, type RiderLocation } from '@delivery-ops/domain';
 import type { Context } from '../../kernel/context';
-import { findRecentWhereabouts } from '../../repositories/rider-positions';
+import { findRecentPositions } from '../../repositories/rider-positions';
 
-type MovedRider = Whereabouts & { id: string };
+type MovedRider = RiderLocation & { id: string };
 
 /** Each call of the function gives the riders who have been heard or have moved since the last. */
 export function followMoves({ database, clock }: Context): () => Promise<MovedRider[]> {
   let known = new Set<string>();
   return async () => {
-    const riders = await findRecentWhereabouts(database.db, {
+    const riders = await findRecentPositions(database.db, {
       silentBefore: silenceThreshold(clock.now()),
     });
     const before = known;

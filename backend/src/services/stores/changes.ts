@@ -31,7 +31,7 @@ export function changedFields(
 }
 
 /** What a resubmission says that the last one did not. The rest would only undo staff's edits. */
-export function newsIn(sent: Partial<Store>, store: StoreRow): Partial<Store> {
+export function changesSinceLastSubmission(sent: Partial<Store>, store: StoreRow): Partial<Store> {
   const last = store.lastSubmission;
   // Some providers give one account a new reference each time, which must not displace staff's.
   const staffChoseAccount = store.payoutRecipientRef !== last.payoutRecipientRef;

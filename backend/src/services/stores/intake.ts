@@ -5,7 +5,7 @@ import { transact, type Write } from '../../kernel/write';
 import { insertStoreIfNew, lockStore, updateStore, type StoreRow } from '../../repositories/stores';
 import { raiseAlert } from '../alerts/episodes';
 import { registerBankAccount, type PayoutAccount } from '../bank-accounts/registration';
-import { changedFields, newsIn, saveChanges } from './changes';
+import { changedFields, changesSinceLastSubmission, saveChanges } from './changes';
 import { emitStoreChanged } from './queries';
 
 type Storable<Profile> = Omit<Profile, 'bank'> & Partial<PayoutAccount>;
@@ -24,7 +24,7 @@ export async function submitStore(
     if (store.reviewStatus === 'rejected') {
       throw new Refusal('wrong_state', `${store.name} was rejected and cannot be submitted again`);
     }
-    const news = newsIn(fields, store);
+    const news = changesSinceLastSubmission(fields, store);
     await updateStore(write.db, { id, lastSubmission: { ...store.lastSubmission, ...fields } });
     if (store.reviewStatus === 'changesRequested') {
       await alertReviewers(write, id, news.name ?? store.name);

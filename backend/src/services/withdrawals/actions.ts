@@ -20,7 +20,7 @@ import { updateWithdrawal } from '../../repositories/withdrawals';
 import { startAttempt } from '../payments/attempts';
 import { askAfterCommit } from '../payments/questions';
 import { lockPayment, recomputePayment } from '../payments/recompute';
-import type { Payables } from '../payments/records';
+import type { Payments } from '../payments/records';
 import { readWithdrawal } from './queries';
 
 const keyOf = (entityId: string) => ({ entityType: 'withdrawal', entityId }) as const;
@@ -78,7 +78,7 @@ export function decisionAudit(
 
 async function recordDecision(
   write: StaffWrite,
-  request: Payables['withdrawal'],
+  request: Payments['withdrawal'],
   rejectionReason: string | null,
 ): Promise<WithdrawalDetail> {
   const { db, now, staff } = write;

@@ -4,7 +4,7 @@ import type { Context } from '../../kernel/context';
 import { requireOwnCurrency } from '../../kernel/currency';
 import { transact } from '../../kernel/write';
 import { insertWithdrawalIfNew } from '../../repositories/withdrawals';
-import { isSameClaim } from '../balances/earnings';
+import { isSameMovement } from '../balances/earnings';
 import { findOwner } from '../balances/movements';
 import { askAfterCommit } from '../payments/questions';
 import { lockPayment, recomputePayment } from '../payments/recompute';
@@ -27,7 +27,7 @@ export function receiveWithdrawal(context: Context, request: NewWithdrawal): Pro
     const row = { ...request, recipientRef, accountLast4, createdAt: now };
     if (!(await insertWithdrawalIfNew(db, row))) {
       const kept = await readWithdrawal(db, id);
-      if (isSameClaim(kept, request)) return kept;
+      if (isSameMovement(kept, request)) return kept;
       throw new Refusal('id_taken', `Another withdrawal already has the id ${id}`);
     }
     await recomputePayment(write, await lockPayment(context, write, key));

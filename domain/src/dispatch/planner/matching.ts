@@ -7,24 +7,24 @@ import { bestRound, type Waypoint } from './round';
 import type { Job, Workload } from './workloads';
 
 /** A rider, with the jobs that the search has given them so far. */
-interface Draft {
+interface RiderDraft {
   workload: Workload;
   added: Job[];
   cost: number;
   /** What adding a job, or dropping one of those, changes the cost by. Filled as it is asked. */
-  toggles: Map<Job, number>;
+  costChanges: Map<Job, number>;
   hasRoom: boolean;
   /** Where they come free, with and without those jobs, and what that is worth. */
-  free: Outlook;
-  freeWithout: Outlook;
+  free: FreePoint;
+  freeWithout: FreePoint;
   /** Where they still have to collect. */
-  counters: Point[];
+  pickupsLeft: Point[];
   /** A service that waits for them to come free: they take nothing that came after it. */
   keptFor: Job | undefined;
 }
 
-type Outlook = Waypoint & { worth: number };
-type Move = [draft: Draft, added: Job[]][];
+type FreePoint = Waypoint & { worth: number };
+type Move = [draft: RiderDraft, added: Job[]][];
 
 /** A job looks beyond so many of the nearest riders only if none of them can take it. */
 const NEIGHBOURS = 250;
@@ -38,10 +38,10 @@ const cameAfter = (job: Job, other: Job): boolean => job.holdEnds > other.holdEn
 
 /** Shares jobs among riders: cheapest insertion, longest waiting first, and then local search. */
 export class Matching {
-  private readonly draftOf = new Map<Job, Draft>();
-  private readonly shortlists = new Map<Job, Draft[]>();
-  private readonly drafts: Draft[];
-  private readonly neighboursOf: (point: Point) => readonly Draft[];
+  private readonly draftOf = new Map<Job, RiderDraft>();
+  private readonly shortlists = new Map<Job, RiderDraft[]>();
+  private readonly drafts: RiderDraft[];
+  private readonly neighboursOf: (point: Point) => readonly RiderDraft[];
   private readonly addedTo = new Map<Workload, Job[]>();
 
   constructor(
@@ -106,7 +106,7 @@ export class Matching {
     this.addToCheapest(job, able, (added) => added.filter((other) => !yields(other)));
   }
 
-  private addToCheapest(job: Job, drafts: Draft[], keep = (added: Job[]) => added): boolean {
+  private addToCheapest(job: Job, drafts: RiderDraft[], keep = (added: Job[]) => added): boolean {
     const [best] = lowest(drafts, 1, (draft) => this.change(draft, [...keep(draft.added), job]));
     if (best) this.apply([[best, [...keep(best.added), job]]]);
     return best !== undefined;
@@ -159,17 +159,17 @@ export class Matching {
   }
 
   /** What the plan's cost would rise by, were these the rider's added jobs. */
-  private change({ workload, cost, keptFor }: Draft, added: Job[]): number {
+  private change({ workload, cost, keptFor }: RiderDraft, added: Job[]): number {
     if (keptFor && added.some((job) => cameAfter(job, keptFor))) return Infinity;
     return costOf(workload, added, this.coverage) - cost;
   }
 
-  private toggle(draft: Draft, job: Job): number {
-    const { added, toggles } = draft;
-    let change = toggles.get(job);
+  private toggle(draft: RiderDraft, job: Job): number {
+    const { added, costChanges } = draft;
+    let change = costChanges.get(job);
     if (change === undefined) {
       change = this.change(draft, added.includes(job) ? without(added, job) : [...added, job]);
-      toggles.set(job, change);
+      costChanges.set(job, change);
     }
     return change;
   }
@@ -189,25 +189,25 @@ export class Matching {
     return {
       added,
       cost: costOf(workload, added, this.coverage),
-      toggles: new Map<Job, number>(),
+      costChanges: new Map<Job, number>(),
       hasRoom: jobs.length < MAX_ACTIVE_ORDERS && !jobs.some(({ isService }) => isService),
       free: { place, time, worth: this.coverage({ place, time }) },
-      counters: jobs.filter(({ isCollected }) => !isCollected).map(({ from }) => from),
+      pickupsLeft: jobs.filter(({ isCollected }) => !isCollected).map(({ from }) => from),
     };
   }
 }
 
 /** Those best placed to do it next, before and after the search's other jobs, or to add it on. */
-function shortlistFor(job: Job, drafts: readonly Draft[]): Draft[] {
+function shortlistFor(job: Job, drafts: readonly RiderDraft[]): RiderDraft[] {
   const km = kmBetween(job.from, job.to);
-  function costAfter(workload: Workload, free: Outlook): number {
+  function costAfter(workload: Workload, free: FreePoint): number {
     const pickup = Math.max(job.ready, arrivalFor(workload, free, job));
     const delivery = pickup + km * workload.pace.minutesPerKm;
     return delivery + RIDER_MINUTE * (delivery - free.time) + free.worth;
   }
-  function detour({ counters }: Draft): number {
+  function detour({ pickupsLeft }: RiderDraft): number {
     let least = Infinity;
-    for (const counter of counters) least = Math.min(least, kmBetween(counter, job.from));
+    for (const pickup of pickupsLeft) least = Math.min(least, kmBetween(pickup, job.from));
     return least;
   }
 

@@ -9,7 +9,7 @@ import { Matching } from './matching';
 import { bestRound, stopsUpTo } from './round';
 import { jobOf, workloadsOf, type Fleet, type Job, type Workload } from './workloads';
 
-export interface Situation extends Fleet {
+export interface PlanInput extends Fleet {
   recentOrders: readonly RecentOrder[];
 }
 
@@ -17,8 +17,8 @@ export interface Situation extends Fleet {
 const NOTICE_MINUTES = 3;
 const SHORTEST_HOLD_MINUTES = 0.25;
 
-export function planDispatch(situation: Situation): DispatchPlan {
-  const steps = planInSteps(situation);
+export function planDispatch(input: PlanInput): DispatchPlan {
+  const steps = planInSteps(input);
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
@@ -26,17 +26,17 @@ export function planDispatch(situation: Situation): DispatchPlan {
 }
 
 /** Yields often, so that a server can answer other requests while it plans. */
-export function* planInSteps(situation: Situation): Generator<void, DispatchPlan> {
-  const { now, orders, recentOrders } = situation;
+export function* planInSteps(input: PlanInput): Generator<void, DispatchPlan> {
+  const { now, orders, recentOrders } = input;
   const isStale = staleAt(now);
-  const riders = situation.riders.filter(
+  const riders = input.riders.filter(
     (rider) => rider.online && rider.status === 'active' && !isStale(rider),
   );
-  const workloads = workloadsOf({ ...situation, riders });
+  const workloads = workloadsOf({ ...input, riders });
   yield;
   const waiting = orders
     .filter(({ status }) => isWaiting(status))
-    .map((order) => jobOf(order, situation))
+    .map((order) => jobOf(order, input))
     .sort((a, b) => a.holdEnds - b.holdEnds);
   const isDue = ({ order }: Job): boolean =>
     order.status === 'accepted' && !order.storeSuspended && order.waitingSince <= now;

@@ -24,7 +24,7 @@ export interface Waypoint {
 export interface Stop<Job extends Trip> extends Waypoint {
   job: Job;
   kind: RoundStop['kind'];
-  /** From hearing of it at the stop before. */
+  /** From leaving the stop before. */
   minutesAway: number;
   previous: Stop<Job> | undefined;
 }
@@ -35,13 +35,13 @@ export interface Round<Job extends Trip> {
   last: Stop<Job> | undefined;
 }
 
-interface Traveller {
+interface RiderStart {
   start: Waypoint;
   pace: Pace;
 }
 
 function stopAfter<Job extends Trip>(
-  { start, pace }: Traveller,
+  { start, pace }: RiderStart,
   previous: Stop<Job> | undefined,
   job: Job,
   kind: RoundStop['kind'],
@@ -62,7 +62,7 @@ function stopAfter<Job extends Trip>(
 }
 
 /** The order of stops that delivers soonest. Three jobs have at most 90, so all are considered. */
-export function bestRound<Job extends Trip>(rider: Traveller, jobs: readonly Job[]): Round<Job> {
+export function bestRound<Job extends Trip>(rider: RiderStart, jobs: readonly Job[]): Round<Job> {
   const best: Round<Job> = { deliveryMinutes: Infinity, last: undefined };
   const open = jobs.map((job) => ({ job, stopsLeft: job.isCollected ? 1 : 2 }));
 

@@ -38,7 +38,7 @@ const DEFAULT_STOP_MINUTES = 4;
 const ENOUGH_DELIVERIES = 10;
 const ENOUGH_FOR_A_STORE = 5;
 /** A shorter distance is lost in the time that stops take. */
-const TELLING_KM = 0.3;
+const SHORTEST_RIDE_KM = 0.3;
 
 export const minutesBetween = (from: Instant, to: Instant): number =>
   (Date.parse(to) - Date.parse(from)) / MINUTE;
@@ -84,12 +84,12 @@ function paceOf(vehicle: Vehicle, deliveries: Delivery[]): Pace {
       minutes: minutesBetween(pickedUpAt, completedAt),
     }))
     // Nobody makes 120 km/h: both steps were entered afterwards.
-    .filter(({ km, minutes }) => km > TELLING_KM && minutes > km / 2)
+    .filter(({ km, minutes }) => km > SHORTEST_RIDE_KM && minutes > km / 2)
     .sort((a, b) => a.km - b.km);
 
   const stops = rides.flatMap((short, index) => {
     const long = rides[index + Math.ceil(rides.length / 2)];
-    if (!long || long.km - short.km < TELLING_KM) return [];
+    if (!long || long.km - short.km < SHORTEST_RIDE_KM) return [];
     return short.minutes - (short.km * (long.minutes - short.minutes)) / (long.km - short.km);
   });
   const stopMinutes = clamp(medianOf(stops, ENOUGH_DELIVERIES) ?? DEFAULT_STOP_MINUTES, 1, 10);

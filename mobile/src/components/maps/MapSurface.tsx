@@ -79,15 +79,7 @@ const Pin = memo(function Pin({
 }, isSamePin);
 
 export function MapSurface(props: MarkerMapProps): ReactElement {
-  const {
-    label,
-    markers,
-    landmarks = [],
-    route = [],
-    followed = [],
-    onPress,
-    onPressGround,
-  } = props;
+  const { label, markers, landmarks = [], route = [], followed = [], onPress, onPressMap } = props;
   const { coveredShare = 0, still = false } = props;
   const { tones } = usePalette();
   const map = useRef<MapView>(null);
@@ -139,7 +131,7 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
         onMapLoaded={() => setHasTiles(true)}
         onRegionChangeComplete={setRegion}
         onPress={({ nativeEvent: { coordinate } }) =>
-          onPressGround?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+          onPressMap?.({ lat: coordinate.latitude, lng: coordinate.longitude })
         }
         style={{ flex: 1 }}
       >

@@ -59,7 +59,7 @@ function spotPressed(map: Map, click: MouseEvent, spots: readonly Spot[]): Spot 
 }
 
 export function MapSurface(props: MarkerMapProps): ReactElement {
-  const { label, markers, landmarks, route = [], followed = [], onPress, onPressGround } = props;
+  const { label, markers, landmarks, route = [], followed = [], onPress, onPressMap } = props;
   const { coveredShare = 0, inPage, still } = props;
   const { colors } = usePalette();
   const [opening] = useState(markers.length > 0 ? markers : landmarks);
@@ -96,7 +96,7 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
 
   const press = useEffectEvent((pressed: Map, event: LeafletMouseEvent) => {
     const spot = onPress && spotPressed(pressed, event.originalEvent, spots);
-    if (!spot) onPressGround?.(event.latlng.wrap());
+    if (!spot) onPressMap?.(event.latlng.wrap());
     else if (spot.group) pressed.setView(spot, pressed.getZoom() + GROUP_ZOOM_STEP);
     else onPress(spot.id);
   });

@@ -33,7 +33,7 @@ export interface MarkerMapProps {
   still?: boolean;
   /** Keep it the same function, or every marker is drawn again. */
   onPress?: (markerId: string) => void;
-  onPressGround?: (place: Coordinates) => void;
+  onPressMap?: (place: Coordinates) => void;
 }
 
 export const STREET_ZOOM = 15;

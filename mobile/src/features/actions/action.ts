@@ -2,7 +2,7 @@ import type { Verdict } from '@delivery-ops/domain';
 import type { ReactNode } from 'react';
 import type { ZodType } from 'zod';
 import { create } from 'zustand';
-import type { Write } from '../../api/writes';
+import type { SendAction } from '../../api/writes';
 import type { Choice } from '../../components/FilterPills';
 import type { Glyph } from '../../components/Icon';
 import { navigationRef } from '../../services/navigation';
@@ -28,7 +28,7 @@ export interface Confirmation {
   /** Asks for one of a few answers. */
   choice?: { label: string; options: readonly Choice<string>[]; whenEmpty: string };
   /** Sends the action and resolves to the toast that reports it. */
-  send: (write: Write, text: string, choice?: string) => Promise<string | undefined>;
+  send: (write: SendAction, text: string, choice?: string) => Promise<string | undefined>;
 }
 
 /** A button on a record: either it asks for confirmation, or it leads somewhere. */

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { failureOf, type CallFailure } from '../../api/failure';
-import { createWriter, type Write } from '../../api/writes';
+import { createWriter, type SendAction } from '../../api/writes';
 import { toast } from '../../components/Toasts';
 
 const MOVED_ON = 'That went through earlier, and it has changed since';
 
 interface Sender {
   /** Toasts what the task resolves to. Ignores a second call while the first is on its way. */
-  send: (task: (write: Write) => Promise<string | undefined>) => void;
+  send: (task: (write: SendAction) => Promise<string | undefined>) => void;
   busy: boolean;
   /** The last attempt's failure, to show beside what was typed. */
   failure?: CallFailure;

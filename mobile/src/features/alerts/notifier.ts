@@ -5,7 +5,7 @@ import type { TrayItem, Unsubscribe } from '../../services/push/types';
 import { pushSettingOf } from '../../store/push-settings';
 import { TEST_ALERT_ID } from './test-alert';
 
-const ROUND_MS = MINUTE;
+const BURST_WINDOW_MS = MINUTE;
 const MOST_SHOWN_SINGLY = 3;
 const SUMMARY_ID = 'summary';
 
@@ -50,7 +50,7 @@ export function startNotifying(staffId: string): Unsubscribe {
   function soundSummary(alerts: AlertGroup[]): void {
     [sounded, waiting, isRush] = [alerts, [], true];
     clearTimeout(round);
-    round = setTimeout(endRound, ROUND_MS);
+    round = setTimeout(endRound, BURST_WINDOW_MS);
     inTurn(() => tray.show(summary(alerts)));
   }
 
@@ -69,7 +69,7 @@ export function startNotifying(staffId: string): Unsubscribe {
       soundSummary(thisRound);
     } else {
       sounded = thisRound;
-      round ??= setTimeout(endRound, ROUND_MS);
+      round ??= setTimeout(endRound, BURST_WINDOW_MS);
       for (const alert of alerts) inTurn(() => tray.show(single(alert)));
     }
   }

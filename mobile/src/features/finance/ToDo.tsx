@@ -5,7 +5,7 @@ import type { Mark } from '../../components/Icon';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { useNavigator } from '../../services/navigation';
 import { agePolling } from '../bill-payments/filters';
-import { Missing, Outdated } from '../loading/Loaded';
+import { LoadPlaceholder, StaleDataNotice } from '../loading/Loaded';
 import { counted } from '../numbers/counted';
 import { useMoneyFormat } from '../numbers/use-money-format';
 
@@ -82,7 +82,8 @@ export function ToDo({ isCalm }: { isCalm: boolean }): ReactElement {
           <Row icon="checkmark-done-outline" tone="green" label="Nothing needs you now" />
         )}
       </RowGroup>
-      {doubtful && (doubtful.data ? <Outdated read={doubtful} /> : <Missing read={doubtful} />)}
+      {doubtful &&
+        (doubtful.data ? <StaleDataNotice read={doubtful} /> : <LoadPlaceholder read={doubtful} />)}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function useRefresh(read: ReadState<unknown>): () => Promise<unknown> {
 }
 
 /** Stands in for data that has not come, and says why. */
-export function Missing({ read }: { read: ReadState<unknown> }): ReactElement {
+export function LoadPlaceholder({ read }: { read: ReadState<unknown> }): ReactElement {
   const online = useOnline();
   if (!online) {
     return (
@@ -41,7 +41,7 @@ export function Missing({ read }: { read: ReadState<unknown> }): ReactElement {
 }
 
 /** Warns that data on screen could not be refreshed. Offline, the banner says so already. */
-export function Outdated({ read }: { read: ReadState<unknown> }): ReactElement | null {
+export function StaleDataNotice({ read }: { read: ReadState<unknown> }): ReactElement | null {
   const online = useOnline();
   if (!online || !read.error) return null;
   return (
@@ -58,10 +58,10 @@ interface Props<Data> {
 
 /** A part of a screen that waits for one read. */
 export function Loaded<Data>({ read, children }: Props<Data>): ReactElement {
-  if (read.data === undefined) return <Missing read={read} />;
+  if (read.data === undefined) return <LoadPlaceholder read={read} />;
   return (
     <>
-      <Outdated read={read} />
+      <StaleDataNotice read={read} />
       {children(read.data)}
     </>
   );

@@ -8,9 +8,9 @@ import { MessageCard, type MessageCardProps } from '../../components/MessageCard
 import { Page, usePullToRefresh } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
-import { Loaded, Outdated, useRefresh } from './Loaded';
+import { Loaded, StaleDataNotice, useRefresh } from './Loaded';
 import { OpenRecordId } from './open-record';
-import { useListPlace } from './use-list-place';
+import { useScrollAnchor } from './use-scroll-anchor';
 
 interface Props<Item> {
   list: ListState<Item>;
@@ -46,13 +46,13 @@ function Rows<Item extends { id: string }>({
   onRefresh,
 }: Props<Item> & { items: readonly Item[]; onRefresh: () => Promise<unknown> }): ReactElement {
   const online = useOnline();
-  const { waiting, reveal, listProps } = useListPlace(items, ranked, list.noteScrolled);
+  const { waiting, reveal, listProps } = useScrollAnchor(items, ranked, list.noteScrolled);
   const openId = use(OpenRecordId);
   const hasMore = online && list.loadMore && !list.error;
   return (
     <View className="flex-1">
       <View className={list.error && online ? 'px-4 pt-3' : ''}>
-        <Outdated read={list} />
+        <StaleDataNotice read={list} />
       </View>
       <FlashList
         {...listProps}

@@ -1,4 +1,4 @@
-import type { Order, OrderDetail, OrderNote } from '@delivery-ops/domain';
+import { NOTE_REQUIRED, type Order, type OrderDetail, type OrderNote } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -19,14 +19,14 @@ const kindLabels: Partial<Record<OrderNote['kind'], string>> = {
 const dialogs = {
   note: {
     title: 'Note on',
-    text: { label: 'Note', placeholder: 'What should the team know?', whenEmpty: 'Note required' },
+    text: { label: 'Note', placeholder: 'What should the team know?', whenEmpty: NOTE_REQUIRED },
     label: 'Add note',
     followUp: undefined,
     done: 'Note added',
   },
   followUp: {
     title: 'Follow up on',
-    text: { label: 'Note', placeholder: 'What is left to do?', whenEmpty: 'Note required' },
+    text: { label: 'Note', placeholder: 'What is left to do?', whenEmpty: NOTE_REQUIRED },
     label: 'Follow up',
     followUp: true,
     done: 'Marked for follow-up',

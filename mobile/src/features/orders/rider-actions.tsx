@@ -1,4 +1,4 @@
-import type { Order, Rider } from '@delivery-ops/domain';
+import { REASON_REQUIRED, type Order, type Rider } from '@delivery-ops/domain';
 import { Notice } from '../../components/Notice';
 import { askToConfirm } from '../actions/action';
 import { EarlyWarning, SuspendedStoreWarning } from './warnings';
@@ -33,7 +33,7 @@ export function askToHandOver(order: Order, rider: Chosen, onDone: () => void): 
   askToConfirm({
     title: `Hand over ${code}?`,
     message: `${rider.name} will take over from ${riderName}.`,
-    text: { label: 'Reason', placeholder: 'What happened?', whenEmpty: 'Reason required' },
+    text: { label: 'Reason', placeholder: 'What happened?', whenEmpty: REASON_REQUIRED },
     label: 'Hand over',
     send: async (write, reason) => {
       const body = { riderId: rider.id, replacesRiderId, reason, version };

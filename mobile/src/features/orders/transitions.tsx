@@ -1,6 +1,7 @@
 import {
   assigneeNoun,
   isService,
+  REASON_REQUIRED,
   undeliveredLabels,
   undeliveredReason,
   undeliveredReasons,
@@ -21,7 +22,7 @@ interface Wording extends Omit<Confirmation, 'send'> {
 export const cancelReasonField = {
   label: 'Reason',
   placeholder: 'Why is it cancelled?',
-  whenEmpty: 'Reason required',
+  whenEmpty: REASON_REQUIRED,
 };
 
 function wordingsOf(order: Order): Record<Transition, Wording> {
@@ -62,7 +63,7 @@ function wordingsOf(order: Order): Record<Transition, Wording> {
       choice: {
         label: 'Reason',
         options: undeliveredReasons.map((value) => ({ value, label: undeliveredLabels[value] })),
-        whenEmpty: 'Reason required',
+        whenEmpty: REASON_REQUIRED,
       },
       label: 'Not delivered',
       destructive: true,

@@ -7,7 +7,7 @@ import { useNavigator } from '../../services/navigation';
 import { Loaded } from '../loading/Loaded';
 import { useTimeOfDay } from '../time/hooks';
 import { stopLabels } from './looks';
-import { ActiveOrders, Whereabouts } from './RiderFacts';
+import { ActiveOrders, VehicleAndLastSeen } from './RiderFacts';
 
 interface Props {
   rider: Rider | undefined;
@@ -35,7 +35,7 @@ export function MapSheet({ rider, stops = [], pickup, onClose }: Props): ReactEl
   const openOrder = (id: string): void => navigator.navigate('OrderDetail', { id });
   return (
     <Sheet title={title} action={openRider} onClose={onClose}>
-      {rider && <Whereabouts rider={rider} />}
+      {rider && <VehicleAndLastSeen rider={rider} />}
       {rider && hasOpened && <Round id={rider.id} stops={stops} onOpen={openOrder} />}
       {pickup && (
         <ActiveOrders

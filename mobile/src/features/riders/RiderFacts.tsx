@@ -8,7 +8,7 @@ import { useClock } from '../../store/clock';
 import { orderStatusLook, verticalLook } from '../orders/looks';
 import { formatAge } from '../time/format';
 
-export function Whereabouts({ rider }: { rider: Rider }): ReactElement {
+export function VehicleAndLastSeen({ rider }: { rider: Rider }): ReactElement {
   const { vehicle, lastSeenAt, locatedAt } = rider;
   const lastFix = useClock((now) =>
     locatedAt && locatedAt !== lastSeenAt && staleAt(now)(rider) ? formatAge(locatedAt, now) : '',

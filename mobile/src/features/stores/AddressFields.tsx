@@ -63,7 +63,7 @@ export function AddressFields({ control, setValue }: Props): ReactElement {
           label="Map to place the pin"
           pin={typedCoordinates.safeParse({ lat, lng }).data}
           landmarks={neighbours}
-          onPressGround={placePin}
+          onPressMap={placePin}
         />
       </Labelled>
       <Columns>

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { MarkerMap } from '../../components/maps/MarkerMap';
 import type { MarkerMapProps } from '../../components/maps/markers';
 
-interface Props extends Pick<MarkerMapProps, 'label' | 'landmarks' | 'onPressGround'> {
+interface Props extends Pick<MarkerMapProps, 'label' | 'landmarks' | 'onPressMap'> {
   pin: Coordinates | undefined;
 }
 
 export function AddressMap({ pin, ...map }: Props): ReactElement {
   return (
-    <View className={`overflow-hidden rounded-md bg-muted ${map.onPressGround ? 'h-64' : 'h-44'}`}>
+    <View className={`overflow-hidden rounded-md bg-muted ${map.onPressMap ? 'h-64' : 'h-44'}`}>
       <MarkerMap
         {...map}
         inPage

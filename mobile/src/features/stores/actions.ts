@@ -1,4 +1,10 @@
-import { judgeReview, reviewSteps, type ReviewDecision, type Store } from '@delivery-ops/domain';
+import {
+  judgeReview,
+  NOTE_REQUIRED,
+  reviewSteps,
+  type ReviewDecision,
+  type Store,
+} from '@delivery-ops/domain';
 import { askToConfirm, type Action } from '../actions/action';
 
 const wording: Record<ReviewDecision, Pick<Action, 'label' | 'destructive'> & { effect: string }> =
@@ -25,7 +31,7 @@ function reviewAction(decision: ReviewDecision, store: Store): Action {
         ...button,
         title: `${button.label}${decision === 'requestChanges' ? ' from' : ''} ${store.name}?`,
         message: effect,
-        text: needsNote ? { label: 'Note', whenEmpty: 'Note required' } : undefined,
+        text: needsNote ? { label: 'Note', whenEmpty: NOTE_REQUIRED } : undefined,
         send: async (write, note) => {
           await write('reviewStore', {
             params: { id: store.id },

@@ -2,6 +2,7 @@ import {
   formatMoney,
   judgeWithdrawalApproval,
   judgeWithdrawalRejection,
+  REASON_REQUIRED,
   type StaffMember,
   type WithdrawalDetail,
 } from '@delivery-ops/domain';
@@ -27,7 +28,7 @@ export function withdrawalActions(withdrawal: WithdrawalDetail, staff: StaffMemb
       title: `Reject ${amount}?`,
       about: id,
       message: `The balance of ${ownerName} stays as it is.`,
-      text: { label: 'Reason', placeholder: 'Why is it rejected?', whenEmpty: 'Reason required' },
+      text: { label: 'Reason', placeholder: 'Why is it rejected?', whenEmpty: REASON_REQUIRED },
       label: 'Reject',
       destructive: true,
       send: async (write, reason) => {

@@ -7,7 +7,7 @@ import { askToConfirm } from '../../features/actions/action';
 import { ActionTrigger } from '../../features/actions/ActionBar';
 import { RunTally } from '../../features/bulk-runs/RunTally';
 import { describeRun } from '../../features/bulk-runs/wording';
-import { Missing, Outdated } from '../../features/loading/Loaded';
+import { LoadPlaceholder, StaleDataNotice } from '../../features/loading/Loaded';
 import { useMoneyFormat } from '../../features/numbers/use-money-format';
 import { BulkResults } from '../../features/selection/BulkResults';
 import type { ScreenProps } from '../../types/screens';
@@ -29,7 +29,7 @@ export function BulkRunDetail({ route, navigation }: ScreenProps<'BulkRunDetail'
   if (!run) {
     return (
       <Page>
-        <Missing read={read} />
+        <LoadPlaceholder read={read} />
       </Page>
     );
   }
@@ -48,7 +48,7 @@ export function BulkRunDetail({ route, navigation }: ScreenProps<'BulkRunDetail'
       onOpen={(id) => navigation.navigate('BillPaymentDetail', { id })}
       onDone={navigation.goBack}
     >
-      <Outdated read={read} />
+      <StaleDataNotice read={read} />
       {!run.done && (
         <Notice tone="brand" icon="cloud-done-outline" message="The run goes on if you leave.">
           <ActionTrigger compact destructive label="Stop" onPress={() => askToStop(run.id)} />

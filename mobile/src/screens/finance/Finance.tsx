@@ -10,7 +10,7 @@ import { isTroubled } from '../../features/billers/looks';
 import { RecentRuns } from '../../features/bulk-runs/RecentRuns';
 import { Shortcuts } from '../../features/finance/Shortcuts';
 import { ToDo } from '../../features/finance/ToDo';
-import { Outdated, useRefresh } from '../../features/loading/Loaded';
+import { StaleDataNotice, useRefresh } from '../../features/loading/Loaded';
 import { FloatCard } from '../../features/provider-health/FloatCard';
 import { OutageCard } from '../../features/provider-health/OutageCard';
 
@@ -34,7 +34,7 @@ export function Finance(): ReactElement {
 
   return (
     <Page onRefresh={useRefresh({ ...provider, refetch })}>
-      <Outdated read={provider.error ? provider : billers} />
+      <StaleDataNotice read={provider.error ? provider : billers} />
       {outage && <OutageCard outage={outage} />}
       {float && <FloatCard float={float} />}
       <ToDo isCalm={isCalm} />

@@ -12,7 +12,7 @@ import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
 import { changeRiderInPlan } from '../../features/dispatch/plan-edits';
 import { SuggestedRider } from '../../features/dispatch/SuggestedRider';
-import { Missing } from '../../features/loading/Loaded';
+import { LoadPlaceholder } from '../../features/loading/Loaded';
 import { NearestRiders } from '../../features/orders/NearestRiders';
 import { ReservableRiders } from '../../features/orders/ReservableRiders';
 import { askToAssign, askToHandOver } from '../../features/orders/rider-actions';
@@ -41,7 +41,7 @@ export function AssignRider({ route, navigation }: ScreenProps<'AssignRider'>): 
   if (!order) {
     return (
       <Page>
-        <Missing read={read} />
+        <LoadPlaceholder read={read} />
       </Page>
     );
   }
@@ -99,7 +99,7 @@ function HandOver({ order, holderId, onDone }: HandOverProps): ReactElement {
   if (!read.data) {
     return (
       <Page>
-        <Missing read={read} />
+        <LoadPlaceholder read={read} />
       </Page>
     );
   }

@@ -12,7 +12,7 @@ import { LoadedPage } from '../../features/loading/Loaded';
 import { riderActions } from '../../features/riders/actions';
 import { formatRating, riderLook } from '../../features/riders/looks';
 import { presencePolling } from '../../features/riders/presence';
-import { ActiveOrders, Whereabouts } from '../../features/riders/RiderFacts';
+import { ActiveOrders, VehicleAndLastSeen } from '../../features/riders/RiderFacts';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
 
@@ -25,7 +25,7 @@ function RiderSummary({ rider }: { rider: Rider & { balance?: Money } }): ReactE
         <Fact label="Phone" value={rider.phone}>
           <CallButton name={rider.name} phone={rider.phone} />
         </Fact>
-        <Whereabouts rider={rider} />
+        <VehicleAndLastSeen rider={rider} />
         <Columns>
           <Fact label="Completed" value={String(rider.completedCount)} />
           <Fact label="Rating" value={formatRating(rider.rating)} />

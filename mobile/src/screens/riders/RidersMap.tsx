@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useList, useRead } from '../../api/reads';
 import { MessageCard } from '../../components/MessageCard';
 import { Page } from '../../components/Page';
-import { Loaded, Outdated } from '../../features/loading/Loaded';
+import { Loaded, StaleDataNotice } from '../../features/loading/Loaded';
 import { LiveMap, markerIdOfPickup, STOP_MARKER } from '../../features/riders/LiveMap';
 import { MapSheet } from '../../features/riders/MapSheet';
 import { presencePolling } from '../../features/riders/presence';
@@ -58,7 +58,7 @@ export function RidersMap(): ReactElement {
   }
   return (
     <View className="flex-1 overflow-hidden">
-      <Outdated read={online} />
+      <StaleDataNotice read={online} />
       <LiveMap riders={riders} pickups={pickups} round={round} onChoose={choose} />
       <MapSheet rider={rider} stops={stops} pickup={pickup} onClose={close} />
     </View>

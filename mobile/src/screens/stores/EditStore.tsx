@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { Page } from '../../components/Page';
-import { Missing } from '../../features/loading/Loaded';
+import { LoadPlaceholder } from '../../features/loading/Loaded';
 import { StoreForm } from '../../features/stores/StoreForm';
 import type { ScreenProps } from '../../types/screens';
 
@@ -10,7 +10,7 @@ export function EditStore({ route }: ScreenProps<'EditStore'>): ReactElement {
   if (!read.data) {
     return (
       <Page>
-        <Missing read={read} />
+        <LoadPlaceholder read={read} />
       </Page>
     );
   }

@@ -2,11 +2,11 @@ import type { Db } from '@delivery-ops/backend/database/database';
 import type { Write } from '@delivery-ops/backend/kernel/write';
 import {
   insertAttemptIfNew,
-  type PayableKey,
+  type PaymentKey,
 } from '@delivery-ops/backend/repositories/payment-attempts';
 import { addObservation } from '@delivery-ops/backend/services/payments/observations';
 import { lockPayment, recomputePayment } from '@delivery-ops/backend/services/payments/recompute';
-import type { Payable } from '@delivery-ops/backend/services/payments/records';
+import type { Payment } from '@delivery-ops/backend/services/payments/records';
 import { attemptOf } from '@delivery-ops/backend/services/payments/refs';
 import type { AttemptState, Instant } from '@delivery-ops/domain';
 import type { Observation } from '@delivery-ops/domain/payments/observations';
@@ -18,12 +18,12 @@ const unheard = { addToFeed() {}, notifyStaff() {}, afterCommit() {} };
 export class PastPayment {
   constructor(
     private readonly db: Db,
-    private readonly key: PayableKey,
+    private readonly key: PaymentKey,
   ) {}
 
   async change(
     at: Instant,
-    addFact?: (write: Write, record: Payable) => Promise<unknown>,
+    addFact?: (write: Write, record: Payment) => Promise<unknown>,
   ): Promise<void> {
     const { write, record } = await this.open(at);
     await addFact?.(write, record);
@@ -46,7 +46,7 @@ export class PastPayment {
     await addObservation(write, record, { ref, source: 'provider', ...reply });
   }
 
-  private async open(now: Instant): Promise<{ write: Write; record: Payable }> {
+  private async open(now: Instant): Promise<{ write: Write; record: Payment }> {
     const write = { ...unheard, db: this.db, now };
     const city = { settings: { currency: CITY_CURRENCY } };
     return { write, record: await lockPayment(city, write, this.key) };

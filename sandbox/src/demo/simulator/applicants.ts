@@ -5,7 +5,7 @@ import { addressIn, allDistricts } from '../city/districts';
 import { madeUpPhone } from '../city/people';
 import { openAllWeek } from '../city/stores';
 import { documentsAt } from '../store-documents';
-import type { Actor } from './actor';
+import type { SimulatedParty } from './party';
 
 const MOST_PENDING = 4;
 
@@ -26,7 +26,7 @@ const hopefuls = namesakes.flatMap((namesake, row) =>
 );
 
 /** A new store applies while the review queue is short. Some forget their bank details. */
-export const storesApplying: Actor = {
+export const storesApplying: SimulatedParty = {
   name: 'stores applying',
   everyMs: 5 * MINUTE,
   async takeTurn({ chance, db, origin, platform }) {

@@ -2,12 +2,12 @@ import { billPayments } from '@delivery-ops/backend/database/tables/bill-payment
 import { SECOND } from '@delivery-ops/domain';
 import { eq } from 'drizzle-orm';
 import { healthyBillers, madeUpBill, troubledBiller } from '../city/bills';
-import type { Actor } from './actor';
+import type { SimulatedParty } from './party';
 
 const MOST_FAILED = 12;
 
 /** They keep away from the troubled biller while enough of its failures wait for a person. */
-export const billPayers: Actor = {
+export const billPayers: SimulatedParty = {
   name: 'bill payers',
   everyMs: 45 * SECOND,
   async takeTurn({ db, chance, platform }) {

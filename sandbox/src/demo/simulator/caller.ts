@@ -5,7 +5,7 @@ import {
   type RouteName,
   type RouteReply,
 } from '@delivery-ops/domain';
-import type { Caller } from './actor';
+import type { Caller } from './party';
 
 type Parts = { params?: Record<string, string>; query?: Record<string, string>; body?: unknown };
 

@@ -8,7 +8,7 @@ import {
   waitingOrderStatuses,
 } from '@delivery-ops/domain';
 import { and, inArray, lte } from 'drizzle-orm';
-import type { Actor } from './actor';
+import type { SimulatedParty } from './party';
 
 const LEFT_FOR_THE_VISITOR = 5;
 const VISITORS_HEAD_START_MS = 4 * MINUTE;
@@ -18,7 +18,7 @@ const LONGEST_LEFT_MS = 45 * MINUTE;
  * Only staff can assign, so a colleague keeps the pipeline moving. She leaves the longest-waiting
  * orders, which the dashboard shows, and the newest to whoever is trying the demo.
  */
-export const colleague: Actor = {
+export const colleague: SimulatedParty = {
   name: 'colleague',
   everyMs: 15 * SECOND,
   async takeTurn({ db, now, dispatcher }) {

@@ -2,7 +2,7 @@ import { orders } from '@delivery-ops/backend/database/tables/orders';
 import { HOUR, MINUTE, SECOND, shift, waitingOrderStatuses } from '@delivery-ops/domain';
 import { and, eq, gt, inArray, lt } from 'drizzle-orm';
 import { madeUpOrder, tomorrowAt } from '../city/orders';
-import type { Actor, Scene } from './actor';
+import type { SimulatedParty, Scene } from './party';
 
 const FEWEST_WAITING = 6;
 const MOST_WAITING = 14;
@@ -13,7 +13,7 @@ const REFUND_DELAY_MS = 5 * MINUTE;
 const isWaiting = inArray(orders.status, waitingOrderStatuses);
 
 /** They order at once when the board runs low, about once a minute otherwise, and never flood it. */
-export const customers: Actor = {
+export const customers: SimulatedParty = {
   name: 'customers',
   everyMs: 10 * SECOND,
   async takeTurn(scene) {

@@ -4,7 +4,7 @@ import { judgeAssignee, MINUTE, shift, waitingOrderStatuses } from '@delivery-op
 import { and, count, desc, eq, gt, inArray, isNotNull, lt, type SQL } from 'drizzle-orm';
 import { cityRiders } from '../city/riders';
 import { DISPATCHER_ID } from '../seeds/staff';
-import type { Actor, Scene } from './actor';
+import type { SimulatedParty, Scene } from './party';
 
 const EVERY_MS = 3 * MINUTE;
 const CLOSURE_NOTE = 'Closed for now: the power is out.';
@@ -23,7 +23,7 @@ const rota = [
 ];
 
 /** One thing after another goes wrong, so that a newcomer meets each within half an hour or so. */
-export const mishaps: Actor = {
+export const mishaps: SimulatedParty = {
   name: 'mishaps',
   everyMs: EVERY_MS,
   async takeTurn(scene) {

@@ -14,8 +14,8 @@ import {
 import { inArray } from 'drizzle-orm';
 import { spotIn } from '../city/districts';
 import { cityRiders } from '../city/riders';
-import type { Actor, Scene } from './actor';
 import { breakdownNote } from './mishaps';
+import type { SimulatedParty, Scene } from './party';
 
 type Job = typeof orders.$inferSelect;
 
@@ -27,7 +27,7 @@ const REPAIR_MS = 75 * MINUTE;
 
 const onShift = cityRiders.filter((rider) => ['working', 'weakSignal'].includes(rider.shift));
 
-export const ridersOnTheRoad: Actor = {
+export const ridersOnTheRoad: SimulatedParty = {
   name: 'riders',
   everyMs: 5 * SECOND,
   async takeTurn(scene) {

@@ -9,14 +9,14 @@ import { STAND_IN_ISSUER, subjectOf } from '../../identity/accounts';
 import { chanceFrom } from '../chance';
 import { actors } from '../parts';
 import { dispatcher } from '../seeds/staff';
-import type { Actor } from './actor';
 import { callerOf } from './caller';
+import type { SimulatedParty } from './party';
 import { finishRidesLeftOpen } from './reopening';
 
 const SIGN_IN_EVERY_MS = 10 * MINUTE;
 
 export interface Simulator {
-  play(actor: Actor): Promise<void>;
+  play(actor: SimulatedParty): Promise<void>;
   stop(): void;
 }
 
@@ -33,7 +33,8 @@ export async function startSimulator(context: Context, origin: string): Promise<
     dispatcher: callerOf(origin, tokenOf(context, dispatcher.email)),
     partnerManager: callerOf(origin, tokenOf(context, 'partners@example.test')),
   };
-  const play = (actor: Actor): Promise<void> => actor.takeTurn({ ...cast, now: clock.now() });
+  const play = (actor: SimulatedParty): Promise<void> =>
+    actor.takeTurn({ ...cast, now: clock.now() });
   const scheduler = new Scheduler(
     context,
     actors.map((actor) => ({ ...actor, run: () => play(actor) })),

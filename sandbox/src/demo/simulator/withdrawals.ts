@@ -3,11 +3,11 @@ import { tallyPendingWithdrawals } from '@delivery-ops/backend/repositories/with
 import { MINUTE } from '@delivery-ops/domain';
 import { CITY_CURRENCY } from '../city/districts';
 import { cityRiders } from '../city/riders';
-import type { Actor } from './actor';
+import type { SimulatedParty } from './party';
 
 const MOST_PENDING = 5;
 
-export const ridersCashingOut: Actor = {
+export const ridersCashingOut: SimulatedParty = {
   name: 'Riders cashing out',
   everyMs: 2 * MINUTE,
   async takeTurn({ chance, db, platform }) {

@@ -16,7 +16,7 @@ import { findCaseAbout } from '../../../repositories/payment-cases';
 import { openCase } from '../../payments/cases';
 import { askAbout, QUESTIONS_AT_ONCE, unlessUnreachable } from '../../payments/questions';
 import { lockPayment, recomputePayment } from '../../payments/recompute';
-import { findAttemptUnder } from '../../payments/refs';
+import { findAttemptForRef } from '../../payments/refs';
 import { differenceIn } from './comparison';
 import { findOurs, type Mismatch, type Mismatches } from './matching';
 
@@ -46,11 +46,11 @@ const kinds: Record<DifferenceKind, { cause: CaseCause; sameAs?: CaseCause; ofMa
 /** A file settles nothing by itself. The provider is asked, and what it says is kept as always. */
 export function askProvider(context: Context, mismatches: Mismatch[]): Promise<Mismatch[]> {
   return mapConcurrently(mismatches, QUESTIONS_AT_ONCE, async (mismatch) => {
-    const { reference, legs, difference, excuse } = mismatch;
-    if (excuse) return mismatch;
+    const { reference, legs, difference, noCaseReason } = mismatch;
+    if (noCaseReason) return mismatch;
     // A reference that we do not know may be the unused ref of an attempt that a restore lost.
     const ref = mismatch.ours?.ref ?? recordId.safeParse(reference.toLowerCase()).data;
-    const attempt = ref && (await findAttemptUnder(context, ref));
+    const attempt = ref && (await findAttemptForRef(context, ref));
     if (!attempt) return mismatch;
     if (!(await unlessUnreachable(context, askAbout(context, attempt)))) {
       // A provider that is down fails for any ref, which ends the check.
@@ -59,12 +59,12 @@ export function askProvider(context: Context, mismatches: Mismatch[]): Promise<M
       return { ...mismatch, difference: { ...difference, summary } };
     }
 
-    const pairing = { reference, legs, ours: (await findOurs(context, [ref])).get(ref) };
+    const pair = { reference, legs, ours: (await findOurs(context, [ref])).get(ref) };
     const summary = `${difference.summary} The provider was asked, and our records now agree.`;
     const corrected = { ...difference, summary, needsCase: false };
     return {
-      ...pairing,
-      difference: differenceIn(pairing, context.settings.currency) ?? corrected,
+      ...pair,
+      difference: differenceIn(pair, context.settings.currency) ?? corrected,
     };
   });
 }
@@ -78,7 +78,7 @@ export async function openCases(
   const left = listed.filter(({ difference }) => difference.needsCase);
   const isSystematic = left.length > MOST_CASES_OF_A_KIND || unlisted.amount !== '0.00';
   const sharedId = isSystematic
-    ? await caseFor(context, together(context, kind, { listed: left, unlisted }))
+    ? await caseFor(context, mergeDifferences(context, kind, { listed: left, unlisted }))
     : undefined;
 
   const differences: StatementDifference[] = [];
@@ -98,7 +98,7 @@ export async function openCases(
 }
 
 /** Many differences as one, under a reference that the same ones always give. */
-function together(
+function mergeDifferences(
   { settings }: Context,
   kind: DifferenceKind,
   { listed, unlisted }: Mismatches,

@@ -40,16 +40,16 @@ export function findLayout(
       choices,
       columns
         .map((column) => {
-          const findings = ourRows.map(({ cells }) => oursIn(cells[column.place])?.ref);
-          return { ...column, findings, score: new Set(findings.filter(Boolean)).size };
+          const values = ourRows.map(({ cells }) => oursIn(cells[column.index])?.ref);
+          return { ...column, values, score: new Set(values.filter(Boolean)).size };
         })
         .filter(({ score }) => score > 0),
-    )?.place ?? 0;
+    )?.index ?? 0;
   const sample = ourRows.flatMap(({ cells }) => {
     const operation = oursIn(cells[reference]);
     return operation ? { cells, ...operation } : [];
   });
-  const others = columns.filter(({ place }) => place !== reference);
+  const others = columns.filter(({ index }) => index !== reference);
 
   const amount = choose(
     'amountColumn',
@@ -61,16 +61,16 @@ export function findLayout(
     'stateColumn',
     choices,
     others.flatMap((column) => asStates(column, sample)),
-  )?.place;
+  )?.index;
 
   return {
     header,
     reference,
-    amount: amount.place,
+    amount: amount.index,
     amountStyle: amount.style,
     signs: new Set(
       sample.flatMap(
-        ({ cells }) => readAmount(cells[amount.place], amount.style)?.startsWith('-') ?? [],
+        ({ cells }) => readAmount(cells[amount.index], amount.style)?.startsWith('-') ?? [],
       ),
     ),
     state,
@@ -79,13 +79,13 @@ export function findLayout(
 }
 
 interface Column {
-  place: number;
+  index: number;
   name: string;
 }
 
 interface Candidate extends Column {
   /** What it says of each sampled row. */
-  findings: unknown[];
+  values: unknown[];
   /** How well it fits the part. For references and amounts, how often it agrees with us. */
   score: number;
 }
@@ -105,11 +105,11 @@ function findHeader(above: Row[], currency: string): Row | undefined {
 function nameColumns(header: Row | undefined, rows: Row[]): Column[] {
   const titles = header?.cells.map((cell) => cell.replace(/\s+/g, ' ').slice(0, 80).trim()) ?? [];
   const length = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
-  return Array.from({ length }, (_, place) => {
-    const title = titles[place];
-    if (!title) return { place, name: `Column ${place + 1}` };
+  return Array.from({ length }, (_, index) => {
+    const title = titles[index];
+    if (!title) return { index, name: `Column ${index + 1}` };
     const isRepeated = titles.indexOf(title) !== titles.lastIndexOf(title);
-    return { place, name: isRepeated ? `${title} (column ${place + 1})` : title };
+    return { index, name: isRepeated ? `${title} (column ${index + 1})` : title };
   });
 }
 
@@ -120,40 +120,36 @@ function asAmounts(
 ): (Candidate & { style: AmountStyle })[] {
   const readAs = (hasThreeDecimals: boolean) => {
     const style = { currency, hasThreeDecimals };
-    const findings = sample.map(({ cells }) =>
-      sizeOf(readAmount(cells[column.place], style) ?? ''),
-    );
+    const values = sample.map(({ cells }) => sizeOf(readAmount(cells[column.index], style) ?? ''));
     return {
       ...column,
       style,
-      findings,
-      score: sample.filter(({ amount }, row) => findings[row] === amount).length,
+      values,
+      score: sample.filter(({ amount }, row) => values[row] === amount).length,
     };
   };
   const [usual, other] = [readAs(false), readAs(true)];
-  if (!usual.findings.some(Boolean)) return [];
+  if (!usual.values.some(Boolean)) return [];
   return [other.score > usual.score ? other : usual];
 }
 
 /** Agreeing with us counts for nothing here: it would favour the column that hides a difference. */
 function asStates(column: Column, sample: Sample): Candidate[] {
-  const findings = sample.map(({ cells }) => readState(cells[column.place]));
-  const states = findings.filter(Boolean).length;
+  const values = sample.map(({ cells }) => readState(cells[column.index]));
+  const states = values.filter(Boolean).length;
   const isMostlyStates = states * 2 > sample.length;
   const isTitled = roles.stateColumn.title.test(column.name);
   if (!isMostlyStates && !isTitled) return [];
-  return [
-    { ...column, findings, score: states + (isMostlyStates && isTitled ? sample.length : 0) },
-  ];
+  return [{ ...column, values, score: states + (isMostlyStates && isTitled ? sample.length : 0) }];
 }
 
 /** A word that we do not know means "delivered" or "failed" if it is the commonest on our operations in that state. */
-function inferOwnWords(place: number, sample: Sample): Layout['ownWords'] {
+function inferOwnWords(index: number, sample: Sample): Layout['ownWords'] {
   const ownWords: Layout['ownWords'] = new Map();
   for (const state of ['delivered', 'failed'] as const) {
     const uses = new Map<string, number>();
     for (const { cells } of sample.filter((row) => row.state === state)) {
-      const word = wordOf(cells[place]);
+      const word = wordOf(cells[index]);
       uses.set(word, (uses.get(word) ?? 0) + 1);
     }
     const [word, count = 0] = [...uses].sort(([, one], [, other]) => other - one)[0] ?? [];
@@ -185,8 +181,7 @@ function choose<One extends Candidate>(
     most > 0 ? score === most : title.test(name),
   );
   const [first] = best;
-  if (first && best.every(({ findings }) => isDeepStrictEqual(findings, first.findings)))
-    return first;
+  if (first && best.every(({ values }) => isDeepStrictEqual(values, first.values))) return first;
 
   const names = (first ? best : candidates).map(({ name }) => name);
   const message = `Which column has the ${holds}?`;

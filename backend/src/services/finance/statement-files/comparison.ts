@@ -14,12 +14,12 @@ import { sizeOf } from './cells';
 import type { Leg } from './operations';
 
 /** An operation as the file has it, as we have it, or both. */
-export interface Pairing {
+export interface OperationPair {
   reference: string;
   legs?: Leg[];
   ours?: OurOperation;
   /** Why the file may rightly lack our operation. */
-  excuse?: string;
+  noCaseReason?: string;
 }
 
 export type Difference = Pick<StatementDifference, 'kind' | 'summary' | 'amount'> & {
@@ -27,7 +27,7 @@ export type Difference = Pick<StatementDifference, 'kind' | 'summary' | 'amount'
 };
 
 export function differenceIn(
-  { reference, legs, ours, excuse }: Pairing,
+  { reference, legs, ours, noCaseReason }: OperationPair,
   currency: string,
 ): Difference | undefined {
   const shown = (amount: Money): string => formatMoney(amount, currency);
@@ -59,9 +59,9 @@ export function differenceIn(
   if (!legs) {
     if (ours.state !== 'delivered') return undefined;
     const missing = "was delivered, but is not in the vendor's file";
-    return excuse
+    return noCaseReason
       ? {
-          ...differs('notInFile', `${missing}. It has no case, because ${excuse}`),
+          ...differs('notInFile', `${missing}. It has no case, because ${noCaseReason}`),
           needsCase: false,
         }
       : differs('notInFile', missing);

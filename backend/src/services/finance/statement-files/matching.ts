@@ -16,12 +16,12 @@ import {
   type OurOperation,
 } from '../../../repositories/statements';
 import { noteUnread } from '../unread-rows';
-import { differenceIn, type Difference, type Pairing } from './comparison';
+import { differenceIn, type Difference, type OperationPair } from './comparison';
 import { noneOfOurs, type FileContents } from './operations';
 
 const LISTED_OF_A_KIND = 1000;
 
-export interface Mismatch extends Pairing {
+export interface Mismatch extends OperationPair {
   difference: Difference;
 }
 
@@ -31,7 +31,7 @@ export interface Mismatches {
   unlisted: Tally;
 }
 
-export interface Matching {
+export interface FileComparison {
   matched: number;
   firstOperationAt: Instant;
   lastOperationAt: Instant;
@@ -62,20 +62,23 @@ export async function findOurs(
 }
 
 /** Compares a file with our records of the business days that it touches, and stores nothing. */
-export async function matchOperations(context: Context, contents: FileContents): Promise<Matching> {
+export async function matchOperations(
+  context: Context,
+  contents: FileContents,
+): Promise<FileComparison> {
   const { currency, timeZone } = context.settings;
   const mismatches = Object.fromEntries(
     differenceKinds.map((kind): [string, Mismatches] => [
       kind,
       { listed: [], unlisted: { count: 0, amount: '0.00' } },
     ]),
-  ) as Matching['mismatches'];
+  ) as FileComparison['mismatches'];
 
-  function compare(pairing: Pairing): void {
-    const difference = differenceIn(pairing, currency);
+  function compare(pair: OperationPair): void {
+    const difference = differenceIn(pair, currency);
     if (!difference) return;
     const { listed, unlisted } = mismatches[difference.kind];
-    if (listed.length < LISTED_OF_A_KIND) return void listed.push({ ...pairing, difference });
+    if (listed.length < LISTED_OF_A_KIND) return void listed.push({ ...pair, difference });
     unlisted.count += 1;
     if (difference.needsCase) unlisted.amount = sumMoney([unlisted.amount, difference.amount]);
   }
@@ -107,25 +110,25 @@ export async function matchOperations(context: Context, contents: FileContents):
 
   const dayOf = (at: Instant) => spanOfDay(businessDayOf(at, timeZone), timeZone);
   const days = { from: dayOf(first).from, until: dayOf(last).until };
-  const excused: Pairing[] = [];
+  const withoutCase: OperationPair[] = [];
   for await (const page of walkAcknowledgedOperations(context.database.db, days)) {
     for (const ours of page) {
       if (ours.state !== 'delivered' || inFile.has(ours.ref)) continue;
       if (ours.entityType === 'withdrawal' && !categories.has(null)) continue;
-      const excuse = excuseFor(ours, { first, last, categories });
-      const pairing = { reference: ours.ref, ours, excuse };
-      if (!excuse) compare(pairing);
-      else if (excused.length < LISTED_OF_A_KIND) excused.push(pairing);
+      const noCaseReason = noCaseReasonFor(ours, { first, last, categories });
+      const pair = { reference: ours.ref, ours, noCaseReason };
+      if (!noCaseReason) compare(pair);
+      else if (withoutCase.length < LISTED_OF_A_KIND) withoutCase.push(pair);
       else mismatches.notInFile.unlisted.count += 1;
     }
   }
   // Last, so that they crowd out none that needs a case.
-  excused.forEach(compare);
+  withoutCase.forEach(compare);
   return { matched: inFile.size, firstOperationAt: first, lastOperationAt: last, mismatches };
 }
 
 /** A file may have been exported at noon, or by a vendor that has only some of the categories. */
-function excuseFor(
+function noCaseReasonFor(
   { category, createdAt }: OurOperation,
   file: { first: Instant; last: Instant; categories: Set<OurOperation['category']> },
 ): string | undefined {

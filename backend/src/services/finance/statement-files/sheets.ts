@@ -42,8 +42,8 @@ function rowOf(number: number, cells: string[]): Row {
 }
 
 async function* csvRows(file: Buffer): Sheet {
-  const chunks = Array.from({ length: Math.ceil(file.length / CHUNK_BYTES) }, (_, place) =>
-    file.subarray(place * CHUNK_BYTES, (place + 1) * CHUNK_BYTES),
+  const chunks = Array.from({ length: Math.ceil(file.length / CHUNK_BYTES) }, (_, index) =>
+    file.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
   );
   const parser: Parser = parse({
     bom: true,

@@ -8,7 +8,7 @@ const HANDS_OFF_MS = 3 * SECOND;
 /** Lets the list finish holding its place before it is moved on purpose. */
 const SETTLE_MS = 150;
 
-interface ListPlace<Item> {
+interface ScrollAnchor<Item> {
   /** New rows lie above the visible ones. */
   waiting: boolean;
   reveal: () => void;
@@ -21,11 +21,11 @@ interface ListPlace<Item> {
  * New rows land above the visible ones, so nothing moves under a thumb. They slide into view only
  * when the list is at its top and has been left alone.
  */
-export function useListPlace<Item extends { id: string }>(
+export function useScrollAnchor<Item extends { id: string }>(
   items: readonly Item[],
   ranked: boolean,
   noteScrolled?: (isScrolled: boolean) => void,
-): ListPlace<Item> {
+): ScrollAnchor<Item> {
   const ref = useRef<FlashListRef<Item>>(null);
   const view = useRef({ offset: 0, index: 0, touchedAt: 0 });
   const [waiting, setWaiting] = useState(false);
@@ -54,12 +54,12 @@ export function useListPlace<Item extends { id: string }>(
     // FlashList loses a row that has left, or that has moved far in a list of the same length.
     const { index } = view.current;
     const wereInView = new Set(before.slice(index, index + ROWS_IN_VIEW).map(({ id }) => id));
-    const place = items.findIndex(({ id }) => wereInView.has(id));
-    if (place < 0) return;
-    view.current.index = place;
-    if (Math.abs(place - index) <= 1) return;
+    const newIndex = items.findIndex(({ id }) => wereInView.has(id));
+    if (newIndex < 0) return;
+    view.current.index = newIndex;
+    if (Math.abs(newIndex - index) <= 1) return;
     const settling = setTimeout(() => {
-      if (list.getFirstVisibleIndex() === index) void list.scrollToIndex({ index: place });
+      if (list.getFirstVisibleIndex() === index) void list.scrollToIndex({ index: newIndex });
     }, SETTLE_MS);
     return () => clearTimeout(settling);
   }, [items, ranked]);

@@ -20,7 +20,7 @@ export interface Scene {
 }
 
 /** Someone in the city, who takes a turn at start-up and then at this interval. */
-export interface Actor {
+export interface SimulatedParty {
   name: string;
   everyMs: number;
   takeTurn(scene: Scene): Promise<void>;
