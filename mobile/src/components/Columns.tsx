@@ -1,13 +1,12 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { textScale } from '../theme/text-scale';
+import { isTextLarge } from '../theme/typography';
 
 /** A word or an amount that half a card would break in two. */
 const TOO_WIDE = /\S{16}/;
-const MOST_SCALE_IN_HALF = 1.3;
 
 function needsRow(child: ReactNode): boolean {
-  if (textScale > MOST_SCALE_IN_HALF) return true;
+  if (isTextLarge) return true;
   return isValidElement<{ value?: string }>(child) && TOO_WIDE.test(child.props.value ?? '');
 }
 

@@ -3,12 +3,14 @@ import { useSyncExternalStore } from 'react';
 
 const watchers = new Set<() => void>();
 let serverLeadMs = 0;
+let latest = { ms: 0, instant: '' };
 let ticker: ReturnType<typeof setInterval> | undefined;
 
 /** The time by the server's clock, because a phone's may be wrong. */
 export function serverNow(): Instant {
-  const wholeSeconds = Math.ceil((Date.now() + serverLeadMs) / SECOND);
-  return new Date(wholeSeconds * SECOND).toISOString();
+  const ms = Math.ceil((Date.now() + serverLeadMs) / SECOND) * SECOND;
+  if (ms !== latest.ms) latest = { ms, instant: new Date(ms).toISOString() };
+  return latest.instant;
 }
 
 export function setServerTime(now: Instant): void {

@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native';
+import { MOST_TEXT_SCALE } from './tokens';
 
 const USUAL_SIZE = 16;
 const root = document.documentElement;
@@ -7,7 +8,11 @@ export const textScale = parseFloat(getComputedStyle(root).fontSize) / USUAL_SIZ
 // Spacing is in rem. As on a phone, the browser's font size is to enlarge the text alone.
 root.style.fontSize = `${USUAL_SIZE}px`;
 
-export function textSize(fontSize: number, lineHeight?: number, mostScale = 2): TextStyle {
+export function textSize(
+  fontSize: number,
+  lineHeight?: number,
+  mostScale = MOST_TEXT_SCALE,
+): TextStyle {
   const scale = Math.min(textScale, mostScale);
   return { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
 }

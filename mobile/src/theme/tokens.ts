@@ -4,6 +4,8 @@ export const fontFamilies = {
   heavy: 'Inter-Bold',
 } as const;
 
+export const MOST_TEXT_SCALE = 2;
+
 const light = {
   /** Each is also a class: `bg-card`, `border-line`, `text-secondary`. */
   colors: {

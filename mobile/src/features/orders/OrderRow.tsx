@@ -44,7 +44,7 @@ export const OrderRow = memo(function OrderRow({ order, choice }: Props): ReactE
           {order.code}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1} className="grow basis-12">
-          {firstNameOf(order.customerName)} · {kind.label}
+          {`${firstNameOf(order.customerName)} · ${kind.label}`}
         </Text>
         <StatusChip {...orderStatusLook(order)} />
       </View>
@@ -86,7 +86,7 @@ function Times({ order }: Props): ReactElement {
   const delay = lateBy ? `Late by ${lateBy}` : stuckFor && `Waiting ${stuckFor}`;
   const waitIsAge = stuckFor && !lateBy && order.waitingSince === order.createdAt;
   return (
-    <View className="shrink flex-row flex-wrap gap-x-2">
+    <>
       {!waitIsAge && (
         <Text variant="small" tone="secondary">
           {age}
@@ -100,6 +100,6 @@ function Times({ order }: Props): ReactElement {
           {delay}
         </Text>
       ) : null}
-    </View>
+    </>
   );
 }

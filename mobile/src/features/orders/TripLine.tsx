@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { isTextLarge } from '../../theme/typography';
 
-/** From where to where, on one line. */
+/** From where to where, on one line unless text is large. */
 export function TripLine({ from, to }: { from: string; to: string }): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
-      <View className="max-w-[45%]">
-        <Text variant="small" numberOfLines={1}>
-          {from}
-        </Text>
-      </View>
-      <Icon name="arrow-forward" size={13} />
-      <Text variant="small" numberOfLines={1} className="flex-1">
-        {to}
+    <View className={isTextLarge ? '' : 'flex-row gap-1'}>
+      <Text variant="small" numberOfLines={1} className={isTextLarge ? '' : 'max-w-[45%]'}>
+        {from}
+      </Text>
+      <Text
+        variant="small"
+        numberOfLines={isTextLarge ? 2 : 1}
+        className={isTextLarge ? '' : 'flex-1'}
+      >
+        {`→ ${to}`}
       </Text>
     </View>
   );
