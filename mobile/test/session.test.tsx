@@ -36,6 +36,17 @@ describe('tokens', () => {
     expect(device.keychain.get('session')).not.toContain('Token');
   });
 
+  test('someone who was disabled while the app was closed is told so', async () => {
+    const colleague = { email: 'left@example.test', role: 'analyst' };
+    const { id } = await standIn.as('superAdmin', 'POST /staff', colleague);
+    device.keychain.set('session', await standIn.storedSession(colleague.email));
+    await standIn.as('superAdmin', `PATCH /staff/${id}`, { active: false });
+    await standIn.control('POST /clock', { advanceSeconds: 16 * 60 });
+    launch();
+
+    expect(await screen.findByText(/No admin access/)).toBeOnTheScreen();
+  });
+
   test('a refresh that meets a server error signs nobody out', async () => {
     device.keychain.set('session', await standIn.storedSession('opsLead'));
     await standIn.control('POST /clock', { advanceSeconds: 16 * 60 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, setUpApp } from './support/app';
+import { press, setScreen, setUpApp } from './support/app';
 
 const { standIn, openAs } = setUpApp();
 
@@ -78,4 +78,14 @@ test('the audit log is searched, and tells two people of one name apart', async 
   fireEvent.changeText(await screen.findByPlaceholderText('Search by code or name'), 'temp2');
   await screen.findByText(/^Bola \(bola2@example.test\) · Today/);
   await waitFor(() => expect(screen.queryByText(/temp1/)).not.toBeOnTheScreen());
+});
+
+test('turning a tablet keeps what was typed', async () => {
+  setScreen(820, 1180);
+  await openAs('superAdmin', 'staff/invite');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Bola Cole');
+  setScreen(1180, 820);
+
+  await screen.findByRole('button', { name: 'Audit log' });
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bola Cole');
 });

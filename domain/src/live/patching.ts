@@ -51,18 +51,18 @@ export function filterOf({ route, query = {} }: CachedRead): Filter {
  */
 export function patchRead<Data>(
   read: CachedRead,
-  held: Data,
+  cached: Data,
   { at, changes, updates }: ChangeMessage,
   timeZone: string,
 ): Patched<Data> {
   const isConcerned = changes.some((change) => outdates(change, routes[read.route], read.id));
   const update = isConcerned ? updates[watchNameOf(read) ?? ''] : undefined;
-  if (!update) return { data: held, isOutdated: isConcerned };
+  if (!update) return { data: cached, isOutdated: isConcerned };
 
   const list = liveListOf(read.route);
-  if (!list) return { data: newerOf(held, (update.reply ?? held) as Data), isOutdated: false };
+  if (!list) return { data: newerOf(cached, (update.reply ?? cached) as Data), isOutdated: false };
 
-  let patched: Patched<CachedList> = { data: held as CachedList, isOutdated: false };
+  let patched: Patched<CachedList> = { data: cached as CachedList, isOutdated: false };
   if (update.reply) {
     const ids = changes.find(({ topic }) => topic === list.topic)?.ids ?? [];
     const { items } = update.reply as Page<ListedRow>;
@@ -75,26 +75,26 @@ export function patchRead<Data>(
 }
 
 /** An action's reply can overtake the message about an earlier change. */
-function newerOf<Row>(held: Row | undefined, heard: Row): Row {
+function newerOf<Row>(cached: Row | undefined, heard: Row): Row {
   const versionOf = (row?: Row): number => (row as Partial<ListedRow> | undefined)?.version ?? 0;
-  return held && versionOf(held) > versionOf(heard) ? held : heard;
+  return cached && versionOf(cached) > versionOf(heard) ? cached : heard;
 }
 
 /** A changed id that has no row is gone. */
 function patchRows(
   list: AnyLiveList,
   read: CachedRead,
-  held: CachedList,
+  cached: CachedList,
   changed: { ids: string[]; items: ListedRow[] },
   moment: FilterContext,
 ): Patched<CachedList> {
   const filter = filterOf(read);
   const compare = rowOrderOf(list, filter);
-  const edge = held.nextCursor ? (held.edge ?? held.items.at(-1)) : undefined;
+  const edge = cached.nextCursor ? (cached.edge ?? cached.items.at(-1)) : undefined;
   const changedIds = new Set(changed.ids);
   const items: ListedRow[] = [];
   const taken: ListedRow[] = [];
-  for (const row of held.items) (changedIds.has(row.id) ? taken : items).push(row);
+  for (const row of cached.items) (changedIds.has(row.id) ? taken : items).push(row);
 
   let isOutdated = false;
   for (const heard of changed.items) {
@@ -112,6 +112,9 @@ function patchRows(
   const limit = read.query?.limit;
   if (edge && items.length < (limit ?? FEW_ROWS)) isOutdated = true;
   if (limit && items.length > limit) isOutdated = true;
-  const isUntouched = taken.length === 0 && items.length === held.items.length;
-  return { data: isUntouched ? held : { ...held, items: items.slice(0, limit), edge }, isOutdated };
+  const isUntouched = taken.length === 0 && items.length === cached.items.length;
+  return {
+    data: isUntouched ? cached : { ...cached, items: items.slice(0, limit), edge },
+    isOutdated,
+  };
 }

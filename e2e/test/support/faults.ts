@@ -42,11 +42,13 @@ export function watchForFaults(page: Page, ownHost: string): string[] {
   return faults;
 }
 
-/** Amounts and tab labels that break across lines. */
+/** Amounts, words of an ordinary length and tab labels that break across lines. */
 export function brokenText(page: Page): Promise<string[]> {
   return page.locator('[dir=auto]:visible').evaluateAll((texts) =>
     texts.flatMap((element) => {
-      const unbreakable = element.closest('[role=tab]') ? /.+/g : /\d[\d,]*\.\d\d/g;
+      const unbreakable = element.closest('[role=tab]')
+        ? /.+/g
+        : /\d[\d,]*\.\d\d|(?<!\S)\p{L}{2,14}(?!\S)/gu;
       const nodes = [...element.childNodes].filter((node) => node instanceof Text);
       return nodes.flatMap((node) =>
         [...node.data.matchAll(unbreakable)]

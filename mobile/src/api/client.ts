@@ -55,7 +55,8 @@ async function renewTokens(): Promise<void> {
       useConnectivity.setState({ serverAnswers: false });
       throw unreachable();
     }
-    if (isSameSignIn()) endSession('expired');
+    const hasLostAccess = failureOf(error).code === 'no_admin_access';
+    if (isSameSignIn()) endSession(hasLostAccess ? 'noAccess' : 'expired');
     throw error;
   }
 }

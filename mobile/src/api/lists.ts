@@ -27,18 +27,19 @@ function joined(above: Rows | undefined, { items, nextCursor }: Rows): Rows {
 
 /** Fetches a list's next page if that was asked for, and otherwise all that its reader needs. */
 export async function fetchRows(query: Query, readPage: PageReader): Promise<Rows> {
-  const held = query.state.data as Rows | undefined;
+  const cached = query.state.data as Rows | undefined;
   const wantsMore = growingLists.delete(query);
-  if (wantsMore && held?.nextCursor && !query.state.isInvalidated) {
-    return joined(held, await readPage({ cursor: held.nextCursor }));
+  if (wantsMore && cached?.nextCursor && !query.state.isInvalidated) {
+    return joined(cached, await readPage({ cursor: cached.nextCursor }));
   }
 
-  const heldIds = new Set(held?.items.map(({ id }) => id));
+  const cachedIds = new Set(cached?.items.map(({ id }) => id));
   function rowsLacking(rows: Rows['items']): number {
-    if (!scrolledLists.has(query)) return Math.min(heldIds.size, ROWS_KEPT_AT_TOP) - rows.length;
-    const arrivals = Math.min(rows.filter(({ id }) => !heldIds.has(id)).length, MOST_ARRIVALS);
-    const hasPassedThem = !heldIds.has(rows.at(-1)?.id) && rows.some(({ id }) => heldIds.has(id));
-    return hasPassedThem ? 0 : heldIds.size + arrivals - rows.length;
+    if (!scrolledLists.has(query)) return Math.min(cachedIds.size, ROWS_KEPT_AT_TOP) - rows.length;
+    const arrivals = Math.min(rows.filter(({ id }) => !cachedIds.has(id)).length, MOST_ARRIVALS);
+    const hasPassedThem =
+      !cachedIds.has(rows.at(-1)?.id) && rows.some(({ id }) => cachedIds.has(id));
+    return hasPassedThem ? 0 : cachedIds.size + arrivals - rows.length;
   }
 
   let list: Rows | undefined;

@@ -55,9 +55,9 @@ export function refreshAfterAction(): void {
     .forEach(refresh);
 }
 
-function patched<Data>(query: Query, held: Data, message: ChangeMessage): Data {
+function patched<Data>(query: Query, cached: Data, message: ChangeMessage): Data {
   const timeZone = useSession.getState().staff?.timeZone ?? 'UTC';
-  const { data, isOutdated } = patchRead(readOf(query), held, message, timeZone);
+  const { data, isOutdated } = patchRead(readOf(query), cached, message, timeZone);
   if (isOutdated) refresh(query);
   return data;
 }
@@ -82,16 +82,16 @@ export async function fetchCurrent<Data>(
 export function applyChanges(message: ChangeMessage): void {
   for (const messages of heardMeanwhile) messages.push(message);
   for (const query of cachedQueries()) {
-    const { data: held, isInvalidated, fetchStatus } = query.state;
-    if (held === undefined) {
+    const { data: cached, isInvalidated, fetchStatus } = query.state;
+    if (cached === undefined) {
       const { route, id } = readOf(query);
       const isOutdated = message.changes.some((change) => outdates(change, routes[route], id));
       if (isOutdated && fetchStatus === 'idle') refresh(query);
     } else if (!isInvalidated || query.isActive()) {
-      const data = patched(query, held, message);
+      const data = patched(query, cached, message);
       // Unlike `setQueryData`, this leaves a read that is outdated or has failed marked as such.
-      if (data !== held) query.setState({ data, dataUpdatedAt: Date.now() });
-      if (hasOutgrownReader(query, held)) refresh(query);
+      if (data !== cached) query.setState({ data, dataUpdatedAt: Date.now() });
+      if (hasOutgrownReader(query, cached)) refresh(query);
     }
   }
 }

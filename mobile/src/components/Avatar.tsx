@@ -23,7 +23,7 @@ export function Avatar({ name, size = 40, tone = 'brand' }: Props): ReactElement
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: wash }}
     >
-      <Text variant={size > 48 ? 'title' : 'smallLabel'} tone={tone} allowFontScaling={false}>
+      <Text variant={size > 48 ? 'title' : 'smallLabel'} tone={tone} maxFontSizeMultiplier={1}>
         {initials.toUpperCase()}
       </Text>
     </View>

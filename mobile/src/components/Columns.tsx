@@ -10,7 +10,7 @@ function needsRow(child: ReactNode): boolean {
   return isValidElement<{ value?: string }>(child) && TOO_WIDE.test(child.props.value ?? '');
 }
 
-const widths = { 2: 'grow basis-2/5', 4: 'grow basis-1/5' };
+const widths = { 2: 'grow basis-2/5', 3: 'grow basis-1/4' };
 
 interface Props {
   count?: keyof typeof widths;

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useIsWide } from '../theme/use-is-wide';
 import { Text } from './Text';
 
 export interface Choice<Value> {
@@ -52,6 +53,8 @@ export function FilterPills<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  // A mouse cannot swipe.
+  const wraps = useIsWide();
   const row = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<number, number>>({});
   const chosenAt = offsets[choices.findIndex((choice) => choice.value === value)] ?? 0;
@@ -68,7 +71,7 @@ export function FilterPills<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName={`gap-x-2 px-4 ${wraps ? 'w-full flex-wrap' : ''}`}
     >
       {choices.map((choice, index) => (
         <Pill

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/tokens';
+import { isTextLarge } from '../theme/typography';
 import { usePalette } from '../theme/use-palette';
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ export function History({ entries }: { entries: readonly HistoryEntry[] }): Reac
         const isLast = index === entries.length - 1;
         return (
           <View key={index} role="listitem" className="flex-row gap-3">
-            <View className="items-center pt-1.5">
+            <View className={`items-center ${isTextLarge ? 'pt-3.5' : 'pt-1.5'}`}>
               <View
                 className="h-2.5 w-2.5 rounded-full"
                 style={{ backgroundColor: tones[tone].ink }}

@@ -3,6 +3,7 @@ import { StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { textSize } from '../theme/text-scale';
 import { fontFamilies } from '../theme/tokens';
+import { isTextLarge } from '../theme/typography';
 import { usePalette } from '../theme/use-palette';
 import type { Choice } from './FilterPills';
 import { Icon, type Glyph } from './Icon';
@@ -34,6 +35,7 @@ export function Picker<Value>({
   const chosen = items.find((item) => item.value === value);
   const isSet = value !== undefined;
   const tone = isSet ? 'brand' : 'secondary';
+  const shownIcon = isTextLarge ? undefined : icon;
   return (
     <Dropdown
       data={items}
@@ -81,8 +83,8 @@ export function Picker<Value>({
       }}
       flatListProps={{ role: 'menu', accessibilityLabel: label }}
       renderLeftIcon={() => (
-        <View className={`h-11 justify-center ${icon ? 'pr-2' : ''}`}>
-          {icon && <Icon name={icon} size={16} tone={tone} />}
+        <View className={`h-11 justify-center ${shownIcon ? 'pr-2' : ''}`}>
+          {shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
         </View>
       )}
       renderRightIcon={(open) => (

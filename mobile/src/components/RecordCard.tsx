@@ -1,12 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { isTextLarge } from '../theme/typography';
 import { Card, Hairline } from './Card';
 import { Icon, IconSquare, type Glyph, type Look, type Mark } from './Icon';
 import { StatusChip } from './StatusChip';
 import { Text, type Ink } from './Text';
 
 interface Props {
-  /** The icon square at the left. */
+  /** The icon square at the left. Large text takes its room, unless it is a checkbox. */
   mark: Mark;
   title: string;
   subtitle: string;
@@ -29,11 +30,13 @@ export function RecordCard({
   children,
 }: Props): ReactElement {
   // A name wraps beside its chip. An amount cannot, so the chip moves beneath it.
-  const titleWidth = title.includes(' ') ? 'grow basis-24' : 'shrink grow';
+  const titleWidth = title.includes(' ') && !isTextLarge ? 'grow basis-24' : 'shrink grow';
   return (
     <Card checked={checked} onPress={onPress} className="gap-2.5 px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <IconSquare icon={mark.icon} tone={mark.tone} />
+        {(!isTextLarge || checked !== undefined) && (
+          <IconSquare icon={mark.icon} tone={mark.tone} />
+        )}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text variant="heading" numberOfLines={2} className={titleWidth}>
@@ -41,7 +44,7 @@ export function RecordCard({
             </Text>
             {status && <StatusChip {...status} />}
           </View>
-          <Text variant="small" tone="secondary" numberOfLines={2}>
+          <Text variant="small" tone="secondary" numberOfLines={isTextLarge ? 4 : 2}>
             {subtitle}
           </Text>
         </View>

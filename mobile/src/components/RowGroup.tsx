@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '../theme/tokens';
+import { isTextLarge } from '../theme/typography';
 import { Card, Hairline } from './Card';
 import { Icon, IconSquare, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -59,7 +60,7 @@ export function Row({
   const layout = 'min-h-[60px] flex-1 flex-row items-center gap-3 px-4 py-2.5';
   const contents = (
     <>
-      <IconSquare icon={icon} tone={destructive ? 'red' : tone} size={36} />
+      {!isTextLarge && <IconSquare icon={icon} tone={destructive ? 'red' : tone} size={36} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         <View className="grow basis-24">
           <Text variant="label" tone={destructive ? 'red' : 'ink'}>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { textSize } from '../theme/text-scale';
+import { isTextLarge } from '../theme/typography';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { useInk } from './Text';
@@ -35,7 +36,7 @@ export function SearchField({ placeholder, value = '', onSearch }: Props): React
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isTextLarge ? 'Search' : placeholder}
         placeholderTextColor={useInk('secondary')}
         value={text}
         onChangeText={setDraft}

@@ -17,7 +17,13 @@ export function TopBar({ title, onBack, right }: Props): ReactElement {
         <View className="min-w-11 flex-1 flex-row">
           {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         </View>
-        <Text variant="heading" role="heading" numberOfLines={1} className="shrink">
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          className="shrink"
+        >
           {title}
         </Text>
         <View className="min-w-11 flex-1 flex-row justify-end">{right}</View>

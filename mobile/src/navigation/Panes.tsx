@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Boundary } from '../components/Boundary';
 import { IconSquare } from '../components/Icon';
 import { Text } from '../components/Text';
+import { TopBar } from '../components/TopBar';
 import { OpenRecordId } from '../features/loading/open-record';
 import { useIsWide } from '../theme/use-is-wide';
 import type { ScreenParams } from '../types/screens';
@@ -81,9 +82,11 @@ function CompanionPane({ companion }: { companion: Companion }): ReactElement {
       </View>
     );
   }
-  const Screen = screens[companion.screen].component as ComponentType;
+  const { title, component } = screens[companion.screen];
+  const Screen = component as ComponentType;
   return (
     <View className="flex-1">
+      <TopBar title={title} />
       <Boundary>
         <Screen />
       </Boundary>

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { TopBar } from '../components/TopBar';
 import { Bell } from '../features/alerts/Bell';
 import { useStaff } from '../store/session';
-import { useIsWide } from '../theme/use-is-wide';
+import { canBecomeWide, useIsWide } from '../theme/use-is-wide';
 import type { ScreenName, ScreenParams } from '../types/screens';
 import { closeBesideList } from './lists';
 import { Panes } from './Panes';
@@ -17,7 +17,8 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 /** One tab's stack. It holds every screen that the role may see, so any tab can open any record. */
 export function TabStack({ root }: { root: ScreenName }): ReactElement {
   const { role } = useStaff();
-  const isNativeStack = !useIsWide() && Platform.OS !== 'web';
+  // A change of layout starts the screens afresh, so a tablet keeps one whichever way it is held.
+  const isNativeStack = !useIsWide() && !canBecomeWide() && Platform.OS !== 'web';
   return (
     <Stack.Navigator
       initialRouteName={root}

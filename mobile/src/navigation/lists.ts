@@ -11,6 +11,7 @@ export const lists: Partial<Record<ScreenName, Companion>> = {
   Dispatch: { screen: 'RidersMap' },
   Riders: { screen: 'RidersMap' },
   Stores: { hint: 'Choose a store' },
+  Finance: { screen: 'Billers' },
   BillPayments: { hint: 'Choose a bill' },
   PaymentCases: { hint: 'Choose a case' },
   Statements: { hint: 'Choose a file' },

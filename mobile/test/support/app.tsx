@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { device } from './device';
 import { Relay } from './relay';
 import { StandIn } from './stand-in';
@@ -15,6 +16,11 @@ const lazyModules = [
   'screens/riders/RidersMap',
   'components/maps/MapSurface',
 ];
+
+export function setScreen(width: number, height: number): void {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
 
 /** Gives a test file its own stand-in, and a clean phone for each test. */
 export function setUpApp() {
@@ -61,6 +67,7 @@ export function setUpApp() {
   beforeAll(async () => {
     await standIn.start();
     process.env.EXPO_PUBLIC_API_URL = await relay.open(standIn.url);
+    setScreen(390, 844);
     lazyModules.forEach(source);
   }, 600_000);
 
@@ -68,6 +75,7 @@ export function setUpApp() {
     await quit();
     device.keychain.clear();
     device.isConnected = true;
+    setScreen(390, 844);
     // The cache saves at most once a second, and a save still due would reach the next test.
     await sleep(1500);
     await AsyncStorage.clear();

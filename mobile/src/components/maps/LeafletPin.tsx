@@ -2,20 +2,20 @@ import { divIcon, marker, type Map } from 'leaflet';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { MARKER_POINTS } from './markers';
-import { SpotFace } from './SpotFace';
-import { isSamePin, type PinProps } from './spots';
+import { PinIcon } from './PinIcon';
+import { isSamePin, type PinProps } from './pins';
 
 /** Leaflet places the marker, and React draws inside it. A press goes on to the map. */
 export const LeafletPin = memo(function LeafletPin({
-  spot,
+  pin,
   map,
   onPress,
 }: PinProps & { map: Map }): ReactElement {
-  const { lat, lng, label } = spot;
+  const { lat, lng, label } = pin;
   const [face] = useState(() => document.createElement('div'));
-  const [pin] = useState(() => {
+  const [leafletMarker] = useState(() => {
     const icon = divIcon({ html: face, className: '', iconSize: [MARKER_POINTS, MARKER_POINTS] });
-    return marker(spot, {
+    return marker(pin, {
       icon,
       keyboard: false,
       interactive: Boolean(onPress),
@@ -23,15 +23,15 @@ export const LeafletPin = memo(function LeafletPin({
   });
 
   useEffect(() => {
-    pin.addTo(map);
-    return () => void pin.remove();
-  }, [pin, map]);
-  useEffect(() => void pin.setLatLng({ lat, lng }), [pin, lat, lng]);
+    leafletMarker.addTo(map);
+    return () => void leafletMarker.remove();
+  }, [leafletMarker, map]);
+  useEffect(() => void leafletMarker.setLatLng({ lat, lng }), [leafletMarker, lat, lng]);
 
   const Holder = onPress ? 'button' : 'figure';
   return createPortal(
     <Holder aria-label={label} title={label} style={{ display: 'block', borderRadius: '50%' }}>
-      <SpotFace spot={spot} />
+      <PinIcon pin={pin} />
     </Holder>,
     face,
   );

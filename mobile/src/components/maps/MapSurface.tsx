@@ -21,8 +21,8 @@ import {
   TILE_POINTS,
   type MarkerMapProps,
 } from './markers';
-import { SpotFace } from './SpotFace';
-import { isSamePin, pictureOf, spotsIn, type PinProps, type Viewport } from './spots';
+import { PinIcon } from './PinIcon';
+import { isSamePin, pictureOf, pinsIn, type PinProps, type Viewport } from './pins';
 
 const NARROWEST_DEGREES = 360 / 2 ** STREET_ZOOM;
 const MARGIN = 1.3;
@@ -54,11 +54,11 @@ function viewportOf(region: Region, width: number): Viewport {
 }
 
 const Pin = memo(function Pin({
-  spot,
+  pin,
   map,
   onPress,
 }: PinProps & { map: RefObject<MapView | null> }): ReactElement {
-  const center = { latitude: spot.lat, longitude: spot.lng };
+  const center = { latitude: pin.lat, longitude: pin.lng };
   async function zoomIn(): Promise<void> {
     const { zoom = 0 } = (await map.current?.getCamera()) ?? {};
     map.current?.animateCamera({ center, zoom: zoom + GROUP_ZOOM_STEP });
@@ -66,14 +66,14 @@ const Pin = memo(function Pin({
   return (
     <Marker
       // Android keeps the first picture of a custom marker, so a new picture needs a new marker.
-      key={`${pictureOf(spot)} ${useColorScheme()}`}
-      aria-label={spot.label}
+      key={`${pictureOf(pin)} ${useColorScheme()}`}
+      aria-label={pin.label}
       coordinate={center}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={false}
-      onPress={() => (spot.group ? void zoomIn() : onPress?.(spot.id))}
+      onPress={() => (pin.group ? void zoomIn() : onPress?.(pin.id))}
     >
-      <SpotFace spot={spot} />
+      <PinIcon pin={pin} />
     </Marker>
   );
 }, isSamePin);
@@ -87,10 +87,7 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
   const [initialRegion] = useState(() => regionAround(markers.length > 0 ? markers : landmarks));
   const [region, setRegion] = useState(initialRegion);
   const [hasTiles, setHasTiles] = useState(false);
-  const spots = useMemo(
-    () => spotsIn(viewportOf(region, width), markers),
-    [region, width, markers],
-  );
+  const pins = useMemo(() => pinsIn(viewportOf(region, width), markers), [region, width, markers]);
 
   const follow = useEffectEvent(() => {
     const [west, bottom, east, north] = viewportOf(region, width).bounds;
@@ -142,8 +139,8 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
             strokeWidth={3}
           />
         )}
-        {spots.map((spot) => (
-          <Pin key={spot.id} spot={spot} map={map} onPress={onPress} />
+        {pins.map((pin) => (
+          <Pin key={pin.id} pin={pin} map={map} onPress={onPress} />
         ))}
       </MapView>
       {!hasTiles && !still && (

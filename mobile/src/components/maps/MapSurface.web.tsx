@@ -12,7 +12,8 @@ import {
 import { View } from 'react-native';
 import { usePalette } from '../../theme/use-palette';
 import './controls.css';
-import { Landmarks, Route, Streets } from './LeafletGround';
+import { Landmarks } from './LeafletLandmarks';
+import { Route, Streets } from './LeafletLayers';
 import { LeafletPin } from './LeafletPin';
 import {
   CLOSEST_ZOOM,
@@ -22,12 +23,12 @@ import {
   STREET_ZOOM,
   type MarkerMapProps,
 } from './markers';
-import { spotsIn, type Spot, type Viewport } from './spots';
+import { pinsIn, type MapPin, type Viewport } from './pins';
 
 function frame(map: Map, places: readonly Coordinates[], coveredShare = 0): void {
   if (places.length === 0) return void map.fitWorld();
   map.fitBounds(latLngBounds([...places]), {
-    paddingTopLeft: [72, 32],
+    paddingTopLeft: [32, 32],
     paddingBottomRight: [72, 32 + map.getSize().y * coveredShare],
     maxZoom: STREET_ZOOM,
   });
@@ -47,15 +48,15 @@ function viewportOf(map: Map): Viewport {
 }
 
 /** The targets of neighbours overlap, so a tap goes to the nearest one, not to the topmost. */
-function spotPressed(map: Map, click: MouseEvent, spots: readonly Spot[]): Spot | undefined {
+function pinPressed(map: Map, click: MouseEvent, pins: readonly MapPin[]): MapPin | undefined {
   const { x, y, width, height } = (click.target as Element).getBoundingClientRect();
   // A press by key has no place but its button's.
   const middle = new MouseEvent('click', { clientX: x + width / 2, clientY: y + height / 2 });
   const point = map.mouseEventToContainerPoint(click.detail === 0 ? middle : click);
-  return spots
-    .map((spot) => ({ spot, away: map.latLngToContainerPoint(spot).distanceTo(point) }))
+  return pins
+    .map((pin) => ({ pin, away: map.latLngToContainerPoint(pin).distanceTo(point) }))
     .filter(({ away }) => away <= MARKER_POINTS * Math.SQRT1_2)
-    .sort((a, b) => a.away - b.away)[0]?.spot;
+    .sort((a, b) => a.away - b.away)[0]?.pin;
 }
 
 export function MapSurface(props: MarkerMapProps): ReactElement {
@@ -65,11 +66,11 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
   const [opening] = useState(markers.length > 0 ? markers : landmarks);
   const [view, setView] = useState<{ map: Map; viewport: Viewport }>();
   const map = view?.map;
-  const spots = useMemo(() => (view ? spotsIn(view.viewport, markers) : []), [view, markers]);
+  const pins = useMemo(() => (view ? pinsIn(view.viewport, markers) : []), [view, markers]);
 
   const mount = useCallback(
-    (ground: HTMLDivElement) => {
-      const made = new Map(ground, {
+    (container: HTMLDivElement) => {
+      const made = new Map(container, {
         preferCanvas: true,
         attributionControl: false,
         zoomControl: false,
@@ -84,8 +85,8 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
       made.on('moveend', () => setView({ map: made, viewport: viewportOf(made) }));
       frame(made, opening ?? []);
       // A notice above the map changes its size, and Leaflet watches only the window's.
-      const sizes = new ResizeObserver(() => ground.clientHeight > 0 && made.invalidateSize());
-      sizes.observe(ground);
+      const sizes = new ResizeObserver(() => container.clientHeight > 0 && made.invalidateSize());
+      sizes.observe(container);
       return () => {
         sizes.disconnect();
         made.remove();
@@ -95,10 +96,10 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
   );
 
   const press = useEffectEvent((pressed: Map, event: LeafletMouseEvent) => {
-    const spot = onPress && spotPressed(pressed, event.originalEvent, spots);
-    if (!spot) onPressMap?.(event.latlng.wrap());
-    else if (spot.group) pressed.setView(spot, pressed.getZoom() + GROUP_ZOOM_STEP);
-    else onPress(spot.id);
+    const pin = onPress && pinPressed(pressed, event.originalEvent, pins);
+    if (!pin) onPressMap?.(event.latlng.wrap());
+    else if (pin.group) pressed.setView(pin, pressed.getZoom() + GROUP_ZOOM_STEP);
+    else onPress(pin.id);
   });
   useEffect(() => void map?.on('click', (event) => press(map, event)), [map]);
 
@@ -123,10 +124,9 @@ export function MapSurface(props: MarkerMapProps): ReactElement {
         }}
       />
       {map && <Streets map={map} />}
-      {map && landmarks && <Landmarks map={map} places={landmarks} />}
+      {map && landmarks && <Landmarks map={map} places={landmarks} pins={pins} />}
       {map && route.length > 1 && <Route map={map} places={route} />}
-      {map &&
-        spots.map((spot) => <LeafletPin key={spot.id} spot={spot} map={map} onPress={onPress} />)}
+      {map && pins.map((pin) => <LeafletPin key={pin.id} pin={pin} map={map} onPress={onPress} />)}
     </View>
   );
 }

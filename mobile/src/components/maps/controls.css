@@ -42,7 +42,6 @@
   overflow: hidden;
   color: var(--secondary);
   font: 11px/14px Inter-SemiBold;
-  text-align: center;
   text-overflow: ellipsis;
   white-space: nowrap;
 }

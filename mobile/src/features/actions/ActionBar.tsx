@@ -5,6 +5,8 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PinnedBar } from '../../components/Page';
 import { useOnline } from '../../store/connectivity';
+import { isTextLarge } from '../../theme/typography';
+import { useIsWide } from '../../theme/use-is-wide';
 import type { Action } from './action';
 
 type TriggerProps = Action & Omit<ButtonProps, 'disabled'>;
@@ -24,6 +26,7 @@ export function ActionTrigger({
 /** A record's actions, most likely first. The first that can be taken is the main button. */
 export function ActionBar({ actions }: { actions: readonly Action[] }): ReactElement | null {
   const [showsRare, setShowsRare] = useState(false);
+  const isWide = useIsWide();
   const offered = actions.filter(({ verdict = allow }) => isOffered(verdict));
   const usual = offered.filter(({ isRare }) => !isRare);
   const main =
@@ -33,13 +36,15 @@ export function ActionBar({ actions }: { actions: readonly Action[] }): ReactEle
   if (!main) return null;
 
   const others = offered.filter((action) => action !== main);
+  // In large text each button takes a line, and together they would hide the record.
+  const hidden = others.filter(({ isRare = false }) => isRare || isTextLarge);
   // More would take as much room as the one action behind it.
-  const rare = others.length > 1 ? others.filter(({ isRare }) => isRare) : [];
+  const rare = others.length > 1 ? hidden : [];
   const beside = others.filter((action) => !rare.includes(action));
   const reasons = (showsRare ? offered : [...beside, main]).flatMap(({ verdict = allow }) =>
     verdict.allowed ? [] : verdict.message,
   );
-  const stacked = beside.length + Math.min(rare.length, 1) > 1;
+  const stacked = !isWide && beside.length + Math.min(rare.length, 1) > 1;
   return (
     <PinnedBar>
       {[...new Set(reasons)].map((reason) => (

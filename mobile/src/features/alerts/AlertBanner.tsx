@@ -26,7 +26,7 @@ export function AlertBanner({ above }: { above: number }): ReactElement | null {
     <View
       role="status"
       aria-label="New alert"
-      className="absolute left-2 right-2 mb-2"
+      className="absolute right-0 w-full max-w-column p-2"
       style={{ bottom: above }}
     >
       <Card floating className="flex-row items-center">

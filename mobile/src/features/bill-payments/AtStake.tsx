@@ -6,11 +6,11 @@ import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
 import { counted } from '../numbers/counted';
 import { useMoneyFormat } from '../numbers/use-money-format';
-import { agePolling } from './filters';
+import { billPolling } from './filters';
 
 export function AtStake(): ReactElement | null {
   const money = useMoneyFormat();
-  const { data } = useRead('getBillAttention', {}, agePolling);
+  const { data } = useRead('getBillAttention', {}, billPolling);
   const navigator = useNavigator();
   if (!data) return null;
   return (

@@ -12,7 +12,7 @@ import {
 import type { ScreenParams } from '../../types/screens';
 
 /** Time alone makes a bill long pending, and moves an attempt out of the last hour. */
-export const agePolling = { refetchInterval: 30 * SECOND };
+export const billPolling = { refetchInterval: 30 * SECOND };
 
 const statusChoice = (value: BillStatus) => ({ value, label: billStatusLabels[value] });
 

@@ -4,7 +4,7 @@ import { useRead } from '../../api/reads';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { askToConfirm } from '../actions/action';
 import { ActionTrigger } from '../actions/ActionBar';
-import { agePolling } from '../bill-payments/filters';
+import { billPolling } from '../bill-payments/filters';
 import { billerHealthLook } from './looks';
 
 const pausing = {
@@ -62,7 +62,7 @@ interface Props {
 
 /** Whether the platform sells each of a biller's categories, with Pause or Resume. */
 export function BillerSales({ billerName, category }: Props): ReactElement {
-  const billers = useRead('listBillerHealth', {}, agePolling).data?.items ?? [];
+  const billers = useRead('listBillerHealth', {}, billPolling).data?.items ?? [];
   const shown = billers.filter(
     (one) => one.billerName === billerName && one.category === (category ?? one.category),
   );

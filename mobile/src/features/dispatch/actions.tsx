@@ -1,12 +1,8 @@
-import {
-  limits,
-  type BulkResult,
-  type DispatchPlan,
-  type PlannedOrder,
-} from '@delivery-ops/domain';
+import { type DispatchPlan, type PlannedOrder } from '@delivery-ops/domain';
 import { Notice } from '../../components/Notice';
 import { askToConfirm, type Confirmation } from '../actions/action';
 import { counted } from '../numbers/counted';
+import { batchSender } from '../selection/batch-sender';
 import { bulkOutcome, type BulkOutcome } from '../selection/bulk-outcome';
 
 /** Gives the toast, if there is to be one. */
@@ -19,14 +15,9 @@ function sendAll(
 ): Confirmation['send'] {
   const orders = rows.map((row) => ({ ...row, id: row.orderId }));
   const done = action === 'accept' ? 'Accepted' : 'Assigned';
+  const send = batchSender(orders.map(({ id, version, riderId }) => ({ id, version, riderId })));
   return async (write) => {
-    const results: BulkResult[] = [];
-    for (let sent = 0; sent < orders.length; sent += limits.recordsPerBulkCall) {
-      const items = orders
-        .slice(sent, sent + limits.recordsPerBulkCall)
-        .map(({ id, version, riderId }) => ({ id, version, riderId }));
-      results.push(...(await write('actOnOrders', { body: { action, items } })).results);
-    }
+    const results = await send((items) => write('actOnOrders', { body: { action, items } }));
     return finish(
       bulkOutcome(orders, results, { done, noun: 'order', nameOf: ({ code }) => code }),
     );

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
+import { isTextLarge } from '../../theme/typography';
 
 const shortcuts = [
   { screen: 'BillPayments', label: 'Bills', icon: 'flash-outline', tone: 'amber' },
@@ -24,7 +25,7 @@ export function Shortcuts(): ReactElement {
           key={screen}
           role="button"
           onPress={() => navigator.navigate(screen)}
-          className="min-w-[25%] items-center gap-1.5 rounded-md px-1 py-2.5 active:bg-muted"
+          className={`items-center gap-1.5 rounded-md px-1 py-2.5 active:bg-muted ${isTextLarge ? 'min-w-[50%]' : 'min-w-[25%]'}`}
         >
           <IconSquare icon={icon} tone={tone} />
           <Text variant="micro">{label}</Text>

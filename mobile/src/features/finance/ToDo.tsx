@@ -4,7 +4,7 @@ import { useRead } from '../../api/reads';
 import type { Mark } from '../../components/Icon';
 import { Row, RowGroup } from '../../components/RowGroup';
 import { useNavigator } from '../../services/navigation';
-import { agePolling } from '../bill-payments/filters';
+import { billPolling } from '../bill-payments/filters';
 import { LoadPlaceholder, StaleDataNotice } from '../loading/Loaded';
 import { counted } from '../numbers/counted';
 import { useMoneyFormat } from '../numbers/use-money-format';
@@ -21,9 +21,9 @@ interface Task extends Mark {
 export function ToDo({ isCalm }: { isCalm: boolean }): ReactElement {
   const { navigate } = useNavigator();
   const money = useMoneyFormat();
-  const bills = useRead('getBillAttention', {}, agePolling);
+  const bills = useRead('getBillAttention', {}, billPolling);
   const withdrawals = useRead('getPendingWithdrawalTotal', {});
-  const refunds = useRead('getRefundsDueTotal', {}, agePolling);
+  const refunds = useRead('getRefundsDueTotal', {}, billPolling);
 
   const tasks: Task[] = [
     {

@@ -25,8 +25,8 @@ export function UnreadNotice({
         />
       </Notice>
       {isOpen &&
-        unreadRows.map(({ problem, text }, place) => (
-          <View key={place}>
+        unreadRows.map(({ problem, text }, index) => (
+          <View key={index}>
             <Text variant="smallLabel">{problem}</Text>
             <Text variant="small" tone="secondary" selectable>
               {text}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../store/connectivity';
+import { isTextLarge } from '../../theme/typography';
 
 interface Props {
   name: string;
@@ -37,7 +38,7 @@ export function CandidateRow({
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-lg border border-line px-4 py-3 active:bg-muted ${enabled ? 'bg-card' : 'border-dashed'}`}
     >
-      <Avatar name={name} tone={enabled ? 'brand' : 'grey'} />
+      {!isTextLarge && <Avatar name={name} tone={enabled ? 'brand' : 'grey'} />}
       <View className="flex-1 gap-0.5">
         <Text variant="label" tone={enabled ? 'ink' : 'secondary'} numberOfLines={2}>
           {name}

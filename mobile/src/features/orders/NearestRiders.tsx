@@ -21,7 +21,7 @@ import { useClock } from '../../store/clock';
 import { RecordList } from '../loading/RecordList';
 import { counted } from '../numbers/counted';
 import { obstacleLabel } from '../riders/looks';
-import { presencePolling } from '../riders/presence';
+import { riderPolling } from '../riders/presence';
 import { formatDuration } from '../time/format';
 import { CandidateRow } from './CandidateRow';
 import { PickerHeading } from './PickerHeading';
@@ -38,7 +38,7 @@ interface Props {
 /** The riders who are online, nearest first. */
 export function NearestRiders({ order, from, onChoose, children }: Props): ReactElement {
   const riders = useList('listRiders', { query: { online: true } });
-  const busy = useRead('listBusyRiders', {}, presencePolling).data?.items;
+  const busy = useRead('listBusyRiders', {}, riderPolling).data?.items;
   const { lat, lng } = from;
   const candidates = useMemo(
     () =>

@@ -13,6 +13,7 @@ import { Icon, type Glyph } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../theme/tokens';
+import { isTextLarge } from '../../theme/typography';
 import { useMomentFormat } from '../time/hooks';
 import { paymentLooks } from './looks';
 import { OrderMap } from './OrderMap';
@@ -70,11 +71,11 @@ export function ItemsCard({ order }: Props): ReactElement {
   return (
     <Card caption={isService(order.vertical) ? 'Service details' : 'Items'}>
       {order.items.map(({ name, qty, price }, index) => (
-        <View key={index} className="flex-row gap-2">
+        <View key={index} className="flex-row flex-wrap justify-end gap-x-2">
           <Text variant="label" tone="brand" className="min-w-6">
             {qty}×
           </Text>
-          <Text className="flex-1">{name}</Text>
+          <Text className={`shrink grow ${isTextLarge ? 'basis-48' : 'basis-24'}`}>{name}</Text>
           <Text tabular tone="secondary">
             {formatMoney(multiplyMoney(price, qty), order.currency)}
           </Text>

@@ -11,7 +11,7 @@ import { useRead } from '../../api/reads';
 import { Notice } from '../../components/Notice';
 import { StepDots } from '../../components/StepDots';
 import { useCan } from '../../store/session';
-import { presencePolling } from '../riders/presence';
+import { riderPolling } from '../riders/presence';
 import { useLateBy, useStuckFor } from './delays';
 import { SuspendedStoreWarning } from './warnings';
 
@@ -65,7 +65,7 @@ function Holdups({ order }: Props): ReactElement {
 }
 
 function AbsentRider({ id, remedy }: { id: string; remedy: string }): ReactElement | null {
-  const { data: rider } = useRead('getRider', { params: { id } }, presencePolling);
+  const { data: rider } = useRead('getRider', { params: { id } }, riderPolling);
   if (!rider || rider.online) return null;
   return (
     <Notice icon="moon-outline" message={`${rider.name} is offline. Call them, or ${remedy}.`} />

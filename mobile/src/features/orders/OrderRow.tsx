@@ -13,6 +13,7 @@ import { Remark } from '../../components/RecordCard';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../services/navigation';
+import { isTextLarge } from '../../theme/typography';
 import type { RowChoice } from '../selection/use-selection';
 import { useAge, useMomentFormat } from '../time/hooks';
 import { useLateBy, useStuckFor } from './delays';
@@ -43,7 +44,12 @@ export const OrderRow = memo(function OrderRow({ order, choice }: Props): ReactE
         <Text variant="heading" numberOfLines={1} className="shrink">
           {order.code}
         </Text>
-        <Text variant="small" tone="secondary" numberOfLines={1} className="grow basis-12">
+        <Text
+          variant="small"
+          tone="secondary"
+          numberOfLines={1}
+          className={isTextLarge ? 'w-full' : 'grow basis-12'}
+        >
           {`${firstNameOf(order.customerName)} · ${kind.label}`}
         </Text>
         <StatusChip {...orderStatusLook(order)} />
@@ -71,7 +77,7 @@ function Assignee({ order }: Props): ReactElement {
       variant="smallLabel"
       tone={riderName ? 'brand' : 'secondary'}
       numberOfLines={1}
-      className={reserved ? 'shrink grow' : 'grow basis-20'}
+      className={reserved || isTextLarge ? 'shrink grow' : 'grow basis-20'}
     >
       {riderName ?? (reserved || `No ${assigneeNoun(order.vertical)}`)}
     </Text>

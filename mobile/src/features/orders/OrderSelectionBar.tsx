@@ -4,6 +4,7 @@ import { call } from '../../api/client';
 import { useStaff } from '../../store/session';
 import type { Confirmation } from '../actions/action';
 import { counted } from '../numbers/counted';
+import { batchSender } from '../selection/batch-sender';
 import { bulkOutcome } from '../selection/bulk-outcome';
 import { everyRow } from '../selection/every-row';
 import { SelectionBar, type BulkAction } from '../selection/SelectionBar';
@@ -21,15 +22,21 @@ interface Props {
 export function OrderSelectionBar({ selection, query }: Props): ReactElement {
   const { role } = useStaff();
 
-  const sender =
-    (action: 'accept' | 'cancel', done: string, orders: readonly Order[]): Confirmation['send'] =>
-    async (write, reason) => {
-      const items = orders.map(({ id, version }) => ({ id, version }));
-      const { results } = await write('actOnOrders', { body: { action, reason, items } });
+  function sender(
+    action: 'accept' | 'cancel',
+    done: string,
+    orders: readonly Order[],
+  ): Confirmation['send'] {
+    const send = batchSender(orders.map(({ id, version }) => ({ id, version })));
+    return async (write, reason) => {
+      const results = await send((items) =>
+        write('actOnOrders', { body: { action, reason, items } }),
+      );
       return selection.finish(
         bulkOutcome(orders, results, { done, noun: 'order', nameOf: ({ code }) => code }),
       );
     };
+  }
 
   const accept: BulkAction<Order> = {
     label: 'Accept',

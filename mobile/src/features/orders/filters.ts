@@ -13,7 +13,7 @@ import {
 import type { ScreenParams } from '../../types/screens';
 
 /** An order becomes stuck or late by time alone, with no change to announce. */
-export const delayPolling = { refetchInterval: 15 * SECOND };
+export const orderPolling = { refetchInterval: 15 * SECOND };
 
 export type OrderQuery = RouteInput<'listOrders'>['query'];
 

@@ -1,4 +1,4 @@
 import { SECOND } from '@delivery-ops/domain';
 
 /** A silent rider goes offline by time alone, which no live message reports. */
-export const presencePolling = { refetchInterval: 30 * SECOND };
+export const riderPolling = { refetchInterval: 30 * SECOND };

@@ -54,13 +54,13 @@ export function SelectionBar<Item>({
         <Button compact kind="soft" label="Select all" busy={busy} onPress={chooseAll} />
       </View>
       <View className="flex-row-reverse gap-2">
-        {actions.map((action, place) => (
+        {actions.map((action, index) => (
           <BulkTrigger
             key={action.label}
             {...action}
             chosen={chosen}
             noun={noun}
-            isMain={place === 0}
+            isMain={index === 0}
           />
         ))}
       </View>

@@ -4,7 +4,6 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, type Path } from 'react-hook-form';
 import { failureOf } from '../../api/failure';
-import { createWriter } from '../../api/writes';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Page, PinnedBar } from '../../components/Page';
@@ -29,15 +28,13 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
   const navigator = useNavigator();
   // A live update must not replace what is being typed.
   const [opened] = useState(store);
-  // Outlives the dialog, so that creating again after a lost reply makes no second store.
-  const [write] = useState(createWriter);
   const [savedId, setSavedId] = useState<string>();
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(storeForm),
     defaultValues: draftOf(opened),
   });
 
-  // After the redraw, when the guard has stood down.
+  // After the redraw, when `LeaveGuard` no longer holds the screen.
   useEffect(() => {
     if (savedId) navigator.dispatch(StackActions.popTo('StoreDetail', { id: savedId }));
   }, [savedId, navigator]);
@@ -70,7 +67,7 @@ export function StoreForm({ store }: { store?: Store }): ReactElement {
         </>
       ),
       label: opened ? 'Save' : 'Create',
-      send: async () => {
+      send: async (write) => {
         const saved = await (
           opened
             ? write('editStore', {

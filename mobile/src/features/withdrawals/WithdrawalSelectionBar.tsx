@@ -1,7 +1,6 @@
 import {
   concernsAbout,
   judgeWithdrawalApproval,
-  limits,
   sumMoney,
   type RouteInput,
   type Withdrawal,
@@ -14,6 +13,7 @@ import { useStaff } from '../../store/session';
 import type { Confirmation } from '../actions/action';
 import { counted } from '../numbers/counted';
 import { useMoneyFormat } from '../numbers/use-money-format';
+import { batchSender } from '../selection/batch-sender';
 import { bulkOutcome } from '../selection/bulk-outcome';
 import { everyRow } from '../selection/every-row';
 import { SelectionBar } from '../selection/SelectionBar';
@@ -40,8 +40,8 @@ export function WithdrawalSelectionBar({ selection, query }: Props): ReactElemen
       return { items: items.filter((one) => !needsALook(one)), nextCursor };
     });
 
-  function confirm(allowed: readonly Withdrawal[]): Confirmation {
-    const chosen = allowed.slice(0, limits.recordsPerBulkCall);
+  function confirm(chosen: readonly Withdrawal[]): Confirmation {
+    const send = batchSender(chosen.map(({ id }) => ({ id })));
     const marked = chosen.filter(needsALook).length;
     return {
       title: `Approve ${counted(chosen.length, noun)}?`,
@@ -51,10 +51,9 @@ export function WithdrawalSelectionBar({ selection, query }: Props): ReactElemen
       ),
       label: 'Approve',
       send: async (write) => {
-        const items = chosen.map(({ id }) => ({ id }));
-        const { results } = await write('approveWithdrawals', {
-          body: { action: 'approve', items },
-        });
+        const results = await send((items) =>
+          write('approveWithdrawals', { body: { action: 'approve', items } }),
+        );
         return selection.finish(bulkOutcome(chosen, results, { done: 'Approved', noun, nameOf }));
       },
     };

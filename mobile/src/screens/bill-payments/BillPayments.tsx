@@ -9,7 +9,7 @@ import { useToastedSend } from '../../features/actions/use-send';
 import { AtStake } from '../../features/bill-payments/AtStake';
 import { BillFilters } from '../../features/bill-payments/BillFilters';
 import { BillRow } from '../../features/bill-payments/BillRow';
-import { agePolling, billQuery, knownBillFilters } from '../../features/bill-payments/filters';
+import { billPolling, billQuery, knownBillFilters } from '../../features/bill-payments/filters';
 import { BillerSales } from '../../features/billers/BillerSales';
 import { BillSelectionBar } from '../../features/bulk-runs/BillSelectionBar';
 import { saveExport } from '../../features/finance/exports';
@@ -22,7 +22,7 @@ export function BillPayments({ route, navigation }: ScreenProps<'BillPayments'>)
   const today = useToday();
   const filters = knownBillFilters(route.params ?? {});
   const query = billQuery(filters);
-  const bills = useList('listBillPayments', { query }, query.attention ? agePolling : {});
+  const bills = useList('listBillPayments', { query }, query.attention ? billPolling : {});
   const selection = useSelection<BillPayment>(bills, ({ status }) => status === 'failed');
   const exporting = useToastedSend();
 

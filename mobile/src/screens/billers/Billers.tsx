@@ -2,12 +2,12 @@ import { billerIdOf } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/reads';
 import { Text } from '../../components/Text';
-import { agePolling } from '../../features/bill-payments/filters';
+import { billPolling } from '../../features/bill-payments/filters';
 import { BillerRow } from '../../features/billers/BillerRow';
 import { RecordList } from '../../features/loading/RecordList';
 
 export function Billers(): ReactElement {
-  const read = useRead('listBillerHealth', {}, agePolling);
+  const read = useRead('listBillerHealth', {}, billPolling);
   const billers = read.data?.items.map((biller) => ({ ...biller, id: billerIdOf(biller) }));
   return (
     <RecordList

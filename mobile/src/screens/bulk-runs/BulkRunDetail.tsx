@@ -3,24 +3,14 @@ import { useRead } from '../../api/reads';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { askToConfirm } from '../../features/actions/action';
 import { ActionTrigger } from '../../features/actions/ActionBar';
+import { askToStop } from '../../features/bulk-runs/actions';
 import { RunTally } from '../../features/bulk-runs/RunTally';
 import { describeRun } from '../../features/bulk-runs/wording';
 import { LoadPlaceholder, StaleDataNotice } from '../../features/loading/Loaded';
 import { useMoneyFormat } from '../../features/numbers/use-money-format';
 import { BulkResults } from '../../features/selection/BulkResults';
 import type { ScreenProps } from '../../types/screens';
-
-function askToStop(id: string): void {
-  askToConfirm({
-    title: 'Stop this run?',
-    message: 'What is done stays done. The bills that it has not reached stay failed.',
-    label: 'Stop run',
-    destructive: true,
-    send: async (write) => void (await write('stopBulkRun', { params: { id }, body: {} })),
-  });
-}
 
 export function BulkRunDetail({ route, navigation }: ScreenProps<'BulkRunDetail'>): ReactElement {
   const money = useMoneyFormat();

@@ -4,7 +4,7 @@ import { useRead } from '../../api/reads';
 import { refreshReads } from '../../api/refresh';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { agePolling } from '../../features/bill-payments/filters';
+import { billPolling } from '../../features/bill-payments/filters';
 import { BillerRow } from '../../features/billers/BillerRow';
 import { isTroubled } from '../../features/billers/looks';
 import { RecentRuns } from '../../features/bulk-runs/RecentRuns';
@@ -18,8 +18,8 @@ const BILLERS_SHOWN = 2;
 
 /** The most urgent first. Each part loads apart, so that one failure hides none of the others. */
 export function Finance(): ReactElement {
-  const provider = useRead('getProviderHealth', {}, agePolling);
-  const billers = useRead('listBillerHealth', {}, agePolling);
+  const provider = useRead('getProviderHealth', {}, billPolling);
+  const billers = useRead('listBillerHealth', {}, billPolling);
   const { outage, float } = provider.data ?? {};
   const isLow = float !== undefined && isFloatLow(float);
   // In the provider's own outage every biller hangs, and none is to blame.

@@ -33,10 +33,9 @@ function FileHeading({ file }: { file: StatementFileDetail }): ReactElement {
 
 export function StatementFile({ route }: ScreenProps<'StatementFile'>): ReactElement {
   const read = useRead('getStatementFile', { params: { id: route.params.id } });
-  const rows = read.data?.differences.map((difference, place) => ({
-    id: String(place),
-    difference,
-  }));
+  const rows = read.data?.differences
+    .map((difference, index) => ({ id: String(index), difference }))
+    .sort((a, b) => Number(!a.difference.caseId) - Number(!b.difference.caseId));
   return (
     <RecordList
       ranked

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useList } from '../../api/reads';
 import { ActionTrigger } from '../../features/actions/ActionBar';
 import { RecordList } from '../../features/loading/RecordList';
-import { delayPolling, knownFilters, orderQuery } from '../../features/orders/filters';
+import { orderPolling, knownFilters, orderQuery } from '../../features/orders/filters';
 import { OrderFilters } from '../../features/orders/OrderFilters';
 import { OrderRow } from '../../features/orders/OrderRow';
 import { OrderSelectionBar } from '../../features/orders/OrderSelectionBar';
@@ -17,7 +17,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactEleme
   const filters = knownFilters(route.params ?? {}, useToday());
   const query = orderQuery(filters);
   const movesWithTime = query.stuck ?? query.late ?? query.upcoming;
-  const orders = useList('listOrders', { query }, movesWithTime ? delayPolling : {});
+  const orders = useList('listOrders', { query }, movesWithTime ? orderPolling : {});
   const selection = useSelection<Order>(orders, ({ status }) => isOpenOrder(status));
   const mayAct = useCan('orders.manage');
 

@@ -11,7 +11,7 @@ import { ActionBar } from '../../features/actions/ActionBar';
 import { LoadedPage } from '../../features/loading/Loaded';
 import { riderActions } from '../../features/riders/actions';
 import { formatRating, riderLook } from '../../features/riders/looks';
-import { presencePolling } from '../../features/riders/presence';
+import { riderPolling } from '../../features/riders/presence';
 import { ActiveOrders, VehicleAndLastSeen } from '../../features/riders/RiderFacts';
 import { useStaff } from '../../store/session';
 import type { ScreenProps } from '../../types/screens';
@@ -45,7 +45,7 @@ function RiderSummary({ rider }: { rider: Rider & { balance?: Money } }): ReactE
 }
 
 export function RiderDetail({ route, navigation }: ScreenProps<'RiderDetail'>): ReactElement {
-  const read = useRead('getRider', { params: { id: route.params.id } }, presencePolling);
+  const read = useRead('getRider', { params: { id: route.params.id } }, riderPolling);
   return (
     <LoadedPage
       read={read}

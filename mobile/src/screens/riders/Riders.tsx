@@ -6,8 +6,9 @@ import { FilterBar } from '../../components/FilterBar';
 import { FilterPills } from '../../components/FilterPills';
 import { SearchField } from '../../components/SearchField';
 import { RecordList } from '../../features/loading/RecordList';
-import { presencePolling } from '../../features/riders/presence';
+import { riderPolling } from '../../features/riders/presence';
 import { RiderRow } from '../../features/riders/RiderRow';
+import { useIsWide } from '../../theme/use-is-wide';
 import type { ScreenProps } from '../../types/screens';
 
 const views = [
@@ -20,28 +21,32 @@ const views = [
 export function Riders({ route, navigation }: ScreenProps<'Riders'>): ReactElement {
   const { q, status } = route.params ?? {};
   const view = views.find(({ value }) => value === status);
-  const riders = useList('listRiders', { query: { ...view?.query, q } }, presencePolling);
+  const riders = useList('listRiders', { query: { ...view?.query, q } }, riderPolling);
+  const isBesideMap = useIsWide();
   const isFiltered = Boolean(q ?? view?.value);
 
   return (
     <>
       <FilterBar>
-        <View className="flex-row items-center pr-4">
-          <View className="-mr-2 flex-1">
+        <View className="flex-row items-center">
+          <View className="flex-1">
             <SearchField
               placeholder="Search by name or phone"
               value={q}
               onSearch={(text) => navigation.setParams({ q: text })}
             />
           </View>
-          <Button
-            compact
-            kind="soft"
-            icon="map-outline"
-            label="Map"
-            spokenLabel="Live map"
-            onPress={() => navigation.navigate('RidersMap')}
-          />
+          {!isBesideMap && (
+            <Button
+              compact
+              kind="soft"
+              icon="map-outline"
+              label="Map"
+              spokenLabel="Live map"
+              onPress={() => navigation.navigate('RidersMap')}
+              className="-ml-2 mr-4"
+            />
+          )}
         </View>
         <FilterPills
           label="Status"

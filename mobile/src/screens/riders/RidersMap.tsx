@@ -7,17 +7,17 @@ import { Page } from '../../components/Page';
 import { Loaded, StaleDataNotice } from '../../features/loading/Loaded';
 import { LiveMap, markerIdOfPickup, STOP_MARKER } from '../../features/riders/LiveMap';
 import { MapSheet } from '../../features/riders/MapSheet';
-import { presencePolling } from '../../features/riders/presence';
+import { riderPolling } from '../../features/riders/presence';
 import { useOnline } from '../../store/connectivity';
 
 export function RidersMap(): ReactElement {
   const online = useList(
     'listRiders',
     { query: { online: true } },
-    { ...presencePolling, structuralSharing: false },
+    { ...riderPolling, structuralSharing: false },
   );
   const riders = useMemo(() => online.data?.filter(hasPosition) ?? [], [online.data]);
-  const points = useRead('listPickupPoints', {}, presencePolling);
+  const points = useRead('listPickupPoints', {}, riderPolling);
   const pickups = useMemo(
     () => points.data?.items.filter(({ waiting }) => waiting > 0) ?? [],
     [points.data],
@@ -37,7 +37,7 @@ export function RidersMap(): ReactElement {
   const stops = useRead(
     'getRiderRound',
     { params: { id: busyId } },
-    { ...presencePolling, enabled: busyId !== '' },
+    { ...riderPolling, enabled: busyId !== '' },
   ).data?.stops;
   const round = useMemo(() => stops && { riderId: busyId, stops }, [busyId, stops]);
 

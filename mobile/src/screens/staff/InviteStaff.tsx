@@ -18,7 +18,7 @@ export function InviteStaff({ navigation }: ScreenProps<'InviteStaff'>): ReactEl
     defaultValues: { email: '', displayName: '', role: 'analyst' },
   });
 
-  // After the redraw, when the guard has stood down.
+  // After the redraw, when `LeaveGuard` no longer holds the screen.
   useEffect(() => {
     if (invited) navigation.replace('StaffDetail', invited);
   }, [invited, navigation]);

@@ -31,7 +31,7 @@ export function madeUpBill(number: number, biller: Biller, chance: Chance): NewB
   const { customerId, customerName, customerPhone } = customerNumber(chance.whole(1, 500));
   const isForPhone = biller.category === 'airtime' || biller.category === 'data';
   return {
-    id: `bill-${number}`,
+    id: `BP-${number}`,
     customerId,
     customerName,
     ...biller,

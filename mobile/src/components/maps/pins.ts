@@ -9,7 +9,7 @@ export interface Viewport {
 }
 
 /** What is drawn at one place: a marker, or a group of them. */
-export interface Spot extends MapMarker {
+export interface MapPin extends MapMarker {
   group?: {
     count: string;
     /** The group's tones, each repeated by its share. */
@@ -33,7 +33,7 @@ interface Tally {
 }
 
 /** Count and mix are rough, so that a group's picture seldom changes while riders move. */
-function describe({ tones }: Tally, size: number): Required<Spot>['group'] {
+function describe({ tones }: Tally, size: number): Required<MapPin>['group'] {
   const step = 10 ** Math.floor(Math.log10(size));
   return {
     count: step === 1 ? String(size) : `${size - (size % step)}+`,
@@ -46,28 +46,28 @@ function describe({ tones }: Tally, size: number): Required<Spot>['group'] {
 }
 
 /** What to draw. Places and people are never grouped with each other. */
-export function spotsIn(viewport: Viewport, markers: readonly MapMarker[]): Spot[] {
+export function pinsIn(viewport: Viewport, markers: readonly MapMarker[]): MapPin[] {
   const places = markers.filter(({ badge }) => badge);
   const people = markers.filter(({ badge }) => !badge);
   return fannedOut([...grouped(viewport, places), ...grouped(viewport, people)], viewport.zoom);
 }
 
 /** Markers on one place spiral out from the first, so that each can be seen and tapped. */
-function fannedOut(spots: Spot[], zoom: number): Spot[] {
+function fannedOut(pins: MapPin[], zoom: number): MapPin[] {
   const degreesAPoint = 360 / (TILE_POINTS * 2 ** zoom);
   const fans: { lat: number; lng: number; size: number }[] = [];
-  return spots.map((spot) => {
-    const { lat, lng } = spot;
+  return pins.map((pin) => {
+    const { lat, lng } = pin;
     const fan = fans.find((each) => Math.hypot(each.lat - lat, each.lng - lng) < ONE_PLACE_DEGREES);
     if (!fan) {
       fans.push({ lat, lng, size: 0 });
-      return spot;
+      return pin;
     }
     fan.size += 1;
     const angle = fan.size * GOLDEN_ANGLE;
     const reach = FAN_POINTS * Math.sqrt(fan.size + 1.5) * degreesAPoint;
     return {
-      ...spot,
+      ...pin,
       lat: fan.lat + reach * Math.sin(angle) * Math.cos(radians(lat)),
       lng: fan.lng + reach * Math.cos(angle),
     };
@@ -75,7 +75,7 @@ function fannedOut(spots: Spot[], zoom: number): Spot[] {
 }
 
 /** The markers in view and a little beyond, grouped when there are too many to draw or to tap. */
-function grouped({ bounds, zoom }: Viewport, markers: readonly MapMarker[]): readonly Spot[] {
+function grouped({ bounds, zoom }: Viewport, markers: readonly MapMarker[]): readonly MapPin[] {
   if (markers.length <= MOST_SINGLES) return markers;
   const level = Math.max(0, Math.floor(zoom));
   const index = new Supercluster<MapMarker, Tally>({
@@ -110,18 +110,18 @@ function grouped({ bounds, zoom }: Viewport, markers: readonly MapMarker[]): rea
   });
 }
 
-/** Changes exactly when a spot looks different. */
-export function pictureOf({ tone, group, badge = '' }: Spot): string {
+/** Changes exactly when a pin looks different. */
+export function pictureOf({ tone, group, badge = '' }: MapPin): string {
   return group ? `${group.count} ${group.mix.join()}` : tone + badge;
 }
 
 export interface PinProps {
-  spot: Spot;
+  pin: MapPin;
   onPress?: (markerId: string) => void;
 }
 
-/** For `memo`: a live update draws only the spots that it changed. */
-export function isSamePin({ spot: a, onPress }: PinProps, { spot: b, ...next }: PinProps): boolean {
+/** For `memo`: a live update draws only the pins that it changed. */
+export function isSamePin({ pin: a, onPress }: PinProps, { pin: b, ...next }: PinProps): boolean {
   const isInPlace = a.lat === b.lat && a.lng === b.lng;
   return (
     isInPlace && a.label === b.label && pictureOf(a) === pictureOf(b) && onPress === next.onPress
