@@ -87,6 +87,14 @@ describe('the orders list', () => {
 describe('time', () => {
   const stuck = () => pagedThrough('/orders?stuck=true&limit=5');
 
+  test('an order counts as waiting from its first second, and a booking for later does not', async () => {
+    const waiting = async () => (await ok(world.ops.get('/dashboard'))).waitingOrders;
+    const before = await waiting();
+    await createOrder(world);
+    await acceptedOrder(world, { scheduledFor: '2031-01-01T09:00:00Z' });
+    expect(await waiting()).toBe(before + 1);
+  });
+
   test('an order is stuck after 10 minutes, longest waiting first, as the tile counts', async () => {
     const [first, second] = [await createOrder(world), await acceptedOrder(world)];
     await world.advance(9 * 60);

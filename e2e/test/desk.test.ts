@@ -43,18 +43,19 @@ test("a bill's address opens it beside its list", async () => {
 });
 
 test('an order is accepted by keyboard alone, and Escape closes a dialog', async () => {
+  for (let older = 0; older < 25; older++) await placeOrder(app.standIn);
   const order = await placeOrder(app.standIn);
   const page = await app.openAs('opsLead', '/', desk);
-  async function pressByKeyboard(target) {
+  async function pressByKeyboard(target, key = 'Enter') {
     await target.and(page.locator(':not([aria-disabled=true])')).waitFor();
     const hasFocus = () => target.evaluate((element) => element === document.activeElement);
-    for (let tabs = 0; tabs < 60 && !(await hasFocus()); tabs++) await page.keyboard.press('Tab');
+    for (let tabs = 0; tabs < 20 && !(await hasFocus()); tabs++) await page.keyboard.press('Tab');
     expect(await hasFocus()).toBe(true);
-    await page.keyboard.press('Enter');
+    await page.keyboard.press(key);
   }
   const dialog = page.getByRole('dialog');
 
-  await pressByKeyboard(page.getByRole('tab', { name: 'Orders' }));
+  await pressByKeyboard(page.getByRole('tab', { name: 'Orders' }), 'Space');
   await pressByKeyboard(page.getByRole('button', { name: order.code }));
   await pressByKeyboard(button(page, 'Accept'));
   await dialog.waitFor();
@@ -65,4 +66,20 @@ test('an order is accepted by keyboard alone, and Escape closes a dialog', async
 
   const status = async () => (await app.standIn.as('opsLead', `GET /orders/${order.id}`)).status;
   await expect.poll(status).toBe('accepted');
+});
+
+test("the browser's Back takes a dialog away with its record, and returns to its row", async () => {
+  const order = await placeOrder(app.standIn);
+  const page = await app.openAs('opsLead', '/orders', desk);
+  const row = page.getByRole('button', { name: order.code });
+  await row.click();
+  await button(page, 'Accept').waitFor();
+  await page.goBack();
+  await row.and(page.locator(':focus')).waitFor();
+
+  await row.click();
+  await button(page, 'Accept').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect.poll(() => page.getByRole('dialog').count()).toBe(0);
 });

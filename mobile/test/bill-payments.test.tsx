@@ -128,3 +128,15 @@ test('after a day, a super admin settles a silent attempt with evidence, and can
   expect(screen.getByRole('button', { name: 'Refund to wallet' })).toBeEnabled();
   expect((await settledBill(standIn, id)).status).toBe('failed');
 });
+
+test('Retry warns of a paused biller and of a last attempt', async () => {
+  const { id, billerName, category } = await billAfter(standIn, ['fail', 'fail'], {
+    billerName: 'Dim Power',
+  });
+  await standIn.as('financeLead', 'POST /billers/pause', { billerName, category });
+  await openAs('financeLead', `bill-payments/${id}`);
+  await press('Retry');
+
+  expect(await screen.findByText('Dim Power is paused. 0% success this hour.')).toBeOnTheScreen();
+  expect(screen.getByText('This is the last attempt for 1 bill.')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, ScrollView, TextInput } from 'react-native';
 import { press, setUpApp } from './support/app';
+import { submitStore } from './support/partners';
 
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
@@ -135,4 +136,21 @@ test('on iOS, a page that the keyboard shortens scrolls to the focused field', (
     Platform.OS === 'ios' ? [[{ y: 388 }]] : [],
   );
   focused.mockRestore();
+});
+
+test('the Dashboard leads to a submission, and search finds it once it has left that tab', async () => {
+  const { items } = await standIn.as('partnerManager', 'GET /stores?reviewStatus=pendingReview');
+  const reject = ({ id }) =>
+    standIn.as('partnerManager', `POST /stores/${id}/review`, { decision: 'reject', note: 'No' });
+  await Promise.all(items.map(reject));
+  const store = await submitStore(standIn, 'newcomer', 'Zobo Grocers');
+  await openAs('partnerManager');
+  await press(/Zobo Grocers/);
+  await screen.findByRole('button', { name: 'Request changes' });
+
+  await reject(store);
+  await press('Stores', 'tab');
+  await screen.findByText('No stores are waiting for review');
+  fireEvent.changeText(screen.getByLabelText('Search by store name'), 'zobo');
+  expect(await screen.findByRole('button', { name: /Zobo Grocers/ })).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ import {
   gte,
   isNotNull,
   lt,
+  lte,
   not,
   or,
   sql,
@@ -51,8 +52,10 @@ const reservedRiderName = lookUp(riders.name, eq(riders.id, orders.reservedRider
 const isSuspended = (reviewStatus: SQLWrapper) =>
   sql<boolean>`${reviewStatus} is not distinct from 'suspended'`;
 
+const isWaiting = isOneOf(orders.status, waitingOrderStatuses);
+
 export function isStuckSince(threshold: Slot): SQL | undefined {
-  return and(isOneOf(orders.status, waitingOrderStatuses), lt(orders.waitingSince, threshold));
+  return and(isWaiting, lt(orders.waitingSince, threshold));
 }
 
 /** `isLate`, in SQL. */
@@ -125,6 +128,13 @@ export const searchOrders = preparedSearch((db, slots: Slots<OrderSearch>) => {
   const where = searchCondition(orders, filters, sort, slots);
   return selectJsonPage(db, listedJson, { from: orders, where, sort, rowCount: slots.rowCount });
 });
+
+export const countWaitingOrders = preparedAggregate((db, slots: Slots<{ now: Instant }>) =>
+  db
+    .select({ count: count() })
+    .from(orders)
+    .where(and(isWaiting, lte(orders.waitingSince, slots.now))),
+);
 
 export const countStuckOrders = preparedAggregate((db, slots: Slots<{ threshold: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isStuckSince(slots.threshold)),

@@ -12,6 +12,7 @@ import { staffNameOf } from './staff';
 /** As much of an attempt as a statement is compared with. */
 export interface OurOperation extends PaymentKey {
   ref: string;
+  number: number;
   providerRef: string | null;
   state: AttemptState;
   amount: Money;
@@ -20,9 +21,9 @@ export interface OurOperation extends PaymentKey {
   createdAt: Instant;
 }
 
-const { ref, providerRef, entityType, entityId, state, createdAt, request } = attempts;
+const { ref, number, providerRef, entityType, entityId, state, createdAt, request } = attempts;
 const operationColumns = {
-  ...{ ref, providerRef, entityType, entityId, state, createdAt },
+  ...{ ref, number, providerRef, entityType, entityId, state, createdAt },
   amount: sql<Money>`${request} ->> 'amount'`,
   category: sql<BillCategory | null>`${request} -> 'destination' ->> 'category'`,
 };

@@ -4,6 +4,7 @@ import { vertical } from '../verticals';
 
 const dashboard = z.object({
   ordersToday: z.record(vertical, z.int()),
+  waitingOrders: z.int().optional().describe('Pending or accepted, less bookings for later'),
   stuckOrders: z.int().optional(),
   lateOrders: z.int().optional(),
   followUpOrders: z.int().optional(),

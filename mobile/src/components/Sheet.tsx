@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useEscape } from '../services/keyboard';
 import { usePalette } from '../theme/use-palette';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -41,6 +42,7 @@ export function Sheet({ title, onClose, action, children }: Props): ReactElement
   const isOpen = title !== undefined;
   // Back closes the sheet before it leaves the screen.
   usePreventRemove(isOpen, onClose);
+  useEscape(isOpen ? onClose : undefined);
 
   return (
     <Animated.View style={[frame, position]}>

@@ -4,15 +4,16 @@ import {
   type StackNavigationState,
 } from '@react-navigation/native';
 import { createContext, type ComponentProps, type ComponentType, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Boundary } from '../components/Boundary';
 import { IconSquare } from '../components/Icon';
 import { Text } from '../components/Text';
 import { TopBar } from '../components/TopBar';
 import { OpenRecordId } from '../features/loading/open-record';
+import { useTakesFocus } from '../services/keyboard';
 import { useIsWide } from '../theme/use-is-wide';
 import type { ScreenParams } from '../types/screens';
-import { lists, type Companion } from './lists';
+import { lists, overviews, type Companion } from './lists';
 import { screens } from './screens';
 
 /** True for a list that stays in sight beside the screen that it opened. */
@@ -31,6 +32,7 @@ interface Props {
 const places = {
   list: 'w-[420px] border-r border-line',
   main: 'flex-1',
+  alone: 'mx-auto w-[820px] border-x border-line',
   // Not collapsed: a list would lose its place and, finding that rows have no height, draw them all.
   covered:
     'pointer-events-none absolute inset-y-0 left-0 opacity-0 web:[content-visibility:hidden]',
@@ -47,20 +49,22 @@ export function Panes({ state: { routes }, descriptors }: Props): ReactElement {
   return (
     <View role="main" className="flex-1 flex-row bg-canvas">
       <OpenRecordId value={list && (top?.params as { id?: string } | undefined)?.id}>
-        {routes.map((route) => {
+        {routes.map((route, index) => {
           const isShown = route === list || route === top;
           const coveredWidth = isWide && lists[route.name] ? 'w-[420px]' : 'right-0';
-          const place = route === list ? places.list : places.main;
+          const isAlone = isWide && !list && !overviews.includes(route.name);
+          const place = route === list ? places.list : places[isAlone ? 'alone' : 'main'];
           return (
-            <View
+            <Pane
               key={route.key}
+              isOpened={index > 0}
               aria-hidden={!isShown}
               className={isShown ? place : `${places.covered} ${coveredWidth}`}
             >
               <IsSideList value={route === list && isTabShown}>
                 {descriptors[route.key]?.render()}
               </IsSideList>
-            </View>
+            </Pane>
           );
         })}
       </OpenRecordId>
@@ -70,6 +74,17 @@ export function Panes({ state: { routes }, descriptors }: Props): ReactElement {
         </NavigationContext>
       )}
     </View>
+  );
+}
+
+function Pane({ isOpened, className, ...props }: ViewProps & { isOpened: boolean }): ReactElement {
+  return (
+    <View
+      ref={useTakesFocus(isOpened)}
+      tabIndex={-1}
+      className={`web:outline-none ${className}`}
+      {...props}
+    />
   );
 }
 

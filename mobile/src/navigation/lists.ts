@@ -21,6 +21,9 @@ export const lists: Partial<Record<ScreenName, Companion>> = {
   AuditEntries: { hint: 'Choose an entry' },
 };
 
+/** The screens that have a use for a wide window's whole width. */
+export const overviews: ScreenName[] = ['Dashboard', 'Analytics'];
+
 type StackState = StackNavigationState<ScreenParams>;
 
 /** A list that opens a record, or goes back, first closes whatever it had open beside it. */

@@ -18,6 +18,7 @@ import {
   countOrdersByVertical,
   countOrdersToFollowUp,
   countStuckOrders,
+  countWaitingOrders,
 } from '../../repositories/orders';
 import { countOnlineRiders } from '../../repositories/riders';
 import { countStoresUnderReview } from '../../repositories/stores';
@@ -30,6 +31,7 @@ interface Tile {
 }
 
 const tiles: Tile[] = [
+  { name: 'waitingOrders', area: 'orders', count: (db, now) => countWaitingOrders(db, { now }) },
   {
     name: 'stuckOrders',
     area: 'orders',

@@ -28,7 +28,7 @@ import { pinsIn, type MapPin, type Viewport } from './pins';
 function frame(map: Map, places: readonly Coordinates[], coveredShare = 0): void {
   if (places.length === 0) return void map.fitWorld();
   map.fitBounds(latLngBounds([...places]), {
-    paddingTopLeft: [32, 32],
+    paddingTopLeft: [48, 32],
     paddingBottomRight: [72, 32 + map.getSize().y * coveredShare],
     maxZoom: STREET_ZOOM,
   });

@@ -1,4 +1,4 @@
-import { radians } from '@delivery-ops/domain';
+import { radians, type Coordinates } from '@delivery-ops/domain';
 import Supercluster from 'supercluster';
 import type { Tone } from '../../theme/tokens';
 import { CLOSEST_ZOOM, TILE_POINTS, type MapMarker } from './markers';
@@ -25,6 +25,8 @@ const MIX_PARTS = 4;
 const ONE_PLACE_DEGREES = 0.00014;
 const FAN_POINTS = 22;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const SIDESTEPS = [90, 135, 45, 180, 0, 225, 315, 270].map(radians);
+const LEAST_SHARE_SHOWN = 0.75;
 
 interface Tally {
   /** The first member names a group, which so keeps its marker while others come and go. */
@@ -49,12 +51,36 @@ function describe({ tones }: Tally, size: number): Required<MapPin>['group'] {
 export function pinsIn(viewport: Viewport, markers: readonly MapMarker[]): MapPin[] {
   const places = markers.filter(({ badge }) => badge);
   const people = markers.filter(({ badge }) => !badge);
-  return fannedOut([...grouped(viewport, places), ...grouped(viewport, people)], viewport.zoom);
+  const degreesAPoint = 360 / (TILE_POINTS * 2 ** viewport.zoom);
+  const pins = [...grouped(viewport, places), ...grouped(viewport, people)];
+  return withBadgesInSight(fannedOut(pins, degreesAPoint), degreesAPoint);
+}
+
+function beside({ lat, lng }: Coordinates, angle: number, degrees: number): Coordinates {
+  return {
+    lat: lat + degrees * Math.sin(angle) * Math.cos(radians(lat)),
+    lng: lng + degrees * Math.cos(angle),
+  };
+}
+
+/** A badge that other pins would hide steps aside by its own width, if there is room. People stay put. */
+function withBadgesInSight(pins: MapPin[], degreesAPoint: number): MapPin[] {
+  const width = FAN_POINTS * degreesAPoint;
+  const taken: Coordinates[] = pins.filter(({ badge }) => !badge);
+  const isFree = ({ lat, lng }: Coordinates): boolean =>
+    taken.every(
+      (other) => Math.hypot(other.lat - lat, other.lng - lng) > width * LEAST_SHARE_SHOWN,
+    );
+  return pins.map((pin) => {
+    if (!pin.badge) return pin;
+    const room = [pin, ...SIDESTEPS.map((angle) => beside(pin, angle, width))].find(isFree) ?? pin;
+    taken.push(room);
+    return { ...pin, lat: room.lat, lng: room.lng };
+  });
 }
 
 /** Markers on one place spiral out from the first, so that each can be seen and tapped. */
-function fannedOut(pins: MapPin[], zoom: number): MapPin[] {
-  const degreesAPoint = 360 / (TILE_POINTS * 2 ** zoom);
+function fannedOut(pins: MapPin[], degreesAPoint: number): MapPin[] {
   const fans: { lat: number; lng: number; size: number }[] = [];
   return pins.map((pin) => {
     const { lat, lng } = pin;
@@ -64,13 +90,8 @@ function fannedOut(pins: MapPin[], zoom: number): MapPin[] {
       return pin;
     }
     fan.size += 1;
-    const angle = fan.size * GOLDEN_ANGLE;
     const reach = FAN_POINTS * Math.sqrt(fan.size + 1.5) * degreesAPoint;
-    return {
-      ...pin,
-      lat: fan.lat + reach * Math.sin(angle) * Math.cos(radians(lat)),
-      lng: fan.lng + reach * Math.cos(angle),
-    };
+    return { ...pin, ...beside(fan, fan.size * GOLDEN_ANGLE, reach) };
   });
 }
 

@@ -1,5 +1,5 @@
 import { limits } from '@delivery-ops/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { toast } from '../../components/Toasts';
+import { navigationRef } from '../../services/navigation';
 import { useOnline } from '../../store/connectivity';
 import { useConfirmation, type Confirmation } from './action';
 import { useSend } from './use-send';
@@ -55,6 +56,14 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
     toast.error(message);
     close();
   });
+
+  // A browser's Back works under a dialog, which must not outlive the record that it is about.
+  const closeUnlessSent = useEffectEvent(() => !busy && close());
+  useEffect(() => {
+    const screenKey = () => navigationRef.getCurrentRoute()?.key;
+    const askedOn = screenKey();
+    return navigationRef.addListener('state', () => screenKey() !== askedOn && closeUnlessSent());
+  }, []);
 
   function confirm(): void {
     setTried(true);
@@ -120,6 +129,7 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
           maxLength={limits.noteCharacters}
           value={draft}
           onChangeText={onDraft}
+          onSubmitEditing={figure && confirm}
           error={tried ? complaint : undefined}
         />
       )}

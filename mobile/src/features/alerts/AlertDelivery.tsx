@@ -1,6 +1,6 @@
 import type { Role } from '@delivery-ops/domain';
 import { CommonActions } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { call } from '../../api/client';
 import { navigationRef } from '../../services/navigation';
@@ -29,7 +29,7 @@ function leaveNothingIfSignedOut(): void {
   if (!useSession.getState().staff) void tray.clear();
 }
 
-/** Turns the server's new alerts into notifications, and their taps into screens. */
+/** Turns the server's new alerts into notifications that go with their cause, and their taps into screens. */
 export function AlertDelivery(): null {
   const { id: staffId, role } = useStaff();
   const online = useOnline();
@@ -52,6 +52,13 @@ export function AlertDelivery(): null {
   useEffect(() => {
     if (ready && open) raiseLocally(takeUntold(staffId, open));
   }, [ready, open, staffId]);
+
+  const wereOpen = useRef(open);
+  useEffect(() => {
+    const ended = wereOpen.current?.filter(({ id }) => !open?.some((alert) => alert.id === id));
+    for (const { id } of ended ?? []) void tray.dismiss(id);
+    wereOpen.current = open;
+  }, [open]);
 
   return null;
 }

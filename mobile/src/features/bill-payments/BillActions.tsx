@@ -1,11 +1,12 @@
 import { judgeBillAction, judgeTokenSending, type BillPaymentDetail } from '@delivery-ops/domain';
 import type { ReactElement } from 'react';
+import { useStaff } from '../../store/session';
 import { askToConfirm } from '../actions/action';
 import { ActionBar } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
-import { useStaff } from '../../store/session';
 import { useMoneyFormat } from '../numbers/use-money-format';
 import { attemptCount } from './BillRow';
+import { RetryWarnings } from './RetryWarnings';
 
 export function BillActions({ bill }: { bill: BillPaymentDetail }): ReactElement {
   const { role } = useStaff();
@@ -19,6 +20,7 @@ export function BillActions({ bill }: { bill: BillPaymentDetail }): ReactElement
     askToConfirm({
       title: `Retry ${amount}?`,
       message: `${nextAttempt} goes to ${bill.billerName} for ${bill.customerRef}.`,
+      body: <RetryWarnings bills={[bill]} />,
       label: 'Retry',
       send: async (write) => {
         await write('retryBillPayment', asSeen);

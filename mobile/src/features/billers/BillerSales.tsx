@@ -40,8 +40,8 @@ function SalesRow({ biller }: { biller: BillerHealth }): ReactElement {
     <Row
       icon={pausedAt ? 'pause-circle-outline' : health.icon}
       tone={pausedAt ? 'amber' : health.tone}
-      label={`${billCategoryLabels[category]} is ${pausedAt ? 'paused' : 'on sale'}`}
-      detail={`${health.label} this hour`}
+      label={`${billerName} is ${pausedAt ? 'paused' : 'on sale'}`}
+      detail={`${billCategoryLabels[category]} · ${health.label} this hour`}
       control={
         <ActionTrigger
           compact

@@ -16,6 +16,7 @@ import { useStaff } from '../../store/session';
 import { ActionTrigger } from '../actions/ActionBar';
 import { useToastedSend } from '../actions/use-send';
 import type { BillQuery } from '../bill-payments/filters';
+import { RetryWarnings } from '../bill-payments/RetryWarnings';
 import { counted } from '../numbers/counted';
 import { useMoneyFormat } from '../numbers/use-money-format';
 import { everyRow } from '../selection/every-row';
@@ -50,6 +51,7 @@ export function BillSelectionBar({ query, selection }: Props): ReactElement {
       confirm: (bills) => ({
         title: `${label} ${counted(bills.length, 'bill')} for ${total(bills)}?`,
         message: effect,
+        body: action === 'retry' && <RetryWarnings bills={bills} />,
         label,
         async send(write) {
           const items = bills.map(({ id, version }) => ({ id, version }));

@@ -15,7 +15,7 @@ export function TileGrid({ counts }: { counts: TileCounts }): ReactElement {
   const { role } = useStaff();
   const isWide = useIsWide();
   return (
-    <Columns count={isWide && Object.keys(counts).length > 5 ? 3 : 2}>
+    <Columns count={isWide && tileNames.filter((name) => name in counts).length > 4 ? 3 : 2}>
       {tileNames.map((name) => {
         const { needs, opens, label, icon, tone } = tiles[name];
         const figure = counts[name];

@@ -57,7 +57,7 @@ export function UrgentOrders({
           {items.map((order) => (
             <StuckOrder key={order.id} order={order} />
           ))}
-          {items.length === 0 && lateOrders > 0 && (
+          {lateOrders > 0 && (
             <Row
               icon="alarm-outline"
               tone="red"

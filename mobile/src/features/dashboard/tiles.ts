@@ -9,7 +9,7 @@ export interface Tile extends Look {
   opens: (navigator: Navigator) => void;
 }
 
-export type TileCounts = Omit<Dashboard, 'ordersToday' | 'followUpOrders'> & {
+export type TileCounts = Omit<Dashboard, 'ordersToday' | 'waitingOrders' | 'followUpOrders'> & {
   ordersToday: number;
 };
 

@@ -9,9 +9,10 @@ function useDispatchLink() {
   return useCan('orders.manage') ? ({ icon: 'flash', label: 'Dispatch', onPress } as const) : null;
 }
 
-export function DispatchButton(): ReactElement | null {
+export function DispatchButton({ waiting = 0 }: { waiting?: number }): ReactElement | null {
   const link = useDispatchLink();
-  return link && <Button {...link} />;
+  const count = waiting > 0 ? ` · ${waiting.toLocaleString('en')} waiting` : '';
+  return link && <Button {...link} label={link.label + count} />;
 }
 
 /** For a top bar. */

@@ -34,9 +34,9 @@ export function planRows(plan: DispatchPlan): { id: string; element: ReactElemen
   }
   return [
     ...part('Suggested', plan.assignments, SuggestedRow),
-    ...part('Held', plan.held, HeldRow),
     ...part('Unplaced', plan.unplaced, UnplacedRow),
     ...part('Pending', plan.pending, PendingRow),
+    ...part('Held', plan.held, HeldRow),
   ];
 }
 
@@ -122,10 +122,10 @@ function HeldRow({ row }: RowProps<'held'>): ReactElement {
   return (
     <PlanCard
       order={row}
-      mark={{ icon: row.suggestion ? 'hourglass-outline' : 'calendar-outline', tone: 'amber' }}
+      mark={{ icon: row.suggestion ? 'hourglass-outline' : 'calendar-outline', tone: 'grey' }}
       onPress={() => navigator.navigate('OrderDetail', { id: row.orderId })}
     >
-      <Text variant="smallLabel" tone="amber">
+      <Text variant="smallLabel" tone="secondary">
         {row.suggestion
           ? `Not ready: nobody need leave before ${timeOf(row.until)}`
           : `Booked. Joins the plan: ${formatMoment(row.until)}`}

@@ -8,6 +8,7 @@ import { MessageCard, type MessageCardProps } from '../../components/MessageCard
 import { Page, usePullToRefresh } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { useOnline } from '../../store/connectivity';
+import { ListCell } from './ListCell';
 import { Loaded, StaleDataNotice, useRefresh } from './Loaded';
 import { OpenRecordId } from './open-record';
 import { useScrollAnchor } from './use-scroll-anchor';
@@ -57,6 +58,7 @@ function Rows<Item extends { id: string }>({
       <FlashList
         {...listProps}
         data={items}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View className="px-4 pb-3">

@@ -36,10 +36,10 @@ export function CandidateRow({
       role="button"
       disabled={!enabled}
       onPress={onPress}
-      className={`flex-row items-center gap-3 rounded-lg border border-line px-4 py-3 active:bg-muted ${enabled ? 'bg-card' : 'border-dashed'}`}
+      className={`flex-row flex-wrap items-center gap-3 rounded-lg border border-line px-4 py-3 active:bg-muted ${enabled ? 'bg-card' : 'border-dashed'}`}
     >
       {!isTextLarge && <Avatar name={name} tone={enabled ? 'brand' : 'grey'} />}
-      <View className="flex-1 gap-0.5">
+      <View className={`gap-0.5 ${isTextLarge ? 'w-full' : 'flex-1'}`}>
         <Text variant="label" tone={enabled ? 'ink' : 'secondary'} numberOfLines={2}>
           {name}
         </Text>

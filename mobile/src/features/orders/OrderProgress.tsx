@@ -66,6 +66,14 @@ function Holdups({ order }: Props): ReactElement {
 
 function AbsentRider({ id, remedy }: { id: string; remedy: string }): ReactElement | null {
   const { data: rider } = useRead('getRider', { params: { id } }, riderPolling);
+  if (rider?.status === 'suspended') {
+    return (
+      <Notice
+        icon="ban-outline"
+        message={`${rider.name} is suspended. Let them finish, or ${remedy}.`}
+      />
+    );
+  }
   if (!rider || rider.online) return null;
   return (
     <Notice icon="moon-outline" message={`${rider.name} is offline. Call them, or ${remedy}.`} />

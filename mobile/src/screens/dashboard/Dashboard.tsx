@@ -22,7 +22,7 @@ export function Dashboard(): ReactElement {
             <Greeting summary={`${counted(total, 'order')} today`} />
             <SideBySide>
               <>
-                <DispatchButton />
+                <DispatchButton waiting={counts.waitingOrders} />
                 <NextSteps {...counts} />
                 <TileGrid counts={{ ...counts, ordersToday: total }} />
               </>

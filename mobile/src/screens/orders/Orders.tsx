@@ -28,7 +28,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactEleme
 
   const isFiltered = Object.values(filters).some(Boolean);
   const advice = query.q
-    ? 'Type 3 or more characters of a code or name, or a whole phone number.'
+    ? "Type 3 or more characters of a code or a customer's name, or their whole phone number."
     : 'Try a wider choice.';
   return (
     <>

@@ -33,7 +33,7 @@ export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactEleme
   const tab = view === 'rejected' ? 'pendingReview' : view;
   const q = route.params?.q || undefined;
   const reviewStatus = view === 'pendingReview' ? statusesUnderReview.join() : view;
-  const stores = useList('listStores', { query: { reviewStatus, q } });
+  const stores = useList('listStores', { query: q ? { q } : { reviewStatus } });
   const show = (status: ReviewStatus): void => navigation.setParams({ status });
 
   return (
@@ -44,8 +44,10 @@ export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactEleme
           value={q}
           onSearch={(typed) => navigation.setParams({ q: typed })}
         />
-        <FilterPills label="Review status" choices={tabChoices} value={tab} onChange={show} />
-        {tab === 'pendingReview' && (
+        {!q && (
+          <FilterPills label="Review status" choices={tabChoices} value={tab} onChange={show} />
+        )}
+        {!q && tab === 'pendingReview' && (
           <PickerLine>
             <Picker
               label="Show"
@@ -63,9 +65,7 @@ export function Stores({ route, navigation }: ScreenProps<'Stores'>): ReactEleme
         empty={{
           icon: 'storefront-outline',
           title: q ? 'No stores match this search' : emptyTitles[view],
-          message: q
-            ? 'Try another tab or fewer letters.'
-            : 'Choose another tab, or add a store with +.',
+          message: q ? 'Try fewer letters.' : 'Choose another tab, or add a store with +.',
         }}
       />
     </>

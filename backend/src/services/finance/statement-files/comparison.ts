@@ -69,7 +69,12 @@ export function differenceIn(
   if (isUndone(state) && isUndone(ours.state)) return undefined;
   // A file that says "pending" is only older than what we know.
   if (state && state !== 'open' && state !== ours.state) {
-    return differs('state', `is ${state} in the vendor's file, and ${ours.state} in our records`);
+    // The bill itself may be a success by another attempt.
+    const is = ours.entityType === 'billPayment' ? `has attempt ${ours.number}` : 'is';
+    return differs(
+      'state',
+      `${is} ${state} in the vendor's file, and ${ours.state} in our records`,
+    );
   }
   if (!amount || amount === ours.amount || isUndone(ours.state)) return undefined;
   return differs(

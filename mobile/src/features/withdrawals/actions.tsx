@@ -7,6 +7,7 @@ import {
   type WithdrawalDetail,
 } from '@delivery-ops/domain';
 import { askToConfirm, type Action } from '../actions/action';
+import { OwnerWarnings } from './WithdrawalCards';
 
 export function withdrawalActions(withdrawal: WithdrawalDetail, staff: StaffMember): Action[] {
   const { id, ownerName, accountLast4 } = withdrawal;
@@ -16,6 +17,7 @@ export function withdrawalActions(withdrawal: WithdrawalDetail, staff: StaffMemb
     askToConfirm({
       title: `Approve ${amount}?`,
       message: `It is paid to ${ownerName}, account ending ${accountLast4}. This cannot be undone.`,
+      body: <OwnerWarnings withdrawal={withdrawal} />,
       label: 'Approve',
       send: async (write) => {
         await write('approveWithdrawal', { params: { id }, body: {} });
