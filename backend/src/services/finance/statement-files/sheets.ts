@@ -4,6 +4,7 @@ import type { CellValue } from '@cj-tech-master/excelts';
 import { limits, MEGABYTE, visibleText } from '@delivery-ops/domain';
 import { CsvError, parse, type Parser } from 'csv-parse';
 import { fromBufferPromise as openZip } from 'yauzl';
+import { inBatches } from '../../../core/batches';
 import { Refusal } from '../../../core/errors';
 
 export interface Row {
@@ -89,7 +90,21 @@ async function* workbookSheets(file: Buffer): AsyncGenerator<Sheet> {
   // Loaded on first use, which keeps start-up short.
   const { WorkbookReader } = await import('@cj-tech-master/excelts');
   await measureUnpacked(file).catch(refuseDamaged);
-  for await (const sheet of unlessDamaged(new WorkbookReader(file))) yield workbookRows(sheet);
+  const workbook = new WorkbookReader(file);
+  let compacting: Promise<void> | undefined;
+  for await (const sheet of unlessDamaged(workbook)) {
+    await (compacting ??= compact(workbook.sharedStrings ?? []));
+    yield workbookRows(sheet);
+  }
+}
+
+/** As parsed, each text is a slice that keeps the XML around it in memory. A copy keeps only itself. */
+async function compact(texts: unknown[]): Promise<void> {
+  for await (const batch of inBatches(texts.entries(), 10_000)) {
+    for (const [index, text] of batch) {
+      if (typeof text === 'string') texts[index] = Buffer.from(text).toString();
+    }
+  }
 }
 
 async function* workbookRows(sheet: AsyncIterable<{ number: number; values: unknown }>): Sheet {
