@@ -73,6 +73,8 @@ test.each([
   ['Not approved', 'failed'],
   ['Unfulfilled', 'failed'],
   ['Not yet settled', 'open'],
+  ['Paid, unsettled', 'open'],
+  ['Pending - not processed', 'open'],
   ['Not refunded', undefined],
   ['Successfully reversed', 'reversed'],
   ['Processing.', 'open'],
@@ -398,6 +400,18 @@ describe('a file that is refused changes nothing', () => {
     await expectRefused(file, 413, /200 MB unpacked/);
     file.writeUInt32LE(1, statedSize);
     await expectRefused(file, 400, /damaged/);
+  });
+
+  test('a provider that cannot answer for eight payments', async () => {
+    const bills = await delivered(...Array(8).fill('100.00'));
+    const spy = vi.spyOn(world.context.payments, 'find').mockImplementation(async (ref) => {
+      if (bills.map(refOf).includes(ref)) throw new ProviderUnreachable();
+      return null;
+    });
+    const file = csv(HEADER, ...bills.map((bill) => [refOf(bill), '100', 'Failed']));
+    await expectRefused(file, 503, /provider could not be reached/).finally(() =>
+      spy.mockRestore(),
+    );
   });
 
   test('a provider that cannot be asked', async () => {

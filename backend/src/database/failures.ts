@@ -15,8 +15,8 @@ const transientErrors: [code: RegExp, description: string][] = [
 
 /** When pg loses a connection or cannot get one, its query fails with a bare error that has no code. */
 function isLostConnection(thrown: unknown): boolean {
-  const error = errorOf(thrown);
-  return thrown instanceof DrizzleQueryError && error.constructor === Error && !error.code;
+  const isBare = thrown instanceof DrizzleQueryError && thrown.cause?.constructor === Error;
+  return isBare && !errorOf(thrown).code;
 }
 
 /**

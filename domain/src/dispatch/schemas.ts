@@ -13,7 +13,7 @@ export type PlannedOrder = z.infer<typeof plannedOrder>;
 const suggestion = z.object({
   riderId: z.string(),
   riderName: z.string(),
-  distanceKm: z.number().describe('From the rider to the pick-up, in a straight line'),
+  distanceKm: z.number().describe("In a straight line, to the pick-up or a service's address"),
   pickupAt: instant,
   deliveryAt: instant,
   why: z.enum(['reserved', 'idle', 'collectingThere', 'sameTrip', 'afterDelivery']),

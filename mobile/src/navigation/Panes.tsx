@@ -32,7 +32,7 @@ interface Props {
 const places = {
   list: 'w-[420px] border-r border-line',
   main: 'flex-1',
-  alone: 'mx-auto w-[820px] border-x border-line',
+  alone: 'mx-auto w-full max-w-[820px] border-x border-line',
   // Not collapsed: a list would lose its place and, finding that rows have no height, draw them all.
   covered:
     'pointer-events-none absolute inset-y-0 left-0 opacity-0 web:[content-visibility:hidden]',

@@ -1,8 +1,13 @@
-import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import { useEffect, type RefObject } from 'react';
+import { Keyboard, type View } from 'react-native';
 
-// A phone moves the focus by itself, and has Back for Escape.
+/** Takes the focus from a field of the screen beneath. */
+export function useTakesFocus(isOpened: boolean): RefObject<View | null> | undefined {
+  useEffect(() => {
+    if (isOpened) Keyboard.dismiss();
+  }, [isOpened]);
+  return undefined;
+}
 
-export const useTakesFocus = (_isOpened: boolean): RefObject<View | null> | undefined => undefined;
-
+/** A phone has Back for that. */
 export const useEscape = (_onEscape: (() => void) | undefined): void => undefined;

@@ -129,7 +129,7 @@ function ConfirmationDialog({ asked, draft, onDraft }: Props): ReactElement {
           maxLength={limits.noteCharacters}
           value={draft}
           onChangeText={onDraft}
-          onSubmitEditing={figure && confirm}
+          onSubmitEditing={figure && online ? confirm : undefined}
           error={tried ? complaint : undefined}
         />
       )}

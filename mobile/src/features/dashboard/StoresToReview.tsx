@@ -6,7 +6,7 @@ import { Loaded } from '../loading/Loaded';
 
 const STORES_SHOWN = 3;
 
-/** The submissions that have waited longest. */
+/** Of the newest page of submissions, those that have waited longest. */
 export function StoresToReview(): ReactElement {
   const navigator = useNavigator();
   const stores = useList('listStores', { query: { reviewStatus: 'pendingReview' } });

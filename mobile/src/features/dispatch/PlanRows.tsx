@@ -110,7 +110,7 @@ function SuggestedRow({ row }: RowProps<'assignments'>): ReactElement {
         <Text variant="smallLabel" tone="brand">
           {other?.name ?? row.riderName}
         </Text>
-        {` · ${other ? 'your choice' : whySuggested(row)}`}
+        {` · ${other ? 'your choice' : whySuggested(row.vertical, row)}`}
       </Text>
     </PlanCard>
   );

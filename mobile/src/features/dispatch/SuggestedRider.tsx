@@ -49,7 +49,7 @@ function Offer({ order, suggestion, onChoose }: Props & { suggestion: Suggestion
           {suggestion.riderName}
         </Text>
         <Text variant="smallLabel" tone="brand">
-          {whySuggested(suggestion)}
+          {whySuggested(order.vertical, suggestion)}
         </Text>
         <Text variant="small" tone="secondary">
           {useExpectedTimes(order.vertical, suggestion)}

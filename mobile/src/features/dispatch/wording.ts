@@ -8,9 +8,10 @@ const reasons: Partial<Record<Suggestion['why'], string>> = {
   afterDelivery: 'after a delivery',
 };
 
-export function whySuggested({ why, distanceKm }: Suggestion): string {
+export function whySuggested(vertical: Vertical, { why, distanceKm }: Suggestion): string {
   if (why === 'collectingThere') return 'already collecting there';
-  return [reasons[why], `${distanceKm.toFixed(1)} km`].filter(Boolean).join(', ');
+  const distance = `${distanceKm.toFixed(1)} km${isService(vertical) ? ' from the customer' : ''}`;
+  return [reasons[why], distance].filter(Boolean).join(', ');
 }
 
 export function useExpectedTimes(vertical: Vertical, { pickupAt, deliveryAt }: Suggestion): string {

@@ -12,6 +12,7 @@ import { found } from '../../../core/errors';
 import { digestOf } from '../../../core/secrets';
 import type { Context } from '../../../kernel/context';
 import { transact } from '../../../kernel/write';
+import { ProviderUnreachable } from '../../../providers/payments';
 import { findCaseAbout } from '../../../repositories/payment-cases';
 import { openCase } from '../../payments/cases';
 import { askAbout, QUESTIONS_AT_ONCE, unlessUnreachable } from '../../payments/questions';
@@ -45,6 +46,7 @@ const kinds: Record<DifferenceKind, { cause: CaseCause; sameAs?: CaseCause; ofMa
 
 /** A file settles nothing by itself. The provider is asked, and what it says is kept as always. */
 export function askProvider(context: Context, mismatches: Mismatch[]): Promise<Mismatch[]> {
+  let unanswered = 0;
   return mapConcurrently(mismatches, QUESTIONS_AT_ONCE, async (mismatch) => {
     const { reference, legs, difference, noCaseReason } = mismatch;
     if (noCaseReason) return mismatch;
@@ -53,8 +55,9 @@ export function askProvider(context: Context, mismatches: Mismatch[]): Promise<M
     const attempt = ref && (await findAttemptForRef(context, ref));
     if (!attempt) return mismatch;
     if (!(await unlessUnreachable(context, askAbout(context, attempt)))) {
-      // A provider that is down fails for any ref, which ends the check.
-      await context.payments.find(randomUUID());
+      // More than a few such refs, or no answer for one that was never sent, is an outage.
+      if (++unanswered >= QUESTIONS_AT_ONCE) throw new ProviderUnreachable();
+      await context.payments.find(randomUUID(), { acknowledged: true });
       const summary = `${difference.summary} The provider gave no answer about it.`;
       return { ...mismatch, difference: { ...difference, summary } };
     }

@@ -59,8 +59,9 @@ const saying = (words: string): RegExp => new RegExp(`(?<!\\bnot? )\\b(${words})
 /** The first that fits, so that "successfully reversed" is no delivery. */
 const stateWords: [AttemptState, RegExp][] = [
   ['reversed', saying('revers|refund(ed)?\\b|returned|charge ?back')],
-  ['failed', saying(`${FAILED}|(un|not )(deliver|${DELIVERED})`)],
-  ['open', saying(OPEN)],
+  ['failed', saying(`${FAILED}|(un|not )(success|deliver|paid|complete)`)],
+  ['open', saying(`${OPEN}|(un|not )settled`)],
+  ['failed', saying(`(un|not )(${DELIVERED})`)],
   ['delivered', saying(DELIVERED)],
 ];
 
