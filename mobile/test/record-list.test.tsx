@@ -12,6 +12,8 @@ const listOf = (...ids) => (
 
 test('a row that reports its size after the list has shrunk does no harm', async () => {
   render(listOf('first', 'second', 'third'));
+  // The list goes on drawing by its own timers, outside any `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   let cell = await screen.findByText('third');
   while (!cell.props.onLayout) cell = cell.parent;
   const { onLayout } = cell.props;
