@@ -42,7 +42,7 @@ test('what is confirmed is the edited plan on screen, and a refusal is named and
   const [kept, unticked, changed] = await several(3, () => acceptedOrder(standIn));
   const refused = await acceptedOrder(standIn, { vertical: 'errand' });
   const page = await app.openAs('opsLead', '/orders');
-  await button(page, /^Dispatch · \d+ waiting$/).click();
+  await button(page, 'Dispatch').click();
 
   await rowOf(page, unticked).click();
   await button(page, `Change rider for ${changed.code}`).click();
