@@ -359,6 +359,17 @@ describe("reports from a rider's phone", () => {
     expect(now <= clamped && clamped <= inMinutes(0)).toBe(true);
   });
 
+  test('a timeline does not run backwards when a node has a slow clock', async () => {
+    const order = await createOrder(world);
+    const rider = await onlineRider(world);
+    world.context.clock.advance(-60_000);
+    await ok(act(order, 'transition', { to: 'accepted' }));
+    const { events } = await ok(act(order, 'assign', { riderId: rider.id }));
+    world.context.clock.advance(60_000);
+
+    expect(events.map(({ at }) => at)).toEqual([order.createdAt, order.createdAt]);
+  });
+
   test('any other refusal leaves one note, also once the order has moved on', async () => {
     const order = await pickedUpOrder(await onlineRider(world));
     expect((await report(order, 'cancelled')).status).toBe(409);

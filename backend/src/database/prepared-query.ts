@@ -55,7 +55,7 @@ export function preparedRowQuery<Values extends object, Row>(
   return async (db, values) => (await run(db, values))[0];
 }
 
-/** As `preparedQuery`, for counts and sums with no `group by`, which always give one row. */
-export const preparedAggregate = preparedRowQuery as <Values extends object, Row>(
+/** As `preparedQuery`, for what always gives one row: an insert, or a count with no `group by`. */
+export const preparedOneRowQuery = preparedRowQuery as <Values extends object, Row>(
   build: (db: Db, slots: Slots<Values>) => Preparable<Row[]>,
 ) => (db: Db, values: Values) => Promise<Row>;

@@ -13,7 +13,7 @@ import { jsonList, jsonRow } from '../database/json';
 import { selectJsonPage } from '../database/json-page';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import {
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   preparedQuery,
   type Slots,
@@ -104,12 +104,13 @@ export const updateBill = preparedQuery(
     db.update(bills).set(changed).where(eq(bills.id, id)),
 );
 
-export const tallyFailedBills = preparedAggregate((db) =>
+export const tallyFailedBills = preparedOneRowQuery((db) =>
   db.select(tally(bills.amount)).from(bills).where(isFailed),
 );
 
-export const tallyBillsNeedingAttention = preparedAggregate((db, slots: Slots<{ now: Instant }>) =>
-  db.select(tally(bills.amount)).from(bills).where(lte(bills.attentionSince, slots.now)),
+export const tallyBillsNeedingAttention = preparedOneRowQuery(
+  (db, slots: Slots<{ now: Instant }>) =>
+    db.select(tally(bills.amount)).from(bills).where(lte(bills.attentionSince, slots.now)),
 );
 
 export const tallyBillsByStatus = preparedQuery((db, slots: Slots<DaySpan>) =>

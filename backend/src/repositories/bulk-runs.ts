@@ -18,7 +18,7 @@ import type { Db } from '../database/database';
 import { countWhere, isOneOf } from '../database/expressions';
 import {
   preparedQuery,
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   type Slots,
 } from '../database/prepared-query';
@@ -137,7 +137,7 @@ const endedAs = (...statuses: BillStatus[]) =>
 /** A later refund does not change that the retry failed. */
 const hasFailedAgain = endedAs('failed', 'refunded');
 
-export const tallyRun = preparedAggregate((db, slots: Slots<{ id: string }>) =>
+export const tallyRun = preparedOneRowQuery((db, slots: Slots<{ id: string }>) =>
   db
     .select({
       ...progress,

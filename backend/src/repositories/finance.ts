@@ -21,7 +21,7 @@ import {
 import type { Db } from '../database/database';
 import { isOneOf, lookUp, tally } from '../database/expressions';
 import { oldestFirst, type PageWindow } from '../database/paging';
-import { preparedQuery, preparedAggregate, type Slots } from '../database/prepared-query';
+import { preparedQuery, preparedOneRowQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { orders } from '../database/tables/orders';
 import { ledgerEntries as ledger, paymentCases as cases } from '../database/tables/payments';
@@ -90,7 +90,7 @@ function tallyWhere(amount: SQLWrapper, condition: SQL | undefined) {
   };
 }
 
-export const tallyCases = preparedAggregate((db, { from, until }: Slots<DaySpan>) => {
+export const tallyCases = preparedOneRowQuery((db, { from, until }: Slots<DaySpan>) => {
   const wasOpenAt = (time: SQLWrapper) => or(isNull(cases.closedAt), gte(cases.closedAt, time));
   const closedAs = (outcome: CaseOutcome) =>
     tallyWhere(cases.amount, and(lt(cases.closedAt, until), isOneOf(cases.outcome, [outcome])));
@@ -106,7 +106,7 @@ export const tallyCases = preparedAggregate((db, { from, until }: Slots<DaySpan>
     .where(and(lt(cases.openedAt, until), wasOpenAt(from)));
 });
 
-export const tallyPayouts = preparedAggregate((db, { from, until }: Slots<DaySpan>) =>
+export const tallyPayouts = preparedOneRowQuery((db, { from, until }: Slots<DaySpan>) =>
   db
     .select({
       taken: tallyWhere(ledger.amount, isOneOf(ledger.kind, ['reserve', 'debit'])),
@@ -165,7 +165,7 @@ export const searchLedger = preparedQuery((db, slots: Slots<Owner & DaySpan & Pa
 
 const isRefundDue = isOneOf(orders.paymentState, ['refundDue']);
 
-export const tallyRefundsDue = preparedAggregate((db) =>
+export const tallyRefundsDue = preparedOneRowQuery((db) =>
   db.select(tally(orders.total)).from(orders).where(isRefundDue),
 );
 

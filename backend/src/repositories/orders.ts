@@ -25,6 +25,7 @@ import {
   isNotNull,
   lt,
   lte,
+  max,
   not,
   or,
   sql,
@@ -36,7 +37,7 @@ import { jsonList, jsonRow } from '../database/json';
 import { selectJsonPage } from '../database/json-page';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import {
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   preparedQuery,
   type Slot,
@@ -129,22 +130,22 @@ export const searchOrders = preparedSearch((db, slots: Slots<OrderSearch>) => {
   return selectJsonPage(db, listedJson, { from: orders, where, sort, rowCount: slots.rowCount });
 });
 
-export const countWaitingOrders = preparedAggregate((db, slots: Slots<{ now: Instant }>) =>
+export const countWaitingOrders = preparedOneRowQuery((db, slots: Slots<{ now: Instant }>) =>
   db
     .select({ count: count() })
     .from(orders)
     .where(and(isWaiting, lte(orders.waitingSince, slots.now))),
 );
 
-export const countStuckOrders = preparedAggregate((db, slots: Slots<{ threshold: Instant }>) =>
+export const countStuckOrders = preparedOneRowQuery((db, slots: Slots<{ threshold: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isStuckSince(slots.threshold)),
 );
 
-export const countLateOrders = preparedAggregate((db, slots: Slots<{ now: Instant }>) =>
+export const countLateOrders = preparedOneRowQuery((db, slots: Slots<{ now: Instant }>) =>
   db.select({ count: count() }).from(orders).where(isLateAt(slots.now)),
 );
 
-export const countOrdersToFollowUp = preparedAggregate((db) =>
+export const countOrdersToFollowUp = preparedOneRowQuery((db) =>
   db.select({ count: count() }).from(orders).where(isNotNull(orders.followUpNote)),
 );
 
@@ -249,8 +250,19 @@ export const updateOrder = preparedQuery((db, { id, ...changed }: Slots<OrderUpd
   db.update(orders).set(changed).where(eq(orders.id, id)),
 );
 
-export const insertOrderEvent = preparedQuery((db, slots: Slots<typeof orderEvents.$inferInsert>) =>
-  db.insert(orderEvents).values(slots),
+/** A timeline never runs backwards, though clocks differ and a writer may have waited for the lock. */
+export const insertOrderEvent = preparedOneRowQuery(
+  (db, slots: Slots<typeof orderEvents.$inferInsert>) => {
+    const createdAt = lookUp(orders.createdAt, eq(orders.id, slots.orderId));
+    const lastStepAt = db
+      .select({ at: max(orderEvents.at) })
+      .from(orderEvents)
+      .where(eq(orderEvents.orderId, slots.orderId));
+    return db
+      .insert(orderEvents)
+      .values({ ...slots, at: sql`greatest(${slots.at}, ${createdAt}, ${lastStepAt})` })
+      .returning({ at: orderEvents.at });
+  },
 );
 
 /** Gives nothing for a refused report that the order has a note of already. */

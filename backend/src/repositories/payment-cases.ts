@@ -13,7 +13,7 @@ import { isAnyOf, isOneOf, tally } from '../database/expressions';
 import { jsonList } from '../database/json';
 import { newestFirst, type PageWindow } from '../database/paging';
 import {
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   preparedQuery,
   type Slots,
@@ -76,7 +76,7 @@ export const findExplainedCases = preparedQuery((db) =>
     .where(and(isOpen, isOneOf(cases.cause, ['unknownOperation']))),
 );
 
-export const tallyOpenCases = preparedAggregate((db) =>
+export const tallyOpenCases = preparedOneRowQuery((db) =>
   db.select(tally(cases.amount)).from(cases).where(isOpen),
 );
 

@@ -2,7 +2,7 @@ import type { Instant } from '@delivery-ops/domain';
 import { and, between, desc, eq, gt, not, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { countWhere, isOneOf, tally } from '../database/expressions';
-import { preparedAggregate, preparedRowQuery, type Slots } from '../database/prepared-query';
+import { preparedOneRowQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { paymentAttempts as attempts } from '../database/tables/payments';
 import { providerHealth as health } from '../database/tables/provider-health';
@@ -38,7 +38,7 @@ export const findFirstUnansweredAttempt = preparedRowQuery(
       .limit(1),
 );
 
-export const tallyOpenAttempts = preparedAggregate((db) =>
+export const tallyOpenAttempts = preparedOneRowQuery((db) =>
   db
     .select({
       bills: countWhere(isOneOf(attempts.entityType, ['billPayment'])),
@@ -49,7 +49,7 @@ export const tallyOpenAttempts = preparedAggregate((db) =>
     .where(isOpen),
 );
 
-export const tallyBillsBetween = preparedAggregate(
+export const tallyBillsBetween = preparedOneRowQuery(
   (db, slots: Slots<{ from: Instant; until: Instant }>) =>
     db
       .select(tally(bills.amount))

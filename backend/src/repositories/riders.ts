@@ -12,7 +12,7 @@ import { isAnyOf, isOneOf } from '../database/expressions';
 import { jsonList } from '../database/json';
 import { newestFirst, type PageWindow } from '../database/paging';
 import {
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   preparedQuery,
   type Slot,
@@ -77,7 +77,7 @@ export const searchRiders = preparedQuery((db, slots: Slots<RiderSearch>) =>
 );
 
 /** A suspended rider takes no work, so does not count. */
-export const countOnlineRiders = preparedAggregate((db, slots: Slots<Presence>) =>
+export const countOnlineRiders = preparedOneRowQuery((db, slots: Slots<Presence>) =>
   db
     .select({ count: count() })
     .from(riders)

@@ -4,7 +4,7 @@ import { isAnyOf, isOneOf } from '../database/expressions';
 import { newestFirst, type PageWindow } from '../database/paging';
 import {
   preparedQuery,
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   type Slots,
 } from '../database/prepared-query';
@@ -52,7 +52,7 @@ export const findStoresByNameOrPhone = preparedQuery(
       .orderBy(...newest.orderBy),
 );
 
-export const countStoresUnderReview = preparedAggregate((db) =>
+export const countStoresUnderReview = preparedOneRowQuery((db) =>
   db
     .select({ count: count() })
     .from(stores)

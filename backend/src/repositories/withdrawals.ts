@@ -6,7 +6,7 @@ import { drizzleOptions } from '../database/database';
 import { isAnyOf, isOneOf, lookUp, tally } from '../database/expressions';
 import { newestFirst, oldestFirst, type PageWindow } from '../database/paging';
 import {
-  preparedAggregate,
+  preparedOneRowQuery,
   preparedRowQuery,
   preparedQuery,
   type Slots,
@@ -111,7 +111,7 @@ export const findWithdrawalDetail = preparedRowQuery((db, slots: Slots<{ id: str
     .where(eq(withdrawals.id, slots.id)),
 );
 
-export const tallyPendingWithdrawals = preparedAggregate((db) =>
+export const tallyPendingWithdrawals = preparedOneRowQuery((db) =>
   db
     .select(tally(withdrawals.amount))
     .from(withdrawals)

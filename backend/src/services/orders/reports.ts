@@ -32,14 +32,13 @@ export function reportOrderStatus(
   orderId: string,
   report: OrderStatusReport,
 ): Promise<OrderReply> {
-  const { to, riderId, undeliveredReason } = report;
+  const { to, riderId, undeliveredReason, at } = report;
   const subject = undeliveredReason ? 'a failed delivery' : subjects[to];
 
   return applyReport(context, { orderId, riderId, subject }, async (write, stored) => {
     if (riderId) enforce(judgeReporter(stored, riderId));
     if (isRepeat(stored, report)) return stored;
 
-    const at = timeOfStep(stored, report.at ?? write.now, write.now);
     const skipsPickUp = to === 'completed' && stored.status === 'assigned';
     const order = skipsPickUp ? (await inferPickUp(write, stored, at)).parse() : stored;
     const action = requireActionTowards(to, order, 'platform');
@@ -58,14 +57,7 @@ function isRepeat(order: OrderDetail, { to, undeliveredReason }: OrderStatusRepo
   return reported || (order.status === to && to !== 'assigned' && to !== 'pending');
 }
 
-/** A phone's clock may be wrong, but a timeline runs neither backwards nor into the future. */
-function timeOfStep({ events, createdAt }: OrderDetail, reported: Instant, now: Instant): Instant {
-  const previous = events.at(-1)?.at ?? createdAt;
-  const past = reported < now ? reported : now;
-  return past > previous ? past : previous;
-}
-
-function inferPickUp(write: Write, order: OrderDetail, at: Instant): Promise<OrderReply> {
+function inferPickUp(write: Write, order: OrderDetail, at?: Instant): Promise<OrderReply> {
   const note = 'Known from the completion';
   return takeStep(write, order, { action: 'pickUp', staffId: null, note, at, isInferred: true });
 }

@@ -42,7 +42,7 @@ interface Step {
   /** Who gets the order, for `assign`, `reassign` and `handOver`. */
   riderId?: string;
   undeliveredReason?: UndeliveredReason;
-  /** When it happened, if that was before now. */
+  /** When it happened, by a rider's phone, whose clock may be wrong. */
   at?: Instant;
   /** Nobody reported it, so its time says nothing of a rider's pace. */
   isInferred?: boolean;
@@ -51,10 +51,18 @@ interface Step {
 /** The only place where an order's status or rider changes, so riders' counts cannot drift. */
 export async function takeStep(write: Write, order: LockedOrder, step: Step): Promise<OrderReply> {
   const { db, now } = write;
-  const { action, staffId, note, undeliveredReason = null, at = now } = step;
+  const { action, staffId, note, undeliveredReason = null } = step;
   const status = orderSteps[action].to;
   const riderId = status === 'accepted' ? null : (step.riderId ?? order.riderId);
 
+  const { at } = await insertOrderEvent(db, {
+    orderId: order.id,
+    fromStatus: order.status,
+    toStatus: status,
+    staffId,
+    note,
+    at: step.at && step.at < now ? step.at : now,
+  });
   await updateOrder(db, {
     id: order.id,
     status,
@@ -63,14 +71,6 @@ export async function takeStep(write: Write, order: LockedOrder, step: Step): Pr
     paymentState: paymentStateOf({ ...order, status, undeliveredReason }),
     updatedAt: now,
     ...fieldsSetBy(step, order, at),
-  });
-  await insertOrderEvent(db, {
-    orderId: order.id,
-    fromStatus: order.status,
-    toStatus: status,
-    staffId,
-    note,
-    at,
   });
 
   const freed = occupiesRider(order.status) ? order.riderId : null;
