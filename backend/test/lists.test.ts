@@ -240,3 +240,11 @@ describe('riders and their positions', () => {
     }
   });
 });
+
+test('the longest page is full, and leads on to the rest', async () => {
+  const made = [];
+  for (let count = 0; count < 201; count++) made.unshift(await createOrder(world));
+
+  expect(await listed('/orders?limit=200')).toEqual(idsOf(made.slice(0, 200)));
+  expect((await pagedThrough('/orders?limit=200')).slice(0, 201)).toEqual(idsOf(made));
+});

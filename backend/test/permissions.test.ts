@@ -126,3 +126,16 @@ test('a new role holds from the next request, with the same token', async () => 
   await setRole('opsLead');
   expect((await world.ops.get('/riders')).status).toBe(200);
 });
+
+test('requests that arrive together are each judged by their own token', async () => {
+  const callers = [...everyone, 'anonymous', 'platform'].flatMap((name) => Array(4).fill(name));
+  const ask = (path) => Promise.all(callers.map((name) => world[name].get(path)));
+  const [asStaff, asPlatform] = await Promise.all([ask('/me'), ask('/platform/changes')]);
+
+  expect(asStaff.map(({ status, body }) => body.email ?? status)).toEqual(
+    callers.map((name) => (everyone.includes(name) ? `${name}@example.test` : 401)),
+  );
+  expect(asPlatform.map(({ status }) => status)).toEqual(
+    callers.map((name) => (name === 'platform' ? 200 : 401)),
+  );
+});

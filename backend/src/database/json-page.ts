@@ -1,11 +1,13 @@
-import type { Instant, Page, PageQuery } from '@delivery-ops/domain';
+import { limits, type Instant, type Page, type PageQuery } from '@delivery-ops/domain';
 import { sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
 import { JsonText } from '../core/json-text';
 import { instantOf } from './columns';
 import type { Db } from './database';
 import { encodeCursor, windowOf, type PageWindow, type SortOrder } from './paging';
-import type { Preparable, Slot } from './prepared-query';
+import type { Preparable, Slots } from './prepared-query';
+import { searchCondition, type SearchedTable, type TextSearch } from './search';
+
+const MOST_ROWS = sql.raw(String(limits.rowsPerPage + 1));
 
 interface JsonPage<Item> {
   items: JsonText<Item[]>;
@@ -18,15 +20,21 @@ interface JsonPage<Item> {
 export function selectJsonPage<Item>(
   db: Db,
   item: SQL<JsonText<Item>>,
-  list: { from: PgTable; where: SQL | undefined; sort: SortOrder; rowCount: Slot },
+  list: { from: SearchedTable; filters: SQL | undefined; sort: SortOrder },
+  slots: Slots<TextSearch & PageWindow>,
 ): Preparable<JsonPage<Item>[]> {
-  const { from, where, sort, rowCount } = list;
-  const rows = db
+  const { from, filters, sort } = list;
+  const { rowCount } = slots;
+  const listed = db
     .select({ item, time: sql`${sort.time}`, seq: sql`${sort.seq}` })
     .from(from)
-    .where(where)
-    .orderBy(...sort.orderBy)
-    .limit(rowCount);
+    .where(searchCondition(from, filters, sort, slots))
+    .orderBy(...sort.orderBy);
+  // PostgreSQL keeps a plan only if it can see a limit. A filter is better planned for its value.
+  const keepsPlan = slots.fitsApiPage && !filters && !slots.patterns;
+  const rows = keepsPlan
+    ? sql`(select * from (${listed} limit ${MOST_ROWS}) most limit ${rowCount})`
+    : listed.limit(rowCount);
   const last = sql`${rowCount} - 1`;
   return db
     .select({

@@ -1,4 +1,10 @@
-import { instantInput, type Instant, type Page, type PageQuery } from '@delivery-ops/domain';
+import {
+  instantInput,
+  limits,
+  type Instant,
+  type Page,
+  type PageQuery,
+} from '@delivery-ops/domain';
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidInput } from '../core/errors';
@@ -23,6 +29,8 @@ export interface PageWindow {
   afterSeq?: number;
   /** One more than the page holds, which shows whether another follows. */
   rowCount: number;
+  /** An export reads longer pages than the API gives. */
+  fitsApiPage?: true;
 }
 
 export interface SortOrder {
@@ -56,7 +64,12 @@ export function oldestFirst(time: SQLWrapper, seq: SQLWrapper): SortOrder {
 /** Pages by the last row seen rather than by offset, so that new rows shift nothing. */
 export function windowOf({ limit, cursor }: PageQuery): PageWindow {
   const [afterTime, afterSeq] = cursor ? decodeCursor(cursor, timeAndSequence) : [];
-  return { afterTime, afterSeq, rowCount: limit + 1 };
+  return {
+    afterTime,
+    afterSeq,
+    rowCount: limit + 1,
+    fitsApiPage: limit <= limits.rowsPerPage || undefined,
+  };
 }
 
 export async function readPage<TimeKey extends string, Row extends Record<TimeKey, Instant>>(

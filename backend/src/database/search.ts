@@ -86,7 +86,7 @@ function indexedTerms(texts: string[]): string[] {
   return numbers.length > 0 ? numbers : indexed;
 }
 
-type SearchedTable = PgTable & { searchText: PgColumn };
+export type SearchedTable = PgTable & { searchText: PgColumn };
 
 /** The search as a filter that reads each row, which suits a list of thousands. */
 export function isFound(table: SearchedTable, { patterns }: Slots<TextSearch>): SQL | undefined {

@@ -18,7 +18,7 @@ import {
   preparedQuery,
   type Slots,
 } from '../database/prepared-query';
-import { searchCondition, preparedSearch, type TextSearch } from '../database/search';
+import { preparedSearch, type TextSearch } from '../database/search';
 import { billPayments as bills } from '../database/tables/bill-payments';
 import { ledgerEntries as ledger, paymentAttempts as attempts } from '../database/tables/payments';
 import { attemptLogOf, isAttemptOf } from './payment-attempts';
@@ -52,8 +52,7 @@ export const searchBills = preparedSearch((db, slots: Slots<BillSearch>) => {
     slots.until && lt(bills.createdAt, slots.until),
     slots.attentionBy && lte(bills.attentionSince, slots.attentionBy),
   );
-  const where = searchCondition(bills, filters, sort, slots);
-  return selectJsonPage(db, listedJson, { from: bills, where, sort, rowCount: slots.rowCount });
+  return selectJsonPage(db, listedJson, { from: bills, filters, sort }, slots);
 });
 
 const refunds = jsonList<NonNullable<BillPaymentDetail['refund']>>(

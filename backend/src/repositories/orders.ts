@@ -43,7 +43,7 @@ import {
   type Slot,
   type Slots,
 } from '../database/prepared-query';
-import { searchCondition, preparedSearch, type TextSearch } from '../database/search';
+import { preparedSearch, type TextSearch } from '../database/search';
 import { orderEvents, orderNotes, orders } from '../database/tables/orders';
 import { riders } from '../database/tables/riders';
 import { stores } from '../database/tables/stores';
@@ -126,8 +126,7 @@ export const searchOrders = preparedSearch((db, slots: Slots<OrderSearch>) => {
     slots.riderId && eq(orders.riderId, slots.riderId),
     slots.paymentState && eq(orders.paymentState, slots.paymentState),
   );
-  const where = searchCondition(orders, filters, sort, slots);
-  return selectJsonPage(db, listedJson, { from: orders, where, sort, rowCount: slots.rowCount });
+  return selectJsonPage(db, listedJson, { from: orders, filters, sort }, slots);
 });
 
 export const countWaitingOrders = preparedOneRowQuery((db, slots: Slots<{ now: Instant }>) =>

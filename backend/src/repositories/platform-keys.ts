@@ -1,16 +1,20 @@
 import type { Instant } from '@delivery-ops/domain';
 import { and, eq, isNull } from 'drizzle-orm';
+import { batchedLookup } from '../database/batched-lookup';
 import type { Db } from '../database/database';
-import { preparedRowQuery, type Slots } from '../database/prepared-query';
+import { isAnyOf } from '../database/expressions';
+import { preparedQuery, type Slots } from '../database/prepared-query';
 import { platformKeys } from '../database/tables/platform-keys';
 
 type PlatformKey = typeof platformKeys.$inferSelect;
 
-export const findLiveKey = preparedRowQuery((db, slots: Slots<{ digest: string }>) =>
-  db
-    .select({ id: platformKeys.id })
-    .from(platformKeys)
-    .where(and(eq(platformKeys.digest, slots.digest), isNull(platformKeys.revokedAt))),
+export const findLiveKey = batchedLookup(
+  preparedQuery((db, slots: Slots<{ keys: readonly string[] }>) =>
+    db
+      .select({ key: platformKeys.digest })
+      .from(platformKeys)
+      .where(and(isAnyOf(platformKeys.digest, slots.keys), isNull(platformKeys.revokedAt))),
+  ),
 );
 
 export async function insertKey(db: Db, key: typeof platformKeys.$inferInsert): Promise<void> {

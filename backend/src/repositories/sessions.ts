@@ -1,27 +1,33 @@
 import { staffMember, type Instant } from '@delivery-ops/domain';
-import { and, eq, exists, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { batchedLookup } from '../database/batched-lookup';
 import type { Db } from '../database/database';
+import { isAnyOf } from '../database/expressions';
 import { jsonRow } from '../database/json';
-import { preparedRowQuery, type Slots } from '../database/prepared-query';
+import { preparedQuery, preparedRowQuery, type Slots } from '../database/prepared-query';
 import { sessions, sessionTokens } from '../database/tables/sessions';
 import { staff } from '../database/tables/staff';
 import { staffColumns } from './staff';
 
 const isOwner = and(eq(staff.authSubject, sessions.subject), eq(staff.authIssuer, sessions.issuer));
 
-export const findByAccessToken = preparedRowQuery(
-  (db, slots: Slots<{ digest: string; now: Instant }>) =>
+export const findByAccessToken = batchedLookup(
+  preparedQuery((db, slots: Slots<{ keys: readonly string[] }>) =>
     db
       .select({
+        key: sessionTokens.accessDigest,
         sessionId: sessions.id,
-        accessExpiresAt: sessionTokens.accessExpiresAt,
+        expiresAt: sql`least(${sessionTokens.accessExpiresAt}, ${sessions.expiresAt})`.mapWith(
+          sessions.expiresAt,
+        ),
         hasAccess: staff.active,
         staff: jsonRow(staffMember, staffColumns),
       })
       .from(sessionTokens)
       .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
       .leftJoin(staff, isOwner)
-      .where(and(eq(sessionTokens.accessDigest, slots.digest), gt(sessions.expiresAt, slots.now))),
+      .where(isAnyOf(sessionTokens.accessDigest, slots.keys)),
+  ),
 );
 
 export const lockByRefreshToken = preparedRowQuery(

@@ -5,7 +5,7 @@ import type { Context, OperatorTools } from '../../kernel/context';
 import { findLiveKey, insertKey } from '../../repositories/platform-keys';
 
 export async function authenticatePlatform({ database }: Context, key: string): Promise<void> {
-  if (!(await findLiveKey(database.db, { digest: digestOf(key) }))) {
+  if (!(await findLiveKey(database.db, digestOf(key)))) {
     throw new Refusal('unauthenticated', 'This route needs a valid platform key');
   }
 }

@@ -73,15 +73,12 @@ export async function endSession({ database }: Context, tokenDigest: string): Pr
 type FoundSession = Awaited<ReturnType<typeof findByAccessToken>>;
 
 /** The sign-in that an access token belongs to. `actorOf` says whether it may still be used. */
-export function findSession(
-  { database, clock }: Context,
-  accessToken: string,
-): Promise<FoundSession> {
-  return findByAccessToken(database.db, { digest: digestOf(accessToken), now: clock.now() });
+export function findSession({ database }: Context, accessToken: string): Promise<FoundSession> {
+  return findByAccessToken(database.db, digestOf(accessToken));
 }
 
 export function actorOf({ clock }: Context, session: FoundSession): Actor {
-  if (!session || session.accessExpiresAt <= clock.now()) throw signInAgain();
+  if (!session || session.expiresAt <= clock.now()) throw signInAgain();
   if (!session.hasAccess) throw noAdminAccess();
   return { staff: session.staff.parse(), sessionId: session.sessionId };
 }
