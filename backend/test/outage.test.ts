@@ -5,7 +5,7 @@ import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openPostgres } from '../src/database/postgres';
 import { openTestDatabase } from './support/database';
-import { orderBody } from './support/dispatch';
+import { onlineRider, orderBody, readRider } from './support/dispatch';
 import { openLinkTo } from './support/link';
 import { paymentSteps } from './support/payments';
 import { clientFor, ok, useWorld } from './support/world';
@@ -117,6 +117,27 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
       { id: orders[1].id, ok: false, message: 'Other work is holding this record' },
       { id: orders[2].id, ok: true },
     ]);
+  });
+
+  test("a held rider keeps back no other rider's position, and gets theirs once free", async () => {
+    const riders = [await onlineRider(world), await onlineRider(world), await onlineRider(world)];
+    const latitudes = () =>
+      Promise.all(riders.map(async (one) => (await readRider(world, one)).lat));
+    const [, before] = await latitudes();
+    const holder = new pg.Client(world.database.url);
+    onTestFinished(() => holder.end());
+    await holder.connect();
+    await holder.query(`begin; select from riders where id = '${riders[1].id}' for update`);
+    const positions = riders.map(({ id }) => ({ riderId: id, online: true, lat: 6.6, lng: 3.4 }));
+    const report = () => world.platform.post('/platform/rider-positions', { positions });
+
+    expect((await report()).status).toBe(503);
+    expect(await latitudes()).toEqual([6.6, before, 6.6]);
+
+    const patient = report();
+    await holder.query('select pg_sleep(0.5); rollback');
+    expect(await ok(patient)).toMatchObject({ unknownRiderIds: [] });
+    expect(await latitudes()).toEqual([6.6, 6.6, 6.6]);
   });
 
   test('a held bill keeps no other from its alert, and gets its own once it is free', async () => {

@@ -7,22 +7,23 @@ import { riders } from '../database/tables/riders';
 import { isOnline, type Presence } from './riders';
 
 /** In the order of their ids, like every lock on riders. */
-export const lockLastPositions = preparedQuery((db, slots: Slots<{ ids: string[] } & Presence>) =>
-  db
-    .select({
-      id: riders.id,
-      online: isOnline(slots.silentBefore),
-      lat: riders.lat,
-      lng: riders.lng,
-      lastSeenAt: riders.lastSeenAt,
-      locatedAt: riders.locatedAt,
-      phoneTime: riders.phoneTime,
-      activeOrderCount: riders.activeOrderCount,
-    })
-    .from(riders)
-    .where(isAnyOf(riders.id, slots.ids))
-    .orderBy(riders.id)
-    .for('no key update'),
+export const lockLastPositions = preparedQuery(
+  (db, slots: Slots<{ ids: string[]; skipLocked?: true } & Presence>) =>
+    db
+      .select({
+        id: riders.id,
+        online: isOnline(slots.silentBefore),
+        lat: riders.lat,
+        lng: riders.lng,
+        lastSeenAt: riders.lastSeenAt,
+        locatedAt: riders.locatedAt,
+        phoneTime: riders.phoneTime,
+        activeOrderCount: riders.activeOrderCount,
+      })
+      .from(riders)
+      .where(isAnyOf(riders.id, slots.ids))
+      .orderBy(riders.id)
+      .for('no key update', slots.skipLocked && { skipLocked: true }),
 );
 
 const updateLastPositions = preparedQuery((db, slots: Slots<{ json: string } & Presence>) =>

@@ -3,6 +3,7 @@ import {
   lastPositionAfter,
   silenceThreshold,
   type PositionReceipt,
+  type RiderPosition,
   type SentPosition,
   type LastPosition,
 } from '@delivery-ops/domain';
@@ -12,17 +13,36 @@ import { transact } from '../../kernel/write';
 import { lockLastPositions, saveLastPositions } from '../../repositories/rider-positions';
 import { resolveAlert } from '../alerts/episodes';
 
-export function recordPositions(context: Context, sent: SentPosition[]): Promise<PositionReceipt> {
+export async function recordPositions(
+  context: Context,
+  sent: SentPosition[],
+): Promise<PositionReceipt> {
   const positions = sent.filter((position) => 'riderId' in position);
   const unreadable = sent.flatMap((position, index) =>
     'unread' in position ? [{ index, ...faultOf(position.unread) }] : [],
   );
 
+  // A rider whom other work holds is waited for apart, or all the rest would go silent with them.
+  const passedOver = await storePositions(context, positions, { skipLocked: true });
+  const unknown = passedOver.length > 0 ? await storePositions(context, passedOver) : [];
+  return { unknownRiderIds: riderIdsOf(unknown), unreadable };
+}
+
+const riderIdsOf = (positions: RiderPosition[]): string[] => [
+  ...new Set(positions.map(({ riderId }) => riderId)),
+];
+
+/** Gives back the positions of the riders whom it did not get. */
+function storePositions(
+  context: Context,
+  positions: RiderPosition[],
+  locking: { skipLocked?: true } = {},
+): Promise<RiderPosition[]> {
   return transact(context, async (write) => {
     const { db, now, notifyStaff } = write;
     const silentBefore = silenceThreshold(now);
-    const ids = [...new Set(positions.map(({ riderId }) => riderId))];
-    const before = await lockLastPositions(db, { ids, silentBefore });
+    const ids = riderIdsOf(positions);
+    const before = await lockLastPositions(db, { ids, silentBefore, ...locking });
     const stored = new Map<string, LastPosition>(before.map((rider) => [rider.id, rider]));
     const moved = new Map<string, LastPosition>();
 
@@ -42,7 +62,7 @@ export function recordPositions(context: Context, sent: SentPosition[]): Promise
       if (isBack && activeOrderCount > 0) await resolveAlert(write, 'riderOffline', id);
     }
     notifyStaff('riders', { topic: 'positions' });
-    return { unknownRiderIds: ids.filter((id) => !stored.has(id)), unreadable };
+    return positions.filter(({ riderId }) => !stored.has(riderId));
   });
 }
 
