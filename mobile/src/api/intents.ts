@@ -7,13 +7,15 @@ interface Intent {
   key: string;
   sendings: number;
   askedAt: number;
-  /** What it acts on: the record in its path or, as for a biller, the one that its body names. */
+  /** What it acts on: the record in its path, or else those that its body names. */
   subject: string;
   /** After this, the same request is a new intent. */
   fulfil: () => void;
 }
 
 const KEPT_FOR = HOUR;
+/** The server refuses these when done already, and an old key would hide that one was undone since. */
+const NEVER_KEPT: RouteName[] = ['pauseBiller', 'resumeBiller'];
 const intents = new Map<string, Intent>();
 
 useSession.subscribe(({ staff }) => staff ?? intents.clear());
@@ -33,6 +35,6 @@ export function intentOf(name: RouteName, input: object): Intent {
     }
   }
   const intent = { key: randomUUID(), sendings: 0, askedAt: Date.now(), subject, fulfil };
-  intents.set(request, intent);
+  if (!NEVER_KEPT.includes(name)) intents.set(request, intent);
   return intent;
 }

@@ -17,11 +17,17 @@ export type SendAction = <Name extends RouteName>(
   input: RouteInput<Name>,
 ) => Promise<RouteReply<Name>>;
 
-interface RecordState {
-  id?: string;
-  status?: string;
-  version?: number;
-}
+/** What actions change. The rest of a record, such as a rider's position, moves by itself. */
+const STATE_FIELDS = [
+  'status',
+  'version',
+  'reservedRiderId',
+  'followUpNote',
+  'role',
+  'active',
+  'withdrawalLimit',
+];
+const stateOf = (record: unknown): string => JSON.stringify(record, STATE_FIELDS);
 
 /** An action replies with its record. This is the route that reads the same record. */
 function detailReadOf(action: RouteName): RouteName | undefined {
@@ -47,12 +53,12 @@ export function createWriter(onMovedOn?: () => void): SendAction {
         if (failureOf(error).code !== 'unreachable') throw error;
         return send();
       });
-      const { id, status, version } = reply as RecordState;
+      const { id } = reply as { id?: string };
       const read = detailReadOf(name);
-      let record = reply as RecordState;
+      let record: unknown = reply;
       if (id && read) {
-        if (intent.sendings > 1) record = (await call(read, { params: { id } })) as RecordState;
-        if (record.status !== status || record.version !== version) onMovedOn?.();
+        if (intent.sendings > 1) record = await call(read, { params: { id } });
+        if (stateOf(record) !== stateOf(reply)) onMovedOn?.();
         queryClient.setQueryData([read, { params: { id } }], record);
       }
       intent.fulfil();
