@@ -83,3 +83,17 @@ test("the browser's Back takes a dialog away with its record, and returns to its
   await page.goBack();
   await expect.poll(() => page.getByRole('dialog').count()).toBe(0);
 });
+
+test('a reload keeps the list that is beside a record, with its search', async () => {
+  const order = await placeOrder(app.standIn, { customerName: 'Chidi Eze' });
+  const page = await app.openAs('opsLead', '/orders?q=chidi', desk);
+  await page.getByRole('button', { name: order.code }).click();
+  await expect.poll(() => pathOf(page)).toBe(`/orders/${order.id}`);
+
+  await page.reload();
+
+  await text(page, 'Chidi Eze').waitFor();
+  expect(await page.getByRole('searchbox').inputValue()).toBe('chidi');
+  await button(page, 'Back').click();
+  await page.waitForURL('**/orders?q=chidi');
+});
