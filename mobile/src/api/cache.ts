@@ -27,6 +27,7 @@ onlineManager.setEventListener((setOnline) => {
 const SAVED_CHARACTERS = 1_500_000;
 const SAVED_READS = 40;
 const SAVED_ROWS = 100;
+const SAVED_CHARACTERS_PER_MS = 100;
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
@@ -56,7 +57,21 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({ storage: cacheStorage, key: 'reads', serialize });
+/** Any change rewrites the whole copy, so the larger it is, the longer the next save waits. */
+async function saveAndRest(key: string, copy: string): Promise<void> {
+  await cacheStorage.setItem(key, copy);
+  await new Promise((resume) => setTimeout(resume, copy.length / SAVED_CHARACTERS_PER_MS));
+}
+
+const persister = createAsyncStoragePersister({
+  key: 'reads',
+  serialize,
+  storage: {
+    getItem: (key) => cacheStorage.getItem(key),
+    setItem: saveAndRest,
+    removeItem: (key) => cacheStorage.removeItem(key),
+  },
+});
 
 /** What was saved for one `cacheKey` is never restored for another. */
 export function savedReadsOf(cacheKey: string): Omit<PersistQueryClientOptions, 'queryClient'> {
