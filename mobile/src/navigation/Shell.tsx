@@ -13,7 +13,8 @@ import { palettes, type Palette } from '../theme/tokens';
 import { useIsWide } from '../theme/use-is-wide';
 import { usePalette } from '../theme/use-palette';
 import { linkingFor } from './linking';
-import { screens, tabRoute, tabs } from './screens';
+import { screens } from './screens';
+import { tabRoute, tabs } from './tabs';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 

@@ -4,7 +4,8 @@ import { Pressable, View } from 'react-native';
 import { Icon, IconSquare } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useIsWide } from '../theme/use-is-wide';
-import { screens, tabRoute, tabs } from './screens';
+import { screens } from './screens';
+import { tabRoute, tabs } from './tabs';
 
 /** Along the bottom of a phone, and down the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -10,7 +10,8 @@ import { createURL } from 'expo-linking';
 import { isWide } from '../theme/use-is-wide';
 import type { ScreenName } from '../types/screens';
 import { lists } from './lists';
-import { screenNames, screens, tabRoute, tabs } from './screens';
+import { screenNames, screens } from './screens';
+import { tabRoute, tabs } from './tabs';
 
 const paths = {
   screens: Object.fromEntries(screenNames.map((name) => [name, screens[name].path])),

@@ -1,6 +1,5 @@
 import type { Permission } from '@delivery-ops/domain';
 import { lazy, type ComponentType } from 'react';
-import type { Glyph } from '../components/Icon';
 import { DispatchIcon } from '../features/dispatch/DispatchButtons';
 import { Alerts } from '../screens/alerts/Alerts';
 import { NotificationSettings } from '../screens/alerts/NotificationSettings';
@@ -286,26 +285,4 @@ export const screens: { [Name in ScreenName]: ScreenEntry<Name> } = {
   },
 };
 
-export interface Tab {
-  /** Its first screen, which also gives the tab its label and its permission. */
-  root: ScreenName;
-  icon: Glyph;
-  chosenIcon: Glyph;
-}
-
-export const tabs: readonly Tab[] = [
-  { root: 'Dashboard', icon: 'grid-outline', chosenIcon: 'grid' },
-  { root: 'Orders', icon: 'receipt-outline', chosenIcon: 'receipt' },
-  { root: 'Riders', icon: 'bicycle-outline', chosenIcon: 'bicycle' },
-  { root: 'Stores', icon: 'storefront-outline', chosenIcon: 'storefront' },
-  { root: 'Finance', icon: 'wallet-outline', chosenIcon: 'wallet' },
-  {
-    root: 'More',
-    icon: 'ellipsis-horizontal-circle-outline',
-    chosenIcon: 'ellipsis-horizontal-circle',
-  },
-];
-
 export const screenNames = Object.keys(screens) as ScreenName[];
-
-export const tabRoute = (root: ScreenName): string => `${root}Tab`;
