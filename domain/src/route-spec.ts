@@ -21,6 +21,8 @@ export interface RouteSpec {
   refreshOn?: readonly Topic[];
   /** For a costly read: the least time between the fetches that changes cause. */
   minRefetchMs?: number;
+  /** For an action that is refused when it is done already, and has no record to read back. */
+  refusesRepeats?: true;
 }
 
 export type RouteTable = Record<string, RouteSpec>;

@@ -20,11 +20,13 @@ export const billerRoutes = {
   pauseBiller: {
     ...actionOnBiller,
     path: '/billers/pause',
+    refusesRepeats: true,
     summary: 'Tell the platform to stop selling a biller. Bills that still arrive are sent',
   },
   resumeBiller: {
     ...actionOnBiller,
     path: '/billers/resume',
+    refusesRepeats: true,
     summary: 'Tell the platform to sell a paused biller again',
   },
 } as const satisfies RouteTable;

@@ -1,4 +1,4 @@
-import { HOUR, type RouteName } from '@delivery-ops/domain';
+import { HOUR, routes, type RouteName, type RouteSpec } from '@delivery-ops/domain';
 import { randomUUID } from 'expo-crypto';
 import { useSession } from '../store/session';
 
@@ -14,8 +14,6 @@ interface Intent {
 }
 
 const KEPT_FOR = HOUR;
-/** The server refuses these when done already, and an old key would hide that one was undone since. */
-const NEVER_KEPT: RouteName[] = ['pauseBiller', 'resumeBiller'];
 const intents = new Map<string, Intent>();
 
 useSession.subscribe(({ staff }) => staff ?? intents.clear());
@@ -35,6 +33,8 @@ export function intentOf(name: RouteName, input: object): Intent {
     }
   }
   const intent = { key: randomUUID(), sendings: 0, askedAt: Date.now(), subject, fulfil };
-  if (!NEVER_KEPT.includes(name)) intents.set(request, intent);
+  const { refusesRepeats }: RouteSpec = routes[name];
+  // An old key would only hide that such an action was undone since.
+  if (!refusesRepeats) intents.set(request, intent);
   return intent;
 }

@@ -1,10 +1,12 @@
 import {
   IDEMPOTENCY_HEADER,
   routes,
+  type Order,
   type RouteInput,
   type RouteName,
   type RouteReply,
   type RouteSpec,
+  type StaffMember,
 } from '@delivery-ops/domain';
 import { queryClient } from './cache';
 import { call } from './client';
@@ -18,7 +20,7 @@ export type SendAction = <Name extends RouteName>(
 ) => Promise<RouteReply<Name>>;
 
 /** What actions change. The rest of a record, such as a rider's position, moves by itself. */
-const STATE_FIELDS = [
+const STATE_FIELDS: (keyof Order | keyof StaffMember)[] = [
   'status',
   'version',
   'reservedRiderId',
